@@ -1,0 +1,66 @@
+import type { Bounds, Point, Shape } from './shape';
+
+export function getWidth(bounds: Bounds): number {
+  return bounds.right - bounds.left;
+}
+
+export function getHeight(bounds: Bounds): number {
+  return bounds.bottom - bounds.top;
+}
+
+export function getCenter(bounds: Bounds): Point {
+  return { x: (bounds.left + bounds.right) / 2, y: (bounds.top + bounds.bottom) / 2 };
+}
+
+export function createCenteredBounds(width: number, height: number): Bounds {
+  return { left: -width / 2, top: -height / 2, right: width / 2, bottom: height / 2 };
+}
+
+export function padBounds({ left, top, right, bottom }: Bounds, padding: number): Bounds {
+  return { left: left - padding, top: top - padding, right: right + padding, bottom: bottom + padding };
+}
+
+/** angleDeg is measured clockwise from 12 o'clock. */
+export function getPointOnCircle(radius: number, angleDeg: number, center: Point = { x: 0, y: 0 }): Point {
+  const angleRad = (angleDeg * Math.PI) / 180;
+  return { x: center.x + radius * Math.sin(angleRad), y: center.y - radius * Math.cos(angleRad) };
+}
+
+export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
+  return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
+}
+
+/** Returns empty bounds at (0, 0) when points is empty. */
+export function getPointBounds(points: readonly Point[]): Bounds {
+  const first = points[0] ?? { x: 0, y: 0 };
+  const bounds = { left: first.x, top: first.y, right: first.x, bottom: first.y };
+  for (const { x, y } of points) {
+    if (x < bounds.left) bounds.left = x;
+    if (x > bounds.right) bounds.right = x;
+    if (y < bounds.top) bounds.top = y;
+    if (y > bounds.bottom) bounds.bottom = y;
+  }
+  return bounds;
+}
+
+function listCorners(shape: Shape): Point[] {
+  const { left, top, right, bottom } = shape.localBounds;
+  const angleRad = (shape.rotation * Math.PI) / 180;
+  const cosine = Math.cos(angleRad);
+  const sine = Math.sin(angleRad);
+  function transformPoint(x: number, y: number): Point {
+    const offsetX = (x - shape.origin.x) * shape.scaleX;
+    const offsetY = (y - shape.origin.y) * shape.scaleY;
+    return { x: shape.x + offsetX * cosine - offsetY * sine, y: shape.y + offsetX * sine + offsetY * cosine };
+  }
+  return [
+    transformPoint(left, top),
+    transformPoint(right, top),
+    transformPoint(right, bottom),
+    transformPoint(left, bottom),
+  ];
+}
+
+export function getBounds(shapes: readonly Shape[]): Bounds {
+  return getPointBounds(shapes.flatMap(listCorners));
+}

@@ -1,0 +1,14 @@
+export * from './create-shape';
+export * from './geometry';
+export * from './interpolation';
+export * from './layout';
+export * from './lesson-frame';
+export * from './palette';
+export * from './rich-text';
+export { getMinStepDurationSec, listFrames } from './schedule';
+export type * from './shape';
+export * from './sprites';
+export * from './step';
+export { measureText } from './text-layout';
+export * from './timeline';
+export { getRestingState } from './transitions';
