@@ -1,0 +1,56 @@
+import { noop } from 'es-toolkit';
+import { VideoView } from 'expo-video';
+import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SOUND_EFFECTS } from '../../assets/sound-effects';
+import { playHaptic, type FeedbackEvent } from './haptics';
+import { useSoundChannel, type SoundChannel } from './use-sound-channel';
+
+type PlayFeedback = (event: FeedbackEvent) => void;
+
+const FeedbackContext = createContext<PlayFeedback>(noop);
+
+/** Returns a function that plays an event's haptic effect and, when sound is on, its sound effect. */
+export function useFeedback(): PlayFeedback {
+  return use(FeedbackContext);
+}
+
+/** Owns a fixed number of players, because Android limits the number of audio tracks per app. */
+export function FeedbackProvider({
+  soundOn,
+  children,
+}: PropsWithChildren<{ soundOn: boolean }>): ReactElement {
+  const tapChannel = useSoundChannel(SOUND_EFFECTS.tap);
+  const resultChannel = useSoundChannel(SOUND_EFFECTS.right);
+  const rewardChannel = useSoundChannel(SOUND_EFFECTS.coin);
+  const channelsByEvent: Record<FeedbackEvent, SoundChannel> = {
+    tap: tapChannel,
+    right: resultChannel,
+    wrong: resultChannel,
+    coin: rewardChannel,
+    star: rewardChannel,
+    certificate: rewardChannel,
+  };
+
+  function playFeedback(event: FeedbackEvent): void {
+    void playHaptic(event);
+    if (soundOn) void channelsByEvent[event].playSound(SOUND_EFFECTS[event]);
+  }
+
+  return (
+    <FeedbackContext value={playFeedback}>
+      {children}
+      {/* Backgrounding pauses only a player that is attached to a view. */}
+      <View aria-hidden style={styles.hidden}>
+        {[tapChannel, resultChannel, rewardChannel].map(({ player }, index) => (
+          <VideoView key={index} player={player} nativeControls={false} style={styles.hidden} />
+        ))}
+      </View>
+    </FeedbackContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { position: 'absolute', width: 0, height: 0, overflow: 'hidden' },
+});

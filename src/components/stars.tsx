@@ -1,0 +1,31 @@
+import { range } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './icon';
+import { COLORS } from './theme';
+
+export const MAX_STAR_COUNT = 3;
+
+export function formatStarCount(starCount: number, maxStarCount = MAX_STAR_COUNT): string {
+  return `${starCount} of ${maxStarCount} stars`;
+}
+
+export function Stars({ starCount, size = 20 }: { starCount: number; size?: number }): ReactElement {
+  return (
+    <View accessible role="img" aria-label={formatStarCount(starCount)} style={styles.row}>
+      {range(MAX_STAR_COUNT).map((index) => (
+        <Icon
+          key={index}
+          name="star-fill"
+          size={size}
+          color={index < starCount ? COLORS.star : COLORS.emptyStar}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 2 },
+});
