@@ -1,0 +1,47 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { maxBy } from 'es-toolkit';
+
+import { catalog } from '../../content/catalog';
+import type { Topic } from '../../content/content-schema';
+import { getTopicProgress, type TopicProgress } from '../../domain/mastery';
+import { isSetFinished } from '../../domain/practice-set';
+import type { LessonProgress, TemplateStats } from '../../domain/records';
+import { findUpNext, type UpNext } from '../../domain/up-next';
+import type { RootState } from '../root-reducer';
+
+export type CourseEntry = TopicProgress & { topic: Topic };
+
+const UNKNOWN_TOPIC_PROGRESS = getTopicProgress([], {}, false);
+
+export const selectTemplateStats = (state: RootState): TemplateStats => state.history.templateStats;
+
+/** Undefined when the lesson has never been opened. */
+export function selectLessonProgress(state: RootState, lessonId: string): LessonProgress | undefined {
+  return state.lessonProgress[lessonId];
+}
+
+/** One entry for each topic, in course order. */
+export const selectCourseProgress = createSelector(
+  [selectTemplateStats, (state: RootState) => state.lessonProgress],
+  (stats, lessonProgress): CourseEntry[] =>
+    catalog.topics.map((topic) => {
+      const lessonWatched = lessonProgress[topic.lessonId]?.watched ?? false;
+      return { topic, ...getTopicProgress(topic.templateIds, stats, lessonWatched) };
+    }),
+);
+
+export function selectTopicProgress(state: RootState, topicId: string): TopicProgress {
+  return selectCourseProgress(state).find(({ topic }) => topic.id === topicId) ?? UNKNOWN_TOPIC_PROGRESS;
+}
+
+/** The topic of the most recently started set, if that set is unfinished. */
+function selectUnfinishedTopicId(state: RootState): string | null {
+  const latestSet = maxBy(Object.values(state.practice.sets), ({ startedAt }) => Date.parse(startedAt));
+  return latestSet && !isSetFinished(latestSet) ? latestSet.scope.topicId : null;
+}
+
+/** Null when every topic has all its stars. */
+export const selectUpNext = createSelector(
+  [selectCourseProgress, selectUnfinishedTopicId],
+  (course, unfinishedTopicId): UpNext<Topic> | null => findUpNext(course, unfinishedTopicId),
+);

@@ -1,0 +1,135 @@
+import { randomUUID } from 'expo-crypto';
+
+import { loadQuestion, loadTopicTemplates } from '../../content/templates';
+import { drawQuestions } from '../../domain/draw-questions';
+import { EMPTY_ANSWER, gradeAnswer, parseNumberAnswer } from '../../domain/grading';
+import { getTemplateTopicId, TOPIC_SET_SIZE } from '../../domain/practice-set';
+import type { PreparedQuestion } from '../../domain/prepare-question';
+import type { PracticeSet, QuestionResult, SetQuestion, SetScope } from '../../domain/records';
+import { formatLocalDate } from '../../domain/statistics';
+import { attemptRecorded } from '../events';
+import type { AppThunk, RootState } from '../root-reducer';
+import { createSeededRandom } from '../seeded-random';
+import { selectActiveSet, selectUnfinishedSet } from '../selectors/practice';
+import { selectTopicProgress } from '../selectors/progress';
+import {
+  questionReplaced,
+  resultDismissed,
+  setContinued,
+  setDiscarded,
+  setStarted,
+} from '../slices/practice';
+
+interface UngradedQuestion {
+  set: PracticeSet;
+  stored: SetQuestion;
+  question: PreparedQuestion;
+}
+
+function drawTopicQuestions(state: RootState, topicId: string): SetQuestion[] {
+  const templates = loadTopicTemplates(topicId);
+  return drawQuestions(templates, state.history.templateStats, TOPIC_SET_SIZE, createSeededRandom());
+}
+
+/**
+ * Activates the topic's unfinished set, or a new set when there is none.
+ * Returns false when the topic is unknown or has no working template.
+ */
+export function openTopicSet(topicId: string): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    const scope: SetScope = { kind: 'topic', topicId };
+    if (selectUnfinishedSet(getState(), topicId)) {
+      dispatch(setContinued(scope));
+      return true;
+    }
+    const questions = drawTopicQuestions(getState(), topicId);
+    if (questions.length === 0) return false;
+    const initialStarCount = selectTopicProgress(getState(), topicId).starCount;
+    const startedAt = new Date().toISOString();
+    dispatch(
+      setStarted({ id: randomUUID(), scope, startedAt, initialStarCount, questions, questionIndex: 0 }),
+    );
+    return true;
+  };
+}
+
+function findUngradedQuestion(state: RootState): UngradedQuestion | null {
+  const set = selectActiveSet(state);
+  const stored = set?.questions[set.questionIndex];
+  if (!set || !stored || stored.result) return null;
+  const question = loadQuestion(stored);
+  return question && { set, stored, question };
+}
+
+function recordAttempt(
+  { set, stored, question }: UngradedQuestion,
+  givenAnswer: string,
+): AppThunk<QuestionResult> {
+  return (dispatch, getState) => {
+    const { templateId, params, choiceIds, hintUsed } = stored;
+    const result = gradeAnswer(givenAnswer, question.answer, hintUsed);
+    const now = new Date();
+    dispatch(
+      attemptRecorded({
+        id: randomUUID(),
+        index: getState().history.attemptCount,
+        setId: set.id,
+        questionIndex: set.questionIndex,
+        templateId,
+        topicId: getTemplateTopicId(templateId),
+        params,
+        choiceIds,
+        hintUsed,
+        ...result,
+        answeredAt: now.toISOString(),
+        localDate: formatLocalDate(now),
+      }),
+    );
+    return result;
+  };
+}
+
+/**
+ * Grades the current question. `input` is typed digits or a choice id.
+ * Returns null, and records nothing, when input is invalid or the question is already graded.
+ */
+export function submitAnswer(input: string): AppThunk<QuestionResult | null> {
+  return (dispatch, getState) => {
+    const ungraded = findUngradedQuestion(getState());
+    if (!ungraded) return null;
+    const { choices } = ungraded.question;
+    const givenAnswer = choices ? choices.find(({ id }) => id === input)?.id : parseNumberAnswer(input);
+    return givenAnswer ? dispatch(recordAttempt(ungraded, givenAnswer)) : null;
+  };
+}
+
+/** Records a wrong attempt. Returns null when the hint is unopened or the question is already graded. */
+export function giveUpQuestion(): AppThunk<QuestionResult | null> {
+  return (dispatch, getState) => {
+    const ungraded = findUngradedQuestion(getState());
+    return ungraded?.stored.hintUsed ? dispatch(recordAttempt(ungraded, EMPTY_ANSWER)) : null;
+  };
+}
+
+/**
+ * For a current question that loadQuestion rejects: draws another, or advances when it is already graded.
+ * Discards the set when its topic has no working template.
+ */
+export function replaceInvalidQuestion(): AppThunk {
+  return (dispatch, getState) => {
+    const set = selectActiveSet(getState());
+    const stored = set?.questions[set.questionIndex];
+    if (!set || !stored || loadQuestion(stored)) return;
+    if (stored.result) {
+      dispatch(resultDismissed());
+      return;
+    }
+    const candidates = drawTopicQuestions(getState(), set.scope.topicId);
+    const usedTemplateIds = set.questions
+      .filter((other) => other !== stored)
+      .map(({ templateId }) => templateId);
+    const replacement =
+      candidates.find(({ templateId }) => !usedTemplateIds.includes(templateId)) ?? candidates[0];
+    dispatch(replacement ? questionReplaced(replacement) : setDiscarded());
+  };
+}
