@@ -1,0 +1,18 @@
+export const TEACHER_COLORS = {
+  fur: '#FF8A3D',
+  furShade: '#EE7126',
+  cream: '#FFF0DA',
+  creamShade: '#F8CFA2',
+  innerEar: '#FFCDB4',
+  paw: '#5A3530',
+  pawPad: '#FFB8A8',
+  ink: '#2B2550',
+  tongue: '#FF7C8C',
+  glasses: '#5B4BE0',
+  cardigan: '#7263F2',
+  sleeve: '#5B4BE0',
+  cuff: '#A497FF',
+  scarf: '#1CC4B2',
+  scarfShade: '#0E9E92',
+  gold: '#FFC431',
+} as const;
