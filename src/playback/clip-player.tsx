@@ -1,0 +1,76 @@
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '../components/icon-button';
+import { MediaFailure } from '../components/media-failure';
+import { Sheet } from '../components/sheet';
+import type { Step } from '../scene';
+import { useAppSelector } from '../store/hooks';
+import { selectSoundOn } from '../store/selectors/profile';
+import { buildClip } from './build-clip';
+import { ClipBody } from './clip-body';
+import { getClipLayout } from './clip-layout';
+import { ClipTranscript } from './clip-transcript';
+import { KeepAwake } from './keep-awake';
+import { MutedBadge } from './muted-badge';
+import { PlayPauseButton } from './play-pause-button';
+import { isPlayRequested } from './playback-session';
+import type { NarratedTemplate } from './template-narration';
+import { useClipPlayback } from './use-clip-playback';
+
+interface ClipPlayerProps extends Omit<ComponentProps<typeof Sheet>, 'headerRight' | 'children'> {
+  template: NarratedTemplate;
+  /** Read each time isVisible becomes true. */
+  steps: readonly Step[];
+}
+
+function ClipSheet({ template, steps, ...sheetProps }: ClipPlayerProps): ReactElement {
+  const soundOn = useAppSelector(selectSoundOn);
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const layout = getClipLayout(width, height - insets.top - insets.bottom);
+  const [clip, setClip] = useState(() => buildClip(template, steps));
+  const playback = useClipPlayback(template, clip?.plan ?? null, sheetProps.isVisible);
+  const isPlaying = isPlayRequested(playback.status);
+
+  function retryClip(): void {
+    if (clip) playback.playStep(0);
+    else setClip(buildClip(template, steps));
+  }
+
+  if (!clip || playback.status === 'failed') {
+    return (
+      <Sheet {...sheetProps}>
+        <MediaFailure layout="inline" onRetry={retryClip} />
+        <ClipTranscript steps={steps} layout={layout} />
+      </Sheet>
+    );
+  }
+
+  const controls = (
+    <>
+      {!soundOn && <MutedBadge />}
+      <PlayPauseButton isPlaying={isPlaying} onPress={playback.togglePlayback} />
+      <IconButton icon="arrow-counter-clockwise-bold" label="Replay" onPress={() => playback.playStep(0)} />
+    </>
+  );
+  return (
+    <Sheet {...sheetProps} headerRight={controls}>
+      <ClipBody clip={clip} playback={playback} layout={layout} />
+      {isPlaying && <KeepAwake />}
+    </Sheet>
+  );
+}
+
+/**
+ * A Sheet that plays a hint or an explanation while isVisible. It renders the Sheet itself, because its
+ * controls are in the Sheet's header. Each opening starts from the first step.
+ */
+export function ClipPlayer(props: ClipPlayerProps): ReactElement | null {
+  const [{ wasVisible, openCount }, setVisibility] = useState({ wasVisible: false, openCount: 0 });
+  if (props.isVisible !== wasVisible) {
+    setVisibility({ wasVisible: props.isVisible, openCount: props.isVisible ? openCount + 1 : openCount });
+  }
+  return openCount > 0 ? <ClipSheet key={openCount} {...props} /> : null;
+}

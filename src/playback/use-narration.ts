@@ -1,0 +1,42 @@
+import { noop } from 'es-toolkit';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import { assembleClip } from '../narration/assemble-clip';
+import type { ClipPlan } from '../narration/plan-clip';
+import type { PlaybackListener, PlaybackSession, PlaybackStatus } from './playback-session';
+import { loadTemplateAudio, type NarratedTemplate } from './template-narration';
+import { useVoice } from './voice-provider';
+
+interface Narration {
+  status: PlaybackStatus;
+  /** Interrupts any other narration. When getPlan throws, the status becomes 'failed'. */
+  startClip: (getPlan: () => ClipPlan, onTimeUpdate?: PlaybackListener['onTimeUpdate']) => void;
+  stopClip: () => void;
+  getSession: () => PlaybackSession | null;
+}
+
+/** Preloads the audio of the template's topic, and stops its own clip on unmount or when the screen loses focus. */
+export function useNarration(template: NarratedTemplate): Narration {
+  const voice = useVoice();
+  const sessionRef = useRef<PlaybackSession | null>(null);
+  const [status, setStatus] = useState<PlaybackStatus>('closed');
+
+  // startClip repeats a failed read and reports the error.
+  useEffect(() => void loadTemplateAudio(template, voice).catch(noop), [template, voice]);
+
+  const startClip = useCallback<Narration['startClip']>(
+    (getPlan, onTimeUpdate) => {
+      const loadAudio = async (): Promise<Uint8Array> =>
+        assembleClip(getPlan(), await loadTemplateAudio(template, voice));
+      sessionRef.current = voice.channel.startClip(loadAudio, { onStatusChange: setStatus, onTimeUpdate });
+    },
+    [template, voice],
+  );
+  const stopClip = useCallback(() => {
+    if (sessionRef.current) voice.channel.stopClip(sessionRef.current);
+  }, [voice]);
+  useFocusEffect(useCallback(() => stopClip, [stopClip]));
+
+  return { status, startClip, stopClip, getSession: () => sessionRef.current };
+}
