@@ -4,7 +4,14 @@ import { LESSON_FRAME } from '../scene/lesson-frame';
 import type { BackdropId } from './backdrop-ids';
 import { traceRect } from './path-data';
 import type { BackdropColors, BackdropDefinition } from './scenery/backdrop-definition';
+import { BEACH } from './scenery/beach';
+import { FOREST } from './scenery/forest';
 import { MEADOW } from './scenery/meadow';
+import { MOUNTAIN } from './scenery/mountain';
+import { ORCHARD } from './scenery/orchard';
+import { SPACE } from './scenery/space';
+import { TOWN } from './scenery/town';
+import { WORKSHOP } from './scenery/workshop';
 import { buildSvg, defineVerticalGradient, drawPath } from './svg';
 
 /** Both SVGs have the size of LESSON_FRAME. */
@@ -17,10 +24,19 @@ const FLAT_SKY_BOTTOM = 12;
 const HORIZON_Y = 215;
 const FLAT_GROUND_TOP = 300;
 
-const DEFINITIONS: Partial<Record<BackdropId, BackdropDefinition>> = { meadow: MEADOW };
+const DEFINITIONS: Record<BackdropId, BackdropDefinition> = {
+  meadow: MEADOW,
+  beach: BEACH,
+  orchard: ORCHARD,
+  town: TOWN,
+  workshop: WORKSHOP,
+  forest: FOREST,
+  mountain: MOUNTAIN,
+  space: SPACE,
+};
 
 function buildBackdrop(id: BackdropId): BackdropArt {
-  const { horizonColor, drawScenery, drawForeground, ...colors } = DEFINITIONS[id] ?? MEADOW;
+  const { horizonColor, drawScenery, drawForeground, ...colors } = DEFINITIONS[id];
   const { width, height } = LESSON_FRAME;
   const gradientId = `${id}-sky`;
   const scenerySvg = buildSvg(LESSON_FRAME, [

@@ -2,8 +2,8 @@
 // colour cost one element.
 import { range, round } from 'es-toolkit';
 
-import { getPointOnCircle } from '../scene/geometry';
-import type { Point } from '../scene/shape';
+import { getHeight, getPointOnCircle, getWidth } from '../scene/geometry';
+import type { Bounds, Point } from '../scene/shape';
 
 export function traceEllipse(x: number, y: number, radiusX: number, radiusY: number): string {
   const arc = `a${radiusX} ${radiusY} 0 0 1`;
@@ -70,4 +70,26 @@ export function traceScallopedCircle(x: number, y: number, radius: number, optio
     return traceCircle(center.x, center.y, options.lobeRadius);
   });
   return traceCircle(x, y, radius) + lobes;
+}
+
+export function traceGear(x: number, y: number, radius: number, toothCount: number): string {
+  const verticesPerTooth = 4;
+  const vertexCount = toothCount * verticesPerTooth;
+  const vertices = range(vertexCount).map((index) => {
+    const isToothTip = index % verticesPerTooth < 2;
+    return getPointOnCircle(isToothTip ? radius : radius * 0.75, (index * 360) / vertexCount, { x, y });
+  });
+  return tracePolygon(vertices);
+}
+
+/** Fractional steps of the R2 low-discrepancy sequence, which fills an area evenly without forming a grid. */
+const SCATTER_STEP = { x: 0.754878, y: 0.56984 };
+
+/** dotCount dots inside bounds, with radii from half of maxRadius to maxRadius. */
+export function traceScatteredDots(bounds: Bounds, dotCount: number, maxRadius: number): string {
+  return traceRepeated(dotCount, (index) => {
+    const x = bounds.left + getWidth(bounds) * ((index * SCATTER_STEP.x) % 1);
+    const y = bounds.top + getHeight(bounds) * ((index * SCATTER_STEP.y) % 1);
+    return traceCircle(x, y, round(maxRadius * (1 - (index % 3) / 4), 2));
+  });
 }
