@@ -1,0 +1,1 @@
+export { ParentLayout as default } from '../../features/parent/parent-layout';

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../../components/text';
+import { BORDER_WIDTH, COLORS, RADII, SPACING } from '../../../components/theme';
+import type { GateQuestion } from '../../../domain/parent-gate';
+
+interface GateEquationProps {
+  question: GateQuestion;
+  input: string;
+  isInvalid: boolean;
+}
+
+export function GateEquation({ question, input, isInvalid }: GateEquationProps): ReactElement {
+  return (
+    <View style={styles.equation}>
+      <Text
+        variant="title"
+        style={styles.numerals}
+      >{`${question.leftFactor} × ${question.rightFactor} =`}</Text>
+      <View
+        accessible
+        role="status"
+        aria-label={`Your answer: ${input || 'empty'}`}
+        style={[styles.answer, isInvalid && styles.invalid]}
+      >
+        <Text
+          variant="title"
+          align="center"
+          color={input ? COLORS.text : COLORS.textSecondary}
+          style={styles.numerals}
+        >
+          {input || '?'}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  equation: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
+  numerals: { fontSize: 32, lineHeight: 42 },
+  answer: {
+    minWidth: 88,
+    padding: 6,
+    borderRadius: RADII.button,
+    borderWidth: BORDER_WIDTH,
+    borderColor: COLORS.primary,
+  },
+  invalid: { borderColor: COLORS.wrong, backgroundColor: COLORS.wrongTint },
+});

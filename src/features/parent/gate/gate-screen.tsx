@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Card } from '../../../components/card';
+import { Header } from '../../../components/header';
+import { IconButton } from '../../../components/icon-button';
+import { NumberPad } from '../../../components/number-pad';
+import { Screen } from '../../../components/screen';
+import { Teacher } from '../../../components/teacher';
+import { Text } from '../../../components/text';
+import { COLORS, MIN_TOUCH_SIZE, SPACING } from '../../../components/theme';
+import { useAnnouncement } from '../../../components/use-announcement';
+import { useNavigate } from '../../../components/use-navigate';
+import { isGateAnswerCorrect } from '../../../domain/parent-gate';
+import { drawGateQuestion } from './draw-gate-question';
+import { GateEquation } from './gate-equation';
+
+const PRODUCT_DIGIT_COUNT = 3;
+/** Below this window height, in dp at font scale 1, the teacher is omitted and the keys are smaller. */
+const MIN_REGULAR_HEIGHT = 700;
+const TEACHER_WIDTH_PER_WINDOW_HEIGHT = 0.18;
+
+export function GateScreen({ onCorrectAnswer }: { onCorrectAnswer: () => void }): ReactElement {
+  const navigate = useNavigate();
+  const { height, fontScale } = useWindowDimensions();
+  const [question] = useState(drawGateQuestion);
+  const [input, setInput] = useState('');
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  useAnnouncement(errorMessage);
+
+  function handleChange(nextInput: string): void {
+    setInput(nextInput);
+    setErrorMessage(null);
+  }
+
+  function handleSubmit(): void {
+    if (input === '') setErrorMessage('Enter a number');
+    else if (isGateAnswerCorrect(question, input)) onCorrectAnswer();
+    else navigate.dismissTo('/');
+  }
+
+  return (
+    <Screen
+      backgroundColor={COLORS.parentBackground}
+      contentStyle={styles.content}
+      header={
+        <Header
+          title="Parent gate"
+          left={<IconButton icon="x-bold" label="Close" onPress={() => navigate.dismissTo('/')} />}
+        />
+      }
+      footer={
+        <NumberPad
+          value={input}
+          maxLength={PRODUCT_DIGIT_COUNT}
+          onChange={handleChange}
+          onSubmit={handleSubmit}
+          keyHeight={isCompact ? MIN_TOUCH_SIZE : 64}
+        />
+      }
+    >
+      <Card variant="parent" style={styles.card}>
+        {!isCompact && <Teacher pose="think" size={height * TEACHER_WIDTH_PER_WINDOW_HEIGHT} />}
+        <Text variant="heading" align="center">
+          For grown-ups
+        </Text>
+        <GateEquation question={question} input={input} isInvalid={errorMessage !== null} />
+        <Text
+          role={errorMessage ? 'alert' : undefined}
+          variant="caption"
+          align="center"
+          color={errorMessage ? COLORS.wrong : COLORS.textSecondary}
+        >
+          {errorMessage ?? 'Answer to see progress and settings.'}
+        </Text>
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.xs },
+  card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { CONTENT_COLUMN, SPACING } from '../../../components/theme';
+import { catalog } from '../../../content/catalog';
+import type { Unit } from '../../../content/content-schema';
+import type { Totals } from '../../../store/selectors/statistics';
+import { AccuracyHeading } from './accuracy-heading';
+import { DailyChart } from './daily-chart';
+import { TotalsGrid } from './totals-grid';
+import { UnitAccuracyChart } from './unit-accuracy-chart';
+import { WeakestTopics } from './weakest-topics';
+
+function renderUnit({ item }: { item: Unit }): ReactElement {
+  return (
+    <View style={styles.unit}>
+      <UnitAccuracyChart unit={item} />
+    </View>
+  );
+}
+
+/** The first render has one unit, so its cost does not depend on the number of topics. */
+export function StatisticsList({ totals }: { totals: Totals }): ReactElement {
+  return (
+    <FlatList
+      tabIndex={0}
+      data={catalog.units}
+      renderItem={renderUnit}
+      initialNumToRender={1}
+      maxToRenderPerBatch={2}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.summary}>
+          <TotalsGrid totals={totals} />
+          <DailyChart />
+          <WeakestTopics />
+          <AccuracyHeading />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...CONTENT_COLUMN, paddingBottom: SPACING.lg },
+  summary: { gap: SPACING.md },
+  unit: { paddingTop: SPACING.md },
+});
