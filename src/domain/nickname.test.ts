@@ -1,0 +1,14 @@
+import { findNicknameError } from './nickname';
+
+it.each([
+  ['one letter', 'M', null],
+  ['12 letters within whitespace', '  Christabella  ', null],
+  ['12 joined emoji', '👩‍👩‍👧'.repeat(12), null],
+  ['12 letters with combining marks', 'e\u0301'.repeat(12), null],
+  ['Chinese characters', '小明', null],
+  ['13 letters', 'Christabellas', 'too-long'],
+  ['an empty string', '', 'blank'],
+  ['whitespace', ' \t ', 'blank'],
+])('validates %s', (_description, input, expectedError) => {
+  expect(findNicknameError(input)).toBe(expectedError);
+});
