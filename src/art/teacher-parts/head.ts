@@ -6,12 +6,17 @@ import { TEACHER_COLORS as COLORS } from './teacher-colors';
 import type { TeacherMouth, TeacherPose } from './teacher-types';
 
 const CENTER_X = 120;
+const EAR = 'M51 88Q33 50 44 18q2-6 9-4q36 12 55 40z';
+const SKULL =
+  'M120 44q62 0 74 52q3 13 17 22q-5 5-13 5q2 5 8 8q-28 32-86 32t-86-32q6-3 8-8q-8 0-13-5q14-9 17-22q12-52 74-52z';
+const FORELOCK = 'M102 48q0-11 9-17q0 6 3 9q5-12 18-14q-4 7-2 14q5-4 11-3q-4 4-4 11z';
+const NOSE = 'M111 123q9-4 18 0q2 7-9 11q-11-4-9-11z';
 const LENSES = traceCircle(88, 103, 23.5) + traceCircle(152, 103, 23.5);
 
 function drawEars(): string {
   return drawMirroredPair(CENTER_X, [
-    drawPath(COLORS.fur, 'M51 88Q33 50 44 18q2-6 9-4q36 12 55 40z'),
-    drawPath(COLORS.paw, 'M40 41q0-13 4-23q2-6 9-4q12 4 23 11q-22 1-36 16z'),
+    drawPath(COLORS.fur, EAR),
+    drawRoundedPath(COLORS.paw, 0.6, 'M40 41q0-13 4-23q2-6 9-4q12 4 23 11q-22 1-36 16z'),
     drawPath(COLORS.innerEar, 'M59 76Q49 56 54 39q1-3 4-2q20 6 32 22z'),
     drawPath(COLORS.cream, 'M59 76q-3-7-3-14l6 3q-2-7 0-13l8 7q1-5 4-8l7 13z'),
   ]);
@@ -20,11 +25,8 @@ function drawEars(): string {
 export function drawHead(): string {
   return [
     drawEars(),
-    drawPath(
-      COLORS.fur,
-      'M120 44q62 0 74 52q3 13 17 22q-5 5-13 5q2 5 8 8q-28 32-86 32t-86-32q6-3 8-8q-8 0-13-5q14-9 17-22q12-52 74-52z',
-    ),
-    drawPath(COLORS.fur, 'M102 48q0-11 9-17q0 6 3 9q5-12 18-14q-4 7-2 14q5-4 11-3q-4 4-4 11z'),
+    drawPath(COLORS.fur, SKULL),
+    drawPath(COLORS.fur, FORELOCK),
     drawPath(
       COLORS.cream,
       'M42 123q24-15 50-7q16 4 28 9q12-5 28-9q26-8 50 7q2 5 8 8q-28 32-86 32t-86-32q6-3 8-8z',
@@ -38,7 +40,7 @@ export function drawHead(): string {
     drawPath(COLORS.pawPad, traceEllipse(69, 135, 11, 6.5) + traceEllipse(171, 135, 11, 6.5)),
     drawPath(WHITE, LENSES),
     drawStroke(COLORS.glasses, 4.5, `${LENSES}M112 101q8-6 16 0M64 99l-13-4M176 99l13-4`),
-    drawPath(COLORS.ink, 'M111 123q9-4 18 0q2 7-9 11q-11-4-9-11z'),
+    drawPath(COLORS.ink, NOSE),
     drawStroke(WHITE, 1.8, 'M116 124.5q3-1 5-.5', 0.55),
     drawMapleLeaf({ x: 187, y: 70, rotationDeg: 42, scale: 0.98 }, '#E23B3B', '#FFB08A'),
   ].join('');
@@ -102,4 +104,19 @@ export function drawMouth(pose: TeacherPose, mouth: TeacherMouth): string {
   return (
     drawStroke(COLORS.ink, 3, 'M120 133v6') + drawPath(COLORS.ink, outline) + drawPath(COLORS.tongue, tongue)
   );
+}
+
+/** The head in one colour, with the glasses, pupils, nose and mouth left transparent. */
+export function drawHeadSilhouette(color: string): string {
+  const pupils = traceEllipse(91, 104, 11, 13) + traceEllipse(149, 104, 11, 13);
+  const highlights = traceCircle(94, 99, 4) + traceCircle(152, 99, 4);
+  const smile = 'M105 139q15 4 30 0q-2 15-15 15t-15-15z';
+  const frames = `${traceCircle(88, 103, 26)}${traceCircle(152, 103, 26)}M114 100q6-4 12 0v5q-6-4-12 0z`;
+  const lenses = traceCircle(88, 103, 20.5) + traceCircle(152, 103, 20.5);
+  const face = SKULL + frames + lenses + pupils + highlights + NOSE + smile;
+  return [
+    drawMirroredPair(CENTER_X, [drawPath(color, EAR)]),
+    drawPath(color, FORELOCK),
+    `<path d="${face}" fill="${color}" fill-rule="evenodd"/>`,
+  ].join('');
 }

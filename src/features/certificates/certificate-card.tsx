@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/button';
+import { Card } from '../../components/card';
+import { Icon } from '../../components/icon';
+import { ProgressBar } from '../../components/progress-bar';
+import { RaisedPressable } from '../../components/raised-pressable';
+import { Text } from '../../components/text';
+import { COLORS, SPACING } from '../../components/theme';
+import type { CertificateEntry } from '../../store/selectors/certificates';
+import { CertificateSummary } from './certificate-summary';
+import { formatClaimDate } from './format-claim-date';
+
+const OWNED_SURFACE = { face: COLORS.rightTint, edge: '#AEE3BF' };
+
+interface CertificateCardProps extends CertificateEntry {
+  onExchange: () => void;
+  onOpen: () => void;
+}
+
+function CardAction({ certificate, status, onExchange, onOpen }: CertificateCardProps): ReactElement {
+  const { title, cost } = certificate;
+  switch (status.kind) {
+    case 'affordable':
+      return (
+        <Button
+          variant="gold"
+          label="Exchange"
+          aria-label={`Exchange ${cost} coins for ${title}`}
+          onPress={onExchange}
+        />
+      );
+    case 'unaffordable':
+      return (
+        <>
+          <ProgressBar
+            progress={(cost - status.missingCoins) / cost}
+            label={`Coins saved for ${title}`}
+            color={COLORS.gold}
+          />
+          <Button disabled size="small" label={`Need ${status.missingCoins} more coins`} />
+        </>
+      );
+    case 'owned': {
+      const ownerText = `Owned by ${status.claim.nicknameAtClaim}`;
+      const dateText = formatClaimDate(status.claim);
+      return (
+        <RaisedPressable
+          aria-label={`Open ${title}. ${ownerText}, ${dateText}`}
+          colors={OWNED_SURFACE}
+          faceStyle={styles.ownedFace}
+          onPress={onOpen}
+        >
+          <Icon name="check-circle-fill" size={30} color={COLORS.right} />
+          <View style={styles.ownedText}>
+            <Text variant="label" color={COLORS.right}>
+              {ownerText}
+            </Text>
+            <Text variant="caption" color={COLORS.right}>
+              {dateText}
+            </Text>
+          </View>
+          <Icon name="caret-right-bold" size={20} color={COLORS.right} />
+        </RaisedPressable>
+      );
+    }
+  }
+}
+
+export function CertificateCard(props: CertificateCardProps): ReactElement {
+  return (
+    <Card role="group" aria-label={props.certificate.title} style={styles.card}>
+      <CertificateSummary certificate={props.certificate} />
+      <CardAction {...props} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, padding: SPACING.md },
+  ownedFace: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+  },
+  ownedText: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { CoinBalance } from '../../components/coin-balance';
+import { Header } from '../../components/header';
+import { Screen } from '../../components/screen';
+import { Text } from '../../components/text';
+import { useNavigate } from '../../components/use-navigate';
+import type { Certificate } from '../../content/content-schema';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectCertificateEntries } from '../../store/selectors/certificates';
+import { selectCoinBalance, selectNickname } from '../../store/selectors/profile';
+import { exchangeCertificate } from '../../store/thunks/certificates';
+import { CertificateCard } from './certificate-card';
+import { CollectionBanner } from './collection-banner';
+import { ExchangeSheet, type ExchangeOffer } from './exchange-sheet';
+
+/** Below this width in dp per unit of font scale, the title variant does not fit beside a 5-digit balance. */
+const MIN_WIDTH_FOR_LARGE_TITLE = 350;
+
+export function CertificatesScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigate = useNavigate();
+  const entries = useAppSelector(selectCertificateEntries);
+  const coinBalance = useAppSelector(selectCoinBalance);
+  const nickname = useAppSelector(selectNickname);
+  const { width, fontScale } = useWindowDimensions();
+  const [offer, setOffer] = useState<ExchangeOffer | null>(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function openCertificate({ id }: Certificate): void {
+    navigate.push(`/certificate/${id}`);
+  }
+
+  function openExchangeSheet(certificate: Certificate): void {
+    setOffer({ certificate, nickname, coinBalance });
+    setIsSheetVisible(true);
+  }
+
+  function confirmExchange(certificate: Certificate): void {
+    setIsSheetVisible(false);
+    const isExchanged = dispatch(exchangeCertificate(certificate));
+    if (isExchanged) openCertificate(certificate);
+  }
+
+  const header = (
+    <Header right={<CoinBalance coinBalance={coinBalance} />}>
+      <Text
+        role="heading"
+        variant={width / fontScale < MIN_WIDTH_FOR_LARGE_TITLE ? 'heading' : 'title'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        Certificates
+      </Text>
+    </Header>
+  );
+  return (
+    <>
+      <Screen hasTabBar header={header}>
+        <CollectionBanner entries={entries} />
+        {entries.map(({ certificate, status }) => (
+          <CertificateCard
+            key={certificate.id}
+            certificate={certificate}
+            status={status}
+            onExchange={() => openExchangeSheet(certificate)}
+            onOpen={() => openCertificate(certificate)}
+          />
+        ))}
+      </Screen>
+      {offer && (
+        <ExchangeSheet
+          offer={offer}
+          isVisible={isSheetVisible}
+          onConfirm={() => confirmExchange(offer.certificate)}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
+    </>
+  );
+}
