@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RichText } from '../components/rich-text';
+import { SpeechBubble } from '../components/speech-bubble';
 import { Teacher } from '../components/teacher';
-import { FONTS, SPACING } from '../components/theme';
+import { COLORS, FONTS, RADII, SPACING } from '../components/theme';
 import type { Clip } from './build-clip';
 import { getFitScale } from './canvas-layout';
 import type { ClipLayout } from './clip-layout';
 import { ClipStage } from './clip-stage';
 import { SceneView } from './scene-view';
-import { SpeechBubble } from './speech-bubble';
 import { StepBars } from './step-bars';
 import type { ClipPlayback } from './use-clip-playback';
 
@@ -44,7 +44,7 @@ export function ClipBody({ clip, playback, layout }: ClipBodyProps): ReactElemen
       />
       <View style={styles.narration}>
         <Teacher pose="talk" size={layout.teacherSize} isTalking={status === 'playing' && isInSpeech} />
-        <SpeechBubble style={styles.bubble}>
+        <SpeechBubble tailSide="left" style={styles.bubble}>
           <View style={styles.sentenceStack}>
             {clip.sentences.map((sentence, index) => (
               <View
@@ -63,8 +63,22 @@ export function ClipBody({ clip, playback, layout }: ClipBodyProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  narration: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  bubble: { flex: 1 },
+  narration: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+    paddingLeft: SPACING.xs,
+    borderRadius: RADII.sheet,
+    backgroundColor: COLORS.primaryTint,
+  },
+  bubble: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    marginBottom: 2,
+    paddingVertical: SPACING.xs,
+  },
   // All sentences overlap, so the bubble has the height of the longest one in every step.
   sentenceStack: { flexDirection: 'row', alignItems: 'center' },
   sentence: { width: '100%', marginRight: '-100%' },

@@ -14,9 +14,9 @@ import { getClipLayout } from './clip-layout';
 import { ClipTranscript } from './clip-transcript';
 import { KeepAwake } from './keep-awake';
 import { MutedBadge } from './muted-badge';
-import { PlayPauseButton } from './play-pause-button';
 import { isPlayRequested } from './playback-session';
 import type { NarratedTemplate } from './template-narration';
+import { getPlayPauseAction, REPLAY_ACTION } from './transport-actions';
 import { useClipPlayback } from './use-clip-playback';
 
 interface ClipPlayerProps extends Omit<ComponentProps<typeof Sheet>, 'headerRight' | 'children'> {
@@ -51,8 +51,8 @@ function ClipSheet({ template, steps, ...sheetProps }: ClipPlayerProps): ReactEl
   const controls = (
     <>
       {!soundOn && <MutedBadge />}
-      <PlayPauseButton isPlaying={isPlaying} onPress={playback.togglePlayback} />
-      <IconButton icon="arrow-counter-clockwise-bold" label="Replay" onPress={() => playback.playStep(0)} />
+      <IconButton {...getPlayPauseAction(isPlaying)} onPress={playback.togglePlayback} />
+      <IconButton {...REPLAY_ACTION} onPress={() => playback.playStep(0)} />
     </>
   );
   return (

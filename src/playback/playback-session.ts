@@ -78,7 +78,11 @@ export class PlaybackSession {
     if (!this.isActive) return;
     this.playhead = startSeek(targetSec, performance.now());
     if (this.isLoaded) this.player.currentTime = targetSec;
-    if (this.status === 'ended') this.play();
+    if (this.status === 'ended') {
+      // An Android player that has ended resumes by itself after a seek.
+      this.setStatus('paused');
+      this.player.pause();
+    }
   }
 
   close(): void {

@@ -1,0 +1,22 @@
+import type { ButtonAction } from '../../playback/transport-actions';
+import type { LessonPhase } from './lesson-controller';
+
+/** What the teacher says, and the button that answers her, in a phase that waits for the user. */
+export interface LessonPrompt {
+  title: string;
+  message: string;
+  action: ButtonAction;
+}
+
+export const PROMPTS_BY_PHASE: Partial<Record<LessonPhase, LessonPrompt>> = {
+  cue: {
+    title: 'Think about it first',
+    message: 'Take all the time you need.',
+    action: { label: 'Show me', icon: 'play-fill' },
+  },
+  ended: {
+    title: 'Lesson finished!',
+    message: 'Now it’s your turn.',
+    action: { label: 'Practise now', icon: 'puzzle-piece-fill' },
+  },
+};

@@ -1,0 +1,57 @@
+import { VideoView, type VideoPlayer } from 'expo-video';
+import { useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import type { BackdropArt } from '../../art/backdrops';
+import type { LessonLayout } from './lesson-layout';
+import { VideoPoster } from './lesson-scenery';
+
+interface LessonVideoProps {
+  player: VideoPlayer;
+  backdrop: BackdropArt;
+  layout: LessonLayout;
+  isPressable: boolean;
+  onPress: () => void;
+}
+
+export function LessonVideo({
+  player,
+  backdrop,
+  layout,
+  isPressable,
+  onPress,
+}: LessonVideoProps): ReactElement {
+  const [hasFirstFrame, setHasFirstFrame] = useState(false);
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label="Lesson video"
+        accessibilityHint="Pauses or plays the lesson"
+        disabled={!isPressable}
+        onPress={onPress}
+        style={[styles.frame, layout.video]}
+      >
+        <VideoView
+          player={player}
+          nativeControls={false}
+          // iOS would offer Live Text on a paused question.
+          allowsVideoFrameAnalysis={false}
+          // An Android SurfaceView does not fade with the screen transition.
+          surfaceType="textureView"
+          contentFit="fill"
+          playsInline
+          onFirstFrameRender={() => setHasFirstFrame(true)}
+          style={styles.video}
+        />
+      </Pressable>
+      {/* Android shows a black view until the first frame. */}
+      {!hasFirstFrame && <VideoPoster backdrop={backdrop} layout={layout} pose="wave" />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', pointerEvents: 'box-only' },
+  video: { width: '100%', height: '100%' },
+});
