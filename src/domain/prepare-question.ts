@@ -8,6 +8,7 @@ import type { Mistake, Question, Template } from './template';
 
 /** A question with every part evaluated, so that showing it cannot throw. `choices` is in display order. */
 export interface PreparedQuestion extends Question {
+  template: Template;
   mistakes: Mistake[];
   hint: Step[];
   explanation: Step[];
@@ -33,6 +34,7 @@ export function prepareQuestion(
 
   return {
     ...question,
+    template,
     choices: choices && sortBy(choices, [({ id }) => displayedIds.indexOf(id)]),
     mistakes: question.listMistakes(),
     hint: question.buildHint(),

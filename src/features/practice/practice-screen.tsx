@@ -1,0 +1,46 @@
+import { Redirect, useNavigation } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useNavigate } from '../../components/use-navigate';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectActiveSet } from '../../store/selectors/practice';
+import { setExited } from '../../store/slices/practice';
+import { DoubleTapGuard } from '../shell/double-tap-guard';
+import { QuestionScreen } from './question-screen';
+import { SummaryScreen } from './summary/summary-screen';
+
+/** Shows the active set's current phase: a question, its result, or the summary. */
+export function PracticeScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigate = useNavigate();
+  const navigation = useNavigation();
+  const set = useAppSelector(selectActiveSet);
+
+  // Only removal of the route is a deliberate exit. Android also unmounts the screen when it destroys the app.
+  useEffect(() => {
+    const unsubscribe = navigation.addListener('removed', () => dispatch(setExited()));
+    // The event follows the effect cleanup.
+    return () => queueMicrotask(unsubscribe);
+  }, [navigation, dispatch]);
+
+  if (!set) return <Redirect href="/" />;
+
+  const stored = set.questions[set.questionIndex];
+  const questionKey = `${set.id}/${set.questionIndex}`;
+  const exitToTopic = (): void => navigate.dismissTo(`/topic/${set.scope.topicId}`);
+  return (
+    <View style={styles.screen}>
+      {stored ? (
+        <QuestionScreen key={questionKey} set={set} stored={stored} onExit={exitToTopic} />
+      ) : (
+        <SummaryScreen set={set} onExit={exitToTopic} />
+      )}
+      <DoubleTapGuard viewKey={`${questionKey}/${stored?.result ? 'graded' : 'ungraded'}`} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MotiView } from '../../components/moti-view';
+import { COLORS, RADII, SPACING } from '../../components/theme';
+import type { PracticeSet } from '../../domain/records';
+import { MARK_TRANSITION, ResultMark } from './result-mark';
+
+export function formatSetPosition({ questionIndex, questions }: PracticeSet): string {
+  return `Question ${questionIndex + 1} of ${questions.length}`;
+}
+
+export function ProgressPills({ set }: { set: PracticeSet }): ReactElement {
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={formatSetPosition(set)}
+      aria-valuemin={0}
+      aria-valuemax={set.questions.length}
+      aria-valuenow={set.questionIndex + 1}
+      style={styles.row}
+    >
+      {set.questions.map(({ result }, index) => (
+        <View key={index} style={[styles.pill, index === set.questionIndex && !result && styles.current]}>
+          {result && (
+            <MotiView
+              from={{ scale: index === set.questionIndex ? 0.4 : 1 }}
+              animate={{ scale: 1 }}
+              transition={MARK_TRANSITION}
+            >
+              <ResultMark correct={result.correct} iconSize={13} style={styles.mark} />
+            </MotiView>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: 2 },
+  pill: { flex: 1, height: 20, borderRadius: RADII.round, backgroundColor: COLORS.border },
+  current: { backgroundColor: COLORS.primary },
+  mark: { height: 20 },
+});

@@ -1,0 +1,110 @@
+import { sumBy } from 'es-toolkit';
+
+import { BORDER_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../../../components/theme';
+import type { Question } from '../../../domain/template';
+import { getCanvasLayout, getFitScale } from '../../../playback/canvas-layout';
+import { getBounds } from '../../../scene/geometry';
+import { estimateTextHeight } from '../text-metrics';
+import type { Viewport } from '../viewport';
+import { CHOICE_GAP, getChoiceLayout } from './choice-layout';
+
+/** The header, and the padding below the input. */
+const FRAME_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.sm + SPACING.md;
+const READ_BUTTON_SPACE = MIN_TOUCH_SIZE + SPACING.sm;
+/** Padding and bullet beside a clue. */
+const CLUE_INSET = 44;
+/** The text shrinks before a picture goes below this scale. */
+const PREFERRED_PICTURE_SCALE = 0.9;
+/** The card scrolls before a picture goes below this scale. */
+const MIN_PICTURE_SCALE = 0.66;
+
+type QuestionContent = Pick<Question, 'text' | 'clues' | 'picture' | 'choices'>;
+type PadLayout = 'regular' | 'compact';
+
+export interface QuestionLayout {
+  fontSize: number;
+  clueFontSize: number;
+  padLayout: PadLayout;
+  /** Height of a key, and of the row that holds the Hint button. */
+  controlHeight: number;
+  cardPadding: number;
+}
+
+function createLayout(
+  fontSize: number,
+  padLayout: PadLayout,
+  controlHeight: number,
+  cardPadding: number,
+): QuestionLayout {
+  return { fontSize, clueFontSize: Math.max(16, fontSize - 3), padLayout, controlHeight, cardPadding };
+}
+
+// Each list is ordered from the largest layout to the smallest.
+const SHORT_LAYOUTS = [22, 20, 18, 17].map((fontSize) =>
+  createLayout(fontSize, 'compact', MIN_TOUCH_SIZE, SPACING.md),
+);
+const PHONE_LAYOUTS = [
+  createLayout(24, 'regular', 60, SPACING.lg),
+  createLayout(22, 'regular', 58, SPACING.lg),
+  createLayout(20, 'regular', 50, SPACING.lg),
+  ...[22, 20, 18].map((fontSize) => createLayout(fontSize, 'compact', 56, SPACING.lg)),
+];
+const TABLET_LAYOUTS = [
+  createLayout(32, 'regular', 72, SPACING.xl),
+  createLayout(26, 'regular', 60, SPACING.xl),
+  createLayout(26, 'compact', 68, SPACING.xl),
+];
+
+function listLayouts({ isShort, isTablet }: Viewport): QuestionLayout[] {
+  if (isShort) return SHORT_LAYOUTS;
+  return isTablet ? TABLET_LAYOUTS : PHONE_LAYOUTS;
+}
+
+function getPictureHeight({ picture }: QuestionContent, viewport: Viewport, phoneScale: number): number {
+  if (!picture) return 0;
+  const bounds = getBounds(picture.shapes);
+  const maxScale = viewport.isTablet ? 1.4 * phoneScale : phoneScale;
+  const scale = getFitScale(bounds, { ...viewport.pictureLimits, maxHeight: Infinity, maxScale });
+  return getCanvasLayout(bounds, scale).height;
+}
+
+export function getMinPictureHeight(question: QuestionContent, viewport: Viewport): number {
+  return getPictureHeight(question, viewport, MIN_PICTURE_SCALE);
+}
+
+function estimateCardHeight(question: QuestionContent, viewport: Viewport, layout: QuestionLayout): number {
+  const { isShort, fontScale } = viewport;
+  const innerWidth = viewport.contentWidth - 2 * (layout.cardPadding + BORDER_WIDTH);
+  // The read button is beside the text on a short screen, and below the picture otherwise.
+  const textWidth = isShort ? innerWidth - READ_BUTTON_SPACE : innerWidth;
+  const toolbarHeight = isShort ? 0 : READ_BUTTON_SPACE;
+  const textHeight = estimateTextHeight(question.text, layout.fontSize * fontScale, textWidth);
+  const cluesHeight = sumBy(
+    question.clues,
+    (clue) => estimateTextHeight(clue, layout.clueFontSize * fontScale, innerWidth - CLUE_INSET) + SPACING.md,
+  );
+  const pictureHeight = getPictureHeight(question, viewport, PREFERRED_PICTURE_SCALE);
+  return 2 * layout.cardPadding + textHeight + cluesHeight + SPACING.sm + pictureHeight + toolbarHeight;
+}
+
+function getInputHeight({ choices }: QuestionContent, viewport: Viewport, layout: QuestionLayout): number {
+  const rowHeight = layout.controlHeight + SPACING.sm;
+  if (!choices) return rowHeight + (layout.padLayout === 'regular' ? 4 : 2) * rowHeight;
+  const { rowCount, cellHeight } = getChoiceLayout(choices, viewport);
+  return rowHeight + rowCount * (cellHeight + CHOICE_GAP);
+}
+
+/**
+ * Returns the largest layout in which the question, its picture and the input fit together, or else the
+ * smallest. It works from estimates so that the first frame is final; the picture absorbs their error.
+ */
+export function getQuestionLayout(question: QuestionContent, viewport: Viewport): QuestionLayout {
+  function isFitting(layout: QuestionLayout): boolean {
+    const contentHeight =
+      estimateCardHeight(question, viewport, layout) + getInputHeight(question, viewport, layout);
+    return FRAME_HEIGHT + contentHeight <= viewport.height;
+  }
+  return listLayouts(viewport).reduce((layout, smallerLayout) =>
+    isFitting(layout) ? layout : smallerLayout,
+  );
+}

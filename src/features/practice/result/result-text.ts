@@ -1,0 +1,48 @@
+import { EMPTY_ANSWER } from '../../../domain/grading';
+import type { PreparedQuestion } from '../../../domain/prepare-question';
+import type { QuestionResult } from '../../../domain/records';
+import type { Choice, Question } from '../../../domain/template';
+
+const DEFAULT_PRAISE = 'Great thinking!';
+/** Indexed by the question's position in the set. */
+const PRAISES = [
+  'You worked it out!',
+  'That was clever thinking.',
+  'You solved it by yourself!',
+  'Nice, careful work.',
+  'What a strong finish!',
+];
+
+export interface ResultText {
+  title: string;
+  message: string;
+  /** The feedback for a known mistake, which has narration. Empty otherwise. */
+  spokenTexts: string[];
+}
+
+/** Returns the choice whose id is `answer`, or a text choice that stands for a number. */
+export function getAnswerDisplay({ choices }: Pick<Question, 'choices'>, answer: string): Choice {
+  return choices?.find(({ id }) => id === answer) ?? { id: answer, label: answer };
+}
+
+export function getResultText(
+  question: PreparedQuestion,
+  { correct, givenAnswer }: QuestionResult,
+  { hintUsed, questionIndex }: { hintUsed: boolean; questionIndex: number },
+): ResultText {
+  if (correct) {
+    const message = hintUsed ? 'You used the hint well.' : (PRAISES[questionIndex] ?? DEFAULT_PRAISE);
+    return { title: 'Correct!', message, spokenTexts: [] };
+  }
+  if (givenAnswer === EMPTY_ANSWER) {
+    return { title: "That's okay", message: "Let's work it out together.", spokenTexts: [] };
+  }
+  const { label, shapes } = getAnswerDisplay(question, givenAnswer);
+  const feedback = question.mistakes.find(({ answer }) => answer === givenAnswer)?.feedback;
+  const advice = feedback ?? "Let's see how it works.";
+  return {
+    title: 'Not quite',
+    message: shapes ? advice : `You said ${label.replace(/\.$/, '')}. ${advice}`,
+    spokenTexts: feedback ? [feedback] : [],
+  };
+}

@@ -1,0 +1,76 @@
+import { useEffect, useEffectEvent, type ReactElement, type Ref } from 'react';
+import { StyleSheet, type View } from 'react-native';
+
+import { useFeedback } from '../../../components/feedback';
+import { MediaFailure } from '../../../components/media-failure';
+import { MotiView } from '../../../components/moti-view';
+import { RADII, SPACING } from '../../../components/theme';
+import { useAnnouncement } from '../../../components/use-announcement';
+import type { PreparedQuestion } from '../../../domain/prepare-question';
+import type { QuestionResult } from '../../../domain/records';
+import { stripMarks } from '../../../scene/rich-text';
+import { ScrollArea } from '../scroll-area';
+import { useInitialSpeech } from '../use-initial-speech';
+import { useViewport } from '../use-viewport';
+import { QuestionRecap } from './question-recap';
+import { ResultActions } from './result-actions';
+import { ResultBanner } from './result-banner';
+import { getAnswerDisplay, type ResultText } from './result-text';
+import { SolutionCard } from './solution-card';
+
+interface ResultViewProps {
+  question: PreparedQuestion;
+  result: QuestionResult;
+  text: ResultText;
+  /** False when the result was restored from storage. It then plays no sound. */
+  isNewResult: boolean;
+  rewardRef: Ref<View>;
+  onOpenExplanation: () => void;
+}
+
+export function ResultView({
+  question,
+  result,
+  text,
+  isNewResult,
+  rewardRef,
+  onOpenExplanation,
+}: ResultViewProps): ReactElement {
+  const { gap } = useViewport();
+  const speech = useInitialSpeech(question.template, isNewResult ? text.spokenTexts : []);
+  const playFeedback = useFeedback();
+  const playResultFeedback = useEffectEvent(() => {
+    if (isNewResult) playFeedback(result.correct ? 'right' : 'wrong');
+  });
+  useEffect(() => playResultFeedback(), []);
+
+  const outcome = result.correct
+    ? `You earned ${result.coins} coins.`
+    : `The answer is ${getAnswerDisplay(question, question.answer).label}.`;
+  useAnnouncement(stripMarks([text.title, text.message, outcome].join('\n')));
+
+  return (
+    <>
+      <MotiView
+        from={{ opacity: 0.3, translateY: SPACING.sm }}
+        animate={{ opacity: 1, translateY: 0 }}
+        transition={{ type: 'timing', duration: 180 }}
+        style={styles.content}
+      >
+        <ScrollArea contentStyle={{ gap }}>
+          <ResultBanner result={result} text={text} speech={speech} rewardRef={rewardRef} />
+          {speech.hasFailed && (
+            <MediaFailure layout="inline" onRetry={() => speech.speakTexts(text.spokenTexts)} />
+          )}
+          <SolutionCard question={question} givenAnswer={result.givenAnswer} />
+          <QuestionRecap question={question} />
+        </ScrollArea>
+      </MotiView>
+      <ResultActions correct={result.correct} onOpenExplanation={onOpenExplanation} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, borderRadius: RADII.card, overflow: 'hidden' },
+});
