@@ -1,10 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { MAX_NICKNAME_LENGTH, type NicknameError } from '../domain/nickname';
 import { Icon } from './icon';
 import { Text } from './text';
 import { BORDER_WIDTH, COLORS, FONTS, RADII, SPACING } from './theme';
 import { useAnnouncement } from './use-announcement';
+
+export const NICKNAME_ERROR_MESSAGES: Record<NicknameError, string> = {
+  blank: 'Enter a nickname',
+  'too-long': `Use ${MAX_NICKNAME_LENGTH} characters or fewer`,
+};
 
 interface NicknameFieldProps {
   value: string;

@@ -2,10 +2,9 @@ import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_STAR_COUNT } from '../domain/mastery';
 import { Icon } from './icon';
 import { COLORS } from './theme';
-
-export const MAX_STAR_COUNT = 3;
 
 export function formatStarCount(starCount: number, maxStarCount = MAX_STAR_COUNT): string {
   return `${starCount} of ${maxStarCount} stars`;

@@ -1,0 +1,6 @@
+import 'expo-router/testing-library';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
