@@ -6,8 +6,10 @@ import type { Point } from '../scene/shape';
 import { BlinkingEyes, TalkingMouth, TeacherLayerImage } from './teacher-layers';
 import { OscillatingLayer, useCyclePhase } from './teacher-motion';
 
-const SWAY_PERIOD_MS = 3200;
+// The cycle counts are finite, so that a teacher on a covered screen stops updating styles on every frame.
+const TAIL_SWAY = { periodMs: 2400, cycleCount: 6 };
 const GESTURE = { periodMs: 560, cycleCount: 4 };
+const SPEECH_PERIOD_MS = 2000;
 const JUMP_HEIGHT_UNITS = 16;
 
 interface TeacherProps {
@@ -24,9 +26,10 @@ export function Teacher({ pose, size, isTalking = false }: TeacherProps): ReactE
   const scale = size / TEACHER_SIZE.width;
   const jumpHeight = pose === 'cheer' ? JUMP_HEIGHT_UNITS * scale : 0;
 
-  const swayPhase = useCyclePhase({ periodMs: SWAY_PERIOD_MS, isRunning: isAnimated });
+  const tailPhase = useCyclePhase({ ...TAIL_SWAY, isRunning: isAnimated });
+  const speechPhase = useCyclePhase({ periodMs: SPEECH_PERIOD_MS, isRunning: isAnimated && isTalking });
   const gesturePhase = useCyclePhase({ ...GESTURE, isRunning: isAnimated && isGesturing });
-  const armPhase = isGesturing ? gesturePhase : swayPhase;
+  const armPhase = isGesturing ? gesturePhase : speechPhase;
   const armAmplitudeDeg = isGesturing ? 12 : 3;
   const jumpStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -jumpHeight * Math.sin(gesturePhase.get() * Math.PI) }],
@@ -41,11 +44,11 @@ export function Teacher({ pose, size, isTalking = false }: TeacherProps): ReactE
       aria-hidden
       style={[{ width: size, height: TEACHER_SIZE.height * scale, pointerEvents: 'none' }, jumpStyle]}
     >
-      <OscillatingLayer phase={swayPhase} amplitudeDeg={5} pivot={getPivot('tail')}>
+      <OscillatingLayer phase={tailPhase} amplitudeDeg={5} pivot={getPivot('tail')}>
         <TeacherLayerImage layerId="tail" pose={pose} />
       </OscillatingLayer>
       <TeacherLayerImage layerId="body" pose={pose} />
-      <OscillatingLayer phase={swayPhase} amplitudeDeg={-2} pivot={getPivot('head')}>
+      <OscillatingLayer phase={speechPhase} amplitudeDeg={-2} pivot={getPivot('head')}>
         <TeacherLayerImage layerId="head" pose={pose} />
         {isAnimated ? <BlinkingEyes pose={pose} /> : <TeacherLayerImage layerId="eyes" pose={pose} />}
         {isAnimated && isTalking ? (

@@ -1,5 +1,5 @@
 import { WHITE } from '../../scene/palette';
-import { traceCircle, traceEllipse, traceRect, traceRepeated, traceScallopedCircle } from '../path-data';
+import { traceCircle, traceEllipse, traceRepeated, traceScallopedCircle } from '../path-data';
 import { drawGroup, drawPath, drawRoundedPath, drawStroke, type Placement } from '../svg';
 import type { BackdropDefinition } from './backdrop-definition';
 import { drawButterfly, drawFlower, drawMushroom, drawTerrain, traceCloud, traceGrassTuft } from './nature';

@@ -1,6 +1,6 @@
 import { INK, WHITE } from '../../scene/palette';
 import { traceCircle, traceGear, traceRect, traceRepeated, traceStar } from '../path-data';
-import { drawGroup, drawPath, drawRoundedPath, drawStroke, type Placement } from '../svg';
+import { drawGroup, drawPath, drawStroke, type Placement } from '../svg';
 import type { BackdropDefinition } from './backdrop-definition';
 import { drawTerrain, traceCloud } from './nature';
 
