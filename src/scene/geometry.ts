@@ -64,3 +64,12 @@ function listCorners(shape: Shape): Point[] {
 export function getBounds(shapes: readonly Shape[]): Bounds {
   return getPointBounds(shapes.flatMap(listCorners));
 }
+
+export function doBoundsOverlap(first: Bounds, second: Bounds): boolean {
+  return (
+    first.left < second.right &&
+    second.left < first.right &&
+    first.top < second.bottom &&
+    second.top < first.bottom
+  );
+}

@@ -15,7 +15,7 @@ export interface Keyframe {
 
 const OVERSHOOT = 1.7;
 
-function applyEasing(easing: Keyframe['easing'], fraction: number): number {
+export function applyEasing(easing: Keyframe['easing'], fraction: number): number {
   'worklet';
   const remainder = 1 - fraction;
   if (easing === 'out') return 1 - remainder ** 3;

@@ -2,6 +2,7 @@ import { getBounds, getCenter, getHeight, getWidth } from './geometry';
 import type { Motion, Point, Shape } from './shape';
 
 const DEFAULT_GAP = 14;
+export const DIMMED_OPACITY = 0.3;
 
 export function translateShapes(shapes: readonly Shape[], { x = 0, y = 0 }: Partial<Point>): Shape[] {
   return shapes.map((shape) => ({ ...shape, x: shape.x + x, y: shape.y + y }));
@@ -59,4 +60,16 @@ export function applyMotion(shapes: readonly Shape[], motion: Motion): Shape[] {
 /** Animates the shapes one by one, in array order. */
 export function sequenceShapes(shapes: readonly Shape[], motion: Motion = {}): Shape[] {
   return shapes.map((shape, sequenceIndex) => ({ ...shape, ...motion, sequenceIndex }));
+}
+
+/** Returns the shape with this id. Throws when there is none. */
+export function getShape(shapes: readonly Shape[], id: string): Shape {
+  const shape = shapes.find((candidate) => candidate.id === id);
+  if (!shape) throw new Error(`No shape has id "${id}"`);
+  return shape;
+}
+
+/** Fades shapes into the background, so that the others stand out. */
+export function dimShapes(shapes: readonly Shape[]): Shape[] {
+  return shapes.map((shape) => ({ ...shape, opacity: DIMMED_OPACITY }));
 }

@@ -1,0 +1,62 @@
+import { range } from 'es-toolkit';
+
+import { describeSolvers } from '../../../../test/describe-solvers';
+import { templates } from './templates';
+
+// A line is the list of its animals' front ranks.
+const ALL_LINES = range(1, 50).map((length) => range(1, length + 1));
+
+function listBetween(line, first, second) {
+  return line.filter((animal) => animal > Math.min(first, second) && animal < Math.max(first, second));
+}
+
+function listLineLengths(matchesClues) {
+  return ALL_LINES.filter(matchesClues).map((line) => line.length);
+}
+
+function swapWithNeighbour(runners, direction) {
+  const index = runners.indexOf('Tiger');
+  runners[index] = runners[index + direction];
+  runners[index + direction] = 'Tiger';
+}
+
+describeSolvers(templates, {
+  'total-from-neighbours': ({ numbers: [aheadCount, behindCount] }) =>
+    listLineLengths((line) =>
+      line.some(
+        (lion) =>
+          listBetween(line, 0, lion).length === aheadCount &&
+          listBetween(line, lion, Infinity).length === behindCount,
+      ),
+    ),
+
+  'total-from-both-ends': ({ numbers: [frontRank, backRank] }) =>
+    listLineLengths((line) => line.at(-backRank) === frontRank),
+
+  'rank-from-other-end': ({ numbers: [total, frontRank] }) => [range(total, 0, -1).indexOf(frontRank) + 1],
+
+  'count-between-ranks': ({ numbers: [pigRank, catRank] }) => [
+    listBetween(range(1, 50), pigRank, catRank).length,
+  ],
+
+  'total-from-middle': ({ numbers: [rank] }) =>
+    listLineLengths((line) => listBetween(line, 0, rank).length === listBetween(line, rank, Infinity).length),
+
+  'rank-after-overtaking': ({ numbers: [startRank, gainCount, lossCount] }) => {
+    const runners = range(1, 20).map((rank) => (rank === startRank ? 'Tiger' : 'other'));
+    range(gainCount).forEach(() => swapWithNeighbour(runners, -1));
+    range(lossCount).forEach(() => swapWithNeighbour(runners, 1));
+    return [runners.indexOf('Tiger') + 1];
+  },
+
+  'total-from-two-ranks': ({ numbers: [bear, backRank, betweenCount] }) =>
+    listLineLengths((line) => {
+      const mouse = line.at(-backRank);
+      return mouse > bear && listBetween(line, bear, mouse).length === betweenCount;
+    }),
+
+  'count-between-crossed-ranks': ({ numbers: [total, koala, backRank] }) => {
+    const line = range(1, total + 1);
+    return [listBetween(line, koala, line.at(-backRank)).length];
+  },
+});

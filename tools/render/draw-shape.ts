@@ -1,0 +1,80 @@
+import { Path2D, type SKRSContext2D } from '@napi-rs/canvas';
+import { svgPathProperties } from 'svg-path-properties';
+
+import { getHeight, getRestingState, getWidth } from '../../src/scene';
+import type { LabelDrawing, PathDrawing, Shape, ShapeState } from '../../src/scene';
+import type { SpriteImages } from './images';
+import { getCanvasFont } from './label-font';
+
+export interface Surface {
+  context: SKRSContext2D;
+  spriteImages: SpriteImages;
+}
+
+function drawPath(context: SKRSContext2D, drawing: PathDrawing, strokeProgress: number): void {
+  const { data, fill, stroke, strokeWidth = 0, isDashed } = drawing;
+  const path = new Path2D(data);
+  const opacity = context.globalAlpha;
+  context.globalAlpha = opacity * strokeProgress;
+  if (fill) {
+    context.fillStyle = fill;
+    context.fill(path);
+  }
+  if (!stroke) return;
+  if (isDashed) {
+    context.setLineDash([2 * strokeWidth, 2.5 * strokeWidth]);
+  } else if (strokeProgress < 1) {
+    const length = new svgPathProperties(data).getTotalLength();
+    context.globalAlpha = opacity;
+    context.setLineDash([length * strokeProgress, length]);
+  }
+  context.strokeStyle = stroke;
+  context.lineWidth = strokeWidth;
+  context.lineCap = 'round';
+  context.lineJoin = 'round';
+  context.stroke(path);
+}
+
+function drawLabel(context: SKRSContext2D, { runs, fontSize }: LabelDrawing): void {
+  context.font = getCanvasFont(fontSize);
+  for (const run of runs) {
+    context.fillStyle = run.color;
+    context.fillText(run.text, run.x, run.y);
+  }
+}
+
+export function drawShape(surface: Surface, shape: Shape, state: ShapeState = getRestingState(shape)): void {
+  const { context, spriteImages } = surface;
+  const { drawing, localBounds, origin } = shape;
+  if (state.opacity * state.strokeProgress * state.scaleX * state.scaleY === 0) return;
+  context.save();
+  context.translate(state.x, state.y);
+  context.rotate((state.rotation * Math.PI) / 180);
+  context.scale(state.scaleX, state.scaleY);
+  context.translate(-origin.x, -origin.y);
+  context.globalAlpha *= drawing.kind === 'path' ? state.opacity : state.opacity * state.strokeProgress;
+  switch (drawing.kind) {
+    case 'path':
+      drawPath(context, drawing, state.strokeProgress);
+      break;
+    case 'label':
+      drawLabel(context, drawing);
+      break;
+    case 'sprite': {
+      const image = spriteImages.get(drawing.name);
+      if (!image) throw new Error(`spriteImages has no entry for "${drawing.name}"`);
+      context.imageSmoothingQuality = 'medium';
+      context.drawImage(
+        image,
+        localBounds.left,
+        localBounds.top,
+        getWidth(localBounds),
+        getHeight(localBounds),
+      );
+      break;
+    }
+    case 'group':
+      for (const child of drawing.children) drawShape(surface, child);
+  }
+  context.restore();
+}
