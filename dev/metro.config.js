@@ -1,3 +1,6 @@
+// The dev server calls Promise.withResolvers on each rebuild, and Node 20 does not implement it.
+require('core-js/stable/promise/with-resolvers');
+
 const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
