@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { loadCurrentQuestion, WRONG_NUMBER } from '../../../test/fixtures/practice-actions';
+import { listNarratedTexts } from '../../../test/fixtures/silent-narration';
+import { advanceTimers } from '../../../test/render-app';
+import { pressButton, renderPractice, submitChoice, submitDigits } from '../../../test/render-practice';
+import { playHaptic } from '../../components/haptics';
+import { submitAnswer } from '../../store/thunks/practice';
+
+jest.mock('expo-crypto', () => jest.requireActual('../../../test/fixtures/seeded-crypto'));
+jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
+jest.mock('../../../assets/content.json', () => ({
+  ...jest.requireActual('../../../test/fixtures/content-file'),
+}));
+jest.mock('../../playback/template-narration', () =>
+  jest.requireActual('../../../test/fixtures/silent-narration'),
+);
+jest.mock('../../components/haptics');
+
+function listFeedbackEvents() {
+  return jest
+    .mocked(playHaptic)
+    .mock.calls.flat()
+    .filter((event) => event !== 'tap');
+}
+
+describe('a correct answer', () => {
+  it.each([
+    { buttonNames: [], coins: 10 },
+    { buttonNames: ['Read to me'], coins: 10 },
+    { buttonNames: ['Hint', 'Let me try'], coins: 5 },
+  ])('adds $coins coins after pressing $buttonNames', async ({ buttonNames, coins }) => {
+    const { store } = await renderPractice('sums');
+    for (const name of buttonNames) await pressButton(name);
+    await submitDigits(loadCurrentQuestion(store).answer);
+    await advanceTimers(2000);
+    expect(screen.getByRole('img', { name: `${coins} coins earned` })).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: /Balance/ })).toHaveTextContent(String(coins));
+  });
+
+  it('plays the right feedback and then the coin feedback', async () => {
+    await renderPractice('words');
+    await submitChoice('Even');
+    await advanceTimers(2000);
+    expect(listFeedbackEvents()).toEqual(['right', 'coin']);
+  });
+});
+
+describe('a wrong answer', () => {
+  it('shows the correct answer, the solution and the question', async () => {
+    const { store } = await renderPractice('sums');
+    const { answer, text, explanation } = loadCurrentQuestion(store);
+    await submitDigits(WRONG_NUMBER);
+    expect(screen.getByLabelText(`The answer is ${answer}`)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Solution')).toHaveTextContent(
+      `1${explanation[0].text}2${explanation[1].text}`,
+    );
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  it('announces the result to screen readers', async () => {
+    await renderPractice('words');
+    await submitChoice('Odd');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^Not quite.*The answer is Even\.$/s),
+    );
+  });
+
+  it('shows and narrates a known mistake', async () => {
+    const { store } = await renderPractice('sums');
+    const [mistake] = loadCurrentQuestion(store).mistakes;
+    await submitDigits(mistake.answer);
+    expect(screen.getByText(`You said ${mistake.answer}. That takes away.`)).toBeOnTheScreen();
+    expect(listNarratedTexts()).toEqual(['That takes away.']);
+  });
+
+  it('shows the picked picture beside the correct one', async () => {
+    await renderPractice('pictures');
+    await submitChoice('A pink square');
+    expect(screen.getByRole('img', { name: 'A pink square' })).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: 'A blue circle' })).toBeOnTheScreen();
+  });
+});
+
+it('shows the answer after "I don\'t know"', async () => {
+  await renderPractice('words');
+  for (const name of ['Hint', 'Let me try', "I don't know"]) await pressButton(name);
+  expect(screen.getByRole('heading', { name: "That's okay" })).toBeOnTheScreen();
+  expect(screen.getByLabelText('The answer is Even')).toBeOnTheScreen();
+});
+
+it('narrates the explanation on "Watch explanation"', async () => {
+  await renderPractice('words');
+  await submitChoice('Odd');
+  await pressButton('Watch explanation');
+  expect(listNarratedTexts()).toEqual(['A double is even.']);
+});
+
+it('relaunches into the result without feedback or narration', async () => {
+  await renderPractice('pictures', { arrangeStore: (store) => store.dispatch(submitAnswer('square')) });
+  expect(screen.getByRole('heading', { name: 'Not quite' })).toBeOnTheScreen();
+  expect([...listFeedbackEvents(), ...listNarratedTexts()]).toEqual([]);
+});

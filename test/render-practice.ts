@@ -1,0 +1,37 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createAppStore, type AppStore } from '../src/store/store';
+import { openTopicSet } from '../src/store/thunks/practice';
+import { advanceTimers, createTestServices, renderApp } from './render-app';
+
+interface PracticeOptions {
+  state?: Parameters<typeof createTestServices>[0];
+  /** Runs after the set has started and before the launch. */
+  arrangeStore?: (store: AppStore) => void;
+}
+
+/** Stores an active set of a fixture topic, then launches the app from that storage. */
+export async function renderPractice(topicId: string, { state, arrangeStore }: PracticeOptions = {}) {
+  const services = createTestServices(state);
+  const store = createAppStore(services);
+  store.dispatch(openTopicSet(topicId));
+  arrangeStore?.(store);
+  jest.clearAllMocks();
+  const app = await renderApp('/', { services });
+  await advanceTimers(300);
+  return app;
+}
+
+export async function pressButton(name: string | RegExp) {
+  await fireEvent.press(screen.getByRole('button', { name }));
+}
+
+export async function submitDigits(digits: string) {
+  for (const digit of digits) await pressButton(digit);
+  await pressButton('Submit');
+}
+
+export async function submitChoice(name: string) {
+  await fireEvent.press(screen.getByRole('radio', { name }));
+  await pressButton('Submit');
+}
