@@ -4,7 +4,7 @@ const LINE_HEIGHT_RATIO = 1.25;
 const PADDING_FRACTIONS = { horizontal: 0.055, vertical: 0.04 } as const;
 /** A caption of 16 words wraps into at most this many lines of CAPTION_WIDTH_EM. */
 const CAPTION_LINE_COUNT = 4;
-const CAPTION_WIDTH_EM = 11.5;
+const CAPTION_WIDTH_EM = 12;
 const TITLE_WIDTH_EM = 9.6;
 const MESSAGE_WIDTH_EM = 13.5;
 const MAX_FONT_SIZES = { caption: 32, title: 38, message: 24 } as const;

@@ -45,7 +45,7 @@ export class LessonController {
   open({ positionSec, cue }: LessonPosition): void {
     void this.session.open(() => waitUntilReady(this.player));
     if (cue) this.pauseAtCue(cue);
-    else this.previewPosition(positionSec);
+    else if (positionSec > 0) this.previewPosition(positionSec);
   }
 
   play(): void {

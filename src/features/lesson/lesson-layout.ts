@@ -1,4 +1,4 @@
-import { getWidth, LESSON_FRAME, OVERLAY_BOUNDS, TEACHER_BOUNDS } from '../../scene';
+import { LESSON_FRAME, OVERLAY_BOUNDS, TEACHER_BOUNDS } from '../../scene';
 
 const MIN_HEADER_HEIGHT = 56;
 const MIN_PANEL_HEIGHTS = { 'two-rows': 140, 'one-row': 64 } as const;
@@ -80,10 +80,11 @@ export function getLessonLayout({ width, height, insets }: Viewport): LessonLayo
     width: video.width - 2 * margin,
     height: TEACHER_BOUNDS.top * scale,
   };
+  const columnLeft = video.left + (OVERLAY_BOUNDS.left + BUBBLE_MARGIN_UNITS) * scale;
   const column = {
-    left: video.left + (OVERLAY_BOUNDS.left + BUBBLE_MARGIN_UNITS) * scale,
+    left: columnLeft,
     top: video.top + OVERLAY_BOUNDS.top * scale,
-    width: (getWidth(OVERLAY_BOUNDS) - BUBBLE_MARGIN_UNITS) * scale - margin,
+    width: Math.min(video.left + video.width, width - margin) - columnLeft,
   };
 
   if (mode === 'overlay') {

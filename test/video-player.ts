@@ -1,0 +1,37 @@
+import { act } from '@testing-library/react-native';
+import { createVideoPlayer } from 'expo-video';
+import { AppState, type AppStateStatus } from 'react-native';
+
+/** Drives expo-video's mock. Call it before rendering. Events go to the player of the latest playback session. */
+export function spyOnPlayback() {
+  const addPlayerListener = jest
+    .spyOn(Object.getPrototypeOf(createVideoPlayer(null)), 'addListener')
+    .mockClear();
+  const appStateListeners = new Set<(appState: AppStateStatus) => void>();
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_eventName, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+
+  /** Returns the player of each session, in order. */
+  function listPlayers() {
+    const { calls, contexts } = addPlayerListener.mock;
+    return contexts.filter((_player, callIndex) => calls[callIndex][0] === 'timeUpdate');
+  }
+
+  function getPlayer() {
+    return listPlayers().at(-1);
+  }
+
+  return {
+    listPlayers,
+    getPlayer,
+    emitTimeUpdates: (...timesSec: number[]) =>
+      act(() => timesSec.forEach((currentTime) => getPlayer().emit('timeUpdate', { currentTime }))),
+    emitEnd: () => act(() => getPlayer().emit('playToEnd')),
+    emitError: () =>
+      act(() => getPlayer().emit('statusChange', { status: 'error', error: { message: 'Invalid data' } })),
+    emitAppState: (appState: AppStateStatus) =>
+      act(() => appStateListeners.forEach((listener) => listener(appState))),
+  };
+}
