@@ -34,8 +34,11 @@ export function FeedbackProvider({
   };
 
   function playFeedback(event: FeedbackEvent): void {
-    void playHaptic(event);
-    if (soundOn) void channelsByEvent[event].playSound(SOUND_EFFECTS[event]);
+    const effects = [playHaptic(event)];
+    if (soundOn) effects.push(channelsByEvent[event].playSound(SOUND_EFFECTS[event]));
+    Promise.all(effects).catch((error: unknown) => {
+      console.warn(`Failed to play the feedback for event "${event}": ${String(error)}`);
+    });
   }
 
   return (

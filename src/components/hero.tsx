@@ -14,12 +14,12 @@ const HEADER_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.sm;
 
 type HeroProps = PropsWithChildren<{ backdropId: BackdropId }>;
 
-/** The first item of a scroll view: a full-width backdrop that extends under HeroHeader. */
+/** The first item of a scroll view: a full-width backdrop that extends under HeroHeader and takes the unused height. */
 export function Hero({ backdropId, children }: HeroProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View>
-      <Backdrop backdropId={backdropId} style={{ paddingTop: insets.top + HEADER_HEIGHT }}>
+    <View style={styles.hero}>
+      <Backdrop backdropId={backdropId} style={[styles.hero, { paddingTop: insets.top + HEADER_HEIGHT }]}>
         <View style={styles.content}>{children}</View>
       </Backdrop>
       <View style={styles.pageEdge} />
@@ -66,11 +66,12 @@ export function useHeroLayout(): HeroLayout {
       // Overscroll would expose the page background above the sky.
       bounces: false,
     },
-    teacherSize: Math.round(Math.min(width * 0.37, height * 0.18)),
+    teacherSize: Math.round(Math.min(width * 0.37, height * 0.19)),
   };
 }
 
 const styles = StyleSheet.create({
+  hero: { flexGrow: 1, justifyContent: 'flex-end' },
   content: { ...CONTENT_COLUMN, paddingBottom: SPACING.xl + SPACING.md },
   pageEdge: {
     position: 'absolute',

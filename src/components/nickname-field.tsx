@@ -36,6 +36,8 @@ export function NicknameField({
       {/* maxLength is omitted: it counts UTF-16 code units, and the nickname limit counts graphemes. */}
       <TextInput
         aria-label="Nickname"
+        placeholder="Type a name"
+        placeholderTextColor={COLORS.textSecondary}
         value={value}
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}

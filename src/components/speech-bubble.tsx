@@ -5,7 +5,7 @@ import { COLORS, RADII, SPACING } from './theme';
 
 interface SpeechBubbleProps extends ViewProps {
   /** The side that faces the speaker. */
-  tailSide: 'left' | 'right' | 'bottom';
+  tailSide: 'left' | 'bottom';
 }
 
 /** A white bubble for use on a backdrop. */
@@ -34,7 +34,6 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.card,
     transform: [{ rotate: '45deg' }],
   },
-  left: { left: -7, bottom: 20 },
-  right: { right: -7, bottom: 52 },
+  left: { left: -7, top: '50%', marginTop: -9 },
   bottom: { bottom: -7, alignSelf: 'center' },
 });

@@ -17,11 +17,13 @@ interface TeacherProps {
   /** Width in dp. */
   size: number;
   isTalking?: boolean;
+  /** Stops every animation, for a screen that stays mounted below another. */
+  isPaused?: boolean;
 }
 
 /** Miss Maple. Each layer is a static SVG in its own view, and only view styles are animated. */
-export function Teacher({ pose, size, isTalking = false }: TeacherProps): ReactElement {
-  const isAnimated = !useReducedMotion();
+export function Teacher({ pose, size, isTalking = false, isPaused = false }: TeacherProps): ReactElement {
+  const isAnimated = !useReducedMotion() && !isPaused;
   const isGesturing = pose === 'cheer' || pose === 'wave';
   const scale = size / TEACHER_SIZE.width;
   const jumpHeight = pose === 'cheer' ? JUMP_HEIGHT_UNITS * scale : 0;

@@ -1,5 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { BackdropId } from '../../art/backdrop-ids';
 import { getBackdrop } from '../../art/backdrops';
@@ -8,11 +9,16 @@ import { Hero } from '../../components/hero';
 import { SpeechBubble } from '../../components/speech-bubble';
 import { Teacher } from '../../components/teacher';
 import { Text } from '../../components/text';
-import { COLORS, SPACING } from '../../components/theme';
+import { COLORS, RADII, SPACING } from '../../components/theme';
 import type { Topic } from '../../content/content-schema';
 import type { UpNext } from '../../domain/up-next';
 import { useAppSelector } from '../../store/hooks';
 import { selectNickname } from '../../store/selectors/profile';
+
+/** A longer nickname uses a smaller text variant. In UTF-16 code units. */
+const MAX_TITLE_NICKNAME_LENGTH = 8;
+/** In a narrower window the large button's label would wrap at a large font scale. */
+const MIN_LARGE_BUTTON_WINDOW_WIDTH = 360;
 
 interface HomeHeroProps {
   backdropId: BackdropId;
@@ -24,15 +30,24 @@ interface HomeHeroProps {
 
 export function HomeHero({ backdropId, upNext, teacherSize, onOpenTopic }: HomeHeroProps): ReactElement {
   const nickname = useAppSelector(selectNickname);
-  const greetingColor = getBackdrop(backdropId).isDark ? COLORS.textOnPrimary : COLORS.text;
+  const isFocused = useIsFocused();
+  const { width } = useWindowDimensions();
+  const { isDark, skyColor } = getBackdrop(backdropId);
   return (
     <Hero backdropId={backdropId}>
-      <Text role="heading" variant="title" color={greetingColor}>
+      <Text
+        role="heading"
+        variant={nickname.length > MAX_TITLE_NICKNAME_LENGTH ? 'heading' : 'title'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={isDark && [styles.darkSkyGreeting, { backgroundColor: skyColor }]}
+      >
         Hi, {nickname}!
       </Text>
       <View style={styles.row}>
+        <Teacher pose={upNext ? 'wave' : 'cheer'} size={teacherSize} isPaused={!isFocused} />
         {upNext ? (
-          <SpeechBubble tailSide="right" style={styles.bubble}>
+          <SpeechBubble tailSide="left" style={styles.bubble}>
             <Text variant="label" color={COLORS.primary}>
               Up next
             </Text>
@@ -40,26 +55,33 @@ export function HomeHero({ backdropId, upNext, teacherSize, onOpenTopic }: HomeH
             <Button
               label={upNext.action === 'lesson' ? 'Start' : 'Continue'}
               icon="play-fill"
+              size={width >= MIN_LARGE_BUTTON_WINDOW_WIDTH ? 'large' : 'small'}
               onPress={() => onOpenTopic(upNext.topic.id)}
               style={styles.button}
               faceStyle={styles.buttonFace}
             />
           </SpeechBubble>
         ) : (
-          <SpeechBubble tailSide="right" style={styles.bubble}>
+          <SpeechBubble tailSide="left" style={styles.bubble}>
             <Text variant="button">You earned every star!</Text>
             <Text variant="caption" color={COLORS.textSecondary}>
               Pick any topic for fresh puzzles.
             </Text>
           </SpeechBubble>
         )}
-        <Teacher pose={upNext ? 'wave' : 'cheer'} size={teacherSize} />
       </View>
     </Hero>
   );
 }
 
 const styles = StyleSheet.create({
+  // The background keeps the contrast where the text crosses bright scenery.
+  darkSkyGreeting: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.small,
+    color: COLORS.textOnPrimary,
+  },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm, paddingTop: SPACING.xs },
   bubble: { flex: 1, alignSelf: 'center' },
   button: { marginTop: SPACING.sm },

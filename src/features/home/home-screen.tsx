@@ -44,7 +44,7 @@ export function HomeScreen(): ReactElement {
                 onPress={() => navigate.push('/certificates')}
               />
               <IconButton
-                icon="lock-fill"
+                icon="lock-key-fill"
                 label="Parents"
                 iconColor={COLORS.textSecondary}
                 onPress={() => navigate.push('/parent')}

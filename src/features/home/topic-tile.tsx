@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
     paddingBottom: 2,
   },
   wideFace: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  widePicture: { width: '50%' },
+  widePicture: { width: '45%' },
   wideDetails: { flex: 1 },
 });

@@ -55,7 +55,7 @@ export function UnitBanner({ unit, starCount, maxStarCount }: UnitBannerProps): 
 
 const styles = StyleSheet.create({
   banner: { borderRadius: RADII.card, overflow: 'hidden' },
-  picture: { aspectRatio: 4 },
+  picture: { aspectRatio: 3.6 },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,6 +9,7 @@ import { Text } from '../../components/text';
 import { COLORS, CONTENT_COLUMN, RADII, SPACING } from '../../components/theme';
 
 // Minimum heights in dp at a font scale of 1.
+const MIN_APP_NAME_HEIGHT = 520;
 const MIN_COLUMN_HEIGHT = 270;
 const MIN_ROW_HEIGHT = 80;
 const MAX_ROW_TEACHER_SIZE = 130;
@@ -24,10 +25,17 @@ export function WelcomePicture(): ReactElement {
   return (
     <Backdrop backdropId="meadow" style={[styles.backdrop, { paddingTop: insets.top }]}>
       <View style={styles.content} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+        {height >= MIN_APP_NAME_HEIGHT * fontScale && (
+          <View style={styles.appName}>
+            <Text variant="title" color={COLORS.primaryEdge} align="center">
+              Math Tutorial Kids
+            </Text>
+          </View>
+        )}
         {fitsColumn && (
           <View style={styles.column}>
             <SpeechBubble tailSide="bottom" style={styles.columnBubble}>
-              <Text role="heading" variant={height > 400 ? 'title' : 'heading'} align="center">
+              <Text role="heading" variant="heading" align="center">
                 Hi! I’m Miss Maple.
               </Text>
               <Text color={COLORS.textSecondary} align="center">
@@ -55,7 +63,8 @@ export function WelcomePicture(): ReactElement {
 const styles = StyleSheet.create({
   backdrop: { flex: 1, paddingBottom: RADII.sheet + SPACING.sm },
   content: { ...CONTENT_COLUMN, flex: 1, justifyContent: 'flex-end' },
-  column: { alignItems: 'center', gap: SPACING.md, bottom: '5%' },
+  appName: { flex: 1, justifyContent: 'center' },
+  column: { alignItems: 'center', gap: SPACING.md, marginBottom: '5%' },
   columnBubble: { gap: SPACING.xs, paddingHorizontal: 20, paddingVertical: SPACING.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   rowBubble: { flexShrink: 1 },

@@ -17,7 +17,5 @@ export function DoubleTapGuard({ viewKey = '' }: { viewKey?: string }): ReactEle
     return () => clearTimeout(timeoutId);
   }, [viewId]);
 
-  return viewId === interactiveViewId ? null : (
-    <View collapsable={false} style={StyleSheet.absoluteFill} />
-  );
+  return viewId === interactiveViewId ? null : <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }

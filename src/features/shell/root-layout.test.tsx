@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
 import { router } from 'expo-router';
 
 import { answerQuestions } from '../../../test/fixtures/practice-actions';
@@ -104,6 +105,7 @@ describe('storage notice', () => {
 
   it('reports a failed write', async () => {
     const { services, store } = await renderApp();
+    jest.spyOn(console, 'warn').mockImplementationOnce(noop);
     services.disk.shouldFailWrite = () => true;
 
     await act(() => store.dispatch(nicknameChanged('Leo')));

@@ -23,7 +23,7 @@ export function getGuidance(progress: TopicProgress, hasUnfinishedSet: boolean):
     return { message: 'Three stars! You mastered every puzzle.', pose: 'cheer', nextAction: 'practice' };
   }
   return {
-    message: 'Solve a puzzle twice in a row with no hint to win its crown!',
+    message: 'Solve a puzzle twice by yourself to win its crown!',
     pose: 'idle',
     nextAction: 'practice',
   };

@@ -27,7 +27,7 @@ function formatDuration(durationSec: number): string {
 
 function formatStatus(isWatched: boolean, positionSec: number): string {
   if (isWatched) return 'Watched';
-  return positionSec > 0 ? 'Keep watching' : 'Not watched yet';
+  return positionSec > 0 ? 'Started' : 'Not watched';
 }
 
 export function LessonTile({ topic, lesson, isHighlighted, onPress }: LessonTileProps): ReactElement {
@@ -48,21 +48,17 @@ export function LessonTile({ topic, lesson, isHighlighted, onPress }: LessonTile
       <View aria-hidden style={styles.row}>
         <TopicPicture topic={topic} lessonWatched={isWatched} style={styles.picture} />
         <View style={styles.details}>
-          <View style={styles.titleRow}>
-            <View style={styles.details}>
-              <Text variant="heading" color={isHighlighted ? colors.content : COLORS.text}>
-                Lesson
-              </Text>
-              <Text variant="caption" color={isHighlighted ? colors.content : COLORS.textSecondary}>
-                {duration}
-              </Text>
-            </View>
-            <Icon name="play-circle-fill" size={52} color={colors.content} />
-          </View>
+          <Text variant="heading" color={isHighlighted ? colors.content : COLORS.text}>
+            Lesson
+          </Text>
+          <Text variant="caption" color={isHighlighted ? colors.content : COLORS.textSecondary}>
+            {duration}
+          </Text>
           <Text variant="label" color={isWatched ? COLORS.right : colors.content}>
             {status}
           </Text>
         </View>
+        <Icon name="play-circle-fill" size={52} color={colors.content} />
       </View>
       {positionSec > 0 && (
         <ProgressBar
@@ -78,8 +74,7 @@ export function LessonTile({ topic, lesson, isHighlighted, onPress }: LessonTile
 
 const styles = StyleSheet.create({
   face: { gap: SPACING.md, padding: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  picture: { width: '40%', aspectRatio: 1.6 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  picture: { width: '38%', aspectRatio: 1.45, marginRight: SPACING.md },
   details: { flex: 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'center' },
 });

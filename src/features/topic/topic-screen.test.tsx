@@ -18,8 +18,8 @@ function renderTopic(topicSeed = {}) {
 
 describe('TopicScreen', () => {
   it.each([
-    { topicSeed: {}, expectedName: 'Lesson, 1 min, Not watched yet' },
-    { topicSeed: { lastPositionSec: 15 }, expectedName: 'Lesson, 1 min, Keep watching' },
+    { topicSeed: {}, expectedName: 'Lesson, 1 min, Not watched' },
+    { topicSeed: { lastPositionSec: 15 }, expectedName: 'Lesson, 1 min, Started' },
     { topicSeed: { watched: true }, expectedName: 'Lesson, 1 min, Watched' },
     { topicSeed: { masteredCount: 2 }, expectedName: 'Practise, 4 to master' },
     { topicSeed: { masteredCount: 6 }, expectedName: 'Practise again' },

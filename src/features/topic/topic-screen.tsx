@@ -1,6 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CoinBalance } from '../../components/coin-balance';
 import { Header } from '../../components/header';
@@ -24,6 +24,9 @@ import { LessonTile } from './lesson-tile';
 import { MasteryCard } from './mastery-card';
 import { PracticeFooter } from './practice-footer';
 
+/** A shorter window uses the compact layout, so that the lesson tile is visible without scrolling. */
+const MIN_REGULAR_HEIGHT = 780;
+
 export function TopicScreen(): ReactElement {
   const { topicId } = useLocalSearchParams<{ topicId: string }>();
   const topic = findTopic(topicId);
@@ -37,6 +40,9 @@ function TopicDetails({ topic, unit }: { topic: Topic; unit: Unit }): ReactEleme
   const progress = useAppSelector((state) => selectTopicProgress(state, topic.id));
   const unfinishedSet = useAppSelector((state) => selectUnfinishedSet(state, topic.id));
   const { isScrolled, scrollProps, teacherSize } = useHeroLayout();
+  const isFocused = useIsFocused();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const bodyVariant = isCompact ? 'caption' : 'body';
   const lesson = findLesson(topic.lessonId);
   const guidance = getGuidance(progress, unfinishedSet !== undefined);
 
@@ -48,12 +54,17 @@ function TopicDetails({ topic, unit }: { topic: Topic; unit: Unit }): ReactEleme
           right={<CoinBalance coinBalance={coinBalance} />}
         />
       </HeroHeader>
-      <ScrollView {...scrollProps}>
+      <ScrollView {...scrollProps} contentContainerStyle={styles.scrollContent}>
         <Hero backdropId={unit.backdropId}>
-          <View style={styles.teacherRow}>
-            <Teacher pose={guidance.pose} size={teacherSize} />
-            <SpeechBubble tailSide="left" style={styles.bubble}>
-              <Text variant="caption" style={styles.bubbleText}>
+          <View style={isCompact ? styles.teacherRow : styles.teacherColumn}>
+            <Teacher pose={guidance.pose} size={teacherSize} isPaused={!isFocused} />
+            <SpeechBubble tailSide={isCompact ? 'left' : 'bottom'} style={styles.bubble}>
+              <Text
+                variant={bodyVariant}
+                align={isCompact ? 'left' : 'center'}
+                maxFontSizeMultiplier={1.3}
+                style={styles.bubbleText}
+              >
                 {guidance.message}
               </Text>
             </SpeechBubble>
@@ -62,12 +73,14 @@ function TopicDetails({ topic, unit }: { topic: Topic; unit: Unit }): ReactEleme
         <View style={styles.content}>
           <View>
             <View style={styles.titleRow}>
-              <Text role="heading" variant="title" style={styles.title}>
+              <Text role="heading" variant={isCompact ? 'heading' : 'title'} style={styles.title}>
                 {topic.title}
               </Text>
               <Stars starCount={progress.starCount} size={26} />
             </View>
-            <Text color={COLORS.textSecondary}>{topic.tagline}</Text>
+            <Text variant={bodyVariant} color={COLORS.textSecondary}>
+              {topic.tagline}
+            </Text>
           </View>
           {lesson && (
             <LessonTile
@@ -93,8 +106,10 @@ function TopicDetails({ topic, unit }: { topic: Topic; unit: Unit }): ReactEleme
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLORS.background },
+  scrollContent: { flexGrow: 1 },
   teacherRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-  bubble: { flexShrink: 1, alignSelf: 'flex-start', marginTop: SPACING.xs },
+  teacherColumn: { flexDirection: 'column-reverse', alignItems: 'center', gap: SPACING.sm },
+  bubble: { flexShrink: 1, alignSelf: 'center', maxWidth: 270 },
   bubbleText: { fontFamily: FONTS.extraBold },
   content: { ...CONTENT_COLUMN, gap: SPACING.md, marginTop: -SPACING.sm, paddingBottom: SPACING.lg },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
