@@ -5,6 +5,7 @@ import { RichText } from '../components/rich-text';
 import { SpeechBubble } from '../components/speech-bubble';
 import { Teacher } from '../components/teacher';
 import { COLORS, FONTS, RADII, SPACING } from '../components/theme';
+import { bindEquations } from './bind-equations';
 import type { Clip } from './build-clip';
 import { getFitScale } from './canvas-layout';
 import type { ClipLayout } from './clip-layout';
@@ -52,7 +53,7 @@ export function ClipBody({ clip, playback, layout }: ClipBodyProps): ReactElemen
                 aria-hidden={index !== stepIndex}
                 style={[styles.sentence, index !== stepIndex && styles.hidden]}
               >
-                <RichText text={sentence} style={[styles.text, layout.textStyle]} />
+                <RichText text={bindEquations(sentence)} style={[styles.text, layout.textStyle]} />
               </View>
             ))}
           </View>
@@ -66,7 +67,7 @@ const styles = StyleSheet.create({
   narration: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.md,
     padding: SPACING.sm,
     paddingLeft: SPACING.xs,
     borderRadius: RADII.sheet,
@@ -77,7 +78,8 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     justifyContent: 'center',
     marginBottom: 2,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.md,
   },
   // All sentences overlap, so the bubble has the height of the longest one in every step.
   sentenceStack: { flexDirection: 'row', alignItems: 'center' },

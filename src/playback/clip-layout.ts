@@ -2,14 +2,14 @@ import { MAX_CONTENT_WIDTH, SPACING } from '../components/theme';
 import type { SizeLimits } from './canvas-layout';
 
 /** The sheet's margin, header, footer and gaps, the step bars, and the stage's minimum padding. */
-const FIXED_HEIGHT = 226;
+const FIXED_HEIGHT = 228;
 const MIN_SCENE_HEIGHT = 160;
 const MAX_SENTENCE_LINE_COUNT = 4;
 export const STAGE_PADDING = SPACING.xs;
 
 const METRICS = {
   compact: { teacherSize: 72, fontSize: 16, lineHeight: 21, maxScale: 1.2 },
-  regular: { teacherSize: 96, fontSize: 19, lineHeight: 25, maxScale: 1.4 },
+  regular: { teacherSize: 92, fontSize: 19, lineHeight: 25, maxScale: 1.4 },
   tablet: { teacherSize: 150, fontSize: 26, lineHeight: 35, maxScale: 2.2 },
 } as const;
 
@@ -20,14 +20,14 @@ export interface ClipLayout {
 }
 
 function getSizeClass(width: number, height: number): keyof typeof METRICS {
-  if (width < 360 || height < 620) return 'compact';
+  if (width < 375 || height < 660) return 'compact';
   return width >= 600 && height >= 800 ? 'tablet' : 'regular';
 }
 
 /** width and height are the window's, less the safe-area insets. */
 export function getClipLayout(width: number, height: number): ClipLayout {
   const { teacherSize, fontSize, lineHeight, maxScale } = METRICS[getSizeClass(width, height)];
-  const bubbleHeight = MAX_SENTENCE_LINE_COUNT * lineHeight + 2 * SPACING.md;
+  const bubbleHeight = MAX_SENTENCE_LINE_COUNT * lineHeight + 2 * SPACING.lg;
   const maxWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * (SPACING.lg + STAGE_PADDING);
   const maxHeight = Math.max(MIN_SCENE_HEIGHT, height - FIXED_HEIGHT - bubbleHeight);
   return { sceneLimits: { maxWidth, maxHeight, maxScale }, teacherSize, textStyle: { fontSize, lineHeight } };

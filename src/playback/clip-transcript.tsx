@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { RichText } from '../components/rich-text';
 import { getBounds, type Step } from '../scene';
+import { bindEquations } from './bind-equations';
 import type { ClipLayout } from './clip-layout';
 import { ClipStage } from './clip-stage';
 import { ScenePicture } from './scene-picture';
@@ -23,7 +24,7 @@ export function ClipTranscript({
         </ClipStage>
       )}
       {steps.map((step, stepIndex) => (
-        <RichText key={stepIndex} text={step.text} style={layout.textStyle} />
+        <RichText key={stepIndex} text={bindEquations(step.text)} style={layout.textStyle} />
       ))}
     </>
   );

@@ -6,7 +6,7 @@ const PADDING_FRACTIONS = { horizontal: 0.055, vertical: 0.04 } as const;
 const CAPTION_LINE_COUNT = 4;
 const CAPTION_WIDTH_EM = 12;
 const TITLE_WIDTH_EM = 9.6;
-const MESSAGE_WIDTH_EM = 13.5;
+const MESSAGE_WIDTH_EM = 13;
 const MAX_FONT_SIZES = { caption: 32, title: 38, message: 24 } as const;
 const MIN_TALL_HEIGHT = 160;
 

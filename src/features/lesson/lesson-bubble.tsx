@@ -5,12 +5,15 @@ import { Button } from '../../components/button';
 import { MotiView } from '../../components/moti-view';
 import { RichText } from '../../components/rich-text';
 import { SpeechBubble } from '../../components/speech-bubble';
+import { Sprite } from '../../components/sprite';
 import { Text } from '../../components/text';
 import { COLORS, FONTS } from '../../components/theme';
+import { bindEquations } from '../../playback/bind-equations';
 import { getBubbleMetrics } from './bubble-metrics';
 import type { LessonLayout } from './lesson-layout';
 import type { LessonPrompt } from './lesson-prompt';
 
+const SPRITE_SIZE_UNITS = 40;
 const POP_TRANSITION = { type: 'spring', damping: 16, stiffness: 260, mass: 1 } as const;
 
 interface PromptBubbleProps {
@@ -25,7 +28,11 @@ export function CaptionBubble({ text, layout }: { text: string; layout: LessonLa
   return (
     <View style={[styles.area, styles.captionArea, layout.bubble]}>
       <SpeechBubble tailSide="left" style={[styles.captionBubble, padding]}>
-        <RichText text={text} allowFontScaling={false} style={[styles.caption, captionStyle]} />
+        <RichText
+          text={bindEquations(text)}
+          allowFontScaling={false}
+          style={[styles.caption, captionStyle]}
+        />
       </SpeechBubble>
     </View>
   );
@@ -42,7 +49,8 @@ export function PromptBubble({ prompt, layout, onAction }: PromptBubbleProps): R
       style={[styles.area, layout.bubble]}
     >
       <SpeechBubble tailSide="left" style={[styles.promptBubble, padding]}>
-        <View>
+        <View style={styles.promptText}>
+          {!hasButton && <Sprite name={prompt.sprite} size={SPRITE_SIZE_UNITS * layout.scale} />}
           <Text role="heading" variant="heading" align="center" allowFontScaling={false} style={titleStyle}>
             {prompt.title}
           </Text>
@@ -63,5 +71,6 @@ const styles = StyleSheet.create({
   captionArea: { pointerEvents: 'none' },
   captionBubble: { minHeight: '70%', justifyContent: 'center' },
   caption: { fontFamily: FONTS.extraBold },
+  promptText: { alignItems: 'center', gap: 2 },
   promptBubble: { flexGrow: 1, justifyContent: 'space-evenly' },
 });

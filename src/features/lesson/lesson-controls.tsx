@@ -13,7 +13,7 @@ import { PROMPTS_BY_PHASE } from './lesson-prompt';
 import { ScrubBar } from './scrub-bar';
 import type { LessonPlayback } from './use-lesson-playback';
 
-const MIN_WIDTH_FOR_TIME = 340;
+const MIN_WIDE_WIDTH = 400;
 
 interface LessonControlsProps {
   lesson: LessonTiming;
@@ -26,7 +26,7 @@ export function LessonControls({ lesson, playback, layout, onAction }: LessonCon
   const { mode, controls } = layout;
   const playPauseAction = getPlayPauseAction(playback.isPlaying);
   const mainAction = PROMPTS_BY_PHASE[playback.phase]?.action ?? playPauseAction;
-  const isWide = controls.width >= MIN_WIDTH_FOR_TIME;
+  const isWide = controls.width >= MIN_WIDE_WIDTH;
   const isNarrowOverlay = mode === 'overlay' && !isWide;
   return (
     <>
@@ -42,7 +42,7 @@ export function LessonControls({ lesson, playback, layout, onAction }: LessonCon
         <View style={[styles.row, isNarrowOverlay && styles.narrowRow]}>
           <IconButton {...REPLAY_ACTION} onPress={playback.replayLesson} />
           <ScrubBar lesson={lesson} playback={playback} />
-          {isWide && (
+          {(isWide || mode === 'two-rows') && (
             <Text aria-hidden variant="label" color={COLORS.textSecondary}>
               {formatTime(playback.elapsedSec)}
             </Text>

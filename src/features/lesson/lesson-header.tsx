@@ -43,7 +43,8 @@ export function LessonHeader({ title, isDark, layout, onClose }: LessonHeaderPro
           aria-checked={captionsOn}
           icon="closed-captioning-fill"
           label="Captions"
-          variant={captionsOn ? 'primary' : 'secondary'}
+          variant={captionsOn ? 'tint' : 'secondary'}
+          iconColor={captionsOn ? COLORS.primary : COLORS.textSecondary}
           onPress={() => dispatch(settingsChanged({ captionsOn: !captionsOn }))}
         />
       ) : (

@@ -2,13 +2,14 @@ import { LESSON_FRAME, OVERLAY_BOUNDS, TEACHER_BOUNDS } from '../../scene';
 
 const MIN_HEADER_HEIGHT = 56;
 const MIN_PANEL_HEIGHTS = { 'two-rows': 140, 'one-row': 64 } as const;
+const MIN_BUBBLE_WIDTH = 200;
 const MIN_BUBBLE_HEIGHT = 88;
 const MIN_OVERLAY_CONTROLS_HEIGHT = 56;
 const GAP = 4;
 const MIN_OVERLAY_HEIGHT = MIN_BUBBLE_HEIGHT + MIN_OVERLAY_CONTROLS_HEIGHT + 2 * GAP;
 /** Fractions of the height left over after the video, header and panel. The panel gets the remainder. */
-const SPARE_FRACTIONS = { sky: 0.4, ground: 0.25 } as const;
-const SIDE_MARGIN_UNITS = 10;
+const SPARE_FRACTIONS = { sky: 0.35, ground: 0.25 } as const;
+const SIDE_MARGIN_UNITS = 8;
 const BUBBLE_MARGIN_UNITS = 6;
 const OVERLAY_CONTROLS_UNITS = 36;
 
@@ -62,6 +63,11 @@ function getRequiredHeight(mode: ControlsMode, scale: number): number {
   return Math.max(TEACHER_BOUNDS.bottom * scale, OVERLAY_BOUNDS.top * scale + MIN_OVERLAY_HEIGHT);
 }
 
+/** True when the video is narrower than the screen. */
+export function isVideoInset({ video }: LessonLayout): boolean {
+  return video.left >= 1;
+}
+
 export function getLessonLayout({ width, height, insets }: Viewport): LessonLayout {
   const safeBottom = height - insets.bottom;
   const heightBelowHeader = safeBottom - insets.top - MIN_HEADER_HEIGHT;
@@ -81,10 +87,14 @@ export function getLessonLayout({ width, height, insets }: Viewport): LessonLayo
     height: TEACHER_BOUNDS.top * scale,
   };
   const columnLeft = video.left + (OVERLAY_BOUNDS.left + BUBBLE_MARGIN_UNITS) * scale;
+  const columnRight = Math.min(
+    width - margin,
+    Math.max(content.left + content.width, columnLeft + MIN_BUBBLE_WIDTH),
+  );
   const column = {
     left: columnLeft,
     top: video.top + OVERLAY_BOUNDS.top * scale,
-    width: Math.min(video.left + video.width, width - margin) - columnLeft,
+    width: columnRight - columnLeft,
   };
 
   if (mode === 'overlay') {
@@ -103,6 +113,7 @@ export function getLessonLayout({ width, height, insets }: Viewport): LessonLayo
   }
   const panelTop = video.top + video.height + spareHeight * SPARE_FRACTIONS.ground;
   const controls = { left: 0, top: panelTop, width, height: safeBottom - panelTop };
-  const bubble = { ...column, height: panelTop - BUBBLE_MARGIN_UNITS * scale - column.top };
+  const bubbleBottom = Math.min(video.top + video.height, panelTop - BUBBLE_MARGIN_UNITS * scale);
+  const bubble = { ...column, height: bubbleBottom - column.top };
   return { mode, scale, header, video, content, controls, bubble };
 }

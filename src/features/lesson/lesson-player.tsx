@@ -60,6 +60,7 @@ export function LessonPlayer(props: LessonPlayerProps): ReactElement {
         player={player}
         backdrop={backdrop}
         layout={layout}
+        hasStarted={playback.hasStarted}
         isPressable={!prompt}
         onPress={playback.togglePlayback}
       />

@@ -1,8 +1,10 @@
 import type { ButtonAction } from '../../playback/transport-actions';
+import type { SpriteName } from '../../scene';
 import type { LessonPhase } from './lesson-controller';
 
 /** What the teacher says, and the button that answers her, in a phase that waits for the user. */
 export interface LessonPrompt {
+  sprite: SpriteName;
   title: string;
   message: string;
   action: ButtonAction;
@@ -10,11 +12,13 @@ export interface LessonPrompt {
 
 export const PROMPTS_BY_PHASE: Partial<Record<LessonPhase, LessonPrompt>> = {
   cue: {
+    sprite: 'light-bulb',
     title: 'Think about it first',
     message: 'Take all the time you need.',
     action: { label: 'Show me', icon: 'play-fill' },
   },
   ended: {
+    sprite: 'party-popper',
     title: 'Lesson finished!',
     message: 'Now it’s your turn.',
     action: { label: 'Practise now', icon: 'puzzle-piece-fill' },

@@ -1,4 +1,4 @@
-import { memo, useId, type ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
@@ -6,34 +6,33 @@ import type { BackdropArt } from '../../art/backdrops';
 import { prefixSvgIds } from '../../art/svg';
 import type { TeacherPose } from '../../art/teacher';
 import { Teacher } from '../../components/teacher';
-import { getWidth, OVERLAY_BOUNDS, TEACHER_BOUNDS } from '../../scene';
-import type { LessonLayout } from './lesson-layout';
+import { COLORS, RADII } from '../../components/theme';
+import { getCenter, getWidth, TEACHER_BOUNDS } from '../../scene';
+import { isVideoInset, type LessonLayout } from './lesson-layout';
+
+const BORDER_WIDTH = 4;
 
 interface SceneryProps {
   backdrop: BackdropArt;
   layout: LessonLayout;
 }
 
-const SceneryImage = memo(function SceneryImage({ svg }: { svg: string }): ReactElement {
-  return <SvgXml xml={prefixSvgIds(svg, useId())} width="100%" height="100%" />;
-});
-
-/** Continues the video to the screen's edges: flat colours above and below, mirrored scenery at the sides. */
-export function VideoSurround({ backdrop, layout: { video, scale } }: SceneryProps): ReactElement {
-  const groundTop = video.top + OVERLAY_BOUNDS.top * scale;
-  // Each side image overlaps the video by 1 dp, so that rounding leaves no gap.
-  const sideLefts = video.left > 0 ? [video.left - video.width + 1, video.left + video.width - 1] : [];
+/**
+ * Continues the video's sky and ground to the screen's edges. The video's side edges are not flat colours,
+ * so a video that is narrower than the screen gets a border.
+ */
+export function VideoSurround({ backdrop, layout }: SceneryProps): ReactElement {
+  const { video, scale } = layout;
+  const groundTop = video.top + getCenter(TEACHER_BOUNDS).y * scale;
+  const borderInset = video.left - BORDER_WIDTH;
   return (
-    <View
-      aria-hidden
-      style={[StyleSheet.absoluteFill, styles.surround, { backgroundColor: backdrop.skyColor }]}
-    >
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: backdrop.skyColor }]}>
       <View style={[StyleSheet.absoluteFill, { top: groundTop, backgroundColor: backdrop.groundColor }]} />
-      {sideLefts.map((left) => (
-        <View key={left} style={[styles.positioned, styles.mirrored, video, { left }]}>
-          <SceneryImage svg={backdrop.scenerySvg} />
-        </View>
-      ))}
+      {isVideoInset(layout) && (
+        <View
+          style={[styles.border, { top: video.top - BORDER_WIDTH, left: borderInset, right: borderInset }]}
+        />
+      )}
     </View>
   );
 }
@@ -44,9 +43,10 @@ export function VideoPoster({
   layout: { video, scale },
   pose,
 }: SceneryProps & { pose: TeacherPose }): ReactElement {
+  const sceneryXml = prefixSvgIds(backdrop.scenerySvg, useId());
   return (
     <View aria-hidden style={[styles.positioned, video]}>
-      <SceneryImage svg={backdrop.scenerySvg} />
+      <SvgXml xml={sceneryXml} width="100%" height="100%" />
       <View
         style={[styles.positioned, { left: TEACHER_BOUNDS.left * scale, top: TEACHER_BOUNDS.top * scale }]}
       >
@@ -57,7 +57,12 @@ export function VideoPoster({
 }
 
 const styles = StyleSheet.create({
-  surround: { overflow: 'hidden' },
+  border: {
+    position: 'absolute',
+    bottom: -RADII.sheet,
+    borderWidth: BORDER_WIDTH,
+    borderRadius: RADII.sheet + BORDER_WIDTH,
+    borderColor: COLORS.card,
+  },
   positioned: { position: 'absolute', pointerEvents: 'none' },
-  mirrored: { transform: [{ scaleX: -1 }] },
 });

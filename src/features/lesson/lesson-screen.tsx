@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TOPIC_MEDIA } from '../../../assets/topic-media';
 import { getBackdrop } from '../../art/backdrops';
@@ -28,7 +28,7 @@ export function LessonScreen(): ReactElement {
 function TopicLesson({ topic, unit }: { topic: Topic; unit: Unit }): ReactElement {
   const dispatch = useAppDispatch();
   const navigate = useNavigate();
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const layout = getLessonLayout({ width, height, insets: useSafeAreaInsets() });
   const [failedPart, setFailedPart] = useState<'video' | 'practice' | null>(null);
   const backdrop = getBackdrop(unit.backdropId);

@@ -3,13 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import type { BackdropArt } from '../../art/backdrops';
-import type { LessonLayout } from './lesson-layout';
+import { RADII } from '../../components/theme';
+import { isVideoInset, type LessonLayout } from './lesson-layout';
 import { VideoPoster } from './lesson-scenery';
 
 interface LessonVideoProps {
   player: VideoPlayer;
   backdrop: BackdropArt;
   layout: LessonLayout;
+  hasStarted: boolean;
   isPressable: boolean;
   onPress: () => void;
 }
@@ -18,6 +20,7 @@ export function LessonVideo({
   player,
   backdrop,
   layout,
+  hasStarted,
   isPressable,
   onPress,
 }: LessonVideoProps): ReactElement {
@@ -30,7 +33,7 @@ export function LessonVideo({
         accessibilityHint="Pauses or plays the lesson"
         disabled={!isPressable}
         onPress={onPress}
-        style={[styles.frame, layout.video]}
+        style={[styles.frame, isVideoInset(layout) && styles.insetFrame, layout.video]}
       >
         <VideoView
           player={player}
@@ -45,13 +48,14 @@ export function LessonVideo({
           style={styles.video}
         />
       </Pressable>
-      {/* Android shows a black view until the first frame. */}
-      {!hasFirstFrame && <VideoPoster backdrop={backdrop} layout={layout} pose="wave" />}
+      {/* Android shows a black view until the first frame, and that frame precedes the seek of a resumed lesson. */}
+      {!(hasFirstFrame && hasStarted) && <VideoPoster backdrop={backdrop} layout={layout} pose="wave" />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', pointerEvents: 'box-only' },
+  insetFrame: { overflow: 'hidden', borderRadius: RADII.sheet },
   video: { width: '100%', height: '100%' },
 });

@@ -9,7 +9,7 @@ import type { LessonPlayback } from './use-lesson-playback';
 import { useScrubResponder } from './use-scrub-responder';
 
 const THUMB_SIZE = 28;
-const MARKER_SIZE = 18;
+const MARKER_SIZE = 16;
 const ADJUSTMENT_SEC = 10;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 

@@ -17,6 +17,8 @@ export interface LessonPlayback {
   phase: LessonPhase;
   /** True in the phases 'playing' and 'loading'. */
   isPlaying: boolean;
+  /** False until playback first advances or pauses. */
+  hasStarted: boolean;
   timeSec: SharedValue<number>;
   /** The position, rounded down to an integer. */
   elapsedSec: number;
@@ -42,6 +44,7 @@ export function useLessonPlayback(
   const [start] = useState(() => getResumePosition(lesson, progress));
   const [playerPhase, setPlayerPhase] = useState<LessonPhase>('loading');
   const [phaseAfterScrub, setPhaseAfterScrub] = useState<'playing' | 'paused' | null>(null);
+  const [hasStarted, setHasStarted] = useState(false);
   const [elapsedSec, setElapsedSec] = useState(0);
   const [captionIndex, setCaptionIndex] = useState(0);
   const [hasEarnedStar, setHasEarnedStar] = useState(false);
@@ -58,8 +61,12 @@ export function useLessonPlayback(
       showPosition(positionSec);
     }
     const controller = new LessonController(player, lesson, {
-      onPhaseChange: setPlayerPhase,
+      onPhaseChange: (newPhase) => {
+        setPlayerPhase(newPhase);
+        if (newPhase === 'paused' || newPhase === 'cue') setHasStarted(true);
+      },
       onTimeUpdate: (positionSec) => {
+        if (positionSec !== start.positionSec) setHasStarted(true);
         clock.syncTime(positionSec);
         showPosition(positionSec);
       },
@@ -106,6 +113,7 @@ export function useLessonPlayback(
   return {
     phase,
     isPlaying,
+    hasStarted,
     timeSec: clock.timeSec,
     elapsedSec,
     captionText: captions[captionIndex]?.text ?? '',
