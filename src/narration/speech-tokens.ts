@@ -47,7 +47,8 @@ function readPunctuation({ text, textBefore, textAfter }: Lexeme): Reading | nul
   }
   if (text === '…')
     return { phrases: createPhrases('prose', isDetached ? ['and so on'] : []), pause: 'comma' };
-  if (`"“”'‘’`.includes(text)) return { phrases: [], pause: 'none' };
+  const endsHonorific = text === '.' && /\b(?:Mrs?|Ms|Dr)$/.test(textBefore);
+  if (endsHonorific || `"“”'‘’`.includes(text)) return { phrases: [], pause: 'none' };
 
   // Rejects a hyphen used as a minus sign or a range, and the punctuation in "2.5", "1,000" and "a.m.".
   const neighbours = textBefore.slice(-1) + textAfter.slice(0, 1);

@@ -1,6 +1,5 @@
 import { zip } from 'es-toolkit';
 
-import type { Template } from '../../src/domain/template';
 import {
   BYTES_PER_FRAME,
   SAMPLE_RATE,
@@ -8,9 +7,8 @@ import {
   SILENCE_KEY,
 } from '../../src/narration/audio-format';
 import type { ByteRange, NarrationIndex } from '../../src/narration/narration-index';
-import { collectTopicFragments, type FragmentSource } from './collect-fragments';
+import type { FragmentSource } from './collect-fragments';
 import { concatSamples, convertSecToSamples, sliceWithFades, transcodeSamples } from './pcm';
-import { collectSharedFragments } from './shared-fragments';
 import { synthesizeSentences } from './synthesize-sentences';
 import { getAudibleRange, type Utterance } from './utterance';
 import { VOICE_SETTINGS } from './voice-settings';
@@ -66,12 +64,4 @@ export async function synthesizeNarration(sources: readonly FragmentSource[]): P
     ...zip(sources, utterances).map(([source, utterance]) => cutFragment(source, utterance)),
     { key: SILENCE_KEY, samples: new Int16Array(SILENCE_FRAME_COUNT * SAMPLES_PER_FRAME) },
   ]);
-}
-
-export function buildTopicNarration(templates: readonly Template[]): Promise<Narration> {
-  return synthesizeNarration(collectTopicFragments(templates));
-}
-
-export function buildSharedNarration(): Promise<Narration> {
-  return synthesizeNarration(collectSharedFragments());
 }

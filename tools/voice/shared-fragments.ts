@@ -15,9 +15,9 @@ interface Carrier {
   suffix: string;
 }
 
-// A voiceless stop on each side of the phrase gives a quiet cut point.
-const NUMBER_CARRIER: Carrier = { prefix: 'now we take', suffix: 'cards from the box' };
-const SYMBOL_CARRIER: Carrier = { prefix: 'we know that eight', suffix: 'two is the answer' };
+// A prefix must not end in a stop consonant: its release leaks into the phrase, and "eight" becomes "hate".
+const NUMBER_CARRIER: Carrier = { prefix: 'so there is', suffix: 'cards in the box' };
+const SYMBOL_CARRIER: Carrier = { prefix: 'so ten', suffix: 'ten is the answer' };
 
 /** Returns the form for the middle of a sentence and the form for before a pause. */
 function listForms(phrase: string, { prefix, suffix }: Carrier): FragmentSource[] {
