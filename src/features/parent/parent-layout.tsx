@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { COLORS } from '../../components/theme';
@@ -13,10 +13,19 @@ export function ParentLayout(): ReactElement {
   const { isLocked, unlockGate } = useGateLock();
   const [draft, setDraft] = useState<string | null>(null);
 
-  if (isLocked) return <GateScreen onCorrectAnswer={unlockGate} />;
+  function handleCorrectAnswer(): void {
+    unlockGate();
+    // Locking resets the stack to Statistics, which would hide an interrupted edit.
+    if (draft !== null) router.push('/parent/settings');
+  }
+
+  if (isLocked) return <GateScreen onCorrectAnswer={handleCorrectAnswer} />;
   return (
     <NicknameDraftContext value={{ draft, setDraft }}>
-      <Stack screenOptions={SCREEN_OPTIONS} />
+      <Stack screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="index" />
+        <Stack.Screen name="settings" dangerouslySingular />
+      </Stack>
     </NicknameDraftContext>
   );
 }

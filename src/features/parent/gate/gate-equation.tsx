@@ -14,22 +14,14 @@ interface GateEquationProps {
 export function GateEquation({ question, input, isInvalid }: GateEquationProps): ReactElement {
   return (
     <View style={styles.equation}>
-      <Text
-        variant="title"
-        style={styles.numerals}
-      >{`${question.leftFactor} × ${question.rightFactor} =`}</Text>
+      <Text variant="title">{`${question.leftFactor} × ${question.rightFactor} =`}</Text>
       <View
         accessible
         role="status"
         aria-label={`Your answer: ${input || 'empty'}`}
         style={[styles.answer, isInvalid && styles.invalid]}
       >
-        <Text
-          variant="title"
-          align="center"
-          color={input ? COLORS.text : COLORS.textSecondary}
-          style={styles.numerals}
-        >
+        <Text variant="title" align="center" color={input ? COLORS.text : COLORS.textSecondary}>
           {input || '?'}
         </Text>
       </View>
@@ -45,7 +37,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
   },
-  numerals: { fontSize: 32, lineHeight: 42 },
   answer: {
     minWidth: 88,
     padding: 6,

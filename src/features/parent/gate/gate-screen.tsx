@@ -1,24 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Card } from '../../../components/card';
 import { Header } from '../../../components/header';
 import { IconButton } from '../../../components/icon-button';
 import { NumberPad } from '../../../components/number-pad';
 import { Screen } from '../../../components/screen';
-import { Teacher } from '../../../components/teacher';
 import { Text } from '../../../components/text';
 import { COLORS, MIN_TOUCH_SIZE, SPACING } from '../../../components/theme';
 import { useAnnouncement } from '../../../components/use-announcement';
 import { useNavigate } from '../../../components/use-navigate';
 import { isGateAnswerCorrect } from '../../../domain/parent-gate';
+import { TeacherCard } from '../teacher-card';
 import { drawGateQuestion } from './draw-gate-question';
 import { GateEquation } from './gate-equation';
 
 const PRODUCT_DIGIT_COUNT = 3;
-/** Below this window height, in dp at font scale 1, the teacher is omitted and the keys are smaller. */
-const MIN_REGULAR_HEIGHT = 700;
-const TEACHER_WIDTH_PER_WINDOW_HEIGHT = 0.18;
+/** Below this window height, in dp at font scale 1, the keys are smaller. */
+const MIN_REGULAR_HEIGHT = 760;
 
 export function GateScreen({ onCorrectAnswer }: { onCorrectAnswer: () => void }): ReactElement {
   const navigate = useNavigate();
@@ -56,12 +54,11 @@ export function GateScreen({ onCorrectAnswer }: { onCorrectAnswer: () => void })
           maxLength={PRODUCT_DIGIT_COUNT}
           onChange={handleChange}
           onSubmit={handleSubmit}
-          keyHeight={isCompact ? MIN_TOUCH_SIZE : 64}
+          keyHeight={isCompact ? MIN_TOUCH_SIZE : undefined}
         />
       }
     >
-      <Card variant="parent" style={styles.card}>
-        {!isCompact && <Teacher pose="think" size={height * TEACHER_WIDTH_PER_WINDOW_HEIGHT} />}
+      <TeacherCard pose="think">
         <Text variant="heading" align="center">
           For grown-ups
         </Text>
@@ -72,14 +69,13 @@ export function GateScreen({ onCorrectAnswer }: { onCorrectAnswer: () => void })
           align="center"
           color={errorMessage ? COLORS.wrong : COLORS.textSecondary}
         >
-          {errorMessage ?? 'Answer to see progress and settings.'}
+          {errorMessage ?? 'Solve it to open Statistics.'}
         </Text>
-      </Card>
+      </TeacherCard>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.xs },
-  card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
 });

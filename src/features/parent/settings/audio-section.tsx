@@ -18,17 +18,13 @@ export function AudioSection(): ReactElement {
     >
       <SwitchRow
         label="Sound"
-        description={
-          soundOn
-            ? 'The teacher’s voice and the sound effects play.'
-            : 'The voice is muted, and captions show instead.'
-        }
+        description="Voice and effects. When off, captions show."
         isOn={soundOn}
         onChange={(isOn) => dispatch(settingsChanged({ soundOn: isOn }))}
       />
       <SwitchRow
         label="Read to me automatically"
-        description="Reads each new question aloud while sound is on."
+        description="Speaks each question while sound is on."
         isOn={autoReadOn}
         onChange={(isOn) => dispatch(settingsChanged({ autoReadOn: isOn }))}
       />

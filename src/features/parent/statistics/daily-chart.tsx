@@ -44,10 +44,7 @@ export function DailyChart(): ReactElement {
   const geometry = buildLineChart(counts, plotWidth, PLOT_HEIGHT);
 
   return (
-    <SectionCard
-      title="Questions per day"
-      subtitle={`${sum(counts)} answered in the last ${days.length} days`}
-    >
+    <SectionCard title="Questions per day" subtitle={`${sum(counts)} in the last ${days.length} days`}>
       <View accessible role="img" aria-label={`Line chart of questions per day. ${description}`}>
         {geometry.ticks.map(({ value, y }) => (
           <View key={value} style={[styles.tick, { top: y - PLOT_INSET }]}>

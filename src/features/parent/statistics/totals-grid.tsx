@@ -42,7 +42,7 @@ function TotalTile({ icon, tone, label, value, suffix = '' }: TotalTileProps): R
           </Text>
         </Text>
       </View>
-      <Text variant="caption" color={COLORS.textSecondary}>
+      <Text variant="caption" color={COLORS.textSecondary} style={styles.label}>
         {label}
       </Text>
     </Card>
@@ -68,7 +68,8 @@ export function TotalsGrid({ totals }: { totals: Totals }): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  tile: { flexGrow: 1, gap: 6, paddingVertical: SPACING.md, paddingRight: SPACING.xs },
+  tile: { flexGrow: 1, gap: 6, padding: SPACING.md, paddingRight: SPACING.xs },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   value: { flex: 1 },
+  label: { fontSize: 14, lineHeight: 19 },
 });

@@ -1,0 +1,121 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { openStatistics, readGateProduct, unlockGate } from '../../../test/parent-gate';
+import { renderApp } from '../../../test/render-app';
+import { pressButton, submitDigits } from '../../../test/render-practice';
+import { spyOnPlayback } from '../../../test/video-player';
+
+// A constant seed draws the same first question on every visit.
+jest.mock('expo-crypto', () => ({
+  getRandomBytes: (byteCount: number) => new Uint8Array(byteCount).fill(7),
+}));
+
+function queryHeading(name: string) {
+  return screen.queryByRole('heading', { name });
+}
+
+describe('ParentLayout', () => {
+  it.each([
+    { url: '/parent', heading: 'Statistics' },
+    { url: '/parent/settings', heading: 'Settings' },
+  ])('renders the gate instead of $heading at $url', async ({ url, heading }) => {
+    await renderApp(url);
+
+    expect(queryHeading('Parent gate')).toBeOnTheScreen();
+    expect(queryHeading(heading)).toBeNull();
+  });
+
+  it('opens Statistics after a correct answer', async () => {
+    await openStatistics();
+
+    expect(queryHeading('Statistics')).toBeOnTheScreen();
+  });
+
+  it('opens the target of a deep link after a correct answer', async () => {
+    await renderApp('/parent/settings');
+
+    await unlockGate();
+
+    expect(queryHeading('Settings')).toBeOnTheScreen();
+  });
+
+  it.each(['/parent', '/parent/settings'])('returns to Home after a wrong answer at %s', async (url) => {
+    const { getPathname } = await renderApp(url);
+
+    await submitDigits(String(readGateProduct() + 1));
+
+    expect(getPathname()).toBe('/');
+  });
+
+  it('returns to Home on Close', async () => {
+    const { getPathname } = await renderApp('/parent');
+
+    await pressButton('Close');
+
+    expect(getPathname()).toBe('/');
+  });
+
+  it('shows an error for an empty answer', async () => {
+    await renderApp('/parent');
+
+    await pressButton('Submit');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter a number');
+  });
+
+  it('asks a different question on the next visit', async () => {
+    await renderApp('/parent');
+    const firstProduct = readGateProduct();
+
+    await pressButton('Close');
+    await pressButton('Parents');
+
+    expect(readGateProduct()).not.toBe(firstProduct);
+  });
+
+  it('locks after a return to Home', async () => {
+    await openStatistics();
+
+    await pressButton('Back');
+    await pressButton('Parents');
+
+    expect(queryHeading('Parent gate')).toBeOnTheScreen();
+  });
+
+  it('locks when another route is pushed above it', async () => {
+    await openStatistics();
+
+    await act(() => router.push('/topic/place-value'));
+    await act(() => router.back());
+
+    expect(queryHeading('Parent gate')).toBeOnTheScreen();
+  });
+
+  it.each([
+    { appState: 'background', expectedHeading: 'Parent gate' },
+    { appState: 'inactive', expectedHeading: 'Statistics' },
+  ] as const)(
+    'shows $expectedHeading after the app state $appState',
+    async ({ appState, expectedHeading }) => {
+      const { emitAppState } = spyOnPlayback();
+      await openStatistics();
+
+      await emitAppState(appState);
+      await emitAppState('active');
+
+      expect(queryHeading(expectedHeading)).toBeOnTheScreen();
+    },
+  );
+
+  it('returns to Home on a back action after locking in Settings', async () => {
+    const { emitAppState } = spyOnPlayback();
+    const { getPathname } = await openStatistics();
+    await pressButton('Settings');
+    await emitAppState('background');
+
+    await act(() => router.back());
+
+    expect(getPathname()).toBe('/');
+  });
+});
