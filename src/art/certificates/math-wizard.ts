@@ -101,7 +101,7 @@ export const MATH_WIZARD: CertificateDefinition = {
     drawStroke(GOLD.main, 4, tracePaperOutline(9, 14)),
     drawStroke(GOLD.main, 1.4, tracePaperOutline(19, 6)),
     drawInFourCorners(drawScrollCorner()),
-    drawPath('#A497FF', traceCircle(250, 456, 58), 0.25),
+    drawPath('#A497FF', traceCircle(253, 460, 55), 0.25),
     drawSpellBook({ x: 98, y: 504, scale: 0.8 }),
   ],
 };

@@ -25,7 +25,7 @@ export function UnownedCertificate({ certificate, onClose }: UnownedCertificateP
         Not yours yet
       </Text>
       <Text align="center">
-        Exchange {certificate.cost} coins to get {certificate.title}.
+        {certificate.title} costs {certificate.cost} coins.
       </Text>
     </Screen>
   );
