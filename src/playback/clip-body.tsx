@@ -1,15 +1,19 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TEACHER_SIZE } from '../art/teacher';
 import { RichText } from '../components/rich-text';
 import { SpeechBubble } from '../components/speech-bubble';
 import { Teacher } from '../components/teacher';
 import { COLORS, FONTS, RADII, SPACING } from '../components/theme';
+import { useAppSelector } from '../store/hooks';
+import { selectSoundOn } from '../store/selectors/profile';
 import { bindEquations } from './bind-equations';
 import type { Clip } from './build-clip';
 import { getFitScale } from './canvas-layout';
 import type { ClipLayout } from './clip-layout';
 import { ClipStage } from './clip-stage';
+import { MutedBadge } from './muted-badge';
 import { SceneView } from './scene-view';
 import { StepBars } from './step-bars';
 import type { ClipPlayback } from './use-clip-playback';
@@ -23,12 +27,17 @@ interface ClipBodyProps {
 export function ClipBody({ clip, playback, layout }: ClipBodyProps): ReactElement {
   const { tracks, viewport } = clip;
   const { status, timeSec, stepIndex, upcomingStepIndex, isInSpeech } = playback;
+  const soundOn = useAppSelector(selectSoundOn);
+  // The scene and the teacher are slow to mount, so they wait until the player has loaded the audio.
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (!hasLoaded && (status === 'playing' || status === 'paused')) setHasLoaded(true);
+
   return (
     <View>
       {tracks.length > 0 && (
         <ClipStage viewport={viewport} limits={layout.sceneLimits}>
           <SceneView
-            tracks={tracks}
+            tracks={hasLoaded ? tracks : []}
             timeSec={timeSec}
             stepIndex={stepIndex}
             upcomingStepIndex={upcomingStepIndex}
@@ -44,7 +53,12 @@ export function ClipBody({ clip, playback, layout }: ClipBodyProps): ReactElemen
         onSelectStep={playback.playStep}
       />
       <View style={styles.narration}>
-        <Teacher pose="talk" size={layout.teacherSize} isTalking={status === 'playing' && isInSpeech} />
+        <View style={[styles.teacher, { width: layout.teacherSize }]}>
+          {hasLoaded && (
+            <Teacher pose="talk" size={layout.teacherSize} isTalking={status === 'playing' && isInSpeech} />
+          )}
+          {!soundOn && <MutedBadge size={28} style={styles.mutedBadge} />}
+        </View>
         <SpeechBubble tailSide="left" style={styles.bubble}>
           <View style={styles.sentenceStack}>
             {clip.sentences.map((sentence, index) => (
@@ -73,6 +87,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.sheet,
     backgroundColor: COLORS.primaryTint,
   },
+  teacher: { aspectRatio: TEACHER_SIZE.width / TEACHER_SIZE.height },
+  mutedBadge: { position: 'absolute', left: 2, bottom: 0 },
   bubble: {
     flex: 1,
     alignSelf: 'stretch',

@@ -6,14 +6,11 @@ import { IconButton } from '../components/icon-button';
 import { MediaFailure } from '../components/media-failure';
 import { Sheet } from '../components/sheet';
 import type { Step } from '../scene';
-import { useAppSelector } from '../store/hooks';
-import { selectSoundOn } from '../store/selectors/profile';
 import { buildClip } from './build-clip';
 import { ClipBody } from './clip-body';
 import { getClipLayout } from './clip-layout';
 import { ClipTranscript } from './clip-transcript';
 import { KeepAwake } from './keep-awake';
-import { MutedBadge } from './muted-badge';
 import { isPlayRequested } from './playback-session';
 import type { NarratedTemplate } from './template-narration';
 import { getPlayPauseAction, REPLAY_ACTION } from './transport-actions';
@@ -26,7 +23,6 @@ interface ClipPlayerProps extends Omit<ComponentProps<typeof Sheet>, 'headerRigh
 }
 
 function ClipSheet({ template, steps, ...sheetProps }: ClipPlayerProps): ReactElement {
-  const soundOn = useAppSelector(selectSoundOn);
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const layout = getClipLayout(width, height - insets.top - insets.bottom);
@@ -50,7 +46,6 @@ function ClipSheet({ template, steps, ...sheetProps }: ClipPlayerProps): ReactEl
 
   const controls = (
     <>
-      {!soundOn && <MutedBadge />}
       <IconButton {...getPlayPauseAction(isPlaying)} onPress={playback.togglePlayback} />
       <IconButton {...REPLAY_ACTION} onPress={() => playback.playStep(0)} />
     </>

@@ -1,22 +1,29 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '../components/icon';
-import { COLORS, RADII, SPACING } from '../components/theme';
+import { COLORS, RADII } from '../components/theme';
 
-export function MutedBadge(): ReactElement {
+const ICON_FRACTION = 0.6;
+
+export function MutedBadge({ size, style }: { size: number; style: StyleProp<ViewStyle> }): ReactElement {
   return (
-    <View accessible role="img" aria-label="Sound is off" style={styles.badge}>
-      <Icon name="speaker-slash-fill" color={COLORS.textSecondary} />
+    <View
+      accessible
+      role="img"
+      aria-label="Sound is off"
+      style={[styles.badge, { width: size, height: size }, style]}
+    >
+      <Icon name="speaker-slash-fill" size={Math.round(size * ICON_FRACTION)} color={COLORS.card} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   badge: {
-    margin: SPACING.xs,
-    padding: SPACING.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: RADII.round,
-    backgroundColor: COLORS.parentBackground,
+    backgroundColor: COLORS.textSecondary,
   },
 });

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion, type SharedValue } from 'react-native-reanimated';
 
@@ -21,13 +21,11 @@ interface SceneViewProps {
 export function SceneView(props: SceneViewProps): ReactElement {
   const { tracks, timeSec, stepIndex, upcomingStepIndex, viewport, scale } = props;
   const isMotionReduced = useReducedMotion();
-  // Mounting is a low-priority render, so it delays neither the opening of a sheet nor the start of its voice.
-  const lastMountedStepIndex = useDeferredValue(upcomingStepIndex, -1);
   const { width, height } = getCanvasLayout(viewport, scale);
   const center = getCenter(viewport);
 
   function isMounted(track: Track): boolean {
-    return track.firstStepIndex <= lastMountedStepIndex && track.lastStepIndex >= stepIndex;
+    return track.firstStepIndex <= upcomingStepIndex && track.lastStepIndex >= stepIndex;
   }
 
   return (

@@ -30,7 +30,8 @@ export class VoiceChannel {
   stopClip(session: PlaybackSession): void {
     if (session !== this.session) return;
     this.closeSession();
-    void this.replaceSource(null);
+    // Android emits no sourceChange event for a null source.
+    void this.replaceSource(null).then(() => this.deleteObsoleteFiles());
   }
 
   closeSession(): void {

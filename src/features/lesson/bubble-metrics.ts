@@ -7,7 +7,7 @@ const CAPTION_LINE_COUNT = 4;
 const CAPTION_WIDTH_EM = 12;
 const TITLE_WIDTH_EM = 9.6;
 const MESSAGE_WIDTH_EM = 13;
-const MAX_FONT_SIZES = { caption: 32, title: 38, message: 24 } as const;
+const MAX_FONT_SIZES = { caption: 32, title: 34, message: 22 } as const;
 const MIN_TALL_HEIGHT = 160;
 
 interface FontStyle {

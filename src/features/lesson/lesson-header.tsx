@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/icon-button';
 import { Text } from '../../components/text';
-import { COLORS, SPACING } from '../../components/theme';
+import { COLORS, MIN_TOUCH_SIZE, SPACING } from '../../components/theme';
 import { MutedBadge } from '../../playback/muted-badge';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCaptionsOn, selectSoundOn } from '../../store/selectors/profile';
@@ -48,7 +48,7 @@ export function LessonHeader({ title, isDark, layout, onClose }: LessonHeaderPro
           onPress={() => dispatch(settingsChanged({ captionsOn: !captionsOn }))}
         />
       ) : (
-        <MutedBadge />
+        <MutedBadge size={MIN_TOUCH_SIZE - 2 * SPACING.xs} style={styles.mutedBadge} />
       )}
     </View>
   );
@@ -57,4 +57,5 @@ export function LessonHeader({ title, isDark, layout, onClose }: LessonHeaderPro
 const styles = StyleSheet.create({
   header: { position: 'absolute', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
+  mutedBadge: { margin: SPACING.xs },
 });
