@@ -56,11 +56,10 @@ export async function renderLessonCells({ lesson, backdropId }: TopicSource): Pr
   const steps = estimateLessonTiming(lesson);
   const renderer = await createFrameRenderer(steps, backdropId, []);
   return steps.map(({ step, timing }, index) => {
-    renderer.renderFrame(timing.endSec - 0.001);
     const image = createCanvas(LESSON_FRAME.width, LESSON_FRAME.height);
     const context = image.getContext('2d');
     context.imageSmoothingQuality = 'medium';
-    context.drawImage(renderer.canvas, 0, 0, image.width, image.height);
+    context.drawImage(renderer.renderFrame(timing.endSec - 0.001), 0, 0, image.width, image.height);
     return { image, caption: `${markTone('grey', `${index + 1}:`)} ${step.text}` };
   });
 }

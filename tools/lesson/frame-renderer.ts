@@ -30,10 +30,18 @@ const BOUNDS_PADDING = 8;
 /** Changes above and below this row are redrawn separately, because the teacher often moves alone. */
 const REGION_SPLIT_Y = 330;
 
+interface FramePatch {
+  /** In pixels, with even coordinates. */
+  region: Bounds;
+  /** Equal for two patches that have the same pixels. */
+  key: string;
+  render: () => Canvas;
+}
+
 export interface FrameRenderer {
-  canvas: Canvas;
-  /** Updates the canvas to timeSec. Returns the redrawn regions in pixels, with even coordinates. */
-  renderFrame: (timeSec: number) => Bounds[];
+  renderFrame: (timeSec: number) => Canvas;
+  /** Lists the regions that differ from the frame of the previous call. */
+  listPatches: (timeSec: number) => FramePatch[];
 }
 
 function convertToEvenPixels(coordinate: number, maxPixels: number): number {
@@ -59,8 +67,6 @@ export async function createFrameRenderer(
   backdropId: BackdropId,
   mouthShapes: readonly MouthShape[],
 ): Promise<FrameRenderer> {
-  const canvas = createCanvas(VIDEO_SIZE.width, VIDEO_SIZE.height);
-  const context = canvas.getContext('2d');
   const spriteImages = await loadSpriteImages(
     steps.flatMap(({ step, headerShapes }) => [...listFrames(step).flat(), ...headerShapes]),
   );
@@ -71,29 +77,38 @@ export async function createFrameRenderer(
   ];
   let previousLayers: FrameLayer[] = [];
 
-  function drawRegion(layers: readonly FrameLayer[], region: Bounds): void {
-    context.save();
-    context.beginPath();
-    context.rect(region.left, region.top, getWidth(region), getHeight(region));
-    context.clip();
-    context.scale(VIDEO_PIXEL_RATIO, VIDEO_PIXEL_RATIO);
-    for (const layer of layers) {
-      if (doBoundsOverlap(getPixelRegion([layer]), region)) layer.draw({ context, spriteImages });
-    }
-    context.restore();
+  function listLayers(timeSec: number): FrameLayer[] {
+    return sources.flatMap((source) => source(timeSec));
   }
 
-  function renderFrame(timeSec: number): Bounds[] {
-    const layers = sources.flatMap((listLayers) => listLayers(timeSec));
+  function renderRegion(layers: readonly FrameLayer[], region: Bounds): Canvas {
+    const canvas = createCanvas(getWidth(region), getHeight(region));
+    const context = canvas.getContext('2d');
+    context.translate(-region.left, -region.top);
+    context.scale(VIDEO_PIXEL_RATIO, VIDEO_PIXEL_RATIO);
+    for (const layer of layers) layer.draw({ context, spriteImages });
+    return canvas;
+  }
+
+  function renderFrame(timeSec: number): Canvas {
+    const layers = listLayers(timeSec);
+    return renderRegion(layers, getPixelRegion(layers));
+  }
+
+  function listPatches(timeSec: number): FramePatch[] {
+    const layers = listLayers(timeSec);
     const changedLayers = xorBy(previousLayers, layers, (layer) => layer.key);
-    const regions = partition(changedLayers, (layer) => layer.bounds.top < REGION_SPLIT_Y)
+    previousLayers = layers;
+    return partition(changedLayers, (layer) => layer.bounds.top < REGION_SPLIT_Y)
       .filter((group) => group.length > 0)
       .map(getPixelRegion)
-      .filter((region) => getWidth(region) > 0 && getHeight(region) > 0);
-    for (const region of regions) drawRegion(layers, region);
-    previousLayers = layers;
-    return regions;
+      .filter((region) => getWidth(region) > 0 && getHeight(region) > 0)
+      .map((region) => {
+        const regionLayers = layers.filter((layer) => doBoundsOverlap(getPixelRegion([layer]), region));
+        const key = JSON.stringify([region, regionLayers.map((layer) => layer.key)]);
+        return { region, key, render: () => renderRegion(regionLayers, region) };
+      });
   }
 
-  return { canvas, renderFrame };
+  return { renderFrame, listPatches };
 }

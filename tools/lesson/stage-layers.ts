@@ -1,8 +1,9 @@
+import { createCanvas, type Canvas } from '@napi-rs/canvas';
 import { clamp } from 'es-toolkit';
 
 import type { BackdropId } from '../../src/art/backdrop-ids';
 import { getBackdrop } from '../../src/art/backdrops';
-import { getBounds, LESSON_FRAME, VIDEO_PIXEL_RATIO, type Bounds } from '../../src/scene';
+import { LESSON_FRAME, VIDEO_PIXEL_RATIO, type Bounds } from '../../src/scene';
 import { drawShape } from '../render/draw-shape';
 import { rasterizeSvg } from '../render/images';
 import { getAnimatedValue } from './animate-value';
@@ -11,7 +12,7 @@ import type { FrameLayer, LayerSource } from './frame-layer';
 import type { TimedLessonStep } from './lesson-timing';
 
 const { width, height } = LESSON_FRAME;
-export const FRAME_BOUNDS: Bounds = { left: 0, top: 0, right: width, bottom: height };
+const FRAME_BOUNDS: Bounds = { left: 0, top: 0, right: width, bottom: height };
 /** The scenery slides down until this row of it meets the bottom of the board. */
 const LANDMARK_TOP = 160;
 const MAX_SCENERY_OFFSET = 170;
@@ -29,28 +30,34 @@ export async function createStageLayers(
   const scenery = await rasterizeSvg(scenerySvg, width * VIDEO_PIXEL_RATIO, height * VIDEO_PIXEL_RATIO);
   const foreground = await rasterizeSvg(foregroundSvg, scenery.width, scenery.height);
 
+  let cachedLayer: FrameLayer | undefined;
+
+  function renderStage(sceneryOffsetPx: number, boardBottom: number): Canvas {
+    const canvas = createCanvas(scenery.width, scenery.height);
+    const context = canvas.getContext('2d');
+    context.fillStyle = skyColor;
+    context.fillRect(0, 0, canvas.width, canvas.height);
+    context.drawImage(scenery, 0, sceneryOffsetPx);
+    context.drawImage(foreground, 0, 0);
+    context.scale(VIDEO_PIXEL_RATIO, VIDEO_PIXEL_RATIO);
+    if (boardBottom > BOARD_TOP + 1) drawShape({ context, spriteImages: new Map() }, buildBoard(boardBottom));
+    return canvas;
+  }
+
   return (timeSec) => {
-    const offsetPx = Math.round(getAnimatedValue(steps, timeSec, getSceneryOffset) * VIDEO_PIXEL_RATIO);
-    const backdropLayer: FrameLayer = {
-      key: `backdrop ${offsetPx}`,
-      bounds: FRAME_BOUNDS,
-      draw: ({ context }) => {
-        context.fillStyle = skyColor;
-        context.fillRect(0, 0, width, height);
-        context.drawImage(scenery, 0, offsetPx / VIDEO_PIXEL_RATIO, width, height);
-        context.drawImage(foreground, 0, 0, width, height);
-      },
-    };
+    const sceneryOffsetPx = Math.round(
+      getAnimatedValue(steps, timeSec, getSceneryOffset) * VIDEO_PIXEL_RATIO,
+    );
     const boardBottom = getAnimatedValue(steps, timeSec, (step) => step.boardBottom);
-    if (boardBottom <= BOARD_TOP + 1) return [backdropLayer];
-    const board = buildBoard(boardBottom);
-    return [
-      backdropLayer,
-      {
-        key: `board ${boardBottom}`,
-        bounds: getBounds([board]),
-        draw: (surface) => drawShape(surface, board),
-      },
-    ];
+    const key = `stage ${sceneryOffsetPx} ${boardBottom}`;
+    if (cachedLayer?.key !== key) {
+      const image = renderStage(sceneryOffsetPx, boardBottom);
+      cachedLayer = {
+        key,
+        bounds: FRAME_BOUNDS,
+        draw: ({ context }) => context.drawImage(image, 0, 0, width, height),
+      };
+    }
+    return [cachedLayer];
   };
 }

@@ -2,7 +2,7 @@ import { Path2D, type SKRSContext2D } from '@napi-rs/canvas';
 import { svgPathProperties } from 'svg-path-properties';
 
 import { getHeight, getRestingState, getWidth } from '../../src/scene';
-import type { LabelDrawing, PathDrawing, Shape, ShapeState } from '../../src/scene';
+import type { Bounds, LabelDrawing, PathDrawing, Shape, ShapeState, SpriteDrawing } from '../../src/scene';
 import type { SpriteImages } from './images';
 import { getCanvasFont } from './label-font';
 
@@ -43,8 +43,17 @@ function drawLabel(context: SKRSContext2D, { runs, fontSize }: LabelDrawing): vo
   }
 }
 
+function drawSprite({ context, spriteImages }: Surface, { name }: SpriteDrawing, bounds: Bounds): void {
+  const { c: verticalSkew, d: verticalScale } = context.getTransform();
+  const heightPx = getHeight(bounds) * Math.hypot(verticalSkew, verticalScale);
+  const mipmaps = spriteImages.get(name) ?? [];
+  const image = mipmaps.find((mipmap) => mipmap.height >= heightPx) ?? mipmaps.at(-1);
+  if (!image) throw new Error(`spriteImages has no entry for "${name}"`);
+  context.drawImage(image, bounds.left, bounds.top, getWidth(bounds), getHeight(bounds));
+}
+
 export function drawShape(surface: Surface, shape: Shape, state: ShapeState = getRestingState(shape)): void {
-  const { context, spriteImages } = surface;
+  const { context } = surface;
   const { drawing, localBounds, origin } = shape;
   if (state.opacity * state.strokeProgress * state.scaleX * state.scaleY === 0) return;
   context.save();
@@ -60,19 +69,9 @@ export function drawShape(surface: Surface, shape: Shape, state: ShapeState = ge
     case 'label':
       drawLabel(context, drawing);
       break;
-    case 'sprite': {
-      const image = spriteImages.get(drawing.name);
-      if (!image) throw new Error(`spriteImages has no entry for "${drawing.name}"`);
-      context.imageSmoothingQuality = 'medium';
-      context.drawImage(
-        image,
-        localBounds.left,
-        localBounds.top,
-        getWidth(localBounds),
-        getHeight(localBounds),
-      );
+    case 'sprite':
+      drawSprite(surface, drawing, localBounds);
       break;
-    }
     case 'group':
       for (const child of drawing.children) drawShape(surface, child);
   }

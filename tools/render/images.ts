@@ -1,11 +1,12 @@
 import { loadImage, type Image } from '@napi-rs/canvas';
-import { uniq } from 'es-toolkit';
+import { memoize, uniq } from 'es-toolkit';
 
 import { getSpriteSvg, type Shape, type SpriteName } from '../../src/scene';
 
-const SPRITE_SIZE_PX = 512;
+const MIPMAP_SIZES_PX = [32, 64, 128, 256, 512];
 
-export type SpriteImages = ReadonlyMap<SpriteName, Image>;
+/** Each sprite at every size of MIPMAP_SIZES_PX. */
+export type SpriteImages = ReadonlyMap<SpriteName, Image[]>;
 
 /** Rasterizes SVG markup that has a viewBox at the given size in pixels. */
 export function rasterizeSvg(svg: string, width: number, height: number): Promise<Image> {
@@ -23,10 +24,12 @@ export function listSpriteNames(shapes: readonly Shape[]): SpriteName[] {
   return uniq(names);
 }
 
+const loadMipmaps = memoize((name: SpriteName) =>
+  Promise.all(MIPMAP_SIZES_PX.map((size) => rasterizeSvg(getSpriteSvg(name), size, size))),
+);
+
 export async function loadSpriteImages(shapes: readonly Shape[]): Promise<SpriteImages> {
-  const images = new Map<SpriteName, Image>();
-  for (const name of listSpriteNames(shapes)) {
-    images.set(name, await rasterizeSvg(getSpriteSvg(name), SPRITE_SIZE_PX, SPRITE_SIZE_PX));
-  }
+  const images = new Map<SpriteName, Image[]>();
+  for (const name of listSpriteNames(shapes)) images.set(name, await loadMipmaps(name));
   return images;
 }

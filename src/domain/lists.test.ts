@@ -1,0 +1,33 @@
+import { getCyclicItem, getItem, listCombinations, listPermutations } from './lists';
+
+it('getItem throws for an index outside the list', () => {
+  expect(() => getItem(['a'], 1)).toThrow('index 1 is outside a list of length 1');
+});
+
+it.each([
+  [4, 'b'],
+  [-1, 'c'],
+  [-3, 'a'],
+])('getCyclicItem maps index %i to %s', (index, expectedItem) => {
+  expect(getCyclicItem(['a', 'b', 'c'], index)).toBe(expectedItem);
+});
+
+// Stored attempts hold indexes into these lists, so their order must not change.
+it('listPermutations has a stable order', () => {
+  expect(listPermutations([1, 2, 3]).map((order) => order.join(''))).toEqual([
+    '123',
+    '213',
+    '312',
+    '132',
+    '231',
+    '321',
+  ]);
+});
+
+it('listCombinations has a stable order', () => {
+  expect(listCombinations([1, 2, 3], 2)).toEqual([
+    [1, 2],
+    [1, 3],
+    [2, 3],
+  ]);
+});
