@@ -15,7 +15,7 @@ export function ClueList({ clues, fontSize }: { clues: string[]; fontSize: numbe
           <View style={styles.bullet}>
             <Sprite name="magnifying-glass-tilted-left" size={fontSize} />
           </View>
-          <RichText text={clue} style={[styles.text, getFontStyle(fontSize)]} />
+          <RichText variant="question" text={clue} style={[styles.text, getFontStyle(fontSize)]} />
         </View>
       ))}
     </View>

@@ -6,6 +6,10 @@ import type { Speech } from '../../playback/use-speech';
 import { useAppSelector } from '../../store/hooks';
 import { selectSoundOn } from '../../store/selectors/profile';
 
+const IDLE_PROPS = { label: 'Read to me', icon: 'speaker-high-fill' } as const;
+const SPEAKING_PROPS = { label: 'Stop reading', icon: 'stop-fill' } as const;
+const MUTED_PROPS = { label: 'Sound is off', icon: 'speaker-slash-fill', disabled: true } as const;
+
 interface ReadButtonProps {
   speech: Speech;
   texts: string[];
@@ -14,19 +18,12 @@ interface ReadButtonProps {
 
 export function ReadButton({ speech, texts, isIconOnly }: ReadButtonProps): ReactElement {
   const soundOn = useAppSelector(selectSoundOn);
-  const Control = isIconOnly ? IconButton : Button;
-  const sharedProps = { variant: 'tint', ...(!isIconOnly && { size: 'small' as const }) } as const;
-
-  if (!soundOn) return <Control {...sharedProps} label="Sound is off" icon="speaker-slash-fill" disabled />;
-  if (speech.isSpeaking) {
-    return <Control {...sharedProps} label="Stop reading" icon="stop-fill" onPress={speech.stopSpeech} />;
-  }
-  return (
-    <Control
-      {...sharedProps}
-      label="Read to me"
-      icon="speaker-high-fill"
-      onPress={() => speech.speakTexts(texts)}
-    />
+  const state = speech.isSpeaking ? SPEAKING_PROPS : IDLE_PROPS;
+  const onPress = speech.isSpeaking ? speech.stopSpeech : (): void => speech.speakTexts(texts);
+  const props = soundOn ? { ...state, onPress } : MUTED_PROPS;
+  return isIconOnly ? (
+    <IconButton variant="tint" {...props} />
+  ) : (
+    <Button variant="tint" size="small" {...props} />
   );
 }

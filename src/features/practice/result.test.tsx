@@ -86,7 +86,7 @@ describe('a wrong answer', () => {
 it('shows the answer after "I don\'t know"', async () => {
   await renderPractice('words');
   for (const name of ['Hint', 'Let me try', "I don't know"]) await pressButton(name);
-  expect(screen.getByRole('heading', { name: "That's okay" })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Not yet' })).toBeOnTheScreen();
   expect(screen.getByLabelText('The answer is Even')).toBeOnTheScreen();
 });
 

@@ -30,7 +30,10 @@ export function createViewport(width: number, height: number, fontScale: number)
   const gutter = width < NARROW_WIDTH_LIMIT ? NARROW_GUTTER : SPACING.lg;
   const contentWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * gutter;
   const cardWidth = contentWidth - 2 * BORDER_WIDTH;
-  const maxWidth = Math.min(cardWidth, SCENE_WIDTH + PICTURE_GROWTH * (cardWidth - SCENE_WIDTH));
+  const maxWidth =
+    cardWidth < SCENE_WIDTH
+      ? cardWidth - SPACING.sm
+      : SCENE_WIDTH + PICTURE_GROWTH * (cardWidth - SCENE_WIDTH);
   const phoneFontSize = isShort ? 16 : 18;
   return {
     height,

@@ -45,7 +45,12 @@ export function ChoiceButton({ choice, layout, isSelected, onSelect }: ChoiceBut
       ) : (
         <>
           <View style={[styles.radio, isSelected && styles.selectedRadio]} />
-          <RichText variant="button" text={label} style={[styles.label, getFontStyle(layout.fontSize)]} />
+          <RichText
+            variant="button"
+            text={label}
+            maxFontSizeMultiplier={layout.maxFontScale}
+            style={[styles.label, getFontStyle(layout.fontSize)]}
+          />
         </>
       )}
     </RaisedPressable>

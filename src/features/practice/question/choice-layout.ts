@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import { MIN_TOUCH_SIZE, SPACING } from '../../../components/theme';
 import type { Choice } from '../../../domain/template';
 import { getCanvasLayout, getFitScale } from '../../../playback/canvas-layout';
@@ -10,6 +12,7 @@ export const CHOICE_GAP = SPACING.sm;
 const PICTURE_INSET = 14;
 /** Border, padding and the radio indicator beside a label. */
 const LABEL_INSET = 56;
+const MAX_LABEL_FONT_SCALE = 1.3;
 const PICTURE_HEIGHT_FRACTION = 0.125;
 /** Pictures share one row when that keeps this fraction of their scale in two columns. */
 const MIN_SINGLE_ROW_SCALE_RATIO = 0.8;
@@ -19,6 +22,8 @@ export interface ChoiceLayout {
   cellWidth: number;
   cellHeight: number;
   fontSize: number;
+  /** Limit of the system font scale, so that labels do not wrap and displace the question. */
+  maxFontScale: number;
   /** dp per scene unit. All pictures share it, because their relative size can be the answer. */
   pictureScale: number;
 }
@@ -34,12 +39,14 @@ function getTextSizes({ isShort, isTablet }: Viewport): Pick<ChoiceLayout, 'font
 
 function getTextLayout(choices: Choice[], viewport: Viewport): ChoiceLayout {
   const { fontSize, cellHeight } = getTextSizes(viewport);
-  const labelWidths = choices.map(({ label }) => estimateTextWidth(label, fontSize * viewport.fontScale));
-  const minCellWidth = Math.max(...labelWidths) + LABEL_INSET;
+  const labelWidth = Math.max(...choices.map(({ label }) => estimateTextWidth(label, fontSize)));
+  const minCellWidth = labelWidth * Math.min(viewport.fontScale, MAX_LABEL_FONT_SCALE) + LABEL_INSET;
   const maxColumnCount = choices.length === 3 ? 3 : 2;
   const columnCount = getCellWidth(viewport, maxColumnCount) >= minCellWidth ? maxColumnCount : 1;
   const rowCount = Math.ceil(choices.length / columnCount);
-  return { rowCount, cellWidth: getCellWidth(viewport, columnCount), cellHeight, fontSize, pictureScale: 1 };
+  const cellWidth = getCellWidth(viewport, columnCount);
+  const maxFontScale = clamp((cellWidth - LABEL_INSET) / labelWidth, 1, MAX_LABEL_FONT_SCALE);
+  return { rowCount, cellWidth, cellHeight, fontSize, maxFontScale, pictureScale: 1 };
 }
 
 function getPictureLayout(choices: Choice[], viewport: Viewport): ChoiceLayout {
@@ -64,6 +71,7 @@ function getPictureLayout(choices: Choice[], viewport: Viewport): ChoiceLayout {
     cellWidth: getCellWidth(viewport, columnCount),
     cellHeight: Math.max(minCellHeight, pictureHeight + PICTURE_INSET + (viewport.isShort ? 0 : SPACING.sm)),
     fontSize,
+    maxFontScale: 1,
     pictureScale,
   };
 }

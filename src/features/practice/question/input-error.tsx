@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../components/icon';
@@ -8,9 +8,18 @@ import { COLORS, RADII, SPACING } from '../../../components/theme';
 import { useAnnouncement } from '../../../components/use-announcement';
 import { MARK_TRANSITION } from '../result-mark';
 
-/** A tooltip above its parent's top right corner. It takes no space, so the keys do not move. */
-export function InputError({ message }: { message: string }): ReactElement {
+const VISIBLE_DURATION_MS = 5000;
+
+/** A tooltip above its parent, so that the keys do not move. It times out, because it overlaps the picture. */
+export function InputError({ message }: { message: string }): ReactElement | null {
+  const [isVisible, setIsVisible] = useState(true);
   useAnnouncement(message);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsVisible(false), VISIBLE_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  if (!isVisible) return null;
   return (
     <MotiView
       from={{ translateY: SPACING.md }}

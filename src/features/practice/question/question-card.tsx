@@ -58,7 +58,7 @@ export function QuestionCard({ question, layout }: QuestionCardProps): ReactElem
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 0, overflow: 'hidden' },
-  content: { gap: SPACING.xs, paddingBottom: SPACING.sm },
+  content: { gap: 6, paddingBottom: SPACING.sm },
   texts: { gap: SPACING.sm },
   textRow: { flexDirection: 'row', gap: SPACING.xs },
   text: { flex: 1 },

@@ -48,3 +48,8 @@ it('scales picture choices so that the largest fits its cell', () => {
   const { pictureScale, cellWidth } = getChoiceLayout(choices, smallPhone);
   expect(136 * pictureScale).toBeLessThan(cellWidth);
 });
+
+it('does not enlarge choice labels that already fill their row', () => {
+  const choices = range(4).map((index) => ({ id: String(index), label: '12 + 34 + 56 − 78 + 90 = 114' }));
+  expect(getChoiceLayout(choices, createViewport(320, 548, 2)).maxFontScale).toBe(1);
+});

@@ -14,7 +14,7 @@ const READ_BUTTON_SPACE = MIN_TOUCH_SIZE + SPACING.sm;
 /** Padding and bullet beside a clue. */
 const CLUE_INSET = 44;
 /** The text shrinks before a picture goes below this scale. */
-const PREFERRED_PICTURE_SCALE = 0.9;
+const PREFERRED_PICTURE_SCALE = 0.95;
 /** The card scrolls before a picture goes below this scale. */
 const MIN_PICTURE_SCALE = 0.66;
 

@@ -64,14 +64,14 @@ export function AnswerRow({
   }
 
   const label = stripMarks(expected.label);
-  const labelFontSize = bodyFontSize + (label.length <= MAX_LARGE_LABEL_LENGTH ? 10 : 1);
+  const labelFontSize = bodyFontSize + (label.length <= MAX_LARGE_LABEL_LENGTH ? 10 : 0);
   return (
     <View accessible role="group" aria-label={`The answer is ${label}`} style={styles.textRow}>
       <Text variant="button" style={getFontStyle(bodyFontSize + 2)}>
         The answer is
       </Text>
       <View style={styles.chip}>
-        <Text variant="title" color={COLORS.right} style={getFontStyle(labelFontSize)}>
+        <Text variant="title" align="center" color={COLORS.right} style={getFontStyle(labelFontSize)}>
           {label}
         </Text>
       </View>
@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.small,
     backgroundColor: COLORS.rightTint,
   },
-  pictureRow: { flexDirection: 'row', justifyContent: 'space-evenly' },
+  pictureRow: { flexDirection: 'row', justifyContent: 'space-evenly', gap: SPACING.md },
   pictureAnswer: { flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
   frame: {
     flexGrow: 1,

@@ -6,13 +6,13 @@ import { RichText } from '../../../components/rich-text';
 import { Text } from '../../../components/text';
 import { COLORS, SPACING } from '../../../components/theme';
 import type { Question } from '../../../domain/template';
-import { ScenePicture } from '../../../playback/scene-picture';
 import { ClueList } from '../clue-list';
 import { getFontStyle } from '../text-metrics';
 import { useViewport } from '../use-viewport';
+import { CardPicture } from './card-picture';
 
 export function QuestionRecap({ question }: { question: Question }): ReactElement {
-  const { pictureLimits, height, bodyFontSize } = useViewport();
+  const { bodyFontSize } = useViewport();
   return (
     <Card style={styles.card}>
       <Text role="heading" variant="label" color={COLORS.textSecondary}>
@@ -20,7 +20,7 @@ export function QuestionRecap({ question }: { question: Question }): ReactElemen
       </Text>
       <RichText text={question.text} style={getFontStyle(bodyFontSize)} />
       <ClueList clues={question.clues} fontSize={bodyFontSize} />
-      {question.picture && <ScenePicture {...question.picture} {...pictureLimits} maxHeight={height / 3} />}
+      {question.picture && <CardPicture {...question.picture} />}
     </Card>
   );
 }

@@ -35,7 +35,7 @@ export function getResultText(
     return { title: 'Correct!', message, spokenTexts: [] };
   }
   if (givenAnswer === EMPTY_ANSWER) {
-    return { title: "That's okay", message: "Let's work it out together.", spokenTexts: [] };
+    return { title: 'Not yet', message: "That's okay. Let's work it out together.", spokenTexts: [] };
   }
   const { label, shapes } = getAnswerDisplay(question, givenAnswer);
   const feedback = question.mistakes.find(({ answer }) => answer === givenAnswer)?.feedback;

@@ -6,10 +6,10 @@ import { RichText } from '../../../components/rich-text';
 import { Text } from '../../../components/text';
 import { COLORS, RADII, SPACING } from '../../../components/theme';
 import type { PreparedQuestion } from '../../../domain/prepare-question';
-import { ScenePicture } from '../../../playback/scene-picture';
 import { getFontStyle } from '../text-metrics';
 import { useViewport } from '../use-viewport';
 import { AnswerRow } from './answer-row';
+import { CardPicture } from './card-picture';
 
 interface SolutionCardProps {
   question: PreparedQuestion;
@@ -18,7 +18,7 @@ interface SolutionCardProps {
 
 /** The correct answer, the explanation's last picture and the explanation's sentences. */
 export function SolutionCard({ question, givenAnswer }: SolutionCardProps): ReactElement {
-  const { pictureLimits, height, bodyFontSize, gap } = useViewport();
+  const { bodyFontSize, gap } = useViewport();
   const shapes = question.explanation.at(-1)?.shapes ?? [];
   const fontStyle = getFontStyle(bodyFontSize);
   const badgeSize = { minWidth: fontStyle.lineHeight + 2, minHeight: fontStyle.lineHeight + 2 };
@@ -26,12 +26,7 @@ export function SolutionCard({ question, givenAnswer }: SolutionCardProps): Reac
     <Card style={{ gap, paddingTop: gap }}>
       <AnswerRow question={question} givenAnswer={givenAnswer} />
       {shapes.length > 0 && (
-        <ScenePicture
-          shapes={shapes}
-          description="A picture of the solution. Its steps follow."
-          {...pictureLimits}
-          maxHeight={height / 3}
-        />
+        <CardPicture shapes={shapes} description="A picture of the solution. Its steps follow." />
       )}
       <View role="list" aria-label="Solution" style={styles.steps}>
         {question.explanation.map((step, index) => (

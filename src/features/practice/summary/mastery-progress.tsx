@@ -8,7 +8,7 @@ import { COLORS, SPACING } from '../../../components/theme';
 import type { TopicProgress } from '../../../domain/mastery';
 
 function describeProgress({ masteredCount, templateCount }: TopicProgress): string {
-  if (masteredCount === 0) return 'Solve a puzzle twice in a row to master it.';
+  if (masteredCount === 0) return 'Keep going to earn a star.';
   return `${masteredCount} of ${templateCount} puzzles mastered`;
 }
 

@@ -7,7 +7,7 @@ const MIN_HIGH_SCORE_FRACTION = 0.8;
 export type ScoreBand = 'low' | 'medium' | 'high' | 'perfect';
 
 export const SCORE_BAND_CONTENT: Record<ScoreBand, { title: string; message: string; pose: TeacherPose }> = {
-  low: { title: 'Good effort!', message: 'These were tricky. The lesson can help.', pose: 'wave' },
+  low: { title: 'Good effort!', message: 'Tricky ones! The lesson can help.', pose: 'wave' },
   medium: { title: 'Nice work!', message: 'Every puzzle makes you stronger.', pose: 'wave' },
   high: { title: 'Great thinking!', message: 'You solved nearly all of them.', pose: 'cheer' },
   perfect: { title: 'Perfect set!', message: 'You solved every puzzle.', pose: 'cheer' },

@@ -37,47 +37,44 @@ function TotalCard({ title, value, accessibleName, children: icon }: TotalCardPr
   );
 }
 
-export function ScoreBoard({
-  questions,
-  summary,
-}: {
-  questions: SetQuestion[];
-  summary: SetSummary;
-}): ReactElement {
-  const { gap, bodyFontSize } = useViewport();
-  const { correctCount, questionCount, coins } = summary;
-  const markSize = 2 * bodyFontSize;
+export function MarkRow({ questions }: { questions: SetQuestion[] }): ReactElement {
+  const markSize = 2 * useViewport().bodyFontSize;
   return (
-    <>
-      <View aria-hidden style={styles.marks}>
-        {questions.map(({ result }, index) => (
-          <MotiView
-            key={index}
-            from={{ scale: 0 }}
-            animate={{ scale: 1 }}
-            transition={{ ...MARK_TRANSITION, delay: index * MARK_STAGGER_MS }}
-          >
-            <ResultMark
-              correct={result?.correct ?? false}
-              iconSize={0.6 * markSize}
-              style={{ width: markSize, height: markSize }}
-            />
-          </MotiView>
-        ))}
-      </View>
-      <View style={[styles.totals, { gap }]}>
-        <TotalCard
-          title="Score"
-          value={`${correctCount} / ${questionCount}`}
-          accessibleName={`Score: ${correctCount} out of ${questionCount}`}
+    <View aria-hidden style={styles.marks}>
+      {questions.map(({ result }, index) => (
+        <MotiView
+          key={index}
+          from={{ scale: 0 }}
+          animate={{ scale: 1 }}
+          transition={{ ...MARK_TRANSITION, delay: index * MARK_STAGGER_MS }}
         >
-          <Icon name="target-bold" size={28} color={TONES.pink.main} />
-        </TotalCard>
-        <TotalCard title="Coins" value={`+${coins}`} accessibleName={`${coins} coins earned`}>
-          <Coin size={28} />
-        </TotalCard>
-      </View>
-    </>
+          <ResultMark
+            correct={result?.correct ?? false}
+            iconSize={0.6 * markSize}
+            style={{ width: markSize, height: markSize }}
+          />
+        </MotiView>
+      ))}
+    </View>
+  );
+}
+
+export function ScoreBoard({ summary }: { summary: SetSummary }): ReactElement {
+  const { gap } = useViewport();
+  const { correctCount, questionCount, coins } = summary;
+  return (
+    <View style={[styles.totals, { gap }]}>
+      <TotalCard
+        title="Score"
+        value={`${correctCount} / ${questionCount}`}
+        accessibleName={`Score: ${correctCount} out of ${questionCount}`}
+      >
+        <Icon name="target-bold" size={28} color={TONES.pink.main} />
+      </TotalCard>
+      <TotalCard title="Coins" value={`+${coins}`} accessibleName={`${coins} coins earned`}>
+        <Coin size={28} />
+      </TotalCard>
+    </View>
   );
 }
 

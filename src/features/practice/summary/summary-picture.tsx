@@ -13,7 +13,7 @@ import { useViewport } from '../use-viewport';
 
 const RADIUS = 100;
 const RAY_PERIOD_DEG = 24;
-const TEACHER_SIZE_FRACTION = 0.68;
+const TEACHER_SIZE_FRACTION = 0.7;
 
 const RAYS_PATH = range(0, 360, RAY_PERIOD_DEG)
   .map((angleDeg) => {
@@ -50,7 +50,7 @@ export function SummaryPicture({ pose }: { pose: TeacherPose }): ReactElement {
   const { contentWidth } = useViewport();
   const [height, setHeight] = useState(0);
   // The rays fade out, so they can extend beyond the area.
-  const size = Math.min(1.2 * height, contentWidth);
+  const size = Math.min(1.12 * height, contentWidth);
   return (
     <View
       aria-hidden

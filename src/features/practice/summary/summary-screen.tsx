@@ -19,7 +19,7 @@ import { getFontStyle } from '../text-metrics';
 import { useViewport } from '../use-viewport';
 import { MasteryProgress } from './mastery-progress';
 import { getScoreBand, SCORE_BAND_CONTENT } from './score-band';
-import { ScoreBoard } from './score-board';
+import { MarkRow, ScoreBoard } from './score-board';
 import { SummaryPicture } from './summary-picture';
 
 export function SummaryScreen({ set, onExit }: { set: PracticeSet; onExit: () => void }): ReactElement {
@@ -32,6 +32,7 @@ export function SummaryScreen({ set, onExit }: { set: PracticeSet; onExit: () =>
   const summary = summarizeSet(set, progress.starCount);
   const scoreBand = getScoreBand(summary);
   const { title, message, pose } = SCORE_BAND_CONTENT[scoreBand];
+  const isLowScore = scoreBand === 'low';
   const isCelebrating = pose === 'cheer' || summary.hasNewStar;
   useAnnouncement(
     `${title} ${summary.correctCount} out of ${summary.questionCount}. You earned ${summary.coins} coins.`,
@@ -44,16 +45,21 @@ export function SummaryScreen({ set, onExit }: { set: PracticeSet; onExit: () =>
   const secondarySize = isShort ? 'small' : 'large';
   const footer = (
     <>
-      {scoreBand === 'low' && (
+      {isLowScore && (
         <Button
           label="Watch the lesson"
           icon="play-circle-fill"
-          variant="gold"
-          size={secondarySize}
+
           onPress={() => navigate.replace(`/lesson/${topicId}`)}
         />
       )}
-      <Button label="Another set" icon="arrow-clockwise-bold" onPress={startAnotherSet} />
+      <Button
+        label="Another set"
+        icon="arrow-clockwise-bold"
+        variant={isLowScore ? 'secondary' : 'primary'}
+        size={isLowScore ? secondarySize : 'large'}
+        onPress={startAnotherSet}
+      />
       <Button label="Back to topic" variant="secondary" size={secondarySize} onPress={onExit} />
     </>
   );
@@ -70,7 +76,8 @@ export function SummaryScreen({ set, onExit }: { set: PracticeSet; onExit: () =>
             {message}
           </Text>
         </View>
-        <ScoreBoard questions={set.questions} summary={summary} />
+        {!isLowScore && <MarkRow questions={set.questions} />}
+        <ScoreBoard summary={summary} />
         {summary.hasNewStar && <StarCelebration starCount={summary.starCount} />}
         {!summary.hasNewStar && !isShort && topic && (
           <MasteryProgress title={topic.title} progress={progress} />
