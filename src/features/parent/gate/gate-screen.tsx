@@ -17,14 +17,17 @@ import { GateEquation } from './gate-equation';
 const PRODUCT_DIGIT_COUNT = 3;
 /** Below this window height, in dp at font scale 1, the keys are smaller. */
 const MIN_REGULAR_HEIGHT = 760;
+/** Below this window width, in dp at font scale 1, the Submit label does not fit its key. */
+const MIN_REGULAR_WIDTH = 280;
 
 export function GateScreen({ onCorrectAnswer }: { onCorrectAnswer: () => void }): ReactElement {
   const navigate = useNavigate();
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const [question] = useState(drawGateQuestion);
   const [input, setInput] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  const isShortWindow = height / fontScale < MIN_REGULAR_HEIGHT;
+  const isNarrowWindow = width / fontScale < MIN_REGULAR_WIDTH;
   useAnnouncement(errorMessage);
 
   function handleChange(nextInput: string): void {
@@ -54,7 +57,8 @@ export function GateScreen({ onCorrectAnswer }: { onCorrectAnswer: () => void })
           maxLength={PRODUCT_DIGIT_COUNT}
           onChange={handleChange}
           onSubmit={handleSubmit}
-          keyHeight={isCompact ? MIN_TOUCH_SIZE : undefined}
+          layout={isNarrowWindow ? 'compact' : 'regular'}
+          keyHeight={isShortWindow ? MIN_TOUCH_SIZE : undefined}
         />
       }
     >

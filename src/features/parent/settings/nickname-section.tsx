@@ -41,7 +41,7 @@ export function NicknameSection(): ReactElement {
 
   return (
     <SectionCard
-      title="Your child"
+      title="Profile"
       headerLeft={<IconBadge icon="user-fill" tone="purple" />}
       // The button is above the field, so the keyboard cannot cover it at any font scale.
       headerRight={
