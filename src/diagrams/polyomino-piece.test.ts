@@ -1,0 +1,23 @@
+import { listDrawnParts } from '../../test/drawn-parts';
+import { parsePolyomino } from './polyomino';
+import { buildLoosePiece, buildPiece } from './polyomino-piece';
+
+const props = { id: 'piece', cells: parsePolyomino('..##/..##'), tone: 'blue' };
+
+describe('buildPiece', () => {
+  const piece = buildPiece({ ...props, layout: { rowCount: 4, columnCount: 4, cellSize: 10 } });
+
+  it('lies on its cells of the layout', () => {
+    expect(piece).toMatchObject({ x: 10, y: -10 });
+  });
+
+  it('outlines only the sides that have no neighbour', () => {
+    expect(listDrawnParts([piece], /outline/)[0].polygons).toHaveLength(8);
+  });
+});
+
+describe('buildLoosePiece', () => {
+  it('centres the piece on the origin', () => {
+    expect(buildLoosePiece({ ...props, cellSize: 10 })).toMatchObject({ x: 0, y: 0 });
+  });
+});
