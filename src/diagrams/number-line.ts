@@ -28,6 +28,7 @@ export interface NumberLineJump extends Motion {
   tone?: Tone;
   /** Height of the arc. Defaults to a height that suits its width. */
   bend?: number;
+  fontSize?: number;
 }
 
 interface NumberLineProps {
