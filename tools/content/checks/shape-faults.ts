@@ -1,5 +1,4 @@
-import { attempt, memoize, uniq } from 'es-toolkit';
-import { svgPathBbox } from 'svg-path-bbox';
+import { memoize, uniq } from 'es-toolkit';
 
 import { listCombinations } from '../../../src/domain/lists';
 import {
@@ -18,6 +17,19 @@ import { findLabelTextFaults } from './text-faults';
 const TOLERANCE = 0.5;
 /** Glyphs leave about this fraction of the font size empty above and below them. */
 const GLYPH_MARGIN_RATIO = 0.14;
+const PATH_COMMAND_ARITIES: Record<string, number> = {
+  M: 2,
+  L: 2,
+  H: 1,
+  V: 1,
+  C: 6,
+  S: 4,
+  Q: 4,
+  T: 2,
+  A: 7,
+  Z: 0,
+};
+const PATH_NUMBER_PATTERN = /-?(\d+\.?\d*|\.\d+)(e-?\d+)?/g;
 
 interface PositionedLabel {
   text: string;
@@ -25,12 +37,18 @@ interface PositionedLabel {
   fontSize: number;
 }
 
-const isValidPathData = memoize((data: string): boolean => {
-  const [error, bounds] = attempt(() => svgPathBbox(data));
-  return (
-    !error && /^[Mm][-\d\s.,eMmLlHhVvCcSsQqTtAaZz]+$/.test(data) && (bounds ?? []).every(Number.isFinite)
-  );
-});
+/** Path libraries skip an incomplete command, whereas react-native-svg crashes on it on Android. */
+function isValidPathCommand(command: string): boolean {
+  const arity = PATH_COMMAND_ARITIES[command.charAt(0).toUpperCase()];
+  const argumentCount = command.match(PATH_NUMBER_PATTERN)?.length ?? 0;
+  const hasOnlyNumbers = /^.[\s,]*$/.test(command.replace(PATH_NUMBER_PATTERN, ''));
+  if (arity === undefined || !hasOnlyNumbers) return false;
+  return arity === 0 ? argumentCount === 0 : argumentCount > 0 && argumentCount % arity === 0;
+}
+
+const isValidPathData = memoize(
+  (data: string): boolean => /^M/i.test(data) && data.split(/(?=[A-DF-Z])/i).every(isValidPathCommand),
+);
 
 function findValueFaults(shape: Shape): string[] {
   const { id, drawing, x, y, scaleX, scaleY, rotation, opacity, localBounds } = shape;
