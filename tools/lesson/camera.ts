@@ -4,7 +4,7 @@ import type { Bounds, Step } from '../../src/scene';
 const MAX_ZOOM = 1.9;
 /** The camera stays still while each step keeps this fraction of the scale that it could have alone. */
 const MIN_RELATIVE_SCALE = 0.8;
-const MAX_CENTER_OFFSET = 42;
+const MAX_CENTER_OFFSET = 34;
 
 /** Consecutive steps that are shown with one camera position. */
 export interface CameraGroup {

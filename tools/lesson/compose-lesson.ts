@@ -5,12 +5,14 @@ import type { ExampleSection, LessonScript, LessonSection } from '../../src/cont
 import { getBounds, getCenter, getHeight } from '../../src/scene';
 import type { Point, Shape, Step } from '../../src/scene';
 import { BOARD_TOP, buildHeader, CENTER_X, MAX_BOARD_BOTTOM, type BoardHeader } from './board';
-import { fitSteps, groupStepsByCamera } from './camera';
+import { fitSteps, groupStepsByCamera, type CameraGroup } from './camera';
 
 const STORY_GROUND_Y = 320;
 const PICTURE_MARGIN = 11;
 const PICTURE_SLACK = 16;
-const MIN_BOARD_BOTTOM = 230;
+const MIN_BOARD_BOTTOM = 210;
+/** The board resizes within a section only when it would otherwise have this much empty height. */
+const MAX_UNUSED_HEIGHT = 60;
 /** An example's question leaves the board when it would shrink the solution below this scale. */
 const MIN_SOLUTION_SCALE = 1;
 
@@ -22,6 +24,8 @@ interface StepLayout {
   headerShapes: Shape[];
   /** BOARD_TOP when the board is rolled up. */
   boardBottom: number;
+  /** The largest boardBottom of the steps around this one. It positions the scenery. */
+  maxBoardBottom: number;
 }
 
 /** A step of a lesson with everything that surrounds it in the video frame. */
@@ -39,21 +43,30 @@ function getMaxPictureHeight(header: BoardHeader): number {
   return MAX_BOARD_BOTTOM - PICTURE_MARGIN - getPictureTop(header);
 }
 
+function getFittedBoardBottom({ bounds, scale }: CameraGroup, pictureTop: number): number {
+  const bottom = pictureTop + getHeight(bounds) * scale + PICTURE_SLACK + PICTURE_MARGIN;
+  return clamp(bottom, MIN_BOARD_BOTTOM, MAX_BOARD_BOTTOM);
+}
+
 /** The board is only as tall as its pictures, so that the scenery fills the rest of the frame. */
 function layOutBoard(header: BoardHeader, steps: readonly Step[]): StepLayout[] {
   const top = getPictureTop(header);
   const groups = groupStepsByCamera(steps, getMaxPictureHeight(header));
-  const pictureHeight = Math.max(...groups.map(({ bounds, scale }) => getHeight(bounds) * scale));
-  const boardBottom = clamp(
-    top + pictureHeight + PICTURE_SLACK + PICTURE_MARGIN,
-    MIN_BOARD_BOTTOM,
-    MAX_BOARD_BOTTOM,
-  );
-  const centerY = (top + boardBottom - PICTURE_MARGIN) / 2;
-  return groups.flatMap(({ steps: groupSteps, bounds, scale }) => {
+  const maxBoardBottom = Math.max(...groups.map((group) => getFittedBoardBottom(group, top)));
+  return groups.flatMap((group) => {
+    const { bounds, scale } = group;
+    const fittedBottom = getFittedBoardBottom(group, top);
+    const boardBottom = maxBoardBottom - fittedBottom > MAX_UNUSED_HEIGHT ? fittedBottom : maxBoardBottom;
+    const centerY = (top + boardBottom - PICTURE_MARGIN) / 2;
     const center = getCenter(bounds);
     const camera = { x: CENTER_X - center.x * scale, y: centerY - center.y * scale, scale };
-    return groupSteps.map((step) => ({ step, camera, headerShapes: buildHeader(header), boardBottom }));
+    return group.steps.map((step) => ({
+      step,
+      camera,
+      headerShapes: buildHeader(header),
+      boardBottom,
+      maxBoardBottom,
+    }));
   });
 }
 
@@ -75,15 +88,21 @@ function layOutSection(section: LessonSection, script: LessonScript): StepLayout
   if (section.kind !== 'story')
     return layOutBoard({ kind: section.kind, heading: section.heading }, section.steps);
   const camera = { x: CENTER_X, y: STORY_GROUND_Y, scale: 1 };
-  return section.steps.map((step) => ({ step, camera, headerShapes: [], boardBottom: BOARD_TOP }));
+  return section.steps.map((step) => ({
+    step,
+    camera,
+    headerShapes: [],
+    boardBottom: BOARD_TOP,
+    maxBoardBottom: BOARD_TOP,
+  }));
 }
 
 function selectTeacherPose(
   { kind }: LessonSection,
-  startsLesson: boolean,
+  isFirstOrLastStep: boolean,
   endsSection: boolean,
 ): TeacherPose {
-  if (startsLesson) return 'wave';
+  if (isFirstOrLastStep) return 'wave';
   if (endsSection && (kind === 'example' || kind === 'recap')) return 'cheer';
   return kind === 'story' ? 'idle' : 'talk';
 }
@@ -92,7 +111,9 @@ export function composeLesson(script: LessonScript): LessonStep[] {
   return script.flatMap((section, sectionIndex) =>
     layOutSection(section, script).map((layout, stepIndex, layouts) => {
       const endsSection = stepIndex === layouts.length - 1;
-      const teacherPose = selectTeacherPose(section, sectionIndex === 0 && stepIndex === 0, endsSection);
+      const startsLesson = sectionIndex === 0 && stepIndex === 0;
+      const endsLesson = sectionIndex === script.length - 1 && endsSection;
+      const teacherPose = selectTeacherPose(section, startsLesson || endsLesson, endsSection);
       return {
         ...layout,
         teacherPose,

@@ -17,8 +17,8 @@ const FRAME_BOUNDS: Bounds = { left: 0, top: 0, right: width, bottom: height };
 const LANDMARK_TOP = 160;
 const MAX_SCENERY_OFFSET = 170;
 
-function getSceneryOffset({ boardBottom }: TimedLessonStep): number {
-  return clamp(boardBottom - LANDMARK_TOP, 0, MAX_SCENERY_OFFSET);
+function getSceneryOffset({ maxBoardBottom }: TimedLessonStep): number {
+  return clamp(maxBoardBottom - LANDMARK_TOP, 0, MAX_SCENERY_OFFSET);
 }
 
 /** The backdrop and the board that unrolls over it. */
