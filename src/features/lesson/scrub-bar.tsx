@@ -49,7 +49,6 @@ export function ScrubBar({
     <View
       accessible
       role="slider"
-      accessibilityRole="adjustable"
       aria-label="Lesson position"
       aria-valuemin={0}
       aria-valuemax={durationSec}
