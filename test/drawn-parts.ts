@@ -28,8 +28,9 @@ function parsePolygons(data: string): Point[][] {
     );
 }
 
-function listLocalParts({ id, drawing, origin }: Shape): DrawnPart[] {
-  if (drawing.kind === 'group') return listDrawnParts(drawing.children);
+function listLocalParts({ id, drawing, origin }: Shape, idPattern: RegExp): DrawnPart[] {
+  if (drawing.kind === 'group') return listDrawnParts(drawing.children, idPattern);
+  if (!idPattern.test(id)) return [];
   if (drawing.kind === 'path')
     return [{ id, ...origin, fill: drawing.fill, polygons: parsePolygons(drawing.data) }];
   return [{ id, ...origin, polygons: [] }];
@@ -37,15 +38,13 @@ function listLocalParts({ id, drawing, origin }: Shape): DrawnPart[] {
 
 /** Flattens groups and applies every pose, so that a solver reads what is displayed. */
 export function listDrawnParts(shapes: readonly Shape[], idPattern = /./): DrawnPart[] {
-  return shapes
-    .flatMap((shape) =>
-      listLocalParts(shape).map((part) => ({
-        ...part,
-        ...applyPose(shape, part),
-        polygons: part.polygons.map((polygon) => polygon.map((point) => applyPose(shape, point))),
-      })),
-    )
-    .filter(({ id }) => idPattern.test(id));
+  return shapes.flatMap((shape) =>
+    listLocalParts(shape, idPattern).map((part) => ({
+      ...part,
+      ...applyPose(shape, part),
+      polygons: part.polygons.map((polygon) => polygon.map((point) => applyPose(shape, point))),
+    })),
+  );
 }
 
 /** Lists the ids of the picture choices whose shapes satisfy the predicate. */

@@ -1,6 +1,6 @@
-import { range } from 'es-toolkit';
+import { memoize, range } from 'es-toolkit';
 
-import { createPath, formatPoint, getPointOnCircle, TONES, WHITE } from '../scene';
+import { createPath, createPolygon, formatPoint, getPointOnCircle, TONES, WHITE } from '../scene';
 import type { Point, Shape, ShapeProps, Tone } from '../scene';
 
 export const FIGURE_NAMES = ['circle', 'triangle', 'square', 'star', 'heart', 'diamond'] as const;
@@ -56,14 +56,23 @@ function formatOutline(name: FigureName, radius: number): string {
   }
 }
 
+/** Memoized because measuring path data dominates the cost of a picture with many figures. */
+const listExtentCorners = memoize((data: string): Point[] => {
+  const { left, top, right, bottom } = createPath({ id: 'outline', data }).localBounds;
+  return [
+    { x: left, y: top },
+    { x: right, y: bottom },
+  ];
+});
+
 /** A simple figure in one tone with a darker outline, centred on (x, y). */
 export function buildFigure({ name, tone, size, isHollow = false, ...props }: FigureProps): Shape {
-  return createPath({
-    ...props,
-    data: formatOutline(name, size / 2),
-    origin: { x: 0, y: 0 },
+  const data = formatOutline(name, size / 2);
+  const style = {
     fill: isHollow ? WHITE : TONES[tone].bright,
     stroke: TONES[tone].main,
     strokeWidth: size < 24 ? 1.5 : 2.2,
-  });
+  };
+  const box = createPolygon({ ...props, ...style, points: listExtentCorners(data), origin: { x: 0, y: 0 } });
+  return { ...box, drawing: { kind: 'path', data, ...style } };
 }
