@@ -1,14 +1,12 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
 import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
+import { createVideoPlayer } from 'expo-video';
 import { Platform } from 'react-native';
 
 import { Button } from './button';
 import { FeedbackProvider } from './feedback';
 
-jest.mock('expo-haptics');
-
-const play = jest.spyOn(requireNativeModule('ExpoVideo').VideoPlayer.prototype, 'play');
+const play = jest.spyOn(Object.getPrototypeOf(createVideoPlayer(null)), 'play');
 
 async function pressButton({ soundOn }) {
   await render(
