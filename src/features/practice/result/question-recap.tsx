@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/card';
@@ -11,7 +11,10 @@ import { getFontStyle } from '../text-metrics';
 import { useViewport } from '../use-viewport';
 import { CardPicture } from './card-picture';
 
-export function QuestionRecap({ question }: { question: Question }): ReactElement {
+export function QuestionRecap({
+  question,
+  children,
+}: PropsWithChildren<{ question: Question }>): ReactElement {
   const { bodyFontSize } = useViewport();
   return (
     <Card style={styles.card}>
@@ -21,6 +24,7 @@ export function QuestionRecap({ question }: { question: Question }): ReactElemen
       <RichText text={question.text} style={getFontStyle(bodyFontSize)} />
       <ClueList clues={question.clues} fontSize={bodyFontSize} />
       {question.picture && <CardPicture {...question.picture} />}
+      {children}
     </Card>
   );
 }

@@ -25,6 +25,10 @@ export function getAnswerDisplay({ choices }: Pick<Question, 'choices'>, answer:
   return choices?.find(({ id }) => id === answer) ?? { id: answer, label: answer };
 }
 
+export function findMistakeFeedback({ mistakes }: PreparedQuestion, givenAnswer: string): string | undefined {
+  return mistakes.find(({ answer }) => answer === givenAnswer)?.feedback;
+}
+
 export function getResultText(
   question: PreparedQuestion,
   { correct, givenAnswer }: QuestionResult,
@@ -38,7 +42,7 @@ export function getResultText(
     return { title: 'Not yet', message: "That's okay. Let's work it out together.", spokenTexts: [] };
   }
   const { label, shapes } = getAnswerDisplay(question, givenAnswer);
-  const feedback = question.mistakes.find(({ answer }) => answer === givenAnswer)?.feedback;
+  const feedback = findMistakeFeedback(question, givenAnswer);
   const advice = feedback ?? "Let's see how it works.";
   return {
     title: 'Not quite',
