@@ -81,7 +81,10 @@ export const busRiders = defineTemplate({
       description: `A red bus with ${startCount} animals at its windows.`,
     },
   }),
-  buildHint: ({ firstStop }) => buildStopSteps(firstStop),
+  buildHint: ({ firstStop, secondStop }) => [
+    ...buildStopSteps(firstStop),
+    { text: 'Now do the same for the second stop.', shapes: buildBus(secondStop.arrivingIds) },
+  ],
   buildExplanation: ({ firstStop, secondStop }) => [firstStop, secondStop].flatMap(buildStopSteps),
   listMistakes: ({ startCount, middleCount, endCount, firstOnCount, secondOnCount }) => [
     { answer: middleCount, feedback: 'That is after the first stop. There is one more stop.' },

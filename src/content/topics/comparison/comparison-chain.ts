@@ -115,7 +115,15 @@ export const comparisonChain = defineTemplate({
       },
     };
   },
-  buildHint: ({ counts }) => buildSteps(counts).slice(0, 2),
+  buildHint: ({ counts }) => [
+    ...buildSteps(counts).slice(0, 2),
+    {
+      text: 'Now read the second clue. Who has more, Lion or Frog?',
+      shapes: buildBars(counts, 2).map((shape): Shape =>
+        ['Lion', 'Frog'].includes(shape.id) ? { ...shape, emphasis: 'hop', syncWord: shape.id } : shape,
+      ),
+    },
+  ],
   buildExplanation: ({ counts }) => buildSteps(counts),
   listMistakes: ({ lionCount, frogCount, pigCount }) => [
     {

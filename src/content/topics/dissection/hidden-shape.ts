@@ -43,16 +43,16 @@ function buildSlantStep(lines: Segment[]): Step {
     syncWord: 'slanting',
   });
   return {
-    text: 'A hidden shape has a line under every side. Start with the slanting lines.',
+    text: 'Every side of the hidden shape lies on a line. Start with the slanting lines.',
     shapes: [...buildGate(lines), slants],
   };
 }
 
-function buildMisfits(lines: Segment[], misfits: BestFit[]): Shape[] {
-  return misfits.flatMap(({ id, outline, missingSegments }, index) => {
+function buildMismatches(lines: Segment[], mismatches: BestFit[]): Shape[] {
+  return mismatches.flatMap(({ id, outline, missingSegments }, index) => {
     const gaps = buildSegments(missingSegments, { id: 'gaps', stroke: TONES.red.bright, strokeWidth: 14 });
     const children = scaleShapes([...buildGate(lines), buildOutlineShape(outline), gaps], 0.33);
-    const x = (index - (misfits.length - 1) / 2) * 106;
+    const x = (index - (mismatches.length - 1) / 2) * 106;
     return attachVerdict(
       [createGroup({ id, x, y: 116, children, sequenceIndex: index })],
       false,
@@ -71,11 +71,11 @@ export const hiddenShape = defineTemplate({
     const figures = getPermutation(FIGURES, figureOrder);
     const { id, digits } = getItem(figures, 0);
     const hidden = { id, outline: parseOutline(digits, column) };
-    const decoyColumns = OUTLINE_COLUMNS.filter((other) => other !== column);
-    const decoys = decoyColumns.map((decoyColumn, index) =>
-      parseOutline(getItem(figures, index + 1).digits, decoyColumn),
+    const distractorColumns = OUTLINE_COLUMNS.filter((other) => other !== column);
+    const distractors = distractorColumns.map((distractorColumn, index) =>
+      parseOutline(getItem(figures, index + 1).digits, distractorColumn),
     );
-    const lines = [hidden.outline, ...decoys].flatMap(listSegments);
+    const lines = [hidden.outline, ...distractors].flatMap(listSegments);
     const lineDescriptions = new Set(lines.map(describeSegment));
     const bestFits = figures.slice(OUTLINE_COLUMNS.length).map((figure): BestFit => {
       const fits = OUTLINE_COLUMNS.map((fitColumn) => parseOutline(figure.digits, fitColumn)).map(
@@ -91,35 +91,35 @@ export const hiddenShape = defineTemplate({
       hidden,
       lines,
       lineDescriptions,
-      misfits: bestFits.filter(({ missingSegments }) => missingSegments.length > 0).slice(0, 3),
+      mismatches: bestFits.filter(({ missingSegments }) => missingSegments.length > 0).slice(0, 3),
     };
   },
-  satisfiesConstraint: ({ misfits }) => misfits.length === 3,
+  satisfiesConstraint: ({ mismatches }) => mismatches.length === 3,
   computeAnswer: ({ hidden }) => hidden.id,
   buildQuestion: ({ lines, lineDescriptions }) => ({
-    text: 'One shape is hiding in the lines of this gate. It is as tall as the gate, and it is not turned. Which shape is it?',
+    text: 'Which shape is hiding in the lines of this gate? It is as tall as the gate, and not turned. Other lines may cross it.',
     picture: {
       shapes: scaleShapes(buildGate(lines), 0.76),
       description: `A gate on a grid of points from A1 to E3, with these lines: ${[...lineDescriptions].sort().join(', ')}.`,
     },
   }),
-  buildChoices: ({ hidden, misfits }) =>
+  buildChoices: ({ hidden, mismatches }) =>
     sortChoices(
-      [hidden, ...misfits].map(({ id, outline }) => ({
+      [hidden, ...mismatches].map(({ id, outline }) => ({
         id,
         label: `The ${id} shape`,
         shapes: centerShapes(scaleShapes([buildOutlineShape(outline)], 0.46)),
       })),
     ),
-  buildHint: ({ lines, misfits }) => [
+  buildHint: ({ lines, mismatches }) => [
     buildSlantStep(lines),
     {
       text: 'Slide each shape along the gate. This one needs a line that is not there.',
-      shapes: [...buildGate(lines), ...buildMisfits(lines, misfits.slice(0, 1))],
+      shapes: [...buildGate(lines), ...buildMismatches(lines, mismatches.slice(0, 1))],
     },
   ],
-  buildExplanation: ({ lines, hidden, misfits }) => {
-    const checkedGate = [...buildGate(lines), ...buildMisfits(lines, misfits)];
+  buildExplanation: ({ lines, hidden, mismatches }) => {
+    const checkedGate = [...buildGate(lines), ...buildMismatches(lines, mismatches)];
     const shape = buildOutlineShape(hidden.outline);
     return [
       buildSlantStep(lines),
@@ -131,8 +131,8 @@ export const hiddenShape = defineTemplate({
       },
     ];
   },
-  listMistakes: ({ misfits }) =>
-    misfits.map(({ id }) => ({
+  listMistakes: ({ mismatches }) =>
+    mismatches.map(({ id }) => ({
       answer: id,
       feedback: 'Only some sides of that shape are in the gate. Check every side.',
     })),

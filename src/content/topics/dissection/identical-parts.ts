@@ -12,7 +12,7 @@ function buildCountStep({ cuts, unequalCuts }: { cuts: Cut[]; unequalCuts: Cut[]
     isCorrect: unequalCuts.includes(cut) ? false : undefined,
   }));
   return {
-    text: 'Matching parts need the same number of squares. That crosses out two cuts.',
+    text: 'Matching parts need the same number of squares. That crosses out two cakes.',
     shapes: buildChoiceGrid(entries, ROW_PITCH),
   };
 }
@@ -86,7 +86,7 @@ export const identicalParts = defineTemplate({
     return [
       buildCountStep(model),
       {
-        text: 'In the other two cakes, turn the blue part half way round.',
+        text: 'In the other two cakes, turn the blue part halfway round.',
         shapes: buildChoiceGrid(turnedEntries, ROW_PITCH),
       },
       {

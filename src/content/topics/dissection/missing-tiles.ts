@@ -47,7 +47,7 @@ function buildRowSteps({ rows, hole, wall }: { rows: HoleRow[]; hole: Cell[]; wa
     text: `The ${name} row of the hole needs ${markTone(tone, cells.length)} tiles.`,
     shapes: [...ruledWall, ...rows.slice(0, index + 1).flatMap(buildNewTiles)],
   }));
-  return [{ text: 'Carry the lines of the wall on, right across the hole.', shapes: ruledWall }, ...rowSteps];
+  return [{ text: 'Draw the lines of the wall right across the hole.', shapes: ruledWall }, ...rowSteps];
 }
 
 export const missingTiles = defineTemplate({

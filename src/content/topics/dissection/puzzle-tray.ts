@@ -1,16 +1,17 @@
 import { sortChoices } from '../../../diagrams/choice-review';
 import type { Cell, GridLayout } from '../../../diagrams/grid';
-import { buildBadge } from '../../../diagrams/marks';
+import { buildBadge, buildVerdict } from '../../../diagrams/marks';
 import { formatPolyomino, turnPolyomino } from '../../../diagrams/polyomino';
 import { buildPiece } from '../../../diagrams/polyomino-piece';
 import { turnShape } from '../../../diagrams/rigid-motion';
 import { getItem } from '../../../domain/lists';
-import type { Shape, Tone } from '../../../scene';
+import { getBounds, type Shape, type Tone } from '../../../scene';
 
 const PIECE_TONES: Tone[] = ['blue', 'pink', 'yellow', 'purple'];
 const TRAY_Y = 104;
 const TRAY_SCALE = 0.66;
 const SLOT_PITCH = 78;
+const VERDICT_OFFSET = 22;
 
 export interface TrayPiece {
   /** formatPolyomino of the piece as it lies in the tray. */
@@ -44,6 +45,14 @@ export function buildPlacedPiece({ id, cells, tone }: TrayPiece, layout: GridLay
 export function buildTrayPiece(piece: TrayPiece, layout: GridLayout): Shape {
   const pose = { x: piece.x, y: TRAY_Y, scaleX: TRAY_SCALE, scaleY: TRAY_SCALE };
   return turnShape({ ...buildPlacedPiece(piece, layout), ...pose }, piece.turnCount);
+}
+
+/** The verdict lies beside the piece, towards x = 0, so that it covers none of the squares. */
+export function buildCheckedTrayPiece(piece: TrayPiece, layout: GridLayout): Shape[] {
+  const shape = buildTrayPiece(piece, layout);
+  const { left, right } = getBounds([shape]);
+  const x = piece.x < 0 ? right + VERDICT_OFFSET : left - VERDICT_OFFSET;
+  return [shape, buildVerdict({ id: 'verdict', isCorrect: true, x, y: TRAY_Y, syncWord: 'left' })];
 }
 
 export function buildSizeBadge({ id, cells, tone, x }: TrayPiece): Shape {

@@ -1,4 +1,3 @@
-import { attachVerdict } from '../../../diagrams/choice-review';
 import { buildEquation } from '../../../diagrams/equation';
 import { listCells, type GridLayout } from '../../../diagrams/grid';
 import { buildPill } from '../../../diagrams/card';
@@ -12,7 +11,13 @@ import { buildPiece, buildPieceChoice } from '../../../diagrams/polyomino-piece'
 import { getItem } from '../../../domain/lists';
 import { markGreen, markTone, sequenceShapes, translateShapes, type Shape } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildPlacedPiece, buildSizeBadge, buildTrayPiece, createTray } from './puzzle-tray';
+import {
+  buildCheckedTrayPiece,
+  buildPlacedPiece,
+  buildSizeBadge,
+  buildTrayPiece,
+  createTray,
+} from './puzzle-tray';
 
 /** Each letter marks one piece. The pieces of a tiling differ in size. */
 const TILINGS = [
@@ -97,7 +102,7 @@ export const sparePiece = defineTemplate({
     );
     const finalPieces = tray.flatMap((piece, index) =>
       piece.cells === spare
-        ? attachVerdict([buildTrayPiece(piece, layout)], true)
+        ? buildCheckedTrayPiece(piece, layout)
         : [{ ...buildPlacedPiece(piece, layout), syncWord: 'others', sequenceIndex: index }],
     );
     return [

@@ -22,16 +22,18 @@ interface Option {
   passedClueCount: number;
 }
 
-/** Counts litNames in each option, and crosses out the options that fail one of the first clueCount clues. */
-function buildCheck(options: Option[], litNames: CollectionFigure[], clueCount: number): Shape[] {
+/** Counts highlightedNames in each option, and crosses out the options that fail one of the first clueCount clues. */
+function buildCheck(options: Option[], highlightedNames: CollectionFigure[], clueCount: number): Shape[] {
   const entries = options.map(({ collection, passedClueCount }) => {
-    const counts = litNames.map((name) => formatCount(countFigures(collection, name), name));
+    const counts = highlightedNames.map((name) => formatCount(countFigures(collection, name), name));
     const text =
-      litNames.length === COLLECTION_FIGURES.length ? `${collection.length} in all` : counts.join(', ');
+      highlightedNames.length === COLLECTION_FIGURES.length
+        ? `${collection.length} in all`
+        : counts.join(', ');
     const isDecided = passedClueCount < clueCount || clueCount === CLUE_COUNT;
     return {
       shapes: [
-        ...scaleShapes([panelFace, ...buildCollection(collection, litNames)], 1.35),
+        ...scaleShapes([panelFace, ...buildCollection(collection, highlightedNames)], 1.35),
         createLabel({ id: text, text, y: 60, fontSize: 15 }),
       ],
       isCorrect: isDecided ? passedClueCount === CLUE_COUNT : undefined,

@@ -83,7 +83,7 @@ export const exactTwin = defineTemplate({
     const { twin, wrongDoor, wrongChimney } = houses;
     return [
       {
-        text: `The window is a ${twin.windowFigure}. Cross out the house with another window.`,
+        text: `The window is a ${twin.windowFigure}. Cross out the house with a different window.`,
         shapes: buildComparison(houses, 'window', [twin, wrongDoor, wrongChimney]),
       },
       {

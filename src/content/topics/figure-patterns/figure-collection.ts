@@ -16,7 +16,7 @@ const TONES_BY_FIGURE = { circle: 'blue', star: 'yellow', heart: 'red' } as cons
 const LAYOUT = { rowCount: 3, columnCount: 3, cellSize: 21.5 };
 /** Scatters figures of one kind, so that they have to be counted. */
 const CELL_ORDER = [4, 0, 8, 2, 6, 1, 5, 3, 7];
-const UNLIT_OPACITY = 0.15;
+const DIMMED_OPACITY = 0.15;
 
 export function createCollection(names: readonly CollectionFigure[], counts: readonly number[]): Collection {
   return names.flatMap((name, index) => range(getItem(counts, index)).map(() => name));
@@ -32,11 +32,11 @@ export function describeCollection(collection: Collection): string {
 
 export function buildCollection(
   collection: Collection,
-  litNames: readonly CollectionFigure[] = COLLECTION_FIGURES,
+  highlightedNames: readonly CollectionFigure[] = COLLECTION_FIGURES,
 ): Shape[] {
   return collection.map((name, index) => {
     const position = getCellCenter(LAYOUT, getItem(listCells(LAYOUT), getItem(CELL_ORDER, index)));
-    const opacity = litNames.includes(name) ? 1 : UNLIT_OPACITY;
+    const opacity = highlightedNames.includes(name) ? 1 : DIMMED_OPACITY;
     return buildFigure({
       id: `${name}-${index}`,
       name,

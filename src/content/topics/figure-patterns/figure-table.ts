@@ -6,7 +6,7 @@ import type { Shape, Tone } from '../../../scene';
 import { buildUnknownPanel } from './panel';
 
 export const TABLE_LAYOUT = { rowCount: 3, columnCount: 3, cellSize: 74, cellHeight: 60 };
-const UNLIT_OPACITY = 0.15;
+const DIMMED_OPACITY = 0.15;
 
 export interface TableFigure {
   name: FigureName;
@@ -20,7 +20,7 @@ export interface FigureTable {
 
 interface TableOptions {
   /** Fades the rows that do not contain missingCell. */
-  isRowLit?: boolean;
+  isRowHighlighted?: boolean;
   /** Draws every figure in grey, so that only its shape shows. */
   isGrey?: boolean;
   /** Replaces the question mark. */
@@ -40,7 +40,7 @@ export function describeTable({ entries, missingCell }: FigureTable): string {
 
 export function buildTable(
   { entries, missingCell }: FigureTable,
-  { isRowLit, isGrey, solution }: TableOptions = {},
+  { isRowHighlighted, isGrey, solution }: TableOptions = {},
 ): Shape[] {
   const figures = entries.map(({ cell, name, tone }, index) => {
     const props = { id: `${name}-${index}`, size: 46, ...getCellCenter(TABLE_LAYOUT, cell) };
@@ -49,7 +49,7 @@ export function buildTable(
         ? buildFigure({ ...props, ...solution, syncWord: 'needs' })
         : buildUnknownPanel({ ...props, id: 'unknown' }, 48);
     }
-    const opacity = isRowLit && cell.row !== missingCell.row ? UNLIT_OPACITY : 1;
+    const opacity = isRowHighlighted && cell.row !== missingCell.row ? DIMMED_OPACITY : 1;
     return buildFigure({ ...props, name, tone: isGrey ? 'grey' : tone, opacity });
   });
   return [...buildGrid({ id: 'table', layout: TABLE_LAYOUT }), ...figures];

@@ -7,7 +7,6 @@ import {
   createLabel,
   fitShapes,
   getBounds,
-  getHeight,
   markBlue,
   markGreen,
   markTone,
@@ -21,17 +20,17 @@ import { prependFeatureName } from './panel';
 
 const SHOWN_COUNT = 3;
 const REPEAT_WORDS = ['once', 'twice', 'three times'];
-const PICTURE_XS = [0, 92, 214];
+const PICTURE_PITCH = 118;
 
 function buildSequence(figure: DotFigure, isGrowthShown: boolean): Shape[] {
-  const labelY = getHeight(getBounds(buildDotFigure(figure, SHOWN_COUNT))) / 2 + 16;
   const pictures = range(1, SHOWN_COUNT + 1).map((number) => {
     const dots = centerShapes(
       buildDotFigure(figure, number, isGrowthShown ? Math.max(1, number - 1) : number),
     );
     const text = isGrowthShown ? `${dots.length} dots` : `Picture ${number}`;
-    const label = createLabel({ id: `label-${number}`, text, y: labelY, fontSize: 16 });
-    return translateShapes([...dots, label], { x: getItem(PICTURE_XS, number - 1) });
+    const { bottom } = getBounds(dots);
+    const label = createLabel({ id: `label-${number}`, text, y: bottom + 16, fontSize: 16 });
+    return translateShapes([...dots, label], { x: number * PICTURE_PITCH, y: -bottom });
   });
   return fitShapes(pictures.flat(), { width: 310, height: 160 });
 }

@@ -53,7 +53,7 @@ export const missingCell = defineTemplate({
     { text: SHAPE_RULE, shapes: prependFeatureName('Shape', buildTable(table, { isGrey: true })) },
     {
       text: 'Which shape is missing from this row? Which colour is missing?',
-      shapes: prependFeatureName('Shape and colour', buildTable(table, { isRowLit: true })),
+      shapes: prependFeatureName('Shape and colour', buildTable(table, { isRowHighlighted: true })),
     },
   ],
   buildExplanation: ({ table, solution }) => {
@@ -66,7 +66,7 @@ export const missingCell = defineTemplate({
         text: `This row still needs a ${solution.name}.`,
         shapes: prependFeatureName(
           'Shape',
-          buildTable(table, { isGrey: true, isRowLit: true, solution: greySolution }),
+          buildTable(table, { isGrey: true, isRowHighlighted: true, solution: greySolution }),
         ),
       },
       {
@@ -90,6 +90,10 @@ export const missingCell = defineTemplate({
     {
       answer: describeTableFigure(wrongShape),
       feedback: 'The colour is right, but the row already has that shape.',
+    },
+    {
+      answer: describeTableFigure({ name: wrongShape.name, tone: wrongTone.tone }),
+      feedback: 'The row already has that shape and that colour.',
     },
   ],
 });

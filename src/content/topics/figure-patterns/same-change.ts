@@ -116,5 +116,9 @@ export const sameChange = defineTemplate({
       answer: describeNestedFigure(swapShapes(result)),
       feedback: 'Those colours are right, but the wrong shape is outside.',
     },
+    {
+      answer: describeNestedFigure(swapTones(swapShapes(result))),
+      feedback: 'That picture has the wrong shape and the wrong colour outside.',
+    },
   ],
 });

@@ -65,11 +65,11 @@ export const twoHoppers = defineTemplate({
   listMistakes: ({ frogEnd, rabbitEnd, wrongFrog, wrongRabbit }) => [
     {
       answer: describePond([frogEnd, wrongRabbit]),
-      feedback: 'Frog is right there, but Rabbit does not hop like Frog.',
+      feedback: 'Frog is on the correct stone, but Rabbit does not hop like Frog.',
     },
     {
       answer: describePond([wrongFrog, rabbitEnd]),
-      feedback: 'Rabbit is right there, but Frog does not hop like Rabbit.',
+      feedback: 'Rabbit is on the correct stone, but Frog does not hop like Rabbit.',
     },
     {
       answer: describePond([wrongFrog, wrongRabbit]),

@@ -15,7 +15,7 @@ const ROW_WIDTH = 318;
 const ARC_PITCH = 28;
 
 /** Joins one pair of cards, from the outside in, for each element of pairLabels. */
-function buildRainbow(values: readonly number[], pairLabels: readonly (string | number)[] = []): Shape[] {
+function buildPairedRow(values: readonly number[], pairLabels: readonly (string | number)[] = []): Shape[] {
   const size = { width: ROW_WIDTH / values.length - 5, height: 48, fontSize: values.length > 7 ? 20 : 24 };
   const tones = PAIR_TONES.slice(0, pairLabels.length);
   const cards = arrangeRow(
@@ -48,7 +48,7 @@ function buildRainbow(values: readonly number[], pairLabels: readonly (string | 
 function buildOuterPairStep(values: readonly number[], pairSum: number): Step {
   return {
     text: `Join the first and the last. ${getItem(values, 0)} + ${getItem(values, -1)} = ${pairSum}.`,
-    shapes: buildRainbow(values, [pairSum]),
+    shapes: buildPairedRow(values, [pairSum]),
   };
 }
 
@@ -71,7 +71,7 @@ export const sumOfRun = defineTemplate({
   buildQuestion: ({ values }) => ({
     text: 'Koala adds up all of these numbers. What is the total?',
     picture: {
-      shapes: addCharacter('Koala', buildRainbow(values)),
+      shapes: addCharacter('Koala', buildPairedRow(values)),
       description: `The cards show ${formatList(values)}.`,
     },
   }),
@@ -79,29 +79,29 @@ export const sumOfRun = defineTemplate({
     buildOuterPairStep(values, pairSum),
     {
       text: 'Move in from both ends. What does the next pair make?',
-      shapes: buildRainbow(values, [pairSum, '?']),
+      shapes: buildPairedRow(values, [pairSum, '?']),
     },
   ],
   buildExplanation: ({ values, pairSum, pairSums, hasMiddle, total }) => {
-    const rainbow = buildRainbow(values, pairSums);
+    const pairedRow = buildPairedRow(values, pairSums);
     const expression = formatExpression(hasMiddle ? [...pairSums, pairSum / 2] : pairSums);
     const middleSentence = hasMiddle ? `Add the middle ${pairSum / 2} too. ` : '';
     return [
       buildOuterPairStep(values, pairSum),
       {
         text: 'Move in from both ends. One number goes up as much as the other goes down.',
-        shapes: buildRainbow(values, [pairSum, pairSum]),
+        shapes: buildPairedRow(values, [pairSum, pairSum]),
       },
-      { text: `So every pair makes ${pairSum}. There are ${pairSums.length} pairs.`, shapes: rainbow },
+      { text: `So every pair makes ${pairSum}. There are ${pairSums.length} pairs.`, shapes: pairedRow },
       {
         text: `${middleSentence}Together they make ${markGreen(total)}.`,
-        shapes: appendEquation(rainbow, { expression, result: total }),
+        shapes: appendEquation(pairedRow, { expression, result: total }),
       },
     ];
   },
   listMistakes: ({ pairSums, pairSum, total, cardCount }) => [
     { answer: sum(pairSums), feedback: 'That leaves out the card in the middle.' },
     { answer: Math.ceil(cardCount / 2) * pairSum, feedback: 'That counts the middle card two times.' },
-    { answer: 2 * total, feedback: 'That counts every card. Count the pairs instead.' },
+    { answer: 2 * total, feedback: 'That counts every pair two times.' },
   ],
 });

@@ -33,11 +33,21 @@ function formatDigitValue(value: number, digitIndex: number): string {
   return digitIndex === 0 ? markTone('purple', `${digit}00`) : markBlue(`${digit}0`);
 }
 
-/** A row of numbered balloons. With digitIndex, the value of that digit is shown above each. */
+export function getHundredsDigit({ value }: Balloon): number {
+  return Math.floor(value / 100);
+}
+
+/**
+ * A row of numbered balloons. With digitIndex, the value of that digit is shown above each.
+ * The tens are shown only for balloons that share their hundreds digit with another.
+ */
 export function buildBalloons(balloons: readonly Balloon[], digitIndex?: 0 | 1): Shape[] {
   return balloons.flatMap((balloon, index) => {
     const x = (index - (balloons.length - 1) / 2) * PITCH;
-    if (digitIndex === undefined) return [buildBalloon(balloon, x)];
+    const hasTie = balloons.some(
+      (other) => other !== balloon && getHundredsDigit(other) === getHundredsDigit(balloon),
+    );
+    if (digitIndex === undefined || (digitIndex === 1 && !hasTie)) return [buildBalloon(balloon, x)];
     const text = formatDigitValue(balloon.value, digitIndex);
     const label = createLabel({
       id: `digits-${balloon.value}`,

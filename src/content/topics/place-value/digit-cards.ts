@@ -33,8 +33,8 @@ export function buildCardTable({ name, digits, rows }: CardTableProps): Shape[] 
     row.map((digit) => (digit === null ? null : buildDigitCard(digit, { arcHeight: 18, syncWord: digit }))),
   );
   const chart = buildPlaceValueChart({ cardRows });
-  const hand = arrangeRow(digits.map((digit) => buildDigitCard(digit)));
-  const unusedCards = hand.filter((card) => chart.every((shape) => shape.id !== card.id));
+  const cardRow = arrangeRow(digits.map((digit) => buildDigitCard(digit)));
+  const unusedCards = cardRow.filter((card) => chart.every((shape) => shape.id !== card.id));
   const character = buildCharacter({ id: name, name, x: -112, y: -5, size: 44 });
   return [character, ...chart, ...translateShapes(unusedCards, { x: 26, y: -37 })];
 }

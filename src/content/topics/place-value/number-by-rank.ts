@@ -5,13 +5,13 @@ import { getItem, getPermutation, listPermutations } from '../../../domain/lists
 import { markGreen, type Shape, type Step, type Tone } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatList, formatOrdinal } from '../../text';
-import { buildBalloons, type Balloon } from './balloons';
+import { buildBalloons, getHundredsDigit, type Balloon } from './balloons';
 import { joinDigits } from './digit-cards';
 
 const BALLOON_TONES: Tone[] = ['red', 'yellow', 'blue', 'orange', 'purple'];
 
 function buildHundredsSteps(balloons: readonly Balloon[]): Step[] {
-  const sortedByHundreds = orderBy(balloons, [({ value }) => Math.floor(value / 100)], ['desc']);
+  const sortedByHundreds = orderBy(balloons, [getHundredsDigit], ['desc']);
   return [
     {
       text: 'Hundreds are worth the most, so look at the hundreds digits first.',
@@ -73,7 +73,10 @@ export const numberByRank = defineTemplate({
   buildHint: ({ balloons }) => buildHundredsSteps(balloons),
   buildExplanation: ({ balloons, sortedBalloons, rank, answer }) => [
     ...buildHundredsSteps(balloons),
-    { text: 'The one with more tens is larger, so it goes first.', shapes: buildBalloons(sortedBalloons, 1) },
+    {
+      text: 'When the hundreds are the same, the one with more tens goes first.',
+      shapes: buildBalloons(sortedBalloons, 1),
+    },
     {
       text: `Count from the largest. The ${formatOrdinal(rank)} largest is ${markGreen(answer)}.`,
       shapes: buildRankedBalloons(sortedBalloons, rank),

@@ -6,6 +6,9 @@ import { getShape, markBlue, markGreen, markPink } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatOrdinal } from '../../text';
 
+/** The question's bracket spans an ellipsis, whose dots can be mistaken for animals. */
+const ELLIPSIS_DOT_COUNT = 3;
+
 export const countBetweenRanks = defineTemplate({
   id: 'queue-positions/count-between-ranks',
   title: 'How many between?',
@@ -75,7 +78,7 @@ export const countBetweenRanks = defineTemplate({
         shapes: buildQueue(queue, { spans: [aheadSpan] }),
       },
       {
-        text: `The first ${markBlue(pigRank)} end with Pig, so they are not between.`,
+        text: `Leave out the first ${markBlue(pigRank)} too. They are Pig and everyone in front of Pig.`,
         shapes: buildQueue(queue, { spans: [aheadSpan, pigSpan] }),
       },
       {
@@ -90,5 +93,9 @@ export const countBetweenRanks = defineTemplate({
   listMistakes: ({ betweenCount }) => [
     { answer: betweenCount + 1, feedback: 'That counts Cat too. Between leaves out both Pig and Cat.' },
     { answer: betweenCount + 2, feedback: 'That counts Pig and Cat too. Between leaves them both out.' },
+    {
+      answer: ELLIPSIS_DOT_COUNT,
+      feedback: 'The dots only mean that some animals are hidden. Use the numbers.',
+    },
   ],
 });

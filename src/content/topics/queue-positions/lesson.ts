@@ -28,7 +28,7 @@ const frontSpan: QueueSpan = { from: 1, to: 3, side: 'above', tone: 'blue' };
 const backSpan: QueueSpan = { from: 5, to: 3, side: 'below', tone: 'pink' };
 const wholeSpan: QueueSpan = { from: 1, to: 5, side: 'above', tone: 'green' };
 const rankSpans = [frontSpan, backSpan];
-const neighbourSpans: QueueSpan[] = [
+const neighborSpans: QueueSpan[] = [
   { from: 1, to: 2, side: 'above', tone: 'blue', label: '2 in front' },
   { from: 4, to: 5, side: 'above', tone: 'pink', label: '2 behind', syncWord: 'and' },
 ];
@@ -73,19 +73,19 @@ const mistake: NarratedSection = {
   steps: [
     {
       text: `The next day Frog says: ${markBlue(2)} are in front of me, and ${markPink(2)} are behind me.`,
-      shapes: buildQueue(queue, { spans: neighbourSpans }),
+      shapes: buildQueue(queue, { spans: neighborSpans }),
     },
     {
       text: `Bear thinks that ${markBlue(2)} + ${markPink(2)} = 4 cones will do. Who is missing?`,
-      shapes: stackVertically([buildQueue(queue, { spans: neighbourSpans }), wrongSum]),
+      shapes: stackVertically([buildQueue(queue, { spans: neighborSpans }), wrongSum]),
     },
     {
       text: 'Poor Frog! This time Frog was not counted at all.',
-      shapes: appendNote(buildQueue(hoppingQueue, { spans: neighbourSpans }), 'Not counted!', 'not'),
+      shapes: appendNote(buildQueue(hoppingQueue, { spans: neighborSpans }), 'Not counted!', 'not'),
     },
     {
       text: `So add one for Frog. ${markBlue(2)} + 1 + ${markPink(2)} = ${markGreen(5)}.`,
-      shapes: appendEquation(buildQueue(hoppingQueue, { spans: neighbourSpans }), {
+      shapes: appendEquation(buildQueue(hoppingQueue, { spans: neighborSpans }), {
         expression: `${markBlue(2)} + 1 + ${markPink(2)}`,
         result: 5,
       }),
@@ -104,7 +104,7 @@ const recap: NarratedSection = {
     },
     {
       text: 'If you count only in front and behind, add one for the animal you left out.',
-      shapes: appendNote(buildQueue(queue, { spans: neighbourSpans }), 'Left out? Add 1', 'add'),
+      shapes: appendNote(buildQueue(queue, { spans: neighborSpans }), 'Left out? Add 1', 'add'),
     },
     {
       text: 'Count everyone exactly once, and everyone gets an ice cream. Now it is your turn!',

@@ -55,7 +55,7 @@ export const rankAfterOvertaking = defineTemplate({
         shapes: buildRace({ runnerCount, tigerRank: startRank, isCounted: true }),
       },
       {
-        text: `Passing runners moves Tiger forward, to place ${gain} = ${markBlue(bestRank)}.`,
+        text: `Tiger passes ${markPink(gainCount)} runners, and moves forward to place ${gain} = ${markBlue(bestRank)}.`,
         shapes: appendEquation(bestRace, { id: 'gain', expression: gain, result: bestRank, tone: 'blue' }),
       },
       { text: 'Each runner who passes Tiger moves Tiger back one place.', shapes: endRace },

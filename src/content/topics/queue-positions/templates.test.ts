@@ -14,7 +14,7 @@ function listLineLengths(matchesClues) {
   return ALL_LINES.filter(matchesClues).map((line) => line.length);
 }
 
-function swapWithNeighbour(runners, direction) {
+function swapWithNeighbor(runners, direction) {
   const index = runners.indexOf('Tiger');
   runners[index] = runners[index + direction];
   runners[index + direction] = 'Tiger';
@@ -44,8 +44,8 @@ describeSolvers(templates, {
 
   'rank-after-overtaking': ({ numbers: [startRank, gainCount, lossCount] }) => {
     const runners = range(1, 20).map((rank) => (rank === startRank ? 'Tiger' : 'other'));
-    range(gainCount).forEach(() => swapWithNeighbour(runners, -1));
-    range(lossCount).forEach(() => swapWithNeighbour(runners, 1));
+    range(gainCount).forEach(() => swapWithNeighbor(runners, -1));
+    range(lossCount).forEach(() => swapWithNeighbor(runners, 1));
     return [runners.indexOf('Tiger') + 1];
   },
 

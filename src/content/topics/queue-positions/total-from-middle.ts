@@ -46,7 +46,7 @@ export const totalFromMiddle = defineTemplate({
         shapes: buildQueue(queue, { spans: frontSpans, lastVisibleRank: rank }),
       },
       {
-        text: 'In the middle means that the same number stand behind.',
+        text: 'Panda is in the middle, so the same number stand behind.',
         shapes: buildQueue(queue, {
           spans: [...frontSpans, { ...behindSpan, label: '?', syncWord: 'same' }],
         }),

@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit';
+
 import { appendEquation } from '../../../diagrams/equation';
 import { buildCells, buildGrid, getCellCenter, listCells, type Cell } from '../../../diagrams/grid';
 import { buildBadge } from '../../../diagrams/marks';
@@ -37,7 +39,10 @@ function animatePartners(base: Shape[], cells: Cell[], tone: Tone): Omit<Step, '
 }
 
 function buildPairedStep(shapes: Shape[]): Step {
-  return { text: 'Each square needs a partner across the line. The faded squares have one already.', shapes };
+  return {
+    text: 'Each coloured square needs a partner across the line. The faded squares have one already.',
+    shapes,
+  };
 }
 
 export const completeSymmetry = defineTemplate({
@@ -53,8 +58,8 @@ export const completeSymmetry = defineTemplate({
   deriveModel: ({ pairCount, leftCount, rightCount, cellOrder }) => {
     const cells = getPermutation(LEFT_CELLS, cellOrder);
     const total = leftCount + rightCount;
-    const leftCells = cells.slice(0, leftCount);
-    const rightCells = mirrorCells(cells.slice(leftCount, total), layout.columnCount);
+    const leftCells = sortBy(cells.slice(0, leftCount), ['row']);
+    const rightCells = mirrorCells(sortBy(cells.slice(leftCount, total), ['row']), layout.columnCount);
     const pairedLeftCells = cells.slice(total, total + pairCount);
     const pairedCells = [...pairedLeftCells, ...mirrorCells(pairedLeftCells, layout.columnCount)];
     const unpairedCells = [...leftCells, ...rightCells];
@@ -68,7 +73,7 @@ export const completeSymmetry = defineTemplate({
   },
   computeAnswer: ({ total }) => total,
   buildQuestion: ({ shadedCells }) => ({
-    text: 'Pig wants the two sides to match like a mirror. Pig colours as few squares as possible. How many more squares does Pig colour?',
+    text: 'Pig wants the two sides to match like a mirror. What is the smallest number of white squares Pig must colour?',
     picture: {
       shapes: scaleShapes([...grid, ...buildSquares('square', shadedCells, 'orange'), mirrorLine], 0.86),
       description: `A grid of six columns with a mirror line down the middle. Coloured squares: ${describeCells(shadedCells)}`,

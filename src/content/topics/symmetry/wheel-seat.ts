@@ -75,7 +75,10 @@ export const wheelSeat = defineTemplate({
     { answer: currentRider, feedback: 'That animal is next to the star before the wheel turns.' },
     {
       answer: reversedRider,
-      feedback: 'That turns the wheel the other way. Everyone moves the same way as Pig.',
+      feedback:
+        reversedRider === 'Pig'
+          ? 'Pig stops at the top, not next to the star.'
+          : 'That moves the animal one way and Pig the other. Everyone moves the same way.',
     },
   ],
 });
