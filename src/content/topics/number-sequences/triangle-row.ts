@@ -1,5 +1,4 @@
-import { buildGraph, type GraphNode } from '../../../diagrams/graph';
-import { getCyclicItem } from '../../../domain/lists';
+import { buildGraphNode, type GraphNode } from '../../../diagrams/graph';
 import { createPolygon, dimShapes, TONES, translateShapes, type Shape } from '../../../scene';
 
 const PITCH = 108;
@@ -28,13 +27,15 @@ function buildTriangle({ top, left, right, center }: NumberTriangle, index: numb
     { id: `left-${index}`, x: x - HALF_BASE, y: BASE_Y, radius, text: left, tone: 'blue' },
     { id: `right-${index}`, x: x + HALF_BASE, y: BASE_Y, radius, text: right, tone: 'pink' },
   ];
-  const edges = corners.map(({ id }, cornerIndex) => ({
-    from: id,
-    to: getCyclicItem(corners, cornerIndex + 1).id,
-  }));
   return [
-    createPolygon({ id: `face-${index}`, points: corners, fill: TONES.yellow.tint }),
-    ...buildGraph([...corners, { id: `center-${index}`, x, y: 0, radius: 18, ...center }], edges),
+    createPolygon({
+      id: `face-${index}`,
+      points: corners,
+      fill: TONES.yellow.tint,
+      stroke: TONES.yellow.bright,
+    }),
+    ...corners.map(buildGraphNode),
+    buildGraphNode({ id: `center-${index}`, x, y: 0, radius: 18, ...center }),
   ];
 }
 
