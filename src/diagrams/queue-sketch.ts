@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { getItem } from '../domain/lists';
-import type { Shape } from '../scene';
+import { createLabel, getBounds, getCenter, type Shape } from '../scene';
 import { buildArrow } from './arrow';
 import type { CharacterName } from './character';
 import { buildQueue, layOutQueue, type Queue, type QueueSpan } from './queue';
@@ -25,7 +25,7 @@ interface QueueSketchProps {
 
 /** A line for a question: its two ends and the named animals, so that its length cannot be counted. */
 export function buildQueueSketch(props: QueueSketchProps): Shape[] {
-  // Odd ranks hold an animal and even ranks an ellipsis.
+  // Odd ranks hold an animal and even ranks a bush.
   const count = 2 * props.names.length + 3;
   const members = props.names.map((name, index) => ({ name, rank: 2 * index + 3 }));
   const queue: Queue = { count, members, omittedRanks: range(2, count, 2) };
@@ -36,7 +36,11 @@ export function buildQueueSketch(props: QueueSketchProps): Shape[] {
     { ...style, from: count - 1, to: count, tone: 'pink', label: props.behindNote },
     { ...style, from: 1, to: count, tone: 'purple', label: props.totalNote },
   ];
-  const slotXs = layOutQueue(queue).map((slot) => slot.shape.x);
+  const slots = layOutQueue(queue);
+  const questionMarks = slots
+    .filter((slot) => slot.isOmitted)
+    .map(({ shape }) => createLabel({ id: `${shape.id}-mark`, text: '?', ...getCenter(getBounds([shape])) }));
+  const slotXs = slots.map((slot) => slot.shape.x);
   const arrows = [
     {
       id: 'front-note',
@@ -60,5 +64,5 @@ export function buildQueueSketch(props: QueueSketchProps): Shape[] {
       return buildArrow({ ...arrow, ...endpoints, bend: -7, fontSize: NOTE_FONT_SIZE });
     });
   const spans = brackets.filter((bracket) => bracket.label !== undefined);
-  return [...buildQueue(queue, { spans }), ...arrowShapes];
+  return [...buildQueue(queue, { spans }), ...questionMarks, ...arrowShapes];
 }

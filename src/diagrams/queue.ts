@@ -1,7 +1,7 @@
 import { range, sumBy } from 'es-toolkit';
 
 import { getCyclicItem } from '../domain/lists';
-import { createCircle, createGroup, createRect, getBounds, SCENE_WIDTH, TONES } from '../scene';
+import { createGroup, createPath, createRect, getBounds, SCENE_WIDTH, TONES } from '../scene';
 import type { Motion, Shape, Tone } from '../scene';
 import { buildBracket } from './bracket';
 import { buildCharacter, CHARACTER_NAMES, type CharacterName } from './character';
@@ -11,7 +11,11 @@ import { buildStandingSprite } from './story';
 const MAX_DRAWN_COUNT = 10;
 const MAX_PITCH = 58;
 const FLAG_WIDTH = 22;
-const ELLIPSIS_PITCH_RATIO = 0.7;
+const BUSH_PITCH_RATIO = 0.85;
+const BUSH_DRAWING_PITCH = 40;
+const BUSH_DATA =
+  'M-10 0A9 9 0 0 1 -13 -16A9 9 0 0 1 -9 -32A9 9 0 0 1 9 -32A9 9 0 0 1 13 -16A9 9 0 0 1 10 0Z';
+const BUSH_LEAF_DATA = 'M-3 -35q3 4 6 0M-15 -24q3 4 6 0M8 -10q3 4 6 0M-13 -8q3 4 6 0';
 
 /** A named animal. Ranks count from 1 at the front of the line. */
 export interface QueueMember extends Motion {
@@ -31,7 +35,7 @@ export interface QueueSpan extends Motion {
 export interface Queue {
   count: number;
   members: readonly QueueMember[];
-  /** Ranks that are drawn as an ellipsis. By default, the middles of the groups of a long line. */
+  /** Ranks that are hidden behind a bush. By default, the middles of the groups of a long line. */
   omittedRanks?: readonly number[];
 }
 
@@ -43,7 +47,7 @@ interface QueueOptions {
 
 export interface QueueSlot {
   rank: number;
-  isEllipsis: boolean;
+  isOmitted: boolean;
   shape: Shape;
 }
 
@@ -52,16 +56,22 @@ function listOmittedRanks({ count, members }: Queue): number[] {
   return range(2, count).filter((rank) => members.every((member) => Math.abs(member.rank - rank) > 1));
 }
 
-function buildEllipsis(rank: number, x: number, pitch: number): Shape {
-  const children = [-1, 0, 1].map((offset) =>
-    createCircle({
-      id: `dot${offset}`,
-      x: offset * pitch * 0.21,
-      radius: pitch * 0.065,
-      fill: TONES.grey.main,
-    }),
-  );
-  return createGroup({ id: `ellipsis-${rank}`, x, y: -pitch * 0.6, children });
+/** A bush hides omitted animals. Three dots would be counted as three animals. */
+function buildBush(rank: number, x: number, pitch: number): Shape {
+  const { main, bright } = TONES.green;
+  const children = [
+    createPath({ id: 'foliage', data: BUSH_DATA, fill: bright }),
+    createPath({ id: 'leaves', data: BUSH_LEAF_DATA, stroke: main, strokeWidth: 1.4, opacity: 0.5 }),
+  ];
+  const scale = pitch / BUSH_DRAWING_PITCH;
+  return createGroup({
+    id: `bush-${rank}`,
+    x,
+    origin: { x: 0, y: 0 },
+    scaleX: scale,
+    scaleY: scale,
+    children,
+  });
 }
 
 function buildAnimal({ members }: Queue, rank: number, x: number, size: number): Shape {
@@ -73,21 +83,21 @@ function buildAnimal({ members }: Queue, rank: number, x: number, size: number):
   return buildCharacter({ id: `animal-${index}`, name: getCyclicItem(otherNames, index), x, size });
 }
 
-/** Positions each animal, and one ellipsis for each run of omitted ranks, with their feet on y = 0. */
+/** Positions each animal, and one bush for each run of omitted ranks, with their feet on y = 0. */
 export function layOutQueue(queue: Queue): QueueSlot[] {
   const omittedRanks = queue.omittedRanks ?? listOmittedRanks(queue);
   const slots = range(1, queue.count + 1)
-    .map((rank) => ({ rank, isEllipsis: omittedRanks.includes(rank) }))
-    .filter(({ rank, isEllipsis }) => !(isEllipsis && omittedRanks.includes(rank - 1)));
-  const widthInPitches = sumBy(slots, (slot) => (slot.isEllipsis ? ELLIPSIS_PITCH_RATIO : 1));
+    .map((rank) => ({ rank, isOmitted: omittedRanks.includes(rank) }))
+    .filter(({ rank, isOmitted }) => !(isOmitted && omittedRanks.includes(rank - 1)));
+  const widthInPitches = sumBy(slots, (slot) => (slot.isOmitted ? BUSH_PITCH_RATIO : 1));
   const pitch = Math.min(MAX_PITCH, (SCENE_WIDTH - FLAG_WIDTH - 12) / widthInPitches);
   let right = (FLAG_WIDTH - widthInPitches * pitch) / 2;
-  return slots.map(({ rank, isEllipsis }) => {
-    const width = isEllipsis ? pitch * ELLIPSIS_PITCH_RATIO : pitch;
+  return slots.map(({ rank, isOmitted }) => {
+    const width = isOmitted ? pitch * BUSH_PITCH_RATIO : pitch;
     right += width;
     const x = right - width / 2;
-    const shape = isEllipsis ? buildEllipsis(rank, x, pitch) : buildAnimal(queue, rank, x, pitch);
-    return { rank, isEllipsis, shape };
+    const shape = isOmitted ? buildBush(rank, x, pitch) : buildAnimal(queue, rank, x, pitch);
+    return { rank, isOmitted, shape };
   });
 }
 
@@ -103,7 +113,7 @@ function buildSpan(slots: readonly QueueSlot[], { from, to, label, ...span }: Qu
     return buildBracket({ ...span, id, around, label, offset });
   }
   const y = isAbove ? lineBounds.top - 15 : lineBounds.bottom + 19;
-  const animalSlots = spanSlots.filter((slot) => !slot.isEllipsis);
+  const animalSlots = spanSlots.filter((slot) => !slot.isOmitted);
   if (from > to) animalSlots.reverse();
   return animalSlots.map(({ rank, shape }, sequenceIndex) =>
     buildBadge({

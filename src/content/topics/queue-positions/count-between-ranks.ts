@@ -6,9 +6,6 @@ import { getShape, markBlue, markGreen, markPink } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatOrdinal } from '../../text';
 
-/** The question's bracket spans an ellipsis, whose dots can be mistaken for animals. */
-const ELLIPSIS_DOT_COUNT = 3;
-
 export const countBetweenRanks = defineTemplate({
   id: 'queue-positions/count-between-ranks',
   title: 'How many between?',
@@ -93,9 +90,5 @@ export const countBetweenRanks = defineTemplate({
   listMistakes: ({ betweenCount }) => [
     { answer: betweenCount + 1, feedback: 'That counts Cat too. Between leaves out both Pig and Cat.' },
     { answer: betweenCount + 2, feedback: 'That counts Pig and Cat too. Between leaves them both out.' },
-    {
-      answer: ELLIPSIS_DOT_COUNT,
-      feedback: 'The dots only mean that some animals are hidden. Use the numbers.',
-    },
   ],
 });
