@@ -1,0 +1,12 @@
+import { formatClockTime } from '../../../diagrams/clock';
+import type { Choice, Mistake } from '../../../domain/template';
+
+/** The right time and each mistaken time, sorted by label. A choice's id equals its label. */
+export function buildTimeChoices(answerMin: number, mistakes: readonly Mistake[]): Choice[] {
+  const labels = [formatClockTime(answerMin), ...mistakes.map((mistake) => mistake.answer)];
+  return labels.sort().map((label) => ({ id: label, label }));
+}
+
+export function createTimeMistake(timeMin: number, feedback: string): Mistake {
+  return { answer: formatClockTime(timeMin), feedback };
+}
