@@ -1,0 +1,106 @@
+import { chunk, range, uniqWith } from 'es-toolkit';
+
+import { describeSolvers } from '../../../../test/describe-solvers';
+import { listCombinations } from '../../../domain/lists';
+import { getShape, interpolatePoint } from '../../../scene';
+import { templates } from './templates';
+
+// Path data rounds each coordinate to 0.01.
+const TOLERANCE = 0.02;
+
+function parsePoints(shape) {
+  return chunk(shape.drawing.data.match(/-?[\d.]+/g).map(Number), 2).map(([x, y]) => ({ x, y }));
+}
+
+function getDistance(first, second) {
+  return ((first.x - second.x) ** 2 + (first.y - second.y) ** 2) ** 0.5;
+}
+
+function isBetween(point, from, to) {
+  return getDistance(from, point) + getDistance(point, to) - getDistance(from, to) < TOLERANCE;
+}
+
+function areCollinear([first, second, third]) {
+  return (
+    isBetween(first, second, third) || isBetween(second, first, third) || isBetween(third, first, second)
+  );
+}
+
+function parseFigure({ picture }) {
+  const pieces = getShape(picture.shapes, 'figure').drawing.children.map(parsePoints);
+  const edges = pieces.flatMap((piece) => piece.map((point, index) => [point, piece.at(index - 1)]));
+  const vertices = uniqWith(pieces.flat(), (first, second) => getDistance(first, second) < 0.1);
+  function isDrawn([from, to]) {
+    const samples = range(1, 11).map((index) => interpolatePoint(from, to, index / 11));
+    return samples.every((sample) => edges.some((edge) => isBetween(sample, ...edge)));
+  }
+  return { vertices, isDrawn };
+}
+
+function countTriangles({ question }) {
+  const { vertices, isDrawn } = parseFigure(question);
+  const triangles = listCombinations(vertices, 3).filter(
+    (corners) => !areCollinear(corners) && listCombinations(corners, 2).every(isDrawn),
+  );
+  return [triangles.length];
+}
+
+function listRectangles(question) {
+  const { vertices, isDrawn } = parseFigure(question);
+  return vertices
+    .flatMap((start) =>
+      vertices.filter((end) => end.x > start.x && end.y > start.y).map((end) => ({ start, end })),
+    )
+    .filter(({ start, end }) => {
+      const corners = [start, { x: end.x, y: start.y }, end, { x: start.x, y: end.y }];
+      return corners.every((corner, index) => isDrawn([corner, corners.at(index - 1)]));
+    });
+}
+
+function countPairs({ picture }, idPrefix) {
+  return listCombinations(
+    picture.shapes.filter(({ id }) => id.startsWith(idPrefix)),
+    2,
+  ).length;
+}
+
+describeSolvers(templates, {
+  'one-kind-of-shape': ({ text, question }) => {
+    const cornerCount = text.includes('triangles') ? 3 : 4;
+    const polygons = question.picture.shapes.filter((shape) => !/[AC]/.test(shape.drawing.data));
+    return [polygons.filter((shape) => parsePoints(shape).length === cornerCount).length];
+  },
+
+  'sides-and-corners': ({ question }) => {
+    const { vertices } = parseFigure(question);
+    return [
+      vertices.filter(
+        (vertex, index) => !areCollinear([vertex, vertices.at(index - 1), vertices.at(index - 2)]),
+      ).length,
+    ];
+  },
+
+  'segments-on-line': ({ question }) => [countPairs(question, 'dot')],
+
+  'angles-in-fan': ({ question }) => [countPairs(question, 'ray')],
+
+  'triangles-in-sail': countTriangles,
+
+  'squares-in-grid': ({ question }) => [
+    listRectangles(question).filter(({ start, end }) => end.x - start.x === end.y - start.y).length,
+  ],
+
+  'rectangles-with-star': ({ question }) => {
+    const star = getShape(question.picture.shapes, 'star');
+    const figure = getShape(question.picture.shapes, 'figure');
+    const x = figure.origin.x + (star.x - figure.x) / figure.scaleX;
+    const y = figure.origin.y + (star.y - figure.y) / figure.scaleY;
+    return [
+      listRectangles(question).filter(
+        ({ start, end }) => start.x < x && x < end.x && start.y < y && y < end.y,
+      ).length,
+    ];
+  },
+
+  'crossing-lines': countTriangles,
+});
