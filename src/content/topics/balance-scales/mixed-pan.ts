@@ -68,7 +68,7 @@ export const mixedPan = defineTemplate({
       description: 'Two small scales show the clues. A big scale holds mixed fruit on one pan.',
     },
   }),
-  buildHint: buildOpeningSteps,
+  buildHint: (model) => buildOpeningSteps(model),
   buildExplanation: (model) => {
     const { scene, extraBerries, extraBerryCount, berriesPerPear, pearCount, berryCount } = model;
     const swaps = buildPearSwaps(scene, pearCount + 1, extraBerries);
