@@ -3,10 +3,12 @@ import { Platform } from 'react-native';
 import { registerApp } from '../src/register-app';
 import { createFileService } from '../src/services/file-service';
 import { browserFileService } from './browser-file-service';
+import { ignoreSupersededPlayRequests } from './browser-playback';
 import { openBrowserStorage } from './browser-storage';
 import { openFileStorage } from './file-storage';
 
 if (Platform.OS === 'web') {
+  ignoreSupersededPlayRequests();
   registerApp({ openStorage: openBrowserStorage, files: browserFileService });
 } else {
   registerApp({ openStorage: openFileStorage, files: createFileService() });
