@@ -3,6 +3,7 @@ import { Text as NativeText } from 'react-native';
 
 import { TONES } from '../scene/palette';
 import { parseRichText } from '../scene/rich-text';
+import { bindEquations } from './bind-equations';
 import { Text, type TextProps } from './text';
 import { FONTS } from './theme';
 
@@ -14,7 +15,7 @@ interface RichTextProps extends Omit<TextProps, 'children'> {
 export function RichText({ text, ...props }: RichTextProps): ReactElement {
   return (
     <Text {...props}>
-      {parseRichText(text).map((span, index) =>
+      {parseRichText(bindEquations(text)).map((span, index) =>
         span.tone ? (
           <NativeText key={index} style={{ color: TONES[span.tone].main, fontFamily: FONTS.black }}>
             {span.text}

@@ -8,7 +8,6 @@ import { Teacher } from '../components/teacher';
 import { COLORS, FONTS, RADII, SPACING } from '../components/theme';
 import { useAppSelector } from '../store/hooks';
 import { selectSoundOn } from '../store/selectors/profile';
-import { bindEquations } from './bind-equations';
 import type { Clip } from './build-clip';
 import { getFitScale } from './canvas-layout';
 import type { ClipLayout } from './clip-layout';
@@ -67,7 +66,7 @@ export function ClipBody({ clip, playback, layout }: ClipBodyProps): ReactElemen
                 aria-hidden={index !== stepIndex}
                 style={[styles.sentence, index !== stepIndex && styles.hidden]}
               >
-                <RichText text={bindEquations(sentence)} style={[styles.text, layout.textStyle]} />
+                <RichText text={sentence} style={[styles.text, layout.textStyle]} />
               </View>
             ))}
           </View>

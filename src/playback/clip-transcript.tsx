@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { RichText } from '../components/rich-text';
 import { getBounds, type Step } from '../scene';
-import { bindEquations } from './bind-equations';
 import type { ClipLayout } from './clip-layout';
 import { ClipStage } from './clip-stage';
 import { ScenePicture } from './scene-picture';
@@ -24,7 +23,7 @@ export function ClipTranscript({
         </ClipStage>
       )}
       {steps.map((step, stepIndex) => (
-        <RichText key={stepIndex} text={bindEquations(step.text)} style={layout.textStyle} />
+        <RichText key={stepIndex} text={step.text} style={layout.textStyle} />
       ))}
     </>
   );

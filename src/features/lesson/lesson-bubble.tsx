@@ -8,7 +8,6 @@ import { SpeechBubble } from '../../components/speech-bubble';
 import { Sprite } from '../../components/sprite';
 import { Text } from '../../components/text';
 import { COLORS, FONTS } from '../../components/theme';
-import { bindEquations } from '../../playback/bind-equations';
 import { getBubbleMetrics } from './bubble-metrics';
 import type { LessonLayout } from './lesson-layout';
 import type { LessonPrompt } from './lesson-prompt';
@@ -28,11 +27,7 @@ export function CaptionBubble({ text, layout }: { text: string; layout: LessonLa
   return (
     <View style={[styles.area, styles.captionArea, layout.bubble]}>
       <SpeechBubble tailSide="left" style={[styles.captionBubble, padding]}>
-        <RichText
-          text={bindEquations(text)}
-          allowFontScaling={false}
-          style={[styles.caption, captionStyle]}
-        />
+        <RichText text={text} allowFontScaling={false} style={[styles.caption, captionStyle]} />
       </SpeechBubble>
     </View>
   );

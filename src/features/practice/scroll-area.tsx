@@ -3,46 +3,54 @@ import { Pressable, ScrollView, StyleSheet, View, type StyleProp, type ViewStyle
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon } from '../../components/icon';
-import { BORDER_WIDTH, COLORS, MIN_TOUCH_SIZE, RADII, SPACING } from '../../components/theme';
+import { COLORS, MIN_TOUCH_SIZE, RADII, SPACING } from '../../components/theme';
 
 /** An overflow below this height is only padding. */
 const OVERFLOW_TOLERANCE = 12;
 const PAGE_FRACTION = 0.8;
+const ARROW_HEIGHT = 20;
 
-type ScrollAreaProps = PropsWithChildren<{ contentStyle: StyleProp<ViewStyle> }>;
+type ScrollAreaProps = PropsWithChildren<{
+  /** Sets the size. By default the area fills its parent. */
+  style?: StyleProp<ViewStyle>;
+  contentStyle: StyleProp<ViewStyle>;
+}>;
 
-/** Fills its parent. While overflowing content is unscrolled, an arrow shows that there is more below. */
-export function ScrollArea({ contentStyle, children }: ScrollAreaProps): ReactElement {
+/** While overflowing content is unscrolled, an arrow shows that there is more below. */
+export function ScrollArea({ style, contentStyle, children }: ScrollAreaProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
   const [visibleHeight, setVisibleHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
-  const hasOverflow = contentHeight > visibleHeight + OVERFLOW_TOLERANCE;
+  const isArrowVisible = !isScrolled && contentHeight > visibleHeight + OVERFLOW_TOLERANCE;
 
   function scrollDown(): void {
     scrollViewRef.current?.scrollTo({ y: PAGE_FRACTION * visibleHeight, animated: !isMotionReduced });
   }
 
   return (
-    <View style={styles.container}>
+    <View
+      style={style ?? styles.container}
+      onLayout={(event) => setVisibleHeight(event.nativeEvent.layout.height)}
+    >
       <ScrollView
         ref={scrollViewRef}
         tabIndex={0}
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, contentStyle]}
         scrollEventThrottle={64}
-        onLayout={(event) => setVisibleHeight(event.nativeEvent.layout.height)}
+        style={isArrowVisible && styles.aboveArrow}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > OVERFLOW_TOLERANCE)}
       >
         {children}
       </ScrollView>
-      {hasOverflow && !isScrolled && (
+      {isArrowVisible && (
         <Pressable role="button" aria-label="Show more" onPress={scrollDown} style={styles.arrowButton}>
           {({ pressed }) => (
             <View style={[styles.arrow, pressed && styles.pressedArrow]}>
-              <Icon name="caret-down-bold" size={18} color={COLORS.textOnPrimary} />
+              <Icon name="caret-down-bold" size={18} color={COLORS.primary} />
             </View>
           )}
         </Pressable>
@@ -54,21 +62,21 @@ export function ScrollArea({ contentStyle, children }: ScrollAreaProps): ReactEl
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { flexGrow: 1 },
+  aboveArrow: { marginBottom: ARROW_HEIGHT + SPACING.xs },
   arrowButton: {
     position: 'absolute',
-    right: 0,
-    bottom: 0,
-    width: MIN_TOUCH_SIZE,
+    alignSelf: 'center',
+    bottom: SPACING.xs / 2,
+    width: 1.5 * MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
   },
   arrow: {
-    padding: SPACING.xs + BORDER_WIDTH,
+    height: ARROW_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: RADII.round,
-    borderWidth: BORDER_WIDTH,
-    borderColor: COLORS.card,
-    backgroundColor: COLORS.textSecondary,
+    backgroundColor: COLORS.primaryTint,
   },
-  pressedArrow: { backgroundColor: COLORS.text },
+  pressedArrow: { opacity: 0.6 },
 });
