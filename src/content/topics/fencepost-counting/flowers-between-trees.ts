@@ -17,9 +17,13 @@ import { defineTemplate } from '../../define-template';
 import { createTree } from './post-factories';
 import { buildRowSketch } from './row-sketch';
 
+const FLOWER_PITCH = 19;
+const SKETCH_TREE_SIZE = 48;
+const SKETCH_GAP_PADDING = 38;
+
 function buildFlowers(count: number, columnCount: number): Shape[] {
   const tokens = createSpriteTokens({ id: 'flower', name: 'tulip', count, size: 24 });
-  return arrangeArray(tokens, { columnCount, pitch: 19, rowPitch: 24 });
+  return arrangeArray(tokens, { columnCount, pitch: FLOWER_PITCH, rowPitch: 24 });
 }
 
 /** A group of flowers below the badge of each gap. */
@@ -47,10 +51,10 @@ export const flowersBetweenTrees = defineTemplate({
   computeAnswer: ({ flowerCount }) => flowerCount,
   buildQuestion: ({ treeCount, flowersPerGap }) => {
     const sketch = buildRowSketch({
-      createPost: createTree,
+      createPost: () => createTree(SKETCH_TREE_SIZE),
       gapLabel: `${flowersPerGap} flowers`,
-      totalLabel: markBlue(`${treeCount} trees`),
-      gapWidth: 132,
+      totalLabel: markBlue(`${treeCount} trees in all`),
+      gapWidth: flowersPerGap * FLOWER_PITCH + SKETCH_GAP_PADDING,
     });
     const flowers = translateShapes(buildFlowers(flowersPerGap, flowersPerGap), {
       x: getShape(sketch, 'first-gap').x,

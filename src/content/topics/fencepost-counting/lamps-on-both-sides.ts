@@ -19,12 +19,13 @@ import { buildRowSketch } from './row-sketch';
 import { buildFirstGapStep, buildGapCountStep, formatLength, formatSpacing } from './row-steps';
 
 const LAMP_SIZE = 42;
-const ROAD_HEIGHT = 68;
-const FAR_SIDE_Y = -ROAD_HEIGHT;
+const ROAD_HEIGHT = 30;
+const ROAD_Y = -55;
+const FAR_SIDE_Y = -74;
 
 const road = createGroup({
   id: 'road',
-  y: -ROAD_HEIGHT / 2,
+  y: ROAD_Y,
   entrance: 'fade',
   children: [
     createRect({ id: 'surface', width: 290, height: ROAD_HEIGHT, radius: 4, fill: TONES.grey.bright }),
@@ -55,7 +56,7 @@ export const lampsOnBothSides = defineTemplate({
     });
     const lampsAndDots = sketch.filter(({ id }) => /post|dot/.test(id));
     return {
-      text: `A road is ${formatLength(length)} long. Both sides have lamps ${formatSpacing(spacing)} apart, with a lamp at each end. How many lamps are there in all?`,
+      text: `A road is ${formatLength(length)} long. Each side has a row of lamps ${formatSpacing(spacing)} apart, with a lamp at each end. How many lamps are there in all?`,
       picture: {
         shapes: [road, ...copyShapes(lampsAndDots, FAR_SIDE_Y), ...sketch],
         description: 'A road with the first two lamps and the last lamp on each side.',

@@ -63,6 +63,9 @@ const friends = FRIEND_NAMES.map((name, index) =>
 );
 const restingFriends = friends.map((friend) => ({ ...friend, y: HAMMOCK_Y + 34, arcHeight: 40 }));
 const pig = getShape(friends, 'Pig');
+// x = 132 keeps Pig clear of the backdrop's wheelbarrow.
+const waitingPig = { ...pig, x: 132 };
+const waitingFriends = [...friends.slice(0, 2), waitingPig];
 const fallenPig = { ...pig, y: -24, x: 76, rotation: 80, syncWord: 'bump' };
 const sceneWithoutPig = [...firstTrees, ...restingFriends.slice(0, 2)];
 const restingScene = [...trees, ...restingFriends, ...hammocks];
@@ -76,7 +79,7 @@ export const story: NarratedSection = {
     {
       text: 'Hello! Three sleepy friends want a nap in the orchard.',
       shapes: [
-        ...sequenceShapes(friends, { entrance: 'slide-left' }),
+        ...sequenceShapes(waitingFriends, { entrance: 'slide-left' }),
         buildSpeechBubble({
           speaker: getShape(friends, 'Panda'),
           text: 'Hammock time!',
@@ -87,14 +90,14 @@ export const story: NarratedSection = {
     },
     {
       text: `They have ${markPink(3)} hammocks, so Pig plants ${markBlue(3)} trees.`,
-      shapes: [...sequenceShapes(firstTrees, { syncWord: 'plants' }), ...friends],
+      shapes: [...sequenceShapes(firstTrees, { syncWord: 'plants' }), ...waitingFriends],
     },
     {
       text: 'Rabbit hangs a hammock between two trees. So does Panda.',
       shapes: [
         ...firstTrees,
         ...sequenceShapes(restingFriends.slice(0, 2), { syncWord: 'trees' }),
-        pig,
+        waitingPig,
         ...sequenceShapes(hammocks.slice(0, 2)),
       ],
     },
@@ -112,9 +115,9 @@ export const story: NarratedSection = {
       text: 'One tree is missing! Let us find out why.',
       shapes: [
         ...sceneWithoutPig,
-        { ...pig, x: 132 },
+        waitingPig,
         ...fallenHammocks,
-        buildSpeechBubble({ speaker: { ...pig, x: 132 }, text: 'Why?', fontSize: 28 }),
+        buildSpeechBubble({ speaker: waitingPig, text: 'Why?', fontSize: 28 }),
       ],
     },
   ],

@@ -5,6 +5,7 @@ import { appendNote } from '../../../diagrams/note';
 import { buildGapLabels, buildPostRow } from '../../../diagrams/post-row';
 import { getItem } from '../../../domain/lists';
 import {
+  createLabel,
   createPath,
   markBlue,
   markGreen,
@@ -33,7 +34,7 @@ const bendingFrames = listBendingRows(RING_GAP_COUNT).map(({ shapes, gapBadges }
   ...shapes,
   ...gapBadges,
 ]);
-const plantedRing = [pond, duck, ...omitFirstPost(ring)];
+const plantedRing = [pond, ...omitFirstPost(ring)];
 
 const hammocks = row.gaps.map(({ id, x }) =>
   createPath({
@@ -85,7 +86,7 @@ const idea: NarratedSection = {
     },
     {
       text: `In a ring, no tree is left over: ${markPink(6)} gaps and ${markBlue(6)} trees.`,
-      shapes: [...plantedRing, ...sequenceShapes(ring.pairedBadges)],
+      shapes: [...plantedRing, duck, ...sequenceShapes(ring.pairedBadges)],
     },
   ],
 };
@@ -107,6 +108,10 @@ const wrongEquation = stackHorizontally([
 const mistake: NarratedSection = {
   kind: 'mistake',
   steps: [
+    {
+      text: `These ${markBlue(4)} trees are ${formatSpacing(5)} apart. How long is the row?`,
+      shapes: [...row.shapes, ...sequenceShapes(gapLabels, { syncWord: 'apart' })],
+    },
     {
       text: `Pig counts the trees. He says this row is ${wrongProduct} = 20 metres long.`,
       shapes: stackVertically([getItem(walkingFrames, 0), wrongEquation]),
@@ -150,7 +155,17 @@ const recap: NarratedSection = {
     {
       text: 'In a ring, the trees and the gaps match exactly.',
       frames: bendingFrames,
-      shapes: [...plantedRing, ...ring.pairedBadges],
+      shapes: [
+        ...plantedRing,
+        ...ring.pairedBadges,
+        createLabel({
+          id: 'ring-rule',
+          text: 'trees = gaps',
+          fontSize: 16,
+          color: TONES.purple.main,
+          syncWord: 'match',
+        }),
+      ],
     },
   ],
 };

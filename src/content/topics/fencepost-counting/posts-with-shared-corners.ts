@@ -39,7 +39,7 @@ export const postsWithSharedCorners = defineTemplate({
   satisfiesConstraint: ({ postCount }) => postCount <= 32,
   computeAnswer: ({ postCount }) => postCount,
   buildQuestion: ({ sideCount, postsPerSide, garden, bottomPosts }) => ({
-    text: `Dog’s garden has ${markTone('purple', sideCount)} sides. Each corner gets one fence post. Each side gets ${markBlue(postsPerSide)} posts, counting its corners. How many posts is that in all?`,
+    text: `Dog’s garden has ${markTone('purple', sideCount)} sides, with one post at each corner. Each side gets ${markBlue(postsPerSide)} posts, including its corner posts. How many posts in all?`,
     picture: {
       shapes: [...garden, ...bottomPosts],
       description: 'A garden seen from above. Only one side has its posts so far.',

@@ -15,9 +15,9 @@ export const rowLength = defineTemplate({
     const gapCount = treeCount - 1;
     const row = buildPostRow({ gapCount, createPost: createTree });
     const firstStep: Step = {
-      text: `There are ${markBlue(treeCount)} trees, but the metres are in the gaps.`,
+      text: `There are ${markBlue(treeCount)} trees, but we measure the gaps between them.`,
       shapes: [
-        ...sequenceShapes(row.gaps, { emphasis: 'hop', syncWord: 'metres' }),
+        ...sequenceShapes(row.gaps, { emphasis: 'hop', syncWord: 'gaps' }),
         ...row.posts,
         ...sequenceShapes(row.postBadges),
       ],

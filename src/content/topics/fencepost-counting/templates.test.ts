@@ -19,7 +19,7 @@ describeSolvers(templates, {
 
   'row-length': ({ numbers: [treeCount, spacing] }) => [countItemsBetweenTrees(treeCount, spacing)],
 
-  'trees-at-both-ends': ({ numbers: [length, spacing] }) => [listPositions(length, spacing).length],
+  'trees-at-both-ends': ({ numbers: [spacing, length] }) => [listPositions(length, spacing).length],
 
   'trees-with-blocked-ends': ({ text, numbers: [length, spacing] }) => {
     const housePositions = text.includes('Each end has a house') ? [0, length] : [0];

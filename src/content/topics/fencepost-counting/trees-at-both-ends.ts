@@ -26,7 +26,7 @@ export const treesAtBothEnds = defineTemplate({
   }),
   computeAnswer: ({ gapCount }) => gapCount + 1,
   buildQuestion: ({ length, spacing }) => ({
-    text: `Pig plants a row of trees ${formatLength(length)} long, with a tree at each end. The trees are ${formatSpacing(spacing)} apart. How many trees does Pig plant?`,
+    text: `Pig plants trees in a row, ${formatSpacing(spacing)} apart. The row is ${formatLength(length)} long, with a tree at each end. How many trees does Pig plant?`,
     picture: {
       shapes: buildRowSketch({
         createPost: createTree,

@@ -1,6 +1,7 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { buildBadge } from '../../../diagrams/marks';
 import { buildPostRow, type PostFactory } from '../../../diagrams/post-row';
+import { getItem } from '../../../domain/lists';
 import { applyMotion, markBlue, markGreen, markPink, sequenceShapes } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { createHouse, createTree } from './post-factories';
@@ -44,15 +45,19 @@ export const treesWithBlockedEnds = defineTemplate({
     {
       text: 'Now look at the ends. No tree grows where a house stands.',
       shapes: [
-        ...applyMotion(houses, { emphasis: 'hop', syncWord: 'house' }),
         ...row.gaps,
+        ...applyMotion([getItem(row.posts, 0), getItem(row.posts, -1)], {
+          emphasis: 'hop',
+          syncWord: 'ends',
+        }),
         ...sequenceShapes(row.posts.slice(1, 3)),
       ],
     },
   ],
   buildExplanation: ({ gapCount, spacing, houseCount, treeCount, row, houses }) => {
     const fullRow = buildPostRow({ gapCount, createPost: createTree });
-    const expression = `${markBlue(gapCount + 1)} − ${houseCount}`;
+    const sum = `${markPink(gapCount)} + 1`;
+    const difference = `${markBlue(gapCount + 1)} − ${houseCount}`;
     const treeBadges = row.postBadges
       .slice(1, treeCount + 1)
       .map(({ x, y }, index) =>
@@ -61,7 +66,7 @@ export const treesWithBlockedEnds = defineTemplate({
     return [
       buildGapCountStep(row, spacing, houses),
       {
-        text: `With a tree at each end, there would be ${markPink(gapCount)} + 1 = ${markBlue(gapCount + 1)} trees.`,
+        text: `With a tree at each end, there would be ${sum} = ${markBlue(gapCount + 1)} trees.`,
         shapes: [
           ...row.gaps,
           ...sequenceShapes(fullRow.posts),
@@ -70,17 +75,18 @@ export const treesWithBlockedEnds = defineTemplate({
         ],
       },
       {
-        text: `But ${houseCount === 1 ? 'one end has' : 'each end has'} a house. That leaves ${expression} = ${markGreen(treeCount)} trees.`,
+        text: `But ${houseCount === 1 ? 'one end has' : 'each end has'} a house. That leaves ${difference} = ${markGreen(treeCount)} trees.`,
         shapes: appendEquation(
           [...row.shapes, ...row.gapBadges, ...sequenceShapes(treeBadges, { syncWord: 'leaves' })],
-          { expression, result: treeCount },
+          { expression: difference, result: treeCount },
         ),
       },
     ];
   },
-  listMistakes: ({ gapCount }) => [
+  listMistakes: ({ gapCount, houseCount }) => [
     { answer: gapCount + 1, feedback: 'That puts a tree at each end. No tree grows where a house stands.' },
-    { answer: gapCount, feedback: 'That counts the gaps. The last gap ends with a house, not a tree.' },
-    { answer: gapCount - 1, feedback: 'That leaves out both ends. One end does have a tree.' },
+    houseCount === 2
+      ? { answer: gapCount, feedback: 'That counts the gaps. The last gap ends with a house, not a tree.' }
+      : { answer: gapCount - 1, feedback: 'That leaves out both ends. One end does have a tree.' },
   ],
 });
