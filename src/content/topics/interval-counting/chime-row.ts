@@ -1,7 +1,7 @@
 import { buildPostRow, type PostRow } from '../../../diagrams/post-row';
 import { buildStandingSprite } from '../../../diagrams/story';
 
-/** One bell for each chime, with the waits between them as gaps. */
+/** One bell for each chime, with the time intervals between them as gaps. */
 export function buildChimeRow(chimeCount: number): PostRow {
   return buildPostRow({
     gapCount: chimeCount - 1,

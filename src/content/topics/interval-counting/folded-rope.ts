@@ -20,11 +20,8 @@ function listFoldPoints(layerCount: number, lineXs: readonly number[]): StringPo
     const y = layerIndex * LAYER_PITCH;
     const direction = layerIndex % 2 === 0 ? 1 : -1;
     const endX = direction * HALF_WIDTH;
-    const layer = [
-      { x: -endX, y },
-      ...lineXs.map((x) => ({ x: direction * x, y, isCut: true })),
-      { x: endX, y },
-    ];
+    const cutXs = direction === 1 ? lineXs : [...lineXs].reverse();
+    const layer = [{ x: -endX, y }, ...cutXs.map((x) => ({ x, y, isCut: true })), { x: endX, y }];
     if (layerIndex === layerCount - 1) return layer;
     return [
       ...layer,

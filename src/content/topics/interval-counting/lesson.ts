@@ -37,7 +37,11 @@ const chimeSummary = appendNote(
   { text: `${markBlue('4 chimes')}, ${markPink('3 gaps')}` },
 );
 
-const climb: Climb = { floorLine: buildSolutionFloorLine(4), name: 'Panda', startFloor: 1 };
+const climb: Climb = {
+  floorLine: buildSolutionFloorLine(4, { stepsPerFlight: 10 }),
+  name: 'Panda',
+  startFloor: 1,
+};
 const floorNote: SideNote = { text: '4 floors', tone: 'blue' };
 const flightNote: SideNote = { text: '3 flights', tone: 'pink' };
 const fullClimb = animateClimb(climb, {
@@ -83,10 +87,18 @@ const mistake: NarratedSection = {
       ),
     },
     {
-      text: `Panda thought that floor ${markBlue(4)} was 4 flights up. But he starts on floor 1!`,
-      shapes: appendSideNotes(buildClimb(climb, 1), [floorNote, { text: '4 flights?', tone: 'red' }]),
+      text: `Panda thought that floor ${markBlue(2)} was halfway. But he had climbed only one flight!`,
+      ...animateClimb(climb, {
+        fromFloor: 1,
+        toFloor: 2,
+        notes: [floorNote],
+        finalNote: { text: 'Halfway? No!', tone: 'red' },
+      }),
     },
-    { text: `Count as he climbs. There are only ${markPink(3)} flights.`, ...fullClimb },
+    {
+      text: `Two more flights lead to floor ${markBlue(4)}. That makes ${markPink(3)} flights.`,
+      ...animateClimb(climb, { fromFloor: 3, toFloor: 4, notes: [floorNote], finalNote: flightNote }),
+    },
     {
       text: `Each flight has 10 steps. So he needs ${markPink(3)} × 10 = ${markGreen(30)} steps.`,
       shapes: appendSideNotes(buildClimb(climb, 4), [
@@ -102,12 +114,12 @@ const recap: NarratedSection = {
   kind: 'recap',
   steps: [
     {
-      text: 'Always count what is in between. Count the cuts, not the pieces.',
+      text: 'Look at what is in between. For sawing time, count the cuts, not the pieces.',
       frames: sawingFrames,
       shapes: logSummary,
     },
-    { text: 'Count the gaps, not the chimes.', shapes: chimeSummary },
-    { text: 'And count the flights, not the floors.', ...fullClimb },
+    { text: 'For a bell, count the gaps, not the chimes.', shapes: chimeSummary },
+    { text: 'And for stairs, count the flights, not the floors.', ...fullClimb },
   ],
 };
 
@@ -117,7 +129,7 @@ export const lesson: LessonScript = [
   mistake,
   buildExample(sawingTime, { pieceCount: 5, minutesPerCut: 2 }),
   buildExample(stepsBetweenFloors, { startFloor: 2, endFloor: 6, stepsPerFlight: 5 }),
-  buildExample(chimingTime, { knownCount: 3, chimeCount: 6, secondsPerGap: 4 }),
+  buildExample(chimingTime, { knownChimeCount: 3, chimeCount: 6, secondsPerGap: 4 }),
   recap,
   ending,
 ];

@@ -40,13 +40,15 @@ export const piecesOfFoldedRope = defineTemplate({
   }),
   buildHint: ({ layerCount, snipCount }) => {
     const rope = buildFoldedRope(layerCount, snipCount);
+    const firstSnipDots = rope.cutDots.filter(({ x }) => x === getItem(rope.cutDots, 0).x);
     return [
       {
         text: `One snip cuts the rope in ${markBlue(layerCount)} places.`,
-        shapes: [...rope.shapes, ...sequenceShapes(rope.cutDots)],
+        shapes: [...rope.shapes, ...sequenceShapes(firstSnipDots)],
       },
       {
-        text: 'Imagine the rope pulled straight. How many pieces do those cuts make?',
+        text: 'Imagine the rope pulled straight. How many pieces do all the cuts make?',
+        frames: [[...rope.shapes, ...rope.cutDots]],
         shapes: [...rope.shapes, ...buildStraightRope(rope.cutDots, 0)],
       },
     ];

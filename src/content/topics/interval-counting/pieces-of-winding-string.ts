@@ -73,12 +73,13 @@ export const piecesOfWindingString = defineTemplate({
       isLoop ? loopStep : openStep,
     ];
   },
-  listMistakes: ({ cutCount }) => [
-    { answer: cutCount, feedback: 'That counts the cuts. A string with two ends makes one more piece.' },
-    {
-      answer: cutCount + 1,
-      feedback: 'That counts the long top piece two times. A loop has no extra piece.',
-    },
+  listMistakes: ({ isLoop, cutCount }) => [
+    isLoop
+      ? {
+          answer: cutCount + 1,
+          feedback: 'That counts the long top piece two times. A loop has no extra piece.',
+        }
+      : { answer: cutCount, feedback: 'That counts the cuts. A string with two ends makes one more piece.' },
     { answer: 2, feedback: 'The line crosses the string many times. Each crossing is a cut.' },
   ],
 });

@@ -16,11 +16,11 @@ import { buildClimber } from './climb';
 
 const LANE_X = 26;
 
-/** In one round Rabbit climbs fastFlights and Pig climbs slowFlights. */
+/** In one round Rabbit climbs fastFlightCount and Pig climbs slowFlightCount. */
 export interface StairRace {
   floorLine: FloorLine;
-  fastFlights: number;
-  slowFlights: number;
+  fastFlightCount: number;
+  slowFlightCount: number;
 }
 
 interface Lane {
@@ -50,16 +50,20 @@ function buildLane(floorLine: FloorLine, { name, flightCount, x, tone }: Lane, r
 
 /** Both climbers after roundCount rounds, each on top of one bar per round. */
 export function buildStairRace(
-  { floorLine, fastFlights, slowFlights }: StairRace,
+  { floorLine, fastFlightCount, slowFlightCount }: StairRace,
   roundCount: number,
 ): Shape[] {
   return [
     floorLine.building,
     ...dimShapes(floorLine.flights),
-    ...buildLane(floorLine, { name: 'Pig', flightCount: slowFlights, x: -LANE_X, tone: 'pink' }, roundCount),
     ...buildLane(
       floorLine,
-      { name: 'Rabbit', flightCount: fastFlights, x: LANE_X, tone: 'purple' },
+      { name: 'Pig', flightCount: slowFlightCount, x: -LANE_X, tone: 'pink' },
+      roundCount,
+    ),
+    ...buildLane(
+      floorLine,
+      { name: 'Rabbit', flightCount: fastFlightCount, x: LANE_X, tone: 'purple' },
       roundCount,
     ),
   ];
