@@ -97,14 +97,17 @@ export const classesWithBreaks = defineTemplate({
     const breakMin = breakTickCount * MINUTES_PER_NUMERAL;
     const periods = listPeriods(startMin, lessonMin, breakMin);
     const answerMin = getItem(periods, -1).toMin;
-    const mistakes = [
+    const ascendingMistakes = [
+      createTimeMistake(startMin + LESSON_COUNT * lessonMin, 'That leaves out the breaks.'),
+      createTimeMistake(answerMin - breakMin, 'That counts only one break. There are two.'),
       createTimeMistake(
         answerMin + breakMin,
         'That adds a break after the last lesson. Breaks come only between lessons.',
       ),
-      createTimeMistake(answerMin - breakMin, 'That counts only one break. There are two.'),
-      createTimeMistake(startMin + LESSON_COUNT * lessonMin, 'That leaves out the breaks.'),
+      createTimeMistake(answerMin + breakMin + lessonMin, 'That adds an extra break and an extra lesson.'),
     ];
+    // Varies the rank of answerMin among the choices.
+    const mistakes = hour % 2 === 0 ? ascendingMistakes.slice(1) : ascendingMistakes.slice(0, -1);
     return { startMin, lessonMin, breakMin, periods, answerMin, mistakes };
   },
   computeAnswer: ({ answerMin }) => formatClockTime(answerMin),

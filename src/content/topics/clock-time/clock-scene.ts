@@ -4,6 +4,8 @@ import { buildClockTimeline, type ClockTimeline, type TimelineJump } from '../..
 import { createLabel, TONES, translateShapes, type Motion, type Shape, type Tone } from '../../../scene';
 
 const CLOCK_CENTER = { x: -84, y: -116 };
+/** With more entries in timesMin, adjacent jump labels touch unless they omit the unit. */
+const MAX_TIME_COUNT_WITH_UNIT = 5;
 
 interface ClockScene extends ClockTimeline, Pick<Motion, 'syncWord'> {
   timeMin: number;
@@ -17,6 +19,7 @@ interface ClockScene extends ClockTimeline, Pick<Motion, 'syncWord'> {
 /** A clock and a card that show timeMin, above a timeline on y = 0. */
 export function buildClockScene(scene: ClockScene): Shape[] {
   const { timeMin, timesMin, marks, jumps, sectors = jumps, cardText, cardTone, syncWord } = scene;
+  const unit = timesMin.length > MAX_TIME_COUNT_WITH_UNIT ? '' : ' min';
   return [
     ...translateShapes(buildClock({ timeMin, radius: 60, sectors, syncWord }), CLOCK_CENTER),
     buildCard({
@@ -33,7 +36,11 @@ export function buildClockScene(scene: ClockScene): Shape[] {
     ...buildClockTimeline({
       timesMin,
       marks: marks.map((mark) => ({ syncWord, ...mark })),
-      jumps: jumps.map((jump) => ({ syncWord, ...jump })),
+      jumps: jumps.map((jump) => ({
+        syncWord,
+        label: `${Math.abs(jump.toMin - jump.fromMin)}${unit}`,
+        ...jump,
+      })),
     }),
   ];
 }

@@ -8,9 +8,9 @@ import {
   buildCrossingStart,
   buildCrossingSteps,
   createHourCrossing,
+  deriveCrossingModel,
   getCrossingTimeline,
   hasValidDuration,
-  listCrossingMistakes,
   type HourCrossing,
 } from './hour-crossing';
 import { buildTimeChoices } from './time-choices';
@@ -45,14 +45,8 @@ export const fastOrSlowClock = defineTemplate({
     secondTickCount: { min: 1, max: 4 },
     isSlow: { min: 0, max: 1 },
   },
-  deriveModel: (params) => {
-    const crossing = createHourCrossing(params, params.isSlow === 1);
-    return {
-      crossing,
-      answerMin: crossing.toMin,
-      mistakes: listCrossingMistakes(crossing, describeDirection(crossing)),
-    };
-  },
+  deriveModel: (params) =>
+    deriveCrossingModel(createHourCrossing(params, params.isSlow === 1), describeDirection),
   satisfiesConstraint: ({ crossing }) => hasValidDuration(crossing),
   computeAnswer: ({ answerMin }) => formatClockTime(answerMin),
   buildChoices: ({ answerMin, mistakes }) => buildTimeChoices(answerMin, mistakes),

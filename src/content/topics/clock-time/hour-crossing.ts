@@ -106,7 +106,7 @@ export function buildCrossingSteps(crossing: HourCrossing, conclusion: string): 
   ];
 }
 
-export function listCrossingMistakes(crossing: HourCrossing, directionFeedback: string): Mistake[] {
+function listCrossingMistakes(crossing: HourCrossing, directionFeedback: string): Mistake[] {
   const { isForward, fromMin, fullHourMin, toMin, durationMin } = crossing;
   const direction = isForward ? 1 : -1;
   return [
@@ -120,6 +120,15 @@ export function listCrossingMistakes(crossing: HourCrossing, directionFeedback: 
       'That goes too far. The jump to the full hour already uses some of the minutes.',
     ),
   ];
+}
+
+/** Returns the model of a question whose answer is crossing.toMin. */
+export function deriveCrossingModel(
+  crossing: HourCrossing,
+  describeDirection: (crossing: HourCrossing) => string,
+): { crossing: HourCrossing; answerMin: number; mistakes: Mistake[] } {
+  const mistakes = listCrossingMistakes(crossing, describeDirection(crossing));
+  return { crossing, answerMin: crossing.toMin, mistakes };
 }
 
 /** Requires a duration under an hour. Excludes half an hour, for which two mistakes give the same time. */

@@ -101,7 +101,7 @@ export const story: NarratedSection = {
       ],
     },
     {
-      text: `Pig adds ${markBlue(40)} and ${markPink(30)}. Easy! I will take it out at two seventy!`,
+      text: `Pig adds ${markBlue(40)} and ${markPink(30)}. Easy, says Pig. It comes out at two seventy!`,
       shapes: [
         ...openingBakery,
         { ...pig, emphasis: 'hop', syncWord: 'Easy' },

@@ -1,3 +1,4 @@
+import { buildPill } from '../../../diagrams/card';
 import { buildCharacter } from '../../../diagrams/character';
 import { buildClock, buildMinuteLabels, getTimeMin, MINUTES_PER_HOUR } from '../../../diagrams/clock';
 import { buildVerdict } from '../../../diagrams/marks';
@@ -56,6 +57,13 @@ const idea: NarratedSection = {
       shapes: alignWithClockScene(clockAtThree),
     },
     {
+      text: 'So two seventy never comes! After 2:59 comes 3:00. We call that a full hour.',
+      shapes: alignWithClockScene([
+        ...clockAtThree,
+        buildPill({ id: 'full-hour', text: '3:00', tone: 'blue', y: 32, fontSize: 22, syncWord: 'After' }),
+      ]),
+    },
+    {
       text: `Now let us help Pig. Start at ${markBlue('2:40')}, with ${markPink(30)} minutes to go.`,
       shapes: buildCrossingStart(baking),
     },
@@ -68,7 +76,7 @@ const icingEnd = { ...getCrossingTimeline(icing, 2), timeMin: icing.toMin };
 const icingStart = { ...icingEnd, jumps: [], timeMin: icing.fromMin };
 const wrongScene = buildClockScene({
   ...icingStart,
-  cardText: '510 − 450\n= 60',
+  cardText: '510 − 450\n60 minutes?',
   cardTone: 'red',
   syncWord: 510,
 });
@@ -82,7 +90,7 @@ const mistake: NarratedSection = {
       shapes: buildClockScene({ ...icingStart, cardTone: 'blue' }),
     },
     {
-      text: 'Pig tries 510 − 450 = 60. That is wrong!',
+      text: 'Pig tries 510 − 450 = 60. But that is the wrong way to work with times!',
       shapes: [
         ...wrongScene,
         buildVerdict({ id: 'verdict', isCorrect: false, x: 140, y: -150, syncWord: 'wrong' }),

@@ -20,13 +20,13 @@ function buildSteps(crossing: HourCrossing): Step[] {
   const equation = `${firstJump} + ${secondJump} = ${markGreen(durationMin)}`;
   const marks: TimelineMark[] = [
     { timeMin: fromMin, tone: 'blue' },
-    { timeMin: fullHourMin, syncWord: 'full' },
+    { timeMin: fullHourMin, syncWord: 'new' },
     { timeMin: toMin, tone: 'pink' },
   ];
   const finalScene = { ...getCrossingTimeline(crossing, 2), marks, timeMin: toMin };
   return [
     {
-      text: 'The ride goes past a full hour, so split it into two jumps.',
+      text: 'A new hour starts during the ride. So split the ride into two jumps.',
       shapes: buildClockScene({
         ...getCrossingTimeline(crossing, 0),
         marks,

@@ -118,7 +118,10 @@ export const mirrorClock = defineTemplate({
     return [
       buildMirrorStep(answerMin),
       buildFlipStep(answerMin),
-      { text: `Put the numbers on. The short hand has passed ${markBlue(hour)}.`, shapes: clock },
+      {
+        text: `Put the numbers on. The last number the short hand passed is ${markBlue(hour)}.`,
+        shapes: clock,
+      },
       { text: `Count in fives to the long hand: ${markPink(minute)} minutes.`, shapes: countedClock },
       {
         text: `The real time is ${markGreen(time)}.`,

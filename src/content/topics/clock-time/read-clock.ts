@@ -54,13 +54,18 @@ export const readClock = defineTemplate({
       description: 'Cat beside a clock with a short hand and a long hand.',
     },
   }),
-  buildHint: ({ hour, answerMin }) => [
+  buildHint: ({ hour, minute, answerMin }) => [
     buildHourStep(hour, answerMin),
     {
       text: 'The long hand tells the minutes. Count in fives from the top.',
       shapes: [
         ...buildClock({ timeMin: answerMin, radius: RADIUS }),
-        ...buildMinuteLabels({ radius: RADIUS, lastMinute: 10, syncWord: 'Count' }),
+        // The labels stop before the minute hand, whose label would reveal the answer.
+        ...buildMinuteLabels({
+          radius: RADIUS,
+          lastMinute: Math.min(10, minute - MINUTES_PER_NUMERAL),
+          syncWord: 'Count',
+        }),
       ],
     },
   ],

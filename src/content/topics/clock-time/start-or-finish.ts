@@ -8,8 +8,8 @@ import {
   buildCrossingSteps,
   buildFullHourStep,
   createHourCrossing,
+  deriveCrossingModel,
   hasValidDuration,
-  listCrossingMistakes,
   type HourCrossing,
 } from './hour-crossing';
 import { buildTimeChoices } from './time-choices';
@@ -34,14 +34,8 @@ export const startOrFinish = defineTemplate({
     secondTickCount: { min: 1, max: 8 },
     isFinishAsked: { min: 0, max: 1 },
   },
-  deriveModel: (params) => {
-    const crossing = createHourCrossing(params, params.isFinishAsked === 1);
-    return {
-      crossing,
-      answerMin: crossing.toMin,
-      mistakes: listCrossingMistakes(crossing, describeDirection(crossing)),
-    };
-  },
+  deriveModel: (params) =>
+    deriveCrossingModel(createHourCrossing(params, params.isFinishAsked === 1), describeDirection),
   satisfiesConstraint: ({ crossing }) => hasValidDuration(crossing),
   computeAnswer: ({ answerMin }) => formatClockTime(answerMin),
   buildChoices: ({ answerMin, mistakes }) => buildTimeChoices(answerMin, mistakes),
@@ -71,7 +65,7 @@ export const startOrFinish = defineTemplate({
     return {
       text: isForward
         ? `A pie goes into the oven at ${time}. It bakes for ${markPink(durationMin)} minutes. What time does it come out?`
-        : `A pie baked for ${markPink(durationMin)} minutes. It came out at ${time}. What time did it go in?`,
+        : `A pie baked for ${markPink(durationMin)} minutes. It came out of the oven at ${time}. What time did it go in?`,
       picture: {
         shapes: stackHorizontally(isForward ? [clock, pie, slot] : [slot, pie, clock]),
         description: 'A pie between a clock and a missing time.',

@@ -41,7 +41,7 @@ describeSolvers(templates, {
     const durationMin = Number(text.match(/(\d+) minutes/)[1]);
     const [knownTime] = text.match(/\d+:\d+/);
     const intervals = ALL_TIMES.map((start) => ({ start, end: addMinutes(start, durationMin) }));
-    const [knownKey, askedKey] = text.includes('came out at') ? ['end', 'start'] : ['start', 'end'];
+    const [knownKey, askedKey] = text.includes('came out') ? ['end', 'start'] : ['start', 'end'];
     const [hour, minute] = knownTime.split(':').map(Number);
     return intervals
       .filter((interval) => interval[knownKey].getTime() === createTime(hour, minute).getTime())
