@@ -9,6 +9,7 @@ import { buildColumnBars, buildDateColumn } from './date-column';
 type Puzzle = Record<'middleDate' | 'total' | 'askedRow' | 'answer', number>;
 
 function buildSteps({ middleDate, total, askedRow, answer }: Puzzle): Step[] {
+  const dates = [middleDate - DAYS_PER_WEEK, middleDate, middleDate + DAYS_PER_WEEK];
   const division = `${markPink(total)} ÷ 3`;
   const expression = `${markBlue(middleDate)} ${askedRow === 0 ? '−' : '+'} 7`;
 
@@ -18,7 +19,7 @@ function buildSteps({ middleDate, total, askedRow, answer }: Puzzle): Step[] {
 
   return [
     {
-      text: 'Each date is 7 more than the date above it.',
+      text: 'A calendar row has 7 days. So each date is 7 more than the date above it.',
       shapes: buildColumnBars(buildDateColumn(askedRow), { total, isLevel: false }),
     },
     {
@@ -37,7 +38,7 @@ function buildSteps({ middleDate, total, askedRow, answer }: Puzzle): Step[] {
     {
       text: `The ${askedRow === 0 ? 'top date is a week earlier' : 'bottom date is a week later'}: ${expression} = ${markGreen(answer)}.`,
       shapes: appendEquation(
-        buildColumnBars(buildDateColumn(askedRow, { 1: middleDate, [askedRow]: answer }), {
+        buildColumnBars(buildDateColumn(askedRow, dates), {
           total,
           isLevel: false,
         }),
@@ -81,7 +82,7 @@ export const columnSum = defineTemplate({
   buildHint: (puzzle) => buildSteps(puzzle).slice(0, 2),
   buildExplanation: (puzzle) => buildSteps(puzzle),
   listMistakes: ({ middleDate, isTopAsked }) => [
-    { answer: middleDate, feedback: 'That is the middle date. You need one more hop.' },
+    { answer: middleDate, feedback: 'That is the middle date. The date you need is one week away from it.' },
     {
       answer: isTopAsked ? middleDate - 1 : middleDate + 1,
       feedback: 'Dates in a column are 7 days apart, not just one.',

@@ -61,6 +61,23 @@ function buildSteps({ firstWeekday, monthLength, weekdayName, dates }: Puzzle): 
   ];
 }
 
+/** Shows only the first two weeks, because the full column would reveal the answer. */
+function buildHint(puzzle: Puzzle): Step[] {
+  const steps = buildSteps({ ...puzzle, monthLength: 2 * DAYS_PER_WEEK, dates: puzzle.dates.slice(0, 2) });
+  const columnStep = getItem(steps, 1);
+  return [
+    getItem(steps, 0),
+    { ...columnStep, text: 'Each hop down adds 7 days.' },
+    {
+      text: `These are only the first two weeks. Keep adding 7, but do not go past ${puzzle.monthLength}.`,
+      shapes: appendNote(columnStep.shapes, {
+        text: `Keep going, up to ${puzzle.monthLength}`,
+        syncWord: 'Keep',
+      }),
+    },
+  ];
+}
+
 export const countWeekdays = defineTemplate({
   id: 'calendar/count-weekdays',
   title: 'How many Sundays?',
@@ -87,9 +104,7 @@ export const countWeekdays = defineTemplate({
       description: 'Monkey beside the calendar sheet for the first day of the month.',
     },
   }),
-  // The hint shows only the first two weeks, because the full column would reveal the answer.
-  buildHint: (puzzle) =>
-    buildSteps({ ...puzzle, monthLength: 2 * DAYS_PER_WEEK, dates: puzzle.dates.slice(0, 2) }).slice(0, 2),
+  buildHint,
   buildExplanation: (puzzle) => buildSteps(puzzle),
   listMistakes: () => [
     { answer: 4, feedback: 'This month is longer than 4 weeks, and one more hop still fits.' },

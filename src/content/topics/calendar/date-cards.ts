@@ -35,7 +35,7 @@ export function buildDateCard({ heading, text, tone }: DateCard): Shape {
       createRect({ id: `ring${x}`, x, y: -53, width: 7, height: 14, radius: 4, fill: TONES.yellow.bright }),
     ),
     createLabel({ id: 'heading', text: heading, y: -35, fontSize: 16, color: WHITE }),
-    createLabel({ id: 'text', text, y: 15, fontSize: text.length > 4 ? 19 : 38, color }),
+    createLabel({ id: 'text', text, y: 15, fontSize: text.length > 4 ? 18 : 38, color }),
   ];
   return createGroup({ id: `${tone}-card`, children });
 }

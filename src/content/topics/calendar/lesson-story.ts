@@ -33,9 +33,9 @@ const balloon = createSprite({ id: 'balloon', name: 'balloon', x: -38, y: -108, 
 const bathingLion = buildCharacterHead({
   id: 'bathing-lion',
   name: 'Lion',
-  x: 68,
-  y: -112,
-  size: 80,
+  x: 54,
+  y: -108,
+  size: 72,
   entrance: 'slide-left',
 });
 const bath = [
@@ -51,7 +51,7 @@ export const story: NarratedSection = {
       shapes: [tuesday, frog, lion, invitation],
     },
     {
-      text: `Come to my party! It is ${markPink(10)} days after today.`,
+      text: `Come to my party, says Lion. It is ${markPink(10)} days after today.`,
       shapes: [
         tuesday,
         frog,

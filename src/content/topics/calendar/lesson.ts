@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { buildCalendarPage, getDateCenter, type DateMark } from '../../../diagrams/calendar-page';
-import { buildCharacter } from '../../../diagrams/character';
+import { buildCharacter, buildCharacterHead } from '../../../diagrams/character';
 import { appendEquation } from '../../../diagrams/equation';
 import { buildBadge } from '../../../diagrams/marks';
 import { appendNote } from '../../../diagrams/note';
@@ -93,6 +93,11 @@ const idea: NarratedSection = {
   ],
 };
 
+const correctCountPage = [
+  ...buildCountedPage(TODAY + 1, [todayMark, partyMark]),
+  buildCharacterHead({ id: 'start-marker', name: 'Frog', ...getDateCenter(PAGE, TODAY), size: 23 }),
+];
+
 const mistake: NarratedSection = {
   kind: 'mistake',
   steps: [
@@ -110,7 +115,7 @@ const mistake: NarratedSection = {
     },
     {
       text: `The first day after today is tomorrow. Now number 10 lands on ${markGreen('Friday')}.`,
-      shapes: appendNote(buildCountedPage(TODAY + 1, [todayMark, partyMark]), {
+      shapes: appendNote(correctCountPage, {
         text: 'Tomorrow is day 1',
         tone: 'green',
         syncWord: 'tomorrow',

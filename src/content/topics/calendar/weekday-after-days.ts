@@ -42,11 +42,11 @@ function buildSteps({
       range(DAYS_PER_WEEK + 1).map((hopCount) => buildWheel(hopCount, { centerText: '7 days\n= 1 week' })),
     ),
     {
-      text: `So skip ${weeks}. That leaves ${equation} to hop.`,
+      text: `So skip ${weeks}, which is ${skippedDayCount} days. That leaves ${equation} to hop.`,
       shapes: buildWheel(0, { centerText: equation }),
     },
     createFrameStep(
-      `${instruction} ${markTone('orange', formatCount(extraDayCount, 'day'))}. The first hop lands on ${direction > 0 ? 'tomorrow' : 'yesterday'}.`,
+      `${instruction} ${markTone('orange', formatCount(extraDayCount, 'day'))}. Count the hops, not the start.`,
       range(1, extraDayCount + 1).map((hopCount) => buildWheel(hopCount, { centerText: equation })),
     ),
     {
