@@ -13,7 +13,6 @@ import {
   TONES,
   translateShapes,
   type Shape,
-  type Tone,
 } from '../../../scene';
 
 export interface Crossing {
@@ -32,8 +31,9 @@ function getSeatX(seatIndex: number, seatCount: number): number {
   return ((seatIndex + 0.5) / seatCount - 0.5) * SEATS_WIDTH;
 }
 
-function buildBoat(boatIndex: number, seatCount: number, tone: Tone): Shape {
-  const { main, bright, tint } = TONES[tone];
+function buildBoat(boatIndex: number, { animalCount, seatCount }: Crossing, isNumbered: boolean): Shape {
+  const isPartlyFilled = (boatIndex + 1) * seatCount > animalCount;
+  const { main, bright, tint } = TONES[isPartlyFilled ? 'pink' : 'orange'];
   const seats = range(seatCount).map((index) =>
     createRect({
       id: `seat-${index}`,
@@ -51,16 +51,15 @@ function buildBoat(boatIndex: number, seatCount: number, tone: Tone): Shape {
     createRect({ id: 'water', y: 27, width: 156, height: 12, radius: 6, fill: TONES.blue.bright }),
     ...seats,
     createPath({ id: 'hull', data: HULL_DATA, fill: bright, stroke: main, strokeWidth: 1.5 }),
-    createLabel({ id: 'number', text: boatIndex + 1, y: 20, fontSize: 16 }),
+    ...(isNumbered ? [createLabel({ id: 'number', text: boatIndex + 1, y: 20, fontSize: 16 })] : []),
   ];
   return createGroup({ id: `boat-${boatIndex}`, origin: { x: 0, y: 0 }, entrance: 'slide-left', children });
 }
 
 /** The animals fill boatCount boats in order. The others wait below, on a pink mat if they cannot fill a boat. */
-export function buildBoats({ animalCount, seatCount }: Crossing, boatCount: number): Shape[] {
-  const fleet = range(Math.max(1, boatCount)).map((index) =>
-    buildBoat(index, seatCount, (index + 1) * seatCount > animalCount ? 'pink' : 'orange'),
-  );
+export function buildBoats(crossing: Crossing, boatCount: number): Shape[] {
+  const { animalCount, seatCount } = crossing;
+  const fleet = range(Math.max(1, boatCount)).map((index) => buildBoat(index, crossing, boatCount > 0));
   const boats = arrangeArray(fleet, FLEET_LAYOUT);
   const animals = range(animalCount).map((index) =>
     buildCharacterHead({

@@ -6,7 +6,7 @@ import { buildFriends, buildLargePile } from './dealing-pictures';
 
 function buildFirstStep(dealing: Dealing): Step {
   return {
-    text: `Deal the cookies out. Each round uses ${markBlue(dealing.ringCount)} cookies.`,
+    text: `Give one cookie to each friend. That round uses ${markBlue(dealing.ringCount)} cookies.`,
     frames: [[...buildFriends(dealing), ...buildDealing(dealing, 0)]],
     shapes: [...buildFriends(dealing), ...buildDealing(dealing, 1)],
   };
@@ -28,7 +28,7 @@ function buildExtraSteps(dealing: Dealing, remainder: number): Step[] {
   ];
 }
 
-function buildLeftoverStep(dealing: Dealing, remainder: number): Step {
+function buildRemainderStep(dealing: Dealing, remainder: number): Step {
   const expression = `${markTone('purple', dealing.counterCount)} − ${markTone('orange', dealing.counterCount - remainder)}`;
   return {
     text: `That leaves ${expression} = ${markGreen(remainder)}, too few for another round.`,
@@ -60,7 +60,9 @@ export const leftoverOrExtra = defineTemplate({
     };
     return { total, dealing, extraCount: friendCount - remainder };
   },
-  satisfiesConstraint: ({ friendCount, remainder }) => remainder < friendCount,
+  // If remainder equalled extraCount, confusing the two would still give the correct answer.
+  satisfiesConstraint: ({ friendCount, remainder, extraCount }) =>
+    remainder < friendCount && remainder !== extraCount,
   computeAnswer: ({ remainder, extraCount, asksForExtra }) => (asksForExtra ? extraCount : remainder),
   buildQuestion: ({ friendCount, total, dealing, asksForExtra }) => {
     const prompt = asksForExtra
@@ -97,7 +99,7 @@ export const leftoverOrExtra = defineTemplate({
           tone: 'orange',
         }),
       },
-      ...(asksForExtra ? buildExtraSteps(dealing, remainder) : [buildLeftoverStep(dealing, remainder)]),
+      ...(asksForExtra ? buildExtraSteps(dealing, remainder) : [buildRemainderStep(dealing, remainder)]),
     ];
   },
   listMistakes: ({ shareSize, remainder, extraCount }) => [

@@ -1,6 +1,7 @@
 import { sum } from 'es-toolkit';
 
 import { buildCharacter } from '../../../diagrams/character';
+import { buildHighlight } from '../../../diagrams/marks';
 import { buildSpeechBubble } from '../../../diagrams/story';
 import { arrangeArray, createSpriteTokens } from '../../../diagrams/token-row';
 import { getItem } from '../../../domain/lists';
@@ -47,7 +48,7 @@ const displayedBerries = translateShapes(arrangeArray(berries, { columnCount: 7,
 }).map((berry) => ({ ...berry, scaleX: 1.6, scaleY: 1.6 }));
 
 /** Puts shareSizes[index] berries on the plate of FRIENDS[index]. */
-function serveBerries(shareSizes: readonly number[]): Shape[] {
+function arrangeShares(shareSizes: readonly number[]): Shape[] {
   return shareSizes.flatMap((shareSize, index) => {
     const startIndex = sum(shareSizes.slice(0, index));
     const share = arrangeArray(berries.slice(startIndex, startIndex + shareSize), {
@@ -59,9 +60,16 @@ function serveBerries(shareSizes: readonly number[]): Shape[] {
   });
 }
 
-const unfairShares = serveBerries([4, 8, 2]);
-const fairShares = serveBerries([4, 4, 4]);
-const spareBerries = translateShapes(displayedBerries.slice(-2), { x: -115 });
+function addTray(shapes: readonly Shape[]): Shape[] {
+  return [
+    buildHighlight({ id: 'tray', around: shapes, tone: 'blue', padding: 4, entrance: 'fade' }),
+    ...shapes,
+  ];
+}
+
+const unfairShares = arrangeShares([4, 8, 2]);
+const fairShares = arrangeShares([4, 4, 4]);
+const remainingBerries = addTray(translateShapes(displayedBerries.slice(-2), { x: -115 }));
 const bee = createSprite({ id: 'bee', name: 'honeybee', x: 85, y: -220, size: 64, entrance: 'slide-left' });
 
 export const story: NarratedSection = {
@@ -69,7 +77,7 @@ export const story: NarratedSection = {
   steps: [
     {
       text: 'Hello! Three friends have picked 14 strawberries for a picnic.',
-      shapes: [...picnic, ...sequenceShapes(displayedBerries)],
+      shapes: [...picnic, ...addTray(sequenceShapes(displayedBerries))],
     },
     {
       text: 'Lion hands them out. Some for you, and lots for me!',
@@ -100,14 +108,14 @@ export const ending: NarratedSection = {
   steps: [
     {
       text: 'Back at the picnic, everyone has 4. Who gets the 2 left over?',
-      shapes: [...picnic, ...fairShares, ...spareBerries],
+      shapes: [...picnic, ...fairShares, ...remainingBerries],
     },
     {
       text: 'Not you, Lion! The bee does. Now it is your turn.',
       shapes: [
         ...buildPicnic(true),
         ...fairShares,
-        ...spareBerries,
+        ...remainingBerries,
         bee,
         buildSpeechBubble({ speaker: { ...bee, y: bee.y + 10 }, text: 'Yum!', syncWord: 'bee' }),
       ],

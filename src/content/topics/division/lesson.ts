@@ -22,7 +22,7 @@ const grouping: Dealing = { ...sharing, ringCount: 4, ringCapacity: 3, order: 'g
 const friends = buildFriends(sharing);
 const fairShares = [...friends, ...buildDealing(sharing)];
 const countedGroups = [...buildRingCounts(grouping, 1), ...buildDealing(grouping)];
-const divisionNote = { text: `14 ÷ ${markBlue(3)} = ${markGreen(4)}, ${markPink('2 left over')}` };
+const divisionNote = { text: `14 ÷ ${markBlue(3)} = ${markGreen(4)} with ${markPink('2 left over')}` };
 
 const idea: NarratedSection = {
   kind: 'idea',
@@ -52,7 +52,7 @@ const idea: NarratedSection = {
   ],
 };
 
-const crossing: Crossing = { animalCount: 14, seatCount: 4 };
+const crossing: Crossing = { animalCount: 17, seatCount: 5 };
 const fullBoats = buildBoats(crossing, 3);
 const allBoats = buildBoats(crossing, 4);
 const verdict = buildVerdict({
@@ -66,7 +66,7 @@ const mistake: NarratedSection = {
   kind: 'mistake',
   steps: [
     {
-      text: `Now 14 animals want a boat ride. Each boat has ${markBlue(4)} seats.`,
+      text: `Now 17 animals want a boat ride. Each boat has ${markBlue(5)} seats.`,
       shapes: buildBoats(crossing, 0),
     },
     {
@@ -97,7 +97,7 @@ const recap: NarratedSection = {
       shapes: appendNote(countedGroups, { text: 'Too few for a group', tone: 'pink' }),
     },
     {
-      text: 'And if nobody may be left behind, add one more group.',
+      text: 'And if anyone is left waiting, bring one more boat.',
       frames: [fullBoats],
       shapes: appendNote(allBoats, { text: 'One more boat', tone: 'green' }),
     },

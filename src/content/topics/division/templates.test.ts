@@ -16,7 +16,7 @@ function packItems(itemCount, groupSize) {
 describeSolvers(templates, {
   'share-or-group': ({ text, numbers }) => {
     const [total, divisor] = text.includes('friends') ? [numbers[1], numbers[0]] : numbers;
-    return TOTALS.filter((count) => count * divisor === total);
+    return TOTALS.filter((quotient) => quotient * divisor === total);
   },
 
   'fraction-of-set': ({ text, numbers: [total] }) => {
@@ -34,10 +34,10 @@ describeSolvers(templates, {
 
   'boats-needed': ({ numbers: [animalCount, seatCount] }) => [chunk(range(animalCount), seatCount).length],
 
-  'total-from-groups': ({ numbers: [bagSize, bagCount, leftoverCount] }) =>
+  'total-from-groups': ({ numbers: [bagSize, bagCount, expectedRemainder] }) =>
     TOTALS.filter((total) => {
       const { fullCount, remainder } = packItems(total, bagSize);
-      return fullCount === bagCount && remainder === leftoverCount;
+      return fullCount === bagCount && remainder === expectedRemainder;
     }),
 
   'largest-total': ({ numbers: [bagCount, bagSize] }) => [

@@ -69,8 +69,8 @@ export const twoRemainders = defineTemplate({
     text: 'How many berries are in Monkey’s box?',
     clues: [
       `There are more than ${lowerBound} and fewer than ${upperBound}.`,
-      `Rows of ${markBlue(firstSize)} leave ${markPink(firstRemainder)} over.`,
-      `Rows of ${markBlue(secondSize)} leave ${markPink(secondRemainder)} over.`,
+      `Making rows of ${markBlue(firstSize)}, Monkey has ${markPink(firstRemainder)} left over.`,
+      `Making rows of ${markBlue(secondSize)}, Monkey has ${markPink(secondRemainder)} left over.`,
     ],
     picture: {
       shapes: stackHorizontally([
@@ -96,7 +96,7 @@ export const twoRemainders = defineTemplate({
         shapes: columns.flat(),
       },
       {
-        text: `The last clue needs ${markPink(secondRemainder)} over. So there are ${markGreen(total)} berries.`,
+        text: `The last clue needs ${markPink(secondRemainder)} left over. So there are ${markGreen(total)} berries.`,
         shapes: [
           ...columns.flat(),
           buildOutline({ id: 'answer', around: getItem(columns, candidateIndex), tone: 'green', padding: 4 }),
