@@ -47,12 +47,12 @@ function StarBurst(): ReactElement {
   );
 }
 
-/** A banner that plays the star feedback on mount. starCount includes the new star. */
-export function StarCelebration({ starCount }: { starCount: number }): ReactElement {
+/** A banner that plays the star feedback on mount. starCount is the topic's, with the new star. */
+export function StarCelebration({ starCount }: { starCount?: number }): ReactElement {
   const playFeedback = useFeedback();
   const playStarFeedback = useEffectEvent(() => playFeedback('star'));
   useEffect(() => playStarFeedback(), []);
-  useAnnouncement(`${HEADING} ${formatStarCount(starCount)}.`);
+  useAnnouncement(starCount === undefined ? HEADING : `${HEADING} ${formatStarCount(starCount)}.`);
 
   return (
     <View style={styles.banner}>
@@ -61,7 +61,7 @@ export function StarCelebration({ starCount }: { starCount: number }): ReactElem
         <Text variant="button" color={COLORS.textOnGold}>
           {HEADING}
         </Text>
-        <Stars starCount={starCount} />
+        {starCount !== undefined && <Stars starCount={starCount} />}
       </View>
     </View>
   );

@@ -6,7 +6,7 @@ import { findTopic } from './catalog';
 import { TEMPLATE_LOADERS } from './topics';
 
 /** The first call for a topic evaluates its modules. Throws when that fails or templateId is unknown. */
-function loadTemplate(templateId: string): Template {
+export function loadTemplate(templateId: string): Template {
   const topicTemplates = TEMPLATE_LOADERS[getTemplateTopicId(templateId)]?.();
   const template = topicTemplates?.find(({ id }) => id === templateId);
   if (!template) throw new Error(`Unknown template id "${templateId}"`);

@@ -13,6 +13,10 @@ export interface History {
   topicStats: Record<string, TopicStat>;
   /** Attempt counts, keyed by Attempt.localDate. */
   dailyCounts: Record<string, number>;
+  /** The highest correctCount of a completed challenge, keyed by unit id. */
+  bestChallengeScores: Record<string, number>;
+  /** The local date on which a review was last completed. */
+  lastReviewDate: string | null;
 }
 
 export const EMPTY_TOPIC_STAT: TopicStat = {
@@ -23,7 +27,14 @@ export const EMPTY_TOPIC_STAT: TopicStat = {
 };
 
 export function createHistory(): History {
-  return { attemptCount: 0, templateStats: {}, topicStats: {}, dailyCounts: {} };
+  return {
+    attemptCount: 0,
+    templateStats: {},
+    topicStats: {},
+    dailyCounts: {},
+    bestChallengeScores: {},
+    lastReviewDate: null,
+  };
 }
 
 function updateTopicStat(stat: TopicStat, attempt: Attempt): TopicStat {
@@ -37,6 +48,16 @@ function updateTopicStat(stat: TopicStat, attempt: Attempt): TopicStat {
   };
 }
 
+function addCompletedSet(history: History, { completedSet, localDate }: Attempt): void {
+  if (!completedSet) return;
+  const { scope, correctCount } = completedSet;
+  if (scope.kind === 'review') history.lastReviewDate = localDate;
+  if (scope.kind === 'challenge') {
+    const bestScore = history.bestChallengeScores[scope.unitId] ?? 0;
+    history.bestChallengeScores[scope.unitId] = Math.max(bestScore, correctCount);
+  }
+}
+
 /** Mutates history, which is an Immer draft or a history under construction. */
 export function addAttempt(history: History, attempt: Attempt): void {
   const { templateStats, topicStats, dailyCounts } = history;
@@ -44,6 +65,7 @@ export function addAttempt(history: History, attempt: Attempt): void {
   history.attemptCount = attempt.index + 1;
   templateStats[templateId] = updateTemplateStat(getTemplateStat(templateStats, templateId), attempt);
   topicStats[topicId] = updateTopicStat(topicStats[topicId] ?? EMPTY_TOPIC_STAT, attempt);
+  addCompletedSet(history, attempt);
   dailyCounts[localDate] = (dailyCounts[localDate] ?? 0) + 1;
   if (dailyCounts[localDate] === 1) {
     // Evicts in insertion order, not date order, so that dates after a clock is set back are kept.

@@ -26,6 +26,13 @@ export const lessonProgressSchema = z.object({
   watchedAt: timestampSchema.nullable(),
 });
 
+/** What a set draws its questions from. */
+const setScopeSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('topic'), topicId: idSchema }),
+  z.object({ kind: z.literal('review') }),
+  z.object({ kind: z.literal('challenge'), unitId: idSchema }),
+]);
+
 export const attemptSchema = z.object({
   id: idSchema,
   /** Zero-based sequence number, and the attempt's key in the attempt log. */
@@ -45,6 +52,8 @@ export const attemptSchema = z.object({
   answeredAt: timestampSchema,
   /** The device's calendar date at answeredAt. A later change of time zone does not move it. */
   localDate: z.iso.date(),
+  /** Present on the last attempt of a set, so that one write stores both the answer and the final score. */
+  completedSet: z.object({ scope: setScopeSchema, correctCount: countSchema }).optional(),
 });
 
 export const templateStatSchema = z.object({
@@ -81,14 +90,12 @@ const setQuestionSchema = attemptSchema
   .pick({ templateId: true, params: true, choiceIds: true, hintUsed: true })
   .extend({ result: questionResultSchema.nullable() });
 
-/** What a set draws its questions from. */
-const setScopeSchema = z.object({ kind: z.literal('topic'), topicId: idSchema });
-
 export const practiceSetSchema = z
   .object({
     id: idSchema,
     scope: setScopeSchema,
     startedAt: timestampSchema,
+    /** The stars of the topic, or of the whole course for any other scope. */
     initialStarCount: countSchema,
     questions: z.array(setQuestionSchema).min(1),
     /** Equals questions.length on the summary. */

@@ -1,6 +1,6 @@
 import type { Attempt, TemplateStat, TemplateState, TemplateStats } from './records';
 
-const MASTERY_CORRECT_COUNT = 2;
+export const MASTERY_CORRECT_COUNT = 2;
 
 export function getTemplateStat(stats: TemplateStats, templateId: string): TemplateStat {
   return (

@@ -10,10 +10,9 @@ import { SpeechBubble } from '../../components/speech-bubble';
 import { Teacher } from '../../components/teacher';
 import { Text } from '../../components/text';
 import { COLORS, RADII, SPACING } from '../../components/theme';
-import type { Topic } from '../../content/content-schema';
-import type { UpNext } from '../../domain/up-next';
 import { useAppSelector } from '../../store/hooks';
 import { selectNickname } from '../../store/selectors/profile';
+import type { Suggestion } from './suggestion';
 
 /** A longer nickname uses a smaller text variant. In UTF-16 code units. */
 const MAX_TITLE_NICKNAME_LENGTH = 8;
@@ -22,13 +21,11 @@ const MIN_LARGE_BUTTON_WINDOW_WIDTH = 360;
 
 interface HomeHeroProps {
   backdropId: BackdropId;
-  /** Null when every topic has all its stars. */
-  upNext: UpNext<Topic> | null;
+  suggestion: Suggestion | null;
   teacherSize: number;
-  onOpenTopic: (topicId: string) => void;
 }
 
-export function HomeHero({ backdropId, upNext, teacherSize, onOpenTopic }: HomeHeroProps): ReactElement {
+export function HomeHero({ backdropId, suggestion, teacherSize }: HomeHeroProps): ReactElement {
   const nickname = useAppSelector(selectNickname);
   const isFocused = useIsFocused();
   const { width } = useWindowDimensions();
@@ -45,18 +42,18 @@ export function HomeHero({ backdropId, upNext, teacherSize, onOpenTopic }: HomeH
         Hi, {nickname}!
       </Text>
       <View style={styles.row}>
-        <Teacher pose={upNext ? 'wave' : 'cheer'} size={teacherSize} isPaused={!isFocused} />
-        {upNext ? (
+        <Teacher pose={suggestion ? 'wave' : 'cheer'} size={teacherSize} isPaused={!isFocused} />
+        {suggestion ? (
           <SpeechBubble tailSide="left" style={styles.bubble}>
             <Text variant="label" color={COLORS.primary}>
-              Up next
+              {suggestion.caption}
             </Text>
-            <Text variant="button">{upNext.topic.title}</Text>
+            <Text variant="button">{suggestion.title}</Text>
             <Button
-              label={upNext.action === 'lesson' ? 'Start' : 'Continue'}
+              label={suggestion.buttonLabel}
               icon="play-fill"
               size={width >= MIN_LARGE_BUTTON_WINDOW_WIDTH ? 'large' : 'small'}
-              onPress={() => onOpenTopic(upNext.topic.id)}
+              onPress={suggestion.onPress}
               style={styles.button}
               faceStyle={styles.buttonFace}
             />

@@ -5,10 +5,16 @@ import { buildUnitSections } from './unit-sections';
 const course = range(5).map((index) => ({ topic: { id: `topic-${index}`, unitId: 'first' }, starCount: 1 }));
 
 describe('buildUnitSections', () => {
-  it('splits the topics of a unit into rows of columnCount', () => {
+  it('splits the topics and the challenge of a unit into rows of columnCount', () => {
     const [section] = buildUnitSections([{ id: 'first' }], course, 2);
 
-    expect(section.data.map(({ entries }) => entries.length)).toEqual([2, 2, 1]);
+    expect(section.data.map(({ entries }) => entries.length)).toEqual([2, 2, 2]);
+  });
+
+  it('ends a unit with its challenge', () => {
+    const [section] = buildUnitSections([{ id: 'first' }], course, 3);
+
+    expect(section.data.at(-1).entries.at(-1)).toBe('challenge');
   });
 
   it('omits a unit without topics', () => {

@@ -6,9 +6,25 @@ import { useNavigate } from '../../components/use-navigate';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectActiveSet } from '../../store/selectors/practice';
 import { setExited } from '../../store/slices/practice';
+import { ChallengeSummary } from '../challenge/challenge-summary';
+import { ReviewSummary } from '../review/review-summary';
 import { DoubleTapGuard } from '../shell/double-tap-guard';
 import { QuestionScreen } from './question-screen';
-import { SummaryScreen } from './summary/summary-screen';
+import { getOriginHref } from './set-origin';
+import type { SummaryProps } from './summary/summary-layout';
+import { TopicSummary } from './summary/topic-summary';
+
+function SummaryScreen(props: SummaryProps): ReactElement {
+  const { scope } = props.set;
+  switch (scope.kind) {
+    case 'topic':
+      return <TopicSummary {...props} topicId={scope.topicId} />;
+    case 'challenge':
+      return <ChallengeSummary {...props} unitId={scope.unitId} />;
+    case 'review':
+      return <ReviewSummary {...props} />;
+  }
+}
 
 /** Shows the active set's current phase: a question, its result, or the summary. */
 export function PracticeScreen(): ReactElement {
@@ -28,13 +44,13 @@ export function PracticeScreen(): ReactElement {
 
   const stored = set.questions[set.questionIndex];
   const questionKey = `${set.id}/${set.questionIndex}`;
-  const exitToTopic = (): void => navigate.dismissTo(`/topic/${set.scope.topicId}`);
+  const exitSet = (): void => navigate.dismissTo(getOriginHref(set.scope));
   return (
     <View style={styles.screen}>
       {stored ? (
-        <QuestionScreen key={questionKey} set={set} stored={stored} onExit={exitToTopic} />
+        <QuestionScreen key={questionKey} set={set} stored={stored} onExit={exitSet} />
       ) : (
-        <SummaryScreen set={set} onExit={exitToTopic} />
+        <SummaryScreen set={set} onExit={exitSet} />
       )}
       <DoubleTapGuard viewKey={`${questionKey}/${stored?.result ? 'graded' : 'ungraded'}`} />
     </View>

@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MotiView } from '../../components/moti-view';
+import { Text } from '../../components/text';
 import { COLORS, RADII, SPACING } from '../../components/theme';
+import { isChallenge } from '../../domain/practice-set';
 import type { PracticeSet } from '../../domain/records';
+import { TONES } from '../../scene/palette';
 import { MARK_TRANSITION, ResultMark } from './result-mark';
 
 export function formatSetPosition({ questionIndex, questions }: PracticeSet): string {
@@ -11,6 +14,7 @@ export function formatSetPosition({ questionIndex, questions }: PracticeSet): st
 }
 
 export function ProgressPills({ set }: { set: PracticeSet }): ReactElement {
+  const areMarksHidden = isChallenge(set);
   return (
     <View
       accessible
@@ -22,8 +26,15 @@ export function ProgressPills({ set }: { set: PracticeSet }): ReactElement {
       style={styles.row}
     >
       {set.questions.map(({ result }, index) => (
-        <View key={index} style={[styles.pill, index === set.questionIndex && !result && styles.current]}>
-          {result && (
+        <View
+          key={index}
+          style={[
+            styles.pill,
+            index === set.questionIndex && !result && styles.current,
+            areMarksHidden && result && styles.answered,
+          ]}
+        >
+          {result && !areMarksHidden && (
             <MotiView
               from={{ scale: index === set.questionIndex ? 0.4 : 1 }}
               animate={{ scale: 1 }}
@@ -34,13 +45,20 @@ export function ProgressPills({ set }: { set: PracticeSet }): ReactElement {
           )}
         </View>
       ))}
+      {areMarksHidden && (
+        <Text variant="label" color={COLORS.textSecondary} align="right" style={styles.counter}>
+          {`${set.questionIndex + 1} / ${set.questions.length}`}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingHorizontal: 2 },
   pill: { flex: 1, height: 20, borderRadius: RADII.round, backgroundColor: COLORS.border },
   current: { backgroundColor: COLORS.primary },
+  answered: { backgroundColor: TONES.purple.bright },
+  counter: { minWidth: 56 },
   mark: { height: 20 },
 });

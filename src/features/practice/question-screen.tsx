@@ -6,6 +6,7 @@ import { Header } from '../../components/header';
 import { IconButton } from '../../components/icon-button';
 import { Screen } from '../../components/screen';
 import { loadQuestion } from '../../content/templates';
+import { isChallenge } from '../../domain/practice-set';
 import type { PracticeSet, SetQuestion } from '../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCoinBalance } from '../../store/selectors/profile';
@@ -58,9 +59,11 @@ export function QuestionScreen({ set, stored, onExit }: QuestionScreenProps): Re
         <Header
           left={<IconButton icon="x-bold" label="Close practice" onPress={onExit} />}
           right={
-            <View ref={balanceRef} collapsable={false}>
-              <CoinBalance coinBalance={coinBalance} delayMs={COIN_ARRIVAL_MS} />
-            </View>
+            !isChallenge(set) && (
+              <View ref={balanceRef} collapsable={false}>
+                <CoinBalance coinBalance={coinBalance} delayMs={COIN_ARRIVAL_MS} />
+              </View>
+            )
           }
         >
           <ProgressPills set={set} />

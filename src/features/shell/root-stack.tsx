@@ -29,11 +29,13 @@ export function RootStack(): ReactElement {
     >
       <Stack.Protected guard={!isFirstRun} redirectTo="welcome">
         <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
-        <Stack.Screen name="topic/[topicId]" />
-        <Stack.Screen name="lesson/[topicId]" options={modalOptions} />
-        <Stack.Screen name="practice" options={modalOptions} />
-        <Stack.Screen name="certificate/[certificateId]" options={modalOptions} />
-        <Stack.Screen name="parent" />
+        <Stack.Screen name="topic/[topicId]" dangerouslySingular />
+        <Stack.Screen name="challenge/[unitId]" dangerouslySingular />
+        <Stack.Screen name="challenge-answers/[unitId]" options={modalOptions} dangerouslySingular />
+        <Stack.Screen name="lesson/[topicId]" options={modalOptions} dangerouslySingular />
+        <Stack.Screen name="practice" options={modalOptions} dangerouslySingular />
+        <Stack.Screen name="certificate/[certificateId]" options={modalOptions} dangerouslySingular />
+        <Stack.Screen name="parent" dangerouslySingular />
       </Stack.Protected>
       <Stack.Protected guard={isFirstRun} redirectTo="(tabs)">
         <Stack.Screen name="welcome" options={{ animation: 'fade' }} />

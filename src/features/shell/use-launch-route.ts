@@ -2,26 +2,29 @@ import { usePathname, useRouter } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import type { SetScope } from '../../domain/records';
 import { useAppSelector } from '../../store/hooks';
 import { selectActiveSet } from '../../store/selectors/practice';
+import { getOriginHref } from '../practice/set-origin';
 
-/** Reopens the active set above its Topic screen, unless the launch has a deep link. Then hides the splash screen. */
+/** Reopens the active set above its origin screen, unless the launch has a deep link. Then hides the splash screen. */
 export function useLaunchRoute(): void {
   const router = useRouter();
   const isAtHome = usePathname() === '/';
-  const activeTopicId = useAppSelector((state) => selectActiveSet(state)?.scope.topicId);
-  const [launchTopicId] = useState(isAtHome ? activeTopicId : undefined);
+  const activeScope = useAppSelector((state) => selectActiveSet(state)?.scope);
+  const [launchScope] = useState(isAtHome ? activeScope : undefined);
 
-  const reopenSet = useEffectEvent((topicId: string) => {
-    router.push(`/topic/${topicId}`);
+  const reopenSet = useEffectEvent((scope: SetScope) => {
+    const originHref = getOriginHref(scope);
+    if (originHref !== '/') router.push(originHref);
     router.push('/practice');
   });
 
   useEffect(() => {
-    if (launchTopicId) reopenSet(launchTopicId);
-  }, [launchTopicId]);
+    if (launchScope) reopenSet(launchScope);
+  }, [launchScope]);
 
   useEffect(() => {
-    if (!launchTopicId || !isAtHome) hideSplashScreen();
-  }, [launchTopicId, isAtHome]);
+    if (!launchScope || !isAtHome) hideSplashScreen();
+  }, [launchScope, isAtHome]);
 }

@@ -1,13 +1,10 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactElement } from 'react';
 
 import { Button } from '../../components/button';
 import { MediaFailure } from '../../components/media-failure';
-import { CONTENT_COLUMN, SPACING } from '../../components/theme';
 import type { PracticeSet } from '../../domain/records';
-import { useAppDispatch } from '../../store/hooks';
-import { openTopicSet } from '../../store/thunks/practice';
+import { formatSetPosition } from '../practice/progress-pills';
+import { useSetLauncher } from '../practice/use-set-launcher';
 
 interface PracticeFooterProps {
   topicId: string;
@@ -21,10 +18,7 @@ function getButtonText(
   unmasteredCount: number,
   unfinishedSet?: PracticeSet,
 ): { label: string; badge?: string } {
-  if (unfinishedSet) {
-    const { questionIndex, questions } = unfinishedSet;
-    return { label: 'Continue', badge: `Question ${questionIndex + 1} of ${questions.length}` };
-  }
+  if (unfinishedSet) return { label: 'Continue', badge: formatSetPosition(unfinishedSet) };
   if (unmasteredCount === 0) return { label: 'Practise again' };
   return { label: 'Practise', badge: `${unmasteredCount} to master` };
 }
@@ -36,31 +30,13 @@ export function PracticeFooter({
   isHighlighted,
   onSetOpened,
 }: PracticeFooterProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const insets = useSafeAreaInsets();
-  const [hasFailed, setHasFailed] = useState(false);
-
-  function openSet(): void {
-    const isOpened = dispatch(openTopicSet(topicId));
-    setHasFailed(!isOpened);
-    if (isOpened) onSetOpened();
-  }
-
+  const { hasFailed, launchSet } = useSetLauncher({ kind: 'topic', topicId }, onSetOpened);
+  if (hasFailed) return <MediaFailure layout="inline" onRetry={launchSet} />;
   return (
-    <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
-      {hasFailed ? (
-        <MediaFailure layout="inline" onRetry={openSet} />
-      ) : (
-        <Button
-          {...getButtonText(unmasteredCount, unfinishedSet)}
-          variant={isHighlighted ? 'primary' : 'secondary'}
-          onPress={openSet}
-        />
-      )}
-    </View>
+    <Button
+      {...getButtonText(unmasteredCount, unfinishedSet)}
+      variant={isHighlighted ? 'primary' : 'secondary'}
+      onPress={launchSet}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { ...CONTENT_COLUMN, paddingTop: SPACING.sm },
-});

@@ -3,7 +3,13 @@ import { deepStrictEqual } from 'node:assert';
 import { range, sum, sumBy } from 'es-toolkit';
 
 import { createDisk, readStoredAttempts } from '../../../test/fixtures/disk';
-import { submitCorrectAnswer, WRONG_NUMBER } from '../../../test/fixtures/practice-actions';
+import {
+  answerQuestions,
+  CHALLENGE_SCOPE,
+  submitCorrectAnswer,
+  WRONG_NUMBER,
+} from '../../../test/fixtures/practice-actions';
+import { REVIEW_SCOPE } from '../../domain/practice-set';
 import { createRandom } from '../../domain/random';
 import { progressReset } from '../events';
 import { selectActiveSet } from '../selectors/practice';
@@ -13,7 +19,7 @@ import { hintOpened, resultDismissed, setExited } from '../slices/practice';
 import { settingsChanged } from '../slices/profile';
 import { createAppStore } from '../store';
 import { exchangeCertificate } from '../thunks/certificates';
-import { giveUpQuestion, openTopicSet, submitAnswer } from '../thunks/practice';
+import { giveUpQuestion, openSet, openTopicSet, submitAnswer } from '../thunks/practice';
 
 jest.mock('expo-crypto', () => jest.requireActual('../../../test/fixtures/seeded-crypto'));
 jest.mock('../../../assets/content.json', () => ({
@@ -22,12 +28,13 @@ jest.mock('../../../assets/content.json', () => ({
 jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
 
 const SEQUENCE_LENGTH = 12;
+const SCOPES = [{ kind: 'topic', topicId: 'sums' }, REVIEW_SCOPE, CHALLENGE_SCOPE];
 
 /** Dispatches one action that the current phase of the set allows. */
 function dispatchRandomAction(store, random) {
   const set = selectActiveSet(store.getState());
   const question = set?.questions[set.questionIndex];
-  if (!question) return store.dispatch(openTopicSet('sums'));
+  if (!question) return store.dispatch(openSet(SCOPES[random.drawInteger(0, SCOPES.length - 1)]));
   if (question.result) return store.dispatch(resultDismissed());
   if (random.drawInteger(0, 2) === 0) return submitCorrectAnswer(store);
   const actions = [
@@ -64,14 +71,20 @@ function assertStateMatchesAttempts({ profile, claims, history }, attempts) {
   deepStrictEqual(sum(Object.values(history.dailyCounts)), attempts.length);
 }
 
+/** Returns an array that receives a copy of the disk and the in-memory state after each write. */
+function recordKills(disk, store) {
+  const kills = [];
+  disk.onWrite = () => kills.push({ killedDisk: createDisk(disk.image), expectedState: store.getState() });
+  return kills;
+}
+
 it('relaunches into the in-memory state after a kill at each write of 1,000 random sequences', () => {
   let killCount = 0;
   for (const seed of range(1000)) {
     const random = createRandom(seed);
     const disk = createDisk();
     const store = createAppStore(disk);
-    const kills = [];
-    disk.onWrite = () => kills.push({ killedDisk: createDisk(disk.image), expectedState: store.getState() });
+    const kills = recordKills(disk, store);
     range(SEQUENCE_LENGTH).forEach(() => dispatchRandomAction(store, random));
 
     for (const { killedDisk, expectedState } of kills) {
@@ -82,6 +95,30 @@ it('relaunches into the in-memory state after a kill at each write of 1,000 rand
     killCount += kills.length;
   }
   expect(killCount).toBeGreaterThan(1000 * SEQUENCE_LENGTH);
+});
+
+it('keeps the medal after a kill at each write of the last challenge answer', () => {
+  const disk = createDisk();
+  const store = createAppStore(disk);
+  answerQuestions(store, Array(9).fill(true), CHALLENGE_SCOPE);
+  const kills = recordKills(disk, store);
+  submitCorrectAnswer(store);
+
+  const scores = kills.map(
+    ({ killedDisk }) => createAppStore(killedDisk).getState().history.bestChallengeScores.unit,
+  );
+  expect(scores).toEqual([10, 10, 10, 10]);
+});
+
+it('relaunches into the in-memory state after a kill at each write of a challenge and a review', () => {
+  const disk = createDisk();
+  const store = createAppStore(disk);
+  const kills = recordKills(disk, store);
+  answerQuestions(store, Array(10).fill(true), CHALLENGE_SCOPE);
+  answerQuestions(store, [true, false, true, true, false], REVIEW_SCOPE);
+
+  const relaunchedStates = kills.map(({ killedDisk }) => createAppStore(killedDisk).getState());
+  expect(relaunchedStates).toEqual(kills.map(({ expectedState }) => expectedState));
 });
 
 describe('with failing writes', () => {

@@ -24,12 +24,17 @@ function keepValidRecords<Value>(
 
 function recoverHistory(stored: Record<string, unknown>, attempts: Attempt[], attemptCount: number): History {
   const rebuilt = buildHistory(attempts);
-  const { templateStats, topicStats, dailyCounts } = shape.history.shape;
+  const { templateStats, topicStats, dailyCounts, bestChallengeScores, lastReviewDate } = shape.history.shape;
   return {
     attemptCount,
     templateStats: { ...rebuilt.templateStats, ...keepValidRecords(stored.templateStats, templateStats) },
     topicStats: { ...rebuilt.topicStats, ...keepValidRecords(stored.topicStats, topicStats) },
     dailyCounts: { ...rebuilt.dailyCounts, ...keepValidRecords(stored.dailyCounts, dailyCounts) },
+    bestChallengeScores: {
+      ...rebuilt.bestChallengeScores,
+      ...keepValidRecords(stored.bestChallengeScores, bestChallengeScores),
+    },
+    lastReviewDate: lastReviewDate.catch(rebuilt.lastReviewDate).parse(stored.lastReviewDate),
   };
 }
 

@@ -61,6 +61,8 @@ describe('with one corrupt field', () => {
   it.each([
     ['lessonProgress.words', validRecords.lessonProgress.words],
     ['practice.sets.topic/words', validRecords.practice.sets['topic/words']],
+    ['practice.sets.review', validRecords.practice.sets.review],
+    ['practice.sets.challenge/unit', validRecords.practice.sets['challenge/unit']],
   ])('drops only the record %s', (recordPath, record) => {
     const expectedRecords = omit(JSON.parse(validText), ['version']);
     unset(expectedRecords, recordPath);
@@ -121,6 +123,13 @@ describe.each([
 
 it('rebuilds a missing snapshot from the attempts', () => {
   expect(loadRecords(createDiskWithState({})).history).toEqual(validRecords.history);
+});
+
+it('keeps a medal whose attempt is unreadable during a recovery', () => {
+  const disk = createDiskWithState({ snapshot: corruptField('history.topicStats') });
+  const { index } = storageV1.attempts.find(({ completedSet }) => completedSet?.scope.kind === 'challenge');
+  disk.image.attempts[index] = '{"id":';
+  expect(loadRecords(disk).history.bestChallengeScores).toEqual({ unit: 8 });
 });
 
 it('does not reuse the index of an unreadable attempt', () => {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { CHALLENGE_SET_SIZE } from '../../domain/challenge';
 import {
   certificateClaimSchema,
   countSchema,
@@ -27,6 +28,8 @@ export const snapshotSchema = z.object({
     templateStats: z.record(z.string(), templateStatSchema),
     topicStats: z.record(z.string(), topicStatSchema),
     dailyCounts: z.record(z.string(), countSchema),
+    bestChallengeScores: z.record(z.string(), countSchema.max(CHALLENGE_SET_SIZE)),
+    lastReviewDate: z.iso.date().nullable(),
   }),
 });
 

@@ -1,5 +1,5 @@
 import { getSetKey, isSetFinished } from '../../domain/practice-set';
-import type { PracticeSet } from '../../domain/records';
+import type { PracticeSet, SetScope } from '../../domain/records';
 import type { RootState } from '../root-reducer';
 import { findActiveSet } from '../slices/practice';
 
@@ -9,7 +9,13 @@ export function selectActiveSet(state: RootState): PracticeSet | undefined {
 }
 
 /** The set that "Continue" resumes. */
-export function selectUnfinishedSet(state: RootState, topicId: string): PracticeSet | undefined {
-  const set = state.practice.sets[getSetKey({ kind: 'topic', topicId })];
+export function selectUnfinishedSet(state: RootState, scope: SetScope): PracticeSet | undefined {
+  const set = state.practice.sets[getSetKey(scope)];
   return set && !isSetFinished(set) ? set : undefined;
+}
+
+/** A finished set is stored until any other set starts. */
+export function selectFinishedSet(state: RootState, scope: SetScope): PracticeSet | undefined {
+  const set = state.practice.sets[getSetKey(scope)];
+  return set && isSetFinished(set) ? set : undefined;
 }

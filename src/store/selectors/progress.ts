@@ -1,11 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { maxBy } from 'es-toolkit';
+import { maxBy, sumBy } from 'es-toolkit';
 
 import { catalog } from '../../content/catalog';
 import type { Topic } from '../../content/content-schema';
 import { getTopicProgress, type TopicProgress } from '../../domain/mastery';
 import { isSetFinished } from '../../domain/practice-set';
-import type { LessonProgress, TemplateStats } from '../../domain/records';
+import type { LessonProgress, SetScope, TemplateStats } from '../../domain/records';
 import { findUpNext, type UpNext } from '../../domain/up-next';
 import type { RootState } from '../root-reducer';
 
@@ -34,10 +34,17 @@ export function selectTopicProgress(state: RootState, topicId: string): TopicPro
   return selectCourseProgress(state).find(({ topic }) => topic.id === topicId) ?? UNKNOWN_TOPIC_PROGRESS;
 }
 
-/** The topic of the most recently started set, if that set is unfinished. */
+/** The stars of the topic, or of the whole course for any other scope. */
+export function selectScopeStarCount(state: RootState, scope: SetScope): number {
+  if (scope.kind === 'topic') return selectTopicProgress(state, scope.topicId).starCount;
+  return sumBy(selectCourseProgress(state), ({ starCount }) => starCount);
+}
+
+/** The topic of the most recently started topic set, if that set is unfinished. */
 function selectUnfinishedTopicId(state: RootState): string | null {
-  const latestSet = maxBy(Object.values(state.practice.sets), ({ startedAt }) => Date.parse(startedAt));
-  return latestSet && !isSetFinished(latestSet) ? latestSet.scope.topicId : null;
+  const topicSets = Object.values(state.practice.sets).filter(({ scope }) => scope.kind === 'topic');
+  const latestSet = maxBy(topicSets, ({ startedAt }) => Date.parse(startedAt));
+  return latestSet?.scope.kind === 'topic' && !isSetFinished(latestSet) ? latestSet.scope.topicId : null;
 }
 
 /** Null when every topic has all its stars. */

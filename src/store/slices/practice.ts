@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { getSetKey, isSetFinished } from '../../domain/practice-set';
+import { getSetKey, isChallenge, isSetFinished } from '../../domain/practice-set';
 import type { PracticeSet, SetQuestion, SetScope } from '../../domain/records';
 import { attemptRecorded } from '../events';
 
@@ -35,7 +35,7 @@ export const practiceSlice = createSlice({
     hintOpened(practice) {
       const set = findActiveSet(practice);
       const question = set?.questions[set.questionIndex];
-      if (question && !question.result) question.hintUsed = true;
+      if (question && !question.result && !isChallenge(set)) question.hintUsed = true;
     },
     resultDismissed(practice) {
       const set = findActiveSet(practice);
@@ -54,8 +54,12 @@ export const practiceSlice = createSlice({
   extraReducers: (builder) => {
     builder.addCase(attemptRecorded, (practice, { payload: attempt }) => {
       const { setId, questionIndex, givenAnswer, correct, coins } = attempt;
-      const question = Object.values(practice.sets).find(({ id }) => id === setId)?.questions[questionIndex];
-      if (question) question.result = { givenAnswer, correct, coins };
+      const set = Object.values(practice.sets).find(({ id }) => id === setId);
+      const question = set?.questions[questionIndex];
+      if (!set || !question) return;
+      question.result = { givenAnswer, correct, coins };
+      // Advancing in the same action keeps a relaunch from showing the result.
+      if (isChallenge(set)) set.questionIndex = questionIndex + 1;
     });
   },
 });

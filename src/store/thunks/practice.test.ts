@@ -111,7 +111,7 @@ it('keeps the set unfinished but inactive after setExited', () => {
   const expectedSet = getActiveSet();
   store.dispatch(setExited());
   expect(getActiveSet()).toBeUndefined();
-  expect(selectUnfinishedSet(store.getState(), 'sums')).toEqual(expectedSet);
+  expect(selectUnfinishedSet(store.getState(), expectedSet.scope)).toEqual(expectedSet);
 });
 
 describe('replaceInvalidQuestion', () => {
@@ -141,6 +141,6 @@ describe('replaceInvalidQuestion', () => {
     const questions = [{ ...set.questions[0], templateId: 'removed/template' }];
     store.dispatch(setStarted({ ...set, scope: { kind: 'topic', topicId: 'removed' }, questions }));
     store.dispatch(replaceInvalidQuestion());
-    expect(selectUnfinishedSet(store.getState(), 'removed')).toBeUndefined();
+    expect(selectUnfinishedSet(store.getState(), { kind: 'topic', topicId: 'removed' })).toBeUndefined();
   });
 });

@@ -1,17 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 
-import { loadQuestion, loadTopicTemplates } from '../../content/templates';
-import { drawQuestions } from '../../domain/draw-questions';
+import { loadQuestion } from '../../content/templates';
 import { EMPTY_ANSWER, gradeAnswer, parseNumberAnswer } from '../../domain/grading';
-import { getTemplateTopicId, TOPIC_SET_SIZE } from '../../domain/practice-set';
+import { getCompletionFields, getTemplateTopicId } from '../../domain/practice-set';
 import type { PreparedQuestion } from '../../domain/prepare-question';
 import type { PracticeSet, QuestionResult, SetQuestion, SetScope } from '../../domain/records';
 import { formatLocalDate } from '../../domain/statistics';
 import { attemptRecorded } from '../events';
 import type { AppThunk, RootState } from '../root-reducer';
-import { createSeededRandom } from '../seeded-random';
 import { selectActiveSet, selectUnfinishedSet } from '../selectors/practice';
-import { selectTopicProgress } from '../selectors/progress';
+import { selectScopeStarCount, selectTemplateStats } from '../selectors/progress';
 import {
   questionReplaced,
   resultDismissed,
@@ -19,6 +17,7 @@ import {
   setDiscarded,
   setStarted,
 } from '../slices/practice';
+import { drawSetQuestions } from './draw-set-questions';
 
 interface UngradedQuestion {
   set: PracticeSet;
@@ -26,31 +25,29 @@ interface UngradedQuestion {
   question: PreparedQuestion;
 }
 
-function drawTopicQuestions(state: RootState, topicId: string): SetQuestion[] {
-  const templates = loadTopicTemplates(topicId);
-  return drawQuestions(templates, state.history.templateStats, TOPIC_SET_SIZE, createSeededRandom());
-}
-
 /**
- * Activates the topic's unfinished set, or a new set when there is none.
- * Returns false when the topic is unknown or has no working template.
+ * Activates the scope's unfinished set, or a new set when there is none.
+ * Returns false when the scope is unknown or has no working template.
  */
-export function openTopicSet(topicId: string): AppThunk<boolean> {
+export function openSet(scope: SetScope): AppThunk<boolean> {
   return (dispatch, getState) => {
-    const scope: SetScope = { kind: 'topic', topicId };
-    if (selectUnfinishedSet(getState(), topicId)) {
+    if (selectUnfinishedSet(getState(), scope)) {
       dispatch(setContinued(scope));
       return true;
     }
-    const questions = drawTopicQuestions(getState(), topicId);
+    const questions = drawSetQuestions(scope, selectTemplateStats(getState()));
     if (questions.length === 0) return false;
-    const initialStarCount = selectTopicProgress(getState(), topicId).starCount;
+    const initialStarCount = selectScopeStarCount(getState(), scope);
     const startedAt = new Date().toISOString();
     dispatch(
       setStarted({ id: randomUUID(), scope, startedAt, initialStarCount, questions, questionIndex: 0 }),
     );
     return true;
   };
+}
+
+export function openTopicSet(topicId: string): AppThunk<boolean> {
+  return openSet({ kind: 'topic', topicId });
 }
 
 function findUngradedQuestion(state: RootState): UngradedQuestion | null {
@@ -83,6 +80,7 @@ function recordAttempt(
         ...result,
         answeredAt: now.toISOString(),
         localDate: formatLocalDate(now),
+        ...getCompletionFields(set, result),
       }),
     );
     return result;
@@ -113,7 +111,7 @@ export function giveUpQuestion(): AppThunk<QuestionResult | null> {
 
 /**
  * For a current question that loadQuestion rejects: draws another, or advances when it is already graded.
- * Discards the set when its topic has no working template.
+ * Discards the set when its scope has no working template.
  */
 export function replaceInvalidQuestion(): AppThunk {
   return (dispatch, getState) => {
@@ -124,12 +122,16 @@ export function replaceInvalidQuestion(): AppThunk {
       dispatch(resultDismissed());
       return;
     }
-    const candidates = drawTopicQuestions(getState(), set.scope.topicId);
+    const candidates = drawSetQuestions(set.scope, selectTemplateStats(getState()));
     const usedTemplateIds = set.questions
       .filter((other) => other !== stored)
       .map(({ templateId }) => templateId);
+    const unused = candidates.filter(({ templateId }) => !usedTemplateIds.includes(templateId));
+    const topicId = getTemplateTopicId(stored.templateId);
     const replacement =
-      candidates.find(({ templateId }) => !usedTemplateIds.includes(templateId)) ?? candidates[0];
+      unused.find(({ templateId }) => getTemplateTopicId(templateId) === topicId) ??
+      unused[0] ??
+      candidates[0];
     dispatch(replacement ? questionReplaced(replacement) : setDiscarded());
   };
 }

@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/button';
 import { IconButton } from '../../../components/icon-button';
 import { SPACING } from '../../../components/theme';
+import { isChallenge } from '../../../domain/practice-set';
+import { useAppSelector } from '../../../store/hooks';
+import { selectActiveSet } from '../../../store/selectors/practice';
 
 export interface HelpProps {
   hintUsed: boolean;
@@ -13,8 +16,14 @@ export interface HelpProps {
 
 type HelpRowProps = PropsWithChildren<HelpProps & { height: number }>;
 
-/** "Hint", then "I don't know" once the hint has been opened, then the children in the remaining width. */
+/**
+ * "Hint", then "I don't know" once the hint has been opened, then the children in the remaining width.
+ * In a challenge the children take the whole row.
+ */
 export function HelpRow({ hintUsed, onOpenHint, onGiveUp, height, children }: HelpRowProps): ReactElement {
+  const isHelpHidden = useAppSelector((state) => isChallenge(selectActiveSet(state)));
+  if (isHelpHidden) return <View style={{ minHeight: height }}>{children}</View>;
+
   const hintProps = { label: 'Hint', icon: 'lightbulb-fill', variant: 'gold', onPress: onOpenHint } as const;
   return (
     <View style={[styles.row, { minHeight: height }]}>

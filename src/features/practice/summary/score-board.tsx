@@ -89,5 +89,11 @@ const styles = StyleSheet.create({
   totals: { flexDirection: 'row' },
   total: { flex: 1, alignItems: 'center', padding: SPACING.md },
   shortTotal: { padding: SPACING.xs },
-  value: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  value: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
+  },
 });

@@ -13,7 +13,7 @@ import { useViewport } from '../use-viewport';
 
 const RADIUS = 100;
 const RAY_PERIOD_DEG = 24;
-const TEACHER_SIZE_FRACTION = 0.7;
+const FIGURE_SIZE_FRACTION = 0.7;
 
 const RAYS_PATH = range(0, 360, RAY_PERIOD_DEG)
   .map((angleDeg) => {
@@ -45,8 +45,12 @@ function Sunburst({ size }: { size: number }): ReactElement {
   );
 }
 
-/** The teacher on a sunburst, as large as the spare height of the screen allows. */
-export function SummaryPicture({ pose }: { pose: TeacherPose }): ReactElement {
+/** A figure on a sunburst, as large as the spare height of the screen allows. */
+export function SunburstArea({
+  renderFigure,
+}: {
+  renderFigure: (size: number) => ReactElement;
+}): ReactElement {
   const { contentWidth } = useViewport();
   const [height, setHeight] = useState(0);
   // The rays fade out, so they can extend beyond the area.
@@ -60,13 +64,15 @@ export function SummaryPicture({ pose }: { pose: TeacherPose }): ReactElement {
       {size > 0 && (
         <>
           <Sunburst size={size} />
-          <View style={styles.layer}>
-            <Teacher pose={pose} size={TEACHER_SIZE_FRACTION * size} />
-          </View>
+          <View style={styles.layer}>{renderFigure(FIGURE_SIZE_FRACTION * size)}</View>
         </>
       )}
     </View>
   );
+}
+
+export function SummaryPicture({ pose }: { pose: TeacherPose }): ReactElement {
+  return <SunburstArea renderFigure={(size) => <Teacher pose={pose} size={size} />} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,42 +1,32 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/button';
-import { Confetti } from '../../../components/confetti';
-import { Screen } from '../../../components/screen';
 import { StarCelebration } from '../../../components/star-celebration';
-import { Text } from '../../../components/text';
-import { COLORS, SPACING } from '../../../components/theme';
-import { useAnnouncement } from '../../../components/use-announcement';
 import { useNavigate } from '../../../components/use-navigate';
 import { findTopic } from '../../../content/catalog';
 import { summarizeSet } from '../../../domain/practice-set';
-import type { PracticeSet } from '../../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectTopicProgress } from '../../../store/selectors/progress';
 import { openTopicSet } from '../../../store/thunks/practice';
-import { getFontStyle } from '../text-metrics';
 import { useViewport } from '../use-viewport';
 import { MasteryProgress } from './mastery-progress';
 import { getScoreBand, SCORE_BAND_CONTENT } from './score-band';
 import { MarkRow, ScoreBoard } from './score-board';
+import { SummaryLayout, type SummaryProps } from './summary-layout';
 import { SummaryPicture } from './summary-picture';
 
-export function SummaryScreen({ set, onExit }: { set: PracticeSet; onExit: () => void }): ReactElement {
-  const { topicId } = set.scope;
+export function TopicSummary({ set, topicId, onExit }: SummaryProps & { topicId: string }): ReactElement {
   const dispatch = useAppDispatch();
   const navigate = useNavigate();
-  const { isShort, gap, bodyFontSize } = useViewport();
+  const { isShort } = useViewport();
   const topic = findTopic(topicId);
   const progress = useAppSelector((state) => selectTopicProgress(state, topicId));
-  const summary = summarizeSet(set, progress.starCount);
+  const summary = summarizeSet(set);
+  const hasNewStar = progress.starCount > set.initialStarCount;
   const scoreBand = getScoreBand(summary);
   const { title, message, pose } = SCORE_BAND_CONTENT[scoreBand];
   const isLowScore = scoreBand === 'low';
-  const isCelebrating = pose === 'cheer' || summary.hasNewStar;
-  useAnnouncement(
-    `${title} ${summary.correctCount} out of ${summary.questionCount}. You earned ${summary.coins} coins.`,
-  );
+  const isCelebrating = pose === 'cheer' || hasNewStar;
 
   function startAnotherSet(): void {
     if (!dispatch(openTopicSet(topicId))) onExit();
@@ -49,7 +39,6 @@ export function SummaryScreen({ set, onExit }: { set: PracticeSet; onExit: () =>
         <Button
           label="Watch the lesson"
           icon="play-circle-fill"
-
           onPress={() => navigate.replace(`/lesson/${topicId}`)}
         />
       )}
@@ -65,29 +54,18 @@ export function SummaryScreen({ set, onExit }: { set: PracticeSet; onExit: () =>
   );
 
   return (
-    <>
-      <Screen footer={footer} contentStyle={[styles.content, { gap }]}>
-        <SummaryPicture pose={isCelebrating ? 'cheer' : pose} />
-        <View>
-          <Text role="heading" variant="title" align="center" style={getFontStyle(1.75 * bodyFontSize)}>
-            {title}
-          </Text>
-          <Text color={COLORS.textSecondary} align="center" style={getFontStyle(bodyFontSize)}>
-            {message}
-          </Text>
-        </View>
-        {!isLowScore && <MarkRow questions={set.questions} />}
-        <ScoreBoard summary={summary} />
-        {summary.hasNewStar && <StarCelebration starCount={summary.starCount} />}
-        {!summary.hasNewStar && !isShort && topic && (
-          <MasteryProgress title={topic.title} progress={progress} />
-        )}
-      </Screen>
-      {isCelebrating && <Confetti />}
-    </>
+    <SummaryLayout
+      picture={<SummaryPicture pose={isCelebrating ? 'cheer' : pose} />}
+      title={title}
+      message={message}
+      summary={summary}
+      isCelebrating={isCelebrating}
+      footer={footer}
+    >
+      {!isLowScore && <MarkRow questions={set.questions} />}
+      <ScoreBoard summary={summary} />
+      {hasNewStar && <StarCelebration starCount={progress.starCount} />}
+      {!hasNewStar && !isShort && topic && <MasteryProgress title={topic.title} progress={progress} />}
+    </SummaryLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { justifyContent: 'center', paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-});

@@ -1,0 +1,1 @@
+export { ChallengeAnswersScreen as default } from '../../features/challenge/challenge-answers-screen';
