@@ -69,7 +69,7 @@ export const doubleOrHalf = defineTemplate({
     const doublingSteps = [
       { text: 'Each jump is as big as the number it starts from. So the numbers double.', shapes: stones },
       {
-        text: `To double ${term}, take it two times.`,
+        text: `To double ${term}, add it to itself.`,
         frames: [appendParts(stones, [previousTerm])],
         shapes: appendParts(stones, [previousTerm, previousTerm]),
       },
@@ -81,10 +81,15 @@ export const doubleOrHalf = defineTemplate({
       buildAnswerStep(sequence, expression, buildSolvedStones(sequence, jumps)),
     ];
   },
-  listMistakes: ({ previousTerm, previousDifference }) => [
-    {
+  listMistakes: ({ isHalving, smallestTerm, previousTerm, previousDifference }) => {
+    const equalJumpMistake = {
       answer: previousTerm + previousDifference,
       feedback: 'That uses the same jump again, but these jumps change every time.',
-    },
-  ],
+    };
+    const growingJumpMistake = {
+      answer: previousTerm + previousDifference + smallestTerm,
+      feedback: 'That rule fits the first stones, but not the last one.',
+    };
+    return isHalving ? [equalJumpMistake] : [equalJumpMistake, growingJumpMistake];
+  },
 });

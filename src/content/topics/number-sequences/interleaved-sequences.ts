@@ -13,14 +13,14 @@ function getTermTone(index: number): Tone {
   return index % 2 === 0 ? 'blue' : 'pink';
 }
 
-function listRowJumps(terms: readonly number[]): Jump[] {
+export function listRowJumps(terms: readonly number[]): Jump[] {
   return listJumps(terms, 2).map((jump) => {
     const tone = getTermTone(jump.from);
     return { ...jump, tone, side: tone === 'blue' ? 'above' : 'below', sequenceIndex: jump.from };
   });
 }
 
-function buildSplitRows(sequence: Sequence, jumps: readonly Jump[], isSolved = false): Shape[] {
+export function buildSplitRows(sequence: Sequence, jumps: readonly Jump[], isSolved = false): Shape[] {
   const tones = range(sequence.terms.length).map(getTermTone);
   const cards = buildTermCards(sequence, { tones, isSolved }).map((card, index) =>
     tones[index] === 'blue' ? { ...card, y: UPPER_ROW_Y } : card,

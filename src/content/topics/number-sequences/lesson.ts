@@ -6,7 +6,7 @@ import { buildExample } from '../../build-example';
 import type { LessonScript, NarratedSection } from '../../lesson-script';
 import { alternatingJumps, listAlternatingJumps } from './alternating-jumps';
 import { equalJumps } from './equal-jumps';
-import { interleavedSequences } from './interleaved-sequences';
+import { buildSplitRows, interleavedSequences, listRowJumps } from './interleaved-sequences';
 import { ending, story, STORY_SEQUENCE } from './lesson-story';
 import { buildPearlPiles } from './pearl-piles';
 import {
@@ -77,7 +77,7 @@ const mistake: NarratedSection = {
       ...animateJumps(STORY_SEQUENCE, listKnownJumps(STORY_SEQUENCE)),
     },
     {
-      text: `The jumps grow! So the next jump is ${markBlue(4)}.`,
+      text: `Each jump is one bigger than the jump before. So the next jump is ${markBlue(4)}.`,
       shapes: buildUnsolvedStones(STORY_SEQUENCE, emphasizeJumps(storyJumps)),
     },
     buildAnswerStep(STORY_SEQUENCE, `7 + ${markBlue(4)}`),
@@ -86,6 +86,7 @@ const mistake: NarratedSection = {
 
 const equalSequence: Sequence = { ...STORY_SEQUENCE, terms: counts };
 const alternatingSequence: Sequence = { ...STORY_SEQUENCE, terms: [3, 8, 6, 11, 9] };
+const interleavedSequence: Sequence = { ...STORY_SEQUENCE, terms: [2, 30, 4, 25, 6, 20], unknownIndex: 5 };
 
 const recap: NarratedSection = {
   kind: 'recap',
@@ -103,7 +104,7 @@ const recap: NarratedSection = {
       }),
     },
     {
-      text: 'Or they may take turns. Your rule must fit them all.',
+      text: 'They may take turns.',
       shapes: appendNote(
         buildSolvedStones(
           alternatingSequence,
@@ -112,6 +113,12 @@ const recap: NarratedSection = {
         { text: 'Jumps that take turns' },
       ),
     },
+    {
+      text: 'Or two patterns may hide in one row. Your rule must fit every number.',
+      shapes: appendNote(buildSplitRows(interleavedSequence, listRowJumps(interleavedSequence.terms), true), {
+        text: 'Two patterns in one',
+      }),
+    },
   ],
 };
 
@@ -119,7 +126,7 @@ export const lesson: LessonScript = [
   story,
   idea,
   mistake,
-  buildExample(equalJumps, { smallestTerm: 10, jumpSize: 4, isDescending: 1, unknownIndex: 4 }),
+  buildExample(equalJumps, { smallestTerm: 8, jumpSize: 4, isDescending: 1, unknownIndex: 4 }),
   buildExample(alternatingJumps, { firstTerm: 3, increase: 5, decrease: 2, jumpCount: 5 }),
   buildExample(interleavedSequences, {
     firstTerm: 2,

@@ -7,6 +7,12 @@ const WEIGHTS = [-1, 0, 1, 2];
 const CORNER_WEIGHTS = WEIGHTS.flatMap((top) =>
   WEIGHTS.flatMap((left) => WEIGHTS.map((right) => [top, left, right])),
 );
+// Rules such as "left − 3": one corner plus a constant.
+const OFFSET_RULE_WEIGHTS = [
+  [1, 0, 0],
+  [0, 1, 0],
+  [0, 0, 1],
+];
 
 function listDifferences(terms) {
   return terms.slice(1).map((term, index) => term - terms[index]);
@@ -38,10 +44,19 @@ function computeWeightedSum(weights, triangle) {
 }
 
 function findMissingCenters({ question }) {
-  const [first, second, last] = chunk(question.picture.description.match(/\d+/g).map(Number), 4);
-  return CORNER_WEIGHTS.filter((weights) =>
-    [first, second].every((triangle) => computeWeightedSum(weights, triangle) === triangle[3]),
-  ).map((weights) => computeWeightedSum(weights, last));
+  const [first, second, last] = chunk<number>(question.picture.description.match(/\d+/g).map(Number), 4);
+  const rules = [
+    ...CORNER_WEIGHTS.map((weights) => ({ weights, offset: 0 })),
+    ...OFFSET_RULE_WEIGHTS.map((weights) => ({
+      weights,
+      offset: first[3] - computeWeightedSum(weights, first),
+    })),
+  ];
+  return rules
+    .filter(({ weights, offset }) =>
+      [first, second].every((triangle) => computeWeightedSum(weights, triangle) + offset === triangle[3]),
+    )
+    .map(({ weights, offset }) => computeWeightedSum(weights, last) + offset);
 }
 
 describeSolvers(templates, {

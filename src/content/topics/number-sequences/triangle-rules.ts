@@ -28,11 +28,11 @@ export const TRIANGLE_RULES: TriangleRule[] = [
   },
 ];
 
-/** Any two consecutive entries determine the rule. */
+/** Any two consecutive entries determine the rule: no single corner plus a constant fits both. */
 export const EXAMPLE_CORNERS: Corners[] = [
-  { top: 2, left: 5, right: 4 },
-  { top: 4, left: 7, right: 1 },
-  { top: 6, left: 4, right: 3 },
-  { top: 1, left: 8, right: 5 },
-  { top: 5, left: 9, right: 2 },
+  { top: 2, left: 9, right: 6 },
+  { top: 2, left: 8, right: 1 },
+  { top: 3, left: 6, right: 1 },
+  { top: 7, left: 5, right: 4 },
+  { top: 1, left: 9, right: 2 },
 ];
