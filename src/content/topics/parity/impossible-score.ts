@@ -2,30 +2,50 @@ import { buildCardRow } from '../../../diagrams/jump-row';
 import { appendNote } from '../../../diagrams/note';
 import { buildPairs, createDotTokens } from '../../../diagrams/pairs';
 import { arrangeRow } from '../../../diagrams/token-row';
-import { markGreen, sequenceShapes, stackVertically, translateShapes } from '../../../scene';
+import {
+  createLabel,
+  getBounds,
+  markGreen,
+  sequenceShapes,
+  stackVertically,
+  translateShapes,
+} from '../../../scene';
 import type { Shape, Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildNumberPairs } from './number-pairs';
 import { describeRemainder, formatParity, getParityTone, isOdd } from './parity';
 import { buildTargetGame } from './target-game';
 
-const REMAINDERS_Y = 72;
+const REMAINDERS_OFFSET = { x: 36, y: 74 };
+const CAPTION_GAP = 8;
+
+/** The caption distinguishes the remainders from the ring scores above them. */
+function appendRemaindersCaption(remainders: readonly Shape[]): Shape[] {
+  const { left, top, bottom } = getBounds(remainders);
+  const position = { x: left - CAPTION_GAP, y: (top + bottom) / 2 };
+  return [
+    ...remainders,
+    createLabel({ id: 'remainders-caption', text: 'leftovers', align: 'right', fontSize: 16, ...position }),
+  ];
+}
 
 function buildRemainderSteps(rings: Shape[], balls: readonly Shape[]): Step[] {
-  const remainders = translateShapes(sequenceShapes(arrangeRow(balls, 14), { entrance: 'drop' }), {
-    y: REMAINDERS_Y,
-  });
+  const remainders = translateShapes(
+    sequenceShapes(arrangeRow(balls, 14), { entrance: 'drop' }),
+    REMAINDERS_OFFSET,
+  );
   return [
     { text: 'Every ring has an odd score, with one point left over.', shapes: rings },
     {
       text: `So ${balls.length} balls give ${balls.length} leftover points, wherever they land.`,
-      shapes: [...rings, ...remainders],
+      shapes: [...rings, ...appendRemaindersCaption(remainders)],
     },
   ];
 }
 
 function buildPairedRemainders(balls: readonly Shape[]): Shape[] {
-  return translateShapes(buildPairs({ id: 'remainders', tokens: balls, pitch: 34 }), { y: REMAINDERS_Y });
+  const pairs = buildPairs({ id: 'remainders', tokens: balls, pitch: 34 });
+  return appendRemaindersCaption(translateShapes(pairs, REMAINDERS_OFFSET));
 }
 
 export const impossibleScore = defineTemplate({
@@ -53,7 +73,7 @@ export const impossibleScore = defineTemplate({
   computeAnswer: ({ impossibleTotal }) => String(impossibleTotal),
   buildChoices: ({ totals }) => totals.map(String).map((label) => ({ id: label, label })),
   buildQuestion: ({ ballCount, ringScores, balls }) => ({
-    text: `Lion throws ${ballCount} balls. Each one hits a ring and scores its number. Which total score is impossible?`,
+    text: `Lion throws ${ballCount} balls. Each one hits a ring and scores its number. Balls may share a ring. Which total score is impossible?`,
     picture: {
       shapes: buildTargetGame(ringScores, balls),
       description: `A target with the scores ${ringScores.join(', ')}.`,

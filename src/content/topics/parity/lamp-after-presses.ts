@@ -28,7 +28,7 @@ export const lampAfterPresses = defineTemplate({
     { id: 'off', label: 'The lamp is off' },
   ],
   buildQuestion: ({ pressCount, startsOn }) => ({
-    text: `A lamp is ${formatLampState(startsOn)}. Each press of its switch turns it on or off. Monkey presses it ${pressCount} times. Which is true at the end?`,
+    text: `A lamp is ${formatLampState(startsOn)}. Monkey presses its switch ${pressCount} times. Each press turns off to on, or on to off. Which is true at the end?`,
     picture: {
       shapes: [
         buildCharacter({ id: 'Monkey', name: 'Monkey', size: 66, x: -115, y: 64 }),
@@ -46,7 +46,9 @@ export const lampAfterPresses = defineTemplate({
     },
   ],
   buildExplanation: ({ pressCount, startsOn, endsOn }) => {
-    const reason = isOdd(pressCount) ? 'Only that last press changes the lamp.' : 'The pairs change nothing.';
+    const reason = isOdd(pressCount)
+      ? 'The pairs change nothing, but that last press does.'
+      : 'The pairs change nothing.';
     const summary = [
       ...buildLampChain(startsOn, 1),
       ...buildArrow({
@@ -73,7 +75,7 @@ export const lampAfterPresses = defineTemplate({
         shapes: [...buildLampChain(startsOn), ...buildPresses(pressCount)],
       },
       {
-        text: `${reason} So it ends up ${markGreen(formatLampState(endsOn))}.`,
+        text: `${reason} So the lamp ends up ${markGreen(formatLampState(endsOn))}.`,
         shapes: [...summary, ...buildPresses(pressCount)],
       },
     ];

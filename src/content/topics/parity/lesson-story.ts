@@ -36,6 +36,7 @@ const umbrella = createSprite({
   entrance: 'drop',
 });
 const bothGroups = positionDancers(separateGroups, 0.82);
+const flyingUmbrella: Shape = { ...umbrella, x: 60, y: -230, rotation: -40 };
 const allPairs = positionDancers(joinedGroups, 1);
 const heart = createSprite({
   id: 'heart',
@@ -83,7 +84,11 @@ export const story: NarratedSection = {
         }),
       ],
     },
-    { text: 'Then 3 turtles arrive. One turtle is left over too!', shapes: [koala, ...bothGroups] },
+    {
+      text: 'The umbrella blows away! Then 3 turtles arrive. One turtle is left over too!',
+      frames: [[koala, ...crabPairs, flyingUmbrella]],
+      shapes: [koala, ...bothGroups],
+    },
     {
       text: 'Koala has no more umbrellas. How can everyone get a partner?',
       shapes: [

@@ -52,7 +52,10 @@ const idea: NarratedSection = {
     },
     {
       text: `An ${EVEN} number ends in 0, 2, 4, 6 or 8.`,
-      shapes: buildDigitCards([...ODD_DIGITS, ...EVEN_DIGITS]),
+      shapes: appendNote(buildDigitCards([...ODD_DIGITS, ...EVEN_DIGITS]), {
+        text: 'Even last digits',
+        tone: 'blue',
+      }),
     },
   ],
 };
@@ -96,7 +99,7 @@ export const lesson: LessonScript = [
   idea,
   mistake,
   buildExample(lampAfterPresses, { pressCount: 9, initialState: 0 }),
-  buildExample(parityOfSum, { halfBase: 5, answerOddCount: 3, answerIndex: 2, orderIndex: 0 }),
+  buildExample(parityOfSum, { halfBase: 5, answerOddCount: 2, answerIndex: 2, orderIndex: 0 }),
   buildExample(impossibleScore, { outerScore: 1, ballCount: 4, possibleOffset: 3, impossibleOffset: 3 }),
   recap,
   ending,

@@ -64,11 +64,11 @@ export const parityOfSum = defineTemplate({
       description: 'Six dots make pairs. Seven dots leave one over.',
     },
   }),
-  buildHint: ({ sums }) => [
+  buildHint: ({ sums, answerIndex }) => [
     ...buildMarkingSteps(sums),
     {
       text: 'Take one sum at a time, and pair up its dots. What is left over?',
-      shapes: buildSumTable(sums, 'marked', 0),
+      shapes: buildSumTable(sums, 'marked', answerIndex === 0 ? 1 : 0),
     },
   ],
   buildExplanation: ({ sums, answer, answerIndex, answerOddCount }) => [
