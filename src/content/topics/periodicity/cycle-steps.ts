@@ -31,7 +31,7 @@ export function buildFullBlocksStep(cycle: Cycle): Step {
   const { block, count, blockCount, fullCount } = cycle;
   const expression = `${blockCount} × ${markBlue(block.length)}`;
   return {
-    text: `${blockCount} full blocks fit into ${count}. ${expression} = ${fullCount}.`,
+    text: `${blockCount} full blocks fit into ${count}. That makes ${expression} = ${fullCount}.`,
     shapes: appendEquation(buildCycle(cycle, { hidesRemainder: true }), {
       id: 'product',
       expression,

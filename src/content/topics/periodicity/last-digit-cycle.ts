@@ -4,7 +4,7 @@ import { buildCharacter } from '../../../diagrams/character';
 import { buildCardRow, buildJumps } from '../../../diagrams/jump-row';
 import { appendNote } from '../../../diagrams/note';
 import { getCyclicItem, getItem } from '../../../domain/lists';
-import { getBounds, markBlue, markGreen, markPink, type Shape } from '../../../scene';
+import { getBounds, markBlue, markGreen, markPink, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatOrdinal } from '../../text';
 import { buildCloseUp, buildSolvedCycle, createCycle } from './cycle';
@@ -40,6 +40,14 @@ function buildChain(digits: readonly number[], factor: number, knownCount: numbe
   ];
 }
 
+function buildFirstBlockStep(digits: readonly number[], factor: number): Step {
+  return {
+    text: 'Follow the rule until the first number comes back.',
+    frames: [2, 3, 4].map((knownCount) => buildChain(digits, factor, knownCount)),
+    shapes: buildChain(digits, factor, BLOCK_SIZE + 1),
+  };
+}
+
 export const lastDigitCycle = defineTemplate({
   id: 'periodicity/last-digit-cycle',
   title: 'The secret loop',
@@ -58,25 +66,17 @@ export const lastDigitCycle = defineTemplate({
       description: `The first numbers: ${digits.slice(0, 3).join(', ')}.`,
     },
   }),
-  buildHint: ({ digits, factor }) => [
+  buildHint: ({ digits, factor, rank }) => [
+    buildFirstBlockStep(digits, factor),
     {
-      text: 'Follow the rule until the first number comes back.',
-      frames: [buildChain(digits, factor, 2)],
-      shapes: buildChain(digits, factor, 3),
-    },
-    {
-      text: 'From there the numbers repeat. Find the block, then skip the full blocks.',
-      shapes: buildChain(digits, factor, 4),
+      text: 'From there the numbers repeat. Skip the full blocks. How many are left over?',
+      shapes: appendNote(buildCloseUp(buildDigitBeads(digits), 2), { text: `Keep going to ${rank}` }),
     },
   ],
   buildExplanation: ({ digits, factor, rank, answer }) => {
     const cycle = createCycle(buildDigitBeads(digits), rank);
     return [
-      {
-        text: 'Follow the rule until the first number comes back.',
-        frames: [2, 3, 4].map((knownCount) => buildChain(digits, factor, knownCount)),
-        shapes: buildChain(digits, factor, BLOCK_SIZE + 1),
-      },
+      buildFirstBlockStep(digits, factor),
       {
         text: `The same rule now gives the same numbers again, in blocks of ${markBlue(BLOCK_SIZE)}.`,
         shapes: appendNote(buildCloseUp(cycle.block, 2), { text: `Blocks of ${BLOCK_SIZE}`, tone: 'blue' }),

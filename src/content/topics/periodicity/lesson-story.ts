@@ -1,6 +1,7 @@
 import { repeatBeads } from '../../../diagrams/bead-string';
 import { buildCard } from '../../../diagrams/card';
 import { buildCharacter } from '../../../diagrams/character';
+import { buildBadge } from '../../../diagrams/marks';
 import { buildSpeechBubble, buildStandingSprite } from '../../../diagrams/story';
 import { arrangeRow } from '../../../diagrams/token-row';
 import {
@@ -16,6 +17,7 @@ import type { NarratedSection } from '../../lesson-script';
 import { FRUIT_BLOCK } from './lesson-fruit';
 
 const BANNER_Y = -274;
+const TICKET_BADGE_Y = BANNER_Y + 40;
 const BEAR_PROPS = { id: 'Bear', name: 'Bear', size: 84, x: 14 } as const;
 const TIGER_PROPS = { id: 'Tiger', name: 'Tiger', size: 84, x: 126 } as const;
 
@@ -55,7 +57,17 @@ const basketFruits = fruits.map((fruit, index) => ({
   x: basket.x + ((index % 3) - 1) * 18,
   y: -44,
 }));
-const stall = [banner, monkey, ...fruits, basket];
+const ticketBadges = fruits.map(({ x }, index) =>
+  buildBadge({
+    id: `ticket-${index}`,
+    text: index + 1,
+    tone: 'purple',
+    x,
+    y: TICKET_BADGE_Y,
+    sequenceIndex: index,
+  }),
+);
+const stall = [banner, monkey, ...fruits, ...ticketBadges, basket];
 const customers = [bear, bearTicket, tiger, tigerTicket];
 
 const strawberry: Shape = { ...getShape(fruits, 'fruit-4'), x: bear.x - 34, y: -42 };
@@ -77,6 +89,7 @@ export const story: NarratedSection = {
       text: 'He always keeps the same order. Pear, strawberry, lemon. Pear, strawberry, lemon.',
       shapes: [banner, monkey, ...sequenceShapes(fruits, { syncWord: 'Pear' }), basket],
     },
+    { text: 'Ticket 1 gets a pear, ticket 2 gets a strawberry, and so on.', shapes: stall },
     {
       text: 'Bear has ticket 11. He is hoping for a sweet strawberry.',
       shapes: [

@@ -65,7 +65,7 @@ export const sumOfCycle = defineTemplate({
       buildFullBlocksStep(cycle),
       buildRemainderStep(cycle),
       {
-        text: `Each full block adds up to ${blockLabel}. ${product} = ${subtotal}.`,
+        text: `Each full block adds up to ${blockLabel}. That makes ${product} = ${subtotal}.`,
         shapes: appendEquation(blocks, {
           id: 'subtotal',
           expression: product,
