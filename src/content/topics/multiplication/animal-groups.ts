@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { buildCounterArray } from '../../../diagrams/counter-array';
-import { createLabel, createSprite, sequenceShapes } from '../../../scene';
+import { createGroup, createLabel, createPath, createSprite, sequenceShapes, TONES } from '../../../scene';
 import type { Shape, SpriteName, Tone } from '../../../scene';
 
 interface Species {
@@ -9,6 +9,8 @@ interface Species {
   plural: string;
   sprite: SpriteName;
   legCount: number;
+  /** Drawn behind a sprite that has no legs of its own. */
+  legShapes?: Shape[];
 }
 export interface AnimalGroup extends Species {
   count: number;
@@ -16,18 +18,26 @@ export interface AnimalGroup extends Species {
   y: number;
 }
 
+const DUCK_LEGS = createPath({
+  id: 'legs',
+  data: 'M-4 16V26H-9M7 16V26H2',
+  stroke: TONES.orange.bright,
+  strokeWidth: 2.5,
+});
+
 export const SPECIES: Species[] = [
-  { singular: 'duck', plural: 'ducks', sprite: 'duck', legCount: 2 },
+  { singular: 'duck', plural: 'ducks', sprite: 'duck', legCount: 2, legShapes: [DUCK_LEGS] },
   { singular: 'sheep', plural: 'sheep', sprite: 'ewe', legCount: 4 },
   { singular: 'beetle', plural: 'beetles', sprite: 'lady-beetle', legCount: 6 },
 ];
 
-export function buildAnimals({ sprite, count, y }: AnimalGroup): Shape[] {
+export function buildAnimals({ sprite, count, y, legShapes = [] }: AnimalGroup): Shape[] {
+  const children = [...legShapes, createSprite({ id: 'body', name: sprite, size: 42 })];
   return range(count).map((index) =>
-    createSprite({
+    createGroup({
       id: `${sprite}-${index}`,
-      name: sprite,
-      size: 42,
+      origin: { x: 0, y: 0 },
+      children,
       x: -53 + (index - (count - 1) / 2) * 42,
       y,
     }),
@@ -46,7 +56,7 @@ export function buildLegRow(group: AnimalGroup, caption: string): Shape[] {
       pitch: 12,
       tone,
       x,
-      y: y + 37,
+      y: y + 42,
     }),
   );
   return [

@@ -45,7 +45,7 @@ export const coveredCorner = defineTemplate({
   buildHint: (garden) =>
     buildCountingSteps(garden, {
       rows: 'How many rows go under it?',
-      columns: 'How many are hidden in each row?',
+      columns: 'How many are hidden in each of those rows?',
     }),
   buildExplanation: (garden) => {
     const { hiddenRowCount, hiddenColumnCount, hiddenCount } = garden;
@@ -55,7 +55,7 @@ export const coveredCorner = defineTemplate({
     return [
       ...buildCountingSteps(garden, {
         rows: `${markBlue(hiddenRowCount)} rows go under it.`,
-        columns: `It hides ${markPink(hiddenColumnCount)} in each row.`,
+        columns: `It hides ${markPink(hiddenColumnCount)} in each of those rows.`,
       }),
       {
         text: `Lift the blanket! There are ${markBlue(hiddenRowCount)} rows of ${markPink(hiddenColumnCount)}.`,

@@ -9,6 +9,7 @@ import {
 } from '../../../diagrams/counter-array';
 import { appendEquation } from '../../../diagrams/equation';
 import { buildVerdict } from '../../../diagrams/marks';
+import { appendNote } from '../../../diagrams/note';
 import { arrangeRow } from '../../../diagrams/token-row';
 import { buildCharacter } from '../../../diagrams/character';
 import { buildPill } from '../../../diagrams/card';
@@ -77,7 +78,10 @@ const idea: NarratedSection = {
   steps: [
     { text: `Here are ${markBlue(4)} rows, with ${markPink(5)} apples in each row.`, shapes: labeledTray },
     { text: 'Count a whole row at a time: 5, 10, 15, 20.', shapes: countedTray },
-    { text: `Times is the short way to say it. ${product} = ${markGreen(20)}.`, shapes: solvedTray },
+    {
+      text: `For ${markBlue(4)} rows of ${markPink(5)}, we use the times sign. ${product} = ${markGreen(20)}.`,
+      shapes: solvedTray,
+    },
     {
       text: `Turn the tray. ${markPink(5)} rows of ${markBlue(4)} are the same ${markGreen(20)} apples!`,
       shapes: appendEquation([{ ...tray, rotation: 90 }], {
@@ -113,18 +117,19 @@ function buildPears(id: string, pearCount: number, tone: Tone): Shape {
 }
 
 const request = [
-  buildCharacter({ id: 'Rabbit', name: 'Rabbit', x: -120, y: -38, size: 56 }),
-  buildPill({ id: 'request', text: '3 times as many!', x: 12, y: -80, fontSize: 21 }),
+  buildCharacter({ id: 'Rabbit', name: 'Rabbit', x: -124, y: -38, size: 56 }),
+  buildPill({ id: 'request', text: '3 times as many!', y: -80, fontSize: 20 }),
+  buildCharacter({ id: 'Monkey', name: 'Monkey', x: 124, y: -38, size: 56 }),
 ];
 const pearGroups = sequenceShapes(
   arrangeRow(range(3).map((index) => buildPears(`pears-${index}`, 2, 'blue'))),
 );
 const firstPears = buildPears('pears-0', 2, 'blue');
-const verdict = { id: 'verdict', x: 130, y: -80 };
-const tripledPears = appendEquation(
-  [...request, ...pearGroups, buildVerdict({ ...verdict, isCorrect: true })],
-  { expression: '3 × 2', result: 6 },
-);
+const verdict = { id: 'verdict', x: 100, y: 58 };
+const tripledPears = [
+  ...appendEquation([...request, ...pearGroups], { expression: '3 × 2', result: 6 }),
+  buildVerdict({ ...verdict, isCorrect: true, syncWord: 6 }),
+];
 
 const mistake: NarratedSection = {
   kind: 'mistake',
@@ -135,14 +140,14 @@ const mistake: NarratedSection = {
     },
     {
       text: `Monkey adds ${markPink(3)} pears. Oops! That is only 3 more.`,
-      shapes: appendEquation(
-        [
-          ...request,
-          ...arrangeRow([firstPears, buildPears('extra', 3, 'pink')]),
-          buildVerdict({ ...verdict, isCorrect: false, syncWord: 'Oops' }),
-        ],
-        { id: 'wrong', expression: '2 + 3', result: 5, tone: 'red' },
-      ),
+      shapes: [
+        ...appendNote([...request, ...arrangeRow([firstPears, buildPears('extra', 3, 'pink')])], {
+          text: 'Only 3 more',
+          tone: 'red',
+          syncWord: 'Oops',
+        }),
+        buildVerdict({ ...verdict, isCorrect: false, syncWord: 'Oops' }),
+      ],
     },
     { text: `3 times as many means 3 whole groups. 3 × 2 = ${markGreen(6)}.`, shapes: tripledPears },
   ],

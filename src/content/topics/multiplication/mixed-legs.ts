@@ -44,7 +44,7 @@ export const mixedLegs = defineTemplate({
   buildQuestion: ({ first, second }) => ({
     text: `Each ${first.singular} has ${first.legCount} legs. Each ${second.singular} has ${second.legCount} legs. How many legs do ${markBlue(first.count)} ${first.plural} and ${markPink(second.count)} ${second.plural} have together?`,
     picture: {
-      shapes: fitShapes([...buildAnimals(first), ...buildAnimals({ ...second, y: 48 })], {
+      shapes: fitShapes([...buildAnimals(first), ...buildAnimals({ ...second, y: 54 })], {
         width: 300,
         height: 130,
       }),

@@ -28,8 +28,8 @@ describeSolvers(templates, {
     return [sum(question.picture.shapes.map(({ id }) => legCounts[id.split('-')[0]]))];
   },
 
-  'left-from-packs': ({ numbers: [boxCount, boxSize, eatenCount] }) => [
-    listItems(boxCount, boxSize).slice(eatenCount).length,
+  'left-from-packs': ({ numbers: [jarCount, jarSize, eatenCount] }) => [
+    listItems(jarCount, jarSize).slice(eatenCount).length,
   ],
 
   'covered-corner': ({ question: { picture } }) => {
