@@ -1,14 +1,32 @@
 import { range } from 'es-toolkit';
 
-import { buildCoin, type CoinValue } from '../../../diagrams/coins';
+import { buildCoin, buildCoins, type CoinValue } from '../../../diagrams/coins';
 import { buildHighlight } from '../../../diagrams/marks';
 import { arrangeRow } from '../../../diagrams/token-row';
-import { createGroup, scaleShapes, sequenceShapes, type Shape } from '../../../scene';
+import {
+  createGroup,
+  createLabel,
+  scaleShapes,
+  sequenceShapes,
+  translateShapes,
+  type Shape,
+} from '../../../scene';
 import { buildRunningTotals } from './coin-totals';
+import { buildPurse } from './purse';
 
 export interface CoinPair {
   largeValue: CoinValue;
   smallValue: CoinValue;
+}
+
+/** A purse with one coin of each value and a label for the hidden coins. */
+export function buildSamplePurse({ largeValue, smallValue }: CoinPair): Shape[] {
+  const samples = scaleShapes(arrangeRow(buildCoins('sample', [largeValue, smallValue])), 1.2);
+  return [
+    buildPurse(180, 104),
+    ...translateShapes(samples, { y: -12 }),
+    createLabel({ id: 'hidden-coins', text: 'and more…', y: 32, fontSize: 18 }),
+  ];
 }
 
 export function buildPairs({ largeValue, smallValue }: CoinPair, pairCount: number): Shape[] {

@@ -1,21 +1,10 @@
-import { buildCoin } from '../../../diagrams/coins';
 import { appendEquation } from '../../../diagrams/equation';
 import { buildBadge } from '../../../diagrams/marks';
+import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
-import {
-  createLabel,
-  getBounds,
-  markBlue,
-  markGreen,
-  markPink,
-  markTone,
-  scaleShapes,
-  stackHorizontally,
-  type Step,
-} from '../../../scene';
+import { getBounds, markBlue, markGreen, markPink, markTone, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildCountedPairs, buildPairs, type CoinPair } from './coin-pairs';
-import { buildPurse } from './purse';
+import { buildCountedPairs, buildPairs, buildSamplePurse, type CoinPair } from './coin-pairs';
 
 const COIN_PAIRS: CoinPair[] = [
   { largeValue: 2, smallValue: 1 },
@@ -54,13 +43,8 @@ export const equalCoinCounts = defineTemplate({
   buildQuestion: ({ largeValue, smallValue, total }) => ({
     text: `Panda has only ${largeValue}-cent coins and ${smallValue}-cent coins, the same number of each. They are worth ${markTone('purple', total)} cents together. How many coins does Panda have in all?`,
     picture: {
-      shapes: stackHorizontally([
-        [buildPurse(140, 96), createLabel({ id: 'total', text: `${total}¢`, fontSize: 36, y: 3 })],
-        ...[largeValue, smallValue].map((value) =>
-          scaleShapes([buildCoin({ id: `sample-${value}`, value })], 1.4),
-        ),
-      ]),
-      description: 'A closed purse beside one coin of each kind.',
+      shapes: appendNote(buildSamplePurse({ largeValue, smallValue }), { text: `${total}¢ together` }),
+      description: 'A purse that shows one coin of each kind. More are hidden.',
     },
   }),
   buildHint: (model) => [

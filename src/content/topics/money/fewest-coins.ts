@@ -72,7 +72,7 @@ export const fewestCoins = defineTemplate({
   satisfiesConstraint: ({ values }) => values.length >= 3,
   computeAnswer: ({ values }) => values.length,
   buildQuestion: ({ price }) => ({
-    text: `A teddy costs ${markPink(price)} cents. You have lots of each of these coins. What is the smallest number of coins that pays exactly?`,
+    text: `A teddy costs ${markPink(price)} cents. You have lots of each of these coins. What is the smallest number of coins that makes this exact price?`,
     picture: {
       shapes: stackVertically([[buildToy(price)], arrangeRow(buildCoins('sample', COIN_VALUES))], 10),
       description: `A teddy with a price tag, and these coins, in cents: ${COIN_VALUES.join(', ')}.`,

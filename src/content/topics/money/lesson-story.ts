@@ -71,8 +71,7 @@ const mouseWithKite = [
   createPolyline({
     id: 'string',
     points: [
-      { x: 156, y: -93 },
-      { x: 166, y: -160 },
+      { x: 88, y: -91 },
       { x: 14, y: -280 },
     ],
     strokeWidth: 1.5,
@@ -118,7 +117,7 @@ export const story: NarratedSection = {
         ...mouseWithKite,
         ...pigCoins,
         ...mousePayment,
-        { ...buildBubble(pig, 'But I had more coins!'), syncWord: 'How' },
+        { ...buildBubble(pig, 'But I had 6!'), syncWord: 'How' },
       ],
     },
   ],

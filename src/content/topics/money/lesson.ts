@@ -69,6 +69,10 @@ const idea: NarratedSection = {
   steps: [
     { text: 'Look closely. Every coin has a number on its face.', shapes: sequenceShapes(samples) },
     { text: 'The number tells how many cents the coin is worth.', shapes: [...samples, ...sampleDots] },
+    {
+      text: 'The little sign after the number means cents.',
+      shapes: appendNote([...samples, ...sampleDots], { text: '¢ means cents', syncWord: 'sign' }),
+    },
     { text: 'Five 1-cent coins buy the same as just one 5-cent coin.', shapes: exchange },
     { text: 'To count money, put the biggest coin first.', frames: [unsortedCoins], shapes: sortedCoins },
     { text: `Then add on each coin: 20, 30, 35, ${markGreen(36)} cents.`, shapes: countedCoins },
@@ -106,7 +110,7 @@ const mistake: NarratedSection = {
     },
     {
       text: `But add up what they are worth. Pig has only ${markGreen(8)} cents.`,
-      shapes: appendNote([...bothRows, ...pigRow.totals], { text: '6 coins, only 8¢', syncWord: 'only' }),
+      shapes: appendNote([...bothRows, ...pigRow.totals], { text: 'Pig has only 8¢', syncWord: 'only' }),
     },
     {
       text: `Mouse has 10 + 5 = ${markGreen(15)} cents. Fewer coins, but more money!`,

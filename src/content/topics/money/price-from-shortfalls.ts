@@ -39,10 +39,10 @@ export const priceFromShortfalls = defineTemplate({
     picture: {
       shapes: [
         buildCharacter({ id: 'Cat', name: 'Cat', x: -102, size: 58 }),
-        buildPill({ id: 'cat-note', text: `needs ${catShortfall}¢`, tone: 'pink', x: -102, y: 26 }),
+        buildPill({ id: 'cat-note', text: `needs\n${catShortfall}¢ more`, tone: 'pink', x: -102, y: 38 }),
         buildPricedItem({ id: 'crown', name: 'crown', size: 72, price: '?', y: -52 }),
         buildCharacter({ id: 'Dog', name: 'Dog', x: 102, size: 58 }),
-        buildPill({ id: 'dog-note', text: `needs ${dogShortfall}¢`, tone: 'blue', x: 102, y: 26 }),
+        buildPill({ id: 'dog-note', text: `needs\n${dogShortfall}¢ more`, tone: 'blue', x: 102, y: 38 }),
       ],
       description: 'Cat and Dog stand beside a crown whose price is hidden.',
     },

@@ -79,15 +79,20 @@ export const tradingGain = defineTemplate({
       },
     ];
   },
-  listMistakes: ({ firstPurchase, firstSale, secondPurchase, secondSale, income }) => [
-    {
-      answer: secondSale - firstPurchase,
-      feedback: 'That uses only the first and last prices. All four prices count.',
-    },
-    { answer: income, feedback: 'That is all the money that came in. Take away what Tiger paid.' },
-    ...[firstSale - firstPurchase, secondSale - secondPurchase].map((answer) => ({
-      answer,
-      feedback: 'That is the gain from only one sale. Tiger sells the hat two times.',
-    })),
-  ],
+  listMistakes: ({ firstPurchase, firstSale, secondPurchase, secondSale, income, gain }) =>
+    [
+      {
+        answer: secondSale - firstPurchase,
+        feedback: 'That uses only the first and last prices. All four prices count.',
+      },
+      { answer: income, feedback: 'That is all the money that came in. Take away what Tiger paid.' },
+      ...[firstSale - firstPurchase, secondSale - secondPurchase].map((answer) => ({
+        answer,
+        feedback: 'That is the gain from only one sale. Tiger sells the hat two times.',
+      })),
+      {
+        answer: gain - (secondPurchase - firstSale),
+        feedback: 'That counts buying the hat back as an extra loss. Compare all the money in and out.',
+      },
+    ].filter(({ answer }) => answer >= 0),
 });

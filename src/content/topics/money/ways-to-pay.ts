@@ -33,6 +33,8 @@ const COIN_SETS: CoinValue[][] = [
   [50, 20, 10],
 ];
 const COUNT_WORDS = ['no', 'one', 'two', 'three'];
+const OPENING_TEXT = 'Make a list. Start with as many of the biggest coin as will fit.';
+
 /** Lists the payments of `amount`, those with the most large coins first. */
 function listWays(amount: number, values: readonly CoinValue[]): CoinValue[][] {
   if (amount === 0) return [[]];
@@ -41,9 +43,14 @@ function listWays(amount: number, values: readonly CoinValue[]): CoinValue[][] {
   );
 }
 
+function countLargestCoins({ ways, largestValue }: Payments): number[] {
+  return ways.map((way) => way.filter((value) => value === largestValue).length);
+}
+
 /** One step per number of largest coins, in descending order. */
-function buildCaseSteps({ price, largestValue, ways }: Payments): Step[] {
-  const largestCounts = ways.map((way) => way.filter((value) => value === largestValue).length);
+function buildCaseSteps(payments: Payments): Step[] {
+  const { price, largestValue, ways } = payments;
+  const largestCounts = countLargestCoins(payments);
   return range(Math.floor(price / largestValue), -1, -1).map((count) => {
     const wayCount = largestCounts.filter((largestCount) => largestCount === count).length;
     return {
@@ -78,26 +85,25 @@ export const waysToPay = defineTemplate({
       description: 'A cookie with a price tag, and one coin of each kind.',
     },
   }),
-  buildHint: ({ ways }) => [
-    {
-      text: 'Go in order. Start with as many of the biggest coin as will fit.',
-      shapes: buildStacks(ways.slice(0, 2), 1),
-    },
-    {
-      text: 'Now swap a coin for smaller ones. Keep going until only the smallest coins are left.',
-      shapes: buildStacks(ways.slice(0, 2), 2),
-    },
-  ],
+  buildHint: (payments) => {
+    const largestCounts = countLargestCoins(payments);
+    const firstCaseSize = largestCounts.filter((count) => count === largestCounts[0]).length;
+    const visibleWays = payments.ways.slice(0, firstCaseSize + 1);
+    return [
+      { text: OPENING_TEXT, shapes: buildStacks(visibleWays, firstCaseSize) },
+      {
+        text: 'Now find every way with one fewer of that coin. Keep going, down to none.',
+        shapes: buildStacks(visibleWays, visibleWays.length),
+      },
+    ];
+  },
   buildExplanation: (payments) => {
     const { ways, price, values } = payments;
     return [
-      {
-        text: 'Go in order. Start with as many of the biggest coin as will fit.',
-        shapes: buildShop(price, values),
-      },
+      { text: OPENING_TEXT, shapes: buildShop(price, values) },
       ...buildCaseSteps(payments),
       {
-        text: `We went in order, so none is missing. There are ${markGreen(ways.length)} ways.`,
+        text: `We went step by step, so none is missing. There are ${markGreen(ways.length)} ways.`,
         shapes: applyMotion(buildStacks(ways, ways.length), { emphasis: 'pulse' }),
       },
     ];
