@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../src/components/use-is-interactive';
 import { createAppStore, type AppStore } from '../src/store/store';
 import { openTopicSet } from '../src/store/thunks/practice';
 import { advanceTimers, createTestServices, renderApp } from './render-app';
@@ -24,6 +25,14 @@ export async function renderPractice(topicId: string, { state, arrangeStore }: P
 
 export async function pressButton(name: string | RegExp) {
   await fireEvent.press(screen.getByRole('button', { name }));
+}
+
+/** Advances the timers after each press, so that a Sheet that it opens accepts the next one. */
+export async function pressButtons(names: string[]) {
+  for (const name of names) {
+    await pressButton(name);
+    await advanceTimers(DOUBLE_TAP_INTERVAL_MS);
+  }
 }
 
 export async function submitDigits(digits: string) {

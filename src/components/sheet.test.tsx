@@ -1,7 +1,10 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Sheet } from './sheet';
 import { Text } from './text';
+import { DOUBLE_TAP_INTERVAL_MS } from './use-is-interactive';
+
+jest.useFakeTimers();
 
 async function renderSheet(isVisible: boolean) {
   const onClose = jest.fn();
@@ -20,8 +23,17 @@ describe('Sheet', () => {
     expect(screen.queryByText('Content')).toBeNull();
   });
 
+  it('ignores a scrim tap within DOUBLE_TAP_INTERVAL_MS of opening', async () => {
+    const { onClose } = await renderSheet(true);
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
+
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
   it('calls onClose on a scrim tap', async () => {
     const { onClose } = await renderSheet(true);
+    await act(() => jest.advanceTimersByTime(DOUBLE_TAP_INTERVAL_MS));
 
     await fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
 

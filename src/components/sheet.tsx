@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MotiView } from './moti-view';
 import { Text } from './text';
 import { COLORS, MAX_CONTENT_WIDTH, RADII, SPACING } from './theme';
+import { useIsInteractive } from './use-is-interactive';
 
 const SLIDE_DISTANCE = 240;
 const SLIDE_TRANSITION = { type: 'timing', duration: 240, easing: Easing.out(Easing.cubic) } as const;
@@ -35,6 +36,8 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // The second tap of a double tap on the opening button must neither confirm nor dismiss.
+  const pointerEvents = useIsInteractive(isVisible) ? 'auto' : 'none';
   return (
     <Modal
       role="dialog"
@@ -46,7 +49,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
     >
-      <View style={[styles.scrim, { paddingTop: insets.top + SPACING.md }]}>
+      <View style={[styles.scrim, { paddingTop: insets.top + SPACING.md, pointerEvents }]}>
         <MotiView
           from={{ translateY: SLIDE_DISTANCE }}
           animate={{ translateY: 0 }}

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { advanceTimers } from '../../test/render-app';
 import { question, renderWithVoice, template } from '../../test/render-voice';
 import { Button } from '../components/button';
+import { DOUBLE_TAP_INTERVAL_MS } from '../components/use-is-interactive';
 import { stripMarks } from '../scene';
 import { buildClip } from './build-clip';
 import { ClipPlayer } from './clip-player';
@@ -32,6 +33,7 @@ function ClipScreen() {
 }
 
 async function pressButton(name: string) {
+  await advanceTimers(DOUBLE_TAP_INTERVAL_MS);
   await fireEvent.press(screen.getByRole('button', { name }));
   await advanceTimers(0);
 }
@@ -58,6 +60,7 @@ describe('ClipPlayer', () => {
 
   it('seeks to a tapped step and ignores a stale time update', async () => {
     const { emitTimeUpdates, getPlayer } = await renderWithVoice(ClipScreen);
+    await advanceTimers(DOUBLE_TAP_INTERVAL_MS);
 
     await fireEvent.press(screen.getByRole('tab', { name: `Step 2 of ${steps.length}` }));
     await emitTimeUpdates(0.1);

@@ -1,5 +1,4 @@
-import { noop } from 'es-toolkit';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/button';
@@ -9,8 +8,6 @@ import { BORDER_WIDTH, COLORS, RADII, SPACING } from '../../components/theme';
 import type { Certificate } from '../../content/content-schema';
 import { CertificateSummary } from './certificate-summary';
 import { FittedText } from './fitted-text';
-
-const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /** The values at the time the sheet opened. They stay constant while it fades out after the exchange. */
 export interface ExchangeOffer {
@@ -26,34 +23,19 @@ interface ExchangeSheetProps {
   onClose: () => void;
 }
 
-/** False just after isVisible becomes true, so that a double tap on "Exchange" neither confirms nor dismisses. */
-function useIsInteractive(isVisible: boolean): boolean {
-  const [isInteractive, setIsInteractive] = useState(false);
-  useEffect(() => {
-    if (!isVisible) return undefined;
-    const timeoutId = setTimeout(() => setIsInteractive(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => {
-      clearTimeout(timeoutId);
-      setIsInteractive(false);
-    };
-  }, [isVisible]);
-  return isInteractive;
-}
-
 export function ExchangeSheet({ offer, isVisible, onConfirm, onClose }: ExchangeSheetProps): ReactElement {
   const { certificate, nickname, coinBalance } = offer;
-  const isInteractive = useIsInteractive(isVisible);
   const footer = (
-    <View style={[styles.buttons, { pointerEvents: isInteractive ? 'auto' : 'none' }]}>
+    <>
       <Button variant="gold" icon="check-bold" label="Yes, exchange" onPress={onConfirm} />
       <Button variant="secondary" label="Not now" onPress={onClose} />
-    </View>
+    </>
   );
   return (
     <Sheet
       isVisible={isVisible}
       title={`Exchange ${certificate.cost} coins?`}
-      onClose={isInteractive ? onClose : noop}
+      onClose={onClose}
       footer={footer}
     >
       <CertificateSummary certificate={certificate} />
@@ -78,5 +60,4 @@ const styles = StyleSheet.create({
     borderColor: COLORS.gold,
     backgroundColor: COLORS.background,
   },
-  buttons: { gap: SPACING.sm },
 });

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { readStoredAttempts } from '../../../test/fixtures/disk';
 import { loadCurrentQuestion } from '../../../test/fixtures/practice-actions';
 import { listNarratedTexts, planTemplateClip } from '../../../test/fixtures/silent-narration';
-import { pressButton, renderPractice, submitDigits } from '../../../test/render-practice';
+import { pressButton, pressButtons, renderPractice, submitDigits } from '../../../test/render-practice';
 
 jest.mock('expo-crypto', () => jest.requireActual('../../../test/fixtures/seeded-crypto'));
 jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
@@ -64,14 +64,14 @@ describe('Hint', () => {
 
   it('keeps the typed answer', async () => {
     await renderPractice('sums');
-    for (const name of ['4', 'Hint', 'Let me try']) await pressButton(name);
+    await pressButtons(['4', 'Hint', 'Let me try']);
     expect(screen.getByLabelText('Your answer: 4')).toBeOnTheScreen();
   });
 
   it('reveals "I don\'t know"', async () => {
     await renderPractice('sums');
     expect(screen.queryByRole('button', { name: "I don't know" })).toBeNull();
-    for (const name of ['Hint', 'Let me try']) await pressButton(name);
+    await pressButtons(['Hint', 'Let me try']);
     expect(screen.getByRole('button', { name: "I don't know" })).toBeOnTheScreen();
   });
 

@@ -4,7 +4,13 @@ import { AccessibilityInfo } from 'react-native';
 import { loadCurrentQuestion, WRONG_NUMBER } from '../../../test/fixtures/practice-actions';
 import { listNarratedTexts } from '../../../test/fixtures/silent-narration';
 import { advanceTimers } from '../../../test/render-app';
-import { pressButton, renderPractice, submitChoice, submitDigits } from '../../../test/render-practice';
+import {
+  pressButton,
+  pressButtons,
+  renderPractice,
+  submitChoice,
+  submitDigits,
+} from '../../../test/render-practice';
 import { playHaptic } from '../../components/haptics';
 import { submitAnswer } from '../../store/thunks/practice';
 
@@ -32,7 +38,7 @@ describe('a correct answer', () => {
     { buttonNames: ['Hint', 'Let me try'], coins: 5 },
   ])('adds $coins coins after pressing $buttonNames', async ({ buttonNames, coins }) => {
     const { store } = await renderPractice('sums');
-    for (const name of buttonNames) await pressButton(name);
+    await pressButtons(buttonNames);
     await submitDigits(loadCurrentQuestion(store).answer);
     await advanceTimers(2000);
     expect(screen.getByRole('img', { name: `${coins} coins earned` })).toBeOnTheScreen();
@@ -85,7 +91,7 @@ describe('a wrong answer', () => {
 
 it('shows the answer after "I don\'t know"', async () => {
   await renderPractice('words');
-  for (const name of ['Hint', 'Let me try', "I don't know"]) await pressButton(name);
+  await pressButtons(['Hint', 'Let me try', "I don't know"]);
   expect(screen.getByRole('heading', { name: 'Not yet' })).toBeOnTheScreen();
   expect(screen.getByLabelText('The answer is Even')).toBeOnTheScreen();
 });

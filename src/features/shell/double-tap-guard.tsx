@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const DOUBLE_TAP_INTERVAL_MS = 250;
+import { DOUBLE_TAP_INTERVAL_MS } from '../../components/use-is-interactive';
 
 /**
  * Intercepts touches just after the route or viewKey changes, so that the second tap of a double tap misses

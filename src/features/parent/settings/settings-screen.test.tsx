@@ -2,8 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { openStatistics, unlockGate } from '../../../../test/parent-gate';
-import { pressButton } from '../../../../test/render-practice';
+import { advanceTimers } from '../../../../test/render-app';
+import { pressButton, pressButtons } from '../../../../test/render-practice';
 import { spyOnPlayback } from '../../../../test/video-player';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../components/use-is-interactive';
 import { createInitialState } from '../../../store/root-reducer';
 
 async function openSettings() {
@@ -14,10 +16,6 @@ async function openSettings() {
 
 function typeNickname(text: string) {
   return fireEvent.changeText(screen.getByLabelText('Nickname'), text);
-}
-
-async function pressButtons(names: string[]) {
-  for (const name of names) await pressButton(name);
 }
 
 describe('nickname', () => {
@@ -55,6 +53,7 @@ describe('nickname', () => {
     await typeNickname(input);
 
     await act(() => router.back());
+    await advanceTimers(DOUBLE_TAP_INTERVAL_MS);
     await pressButton(button);
 
     expect({ nickname: getProfile().nickname, pathname: getPathname() }).toEqual(expected);
@@ -138,7 +137,7 @@ describe('reset', () => {
     const getSheetButtons = () =>
       screen.getAllByRole('button', { name: /Yes, reset|Cancel|Keep progress|Delete forever/ });
     await openSettings();
-    await pressButton('Reset all progress');
+    await pressButtons(['Reset all progress']);
     const buttonIndex = getSheetButtons().indexOf(screen.getByRole('button', { name: 'Yes, reset' }));
 
     await pressButton('Yes, reset');
