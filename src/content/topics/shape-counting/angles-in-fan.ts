@@ -74,7 +74,7 @@ export const anglesInFan = defineTemplate({
   },
   computeAnswer: ({ tally }) => countShapes(tally),
   buildQuestion: ({ tally }) => ({
-    text: 'Any two of these sun rays make one sharp angle, like a slice of pizza. How many sharp angles are there?',
+    text: 'Any two of these sun rays make one sharp angle, like a slice of pizza. How many sharp angles of all sizes are there?',
     picture: { shapes: buildQuestionFigure(tally), description: 'Rays spread out from the sun like a fan.' },
   }),
   buildHint: ({ tally }) => buildTallyHint(tally),

@@ -25,8 +25,8 @@ function buildLitStripes(rowIndex: number, syncWord: string): Shape[] {
 }
 
 const rigging = [
-  createRect({ id: 'mast', x: 84, y: -145, width: 7, height: 230, radius: 3, fill: '#B9814A' }),
-  createSprite({ id: 'flag', name: 'triangular-flag', x: 95, y: -272, size: 36 }),
+  createRect({ id: 'mast', x: 84, y: -159, width: 7, height: 258, radius: 3, fill: '#B9814A' }),
+  createRect({ id: 'flag', x: 102, y: -274, width: 30, height: 20, radius: 3, fill: TONES.red.bright }),
   ...translateShapes(sailTally.figure, SAIL_OFFSET),
 ];
 const hull = createPath({
@@ -35,7 +35,7 @@ const hull = createPath({
   fill: TONES.red.bright,
   stroke: TONES.red.main,
 });
-const cat = buildCharacter({ id: 'Cat', name: 'Cat', x: 12, y: -22, size: 60 });
+const cat = buildCharacter({ id: 'Cat', name: 'Cat', x: 6, y: -22, size: 60 });
 const pig = buildCharacter({ id: 'Pig', name: 'Pig', x: -62, size: 76 });
 const monkey = buildCharacter({ id: 'Monkey', name: 'Monkey', x: -134, size: 76 });
 const invertedMonkey: Shape = { ...monkey, y: -108, rotation: 180 };
@@ -50,7 +50,7 @@ const crewedBoat = [
 
 /** The bubble is offset to the left of Cat, so that it does not cover the sail. */
 function buildCatBubble(text: string): Shape {
-  return buildSpeechBubble({ speaker: { ...cat, x: -24, y: -32 }, text, maxWidth: 70 });
+  return buildSpeechBubble({ speaker: { ...cat, x: -8, y: -28 }, text, fontSize: 20, maxWidth: 70 });
 }
 
 export const story: NarratedSection = {

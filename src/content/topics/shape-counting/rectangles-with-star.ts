@@ -39,12 +39,12 @@ export const rectanglesWithStar = defineTemplate({
     const figure = [buildCellFigure(layout, cells)];
     return {
       starCell,
-      tally: createRegionTally({ noun: 'star rectangles', figure, overlay: [star], regions }),
+      tally: createRegionTally({ noun: 'star rectangles', figure, overlay: [star], marker: star, regions }),
     };
   },
   computeAnswer: ({ tally }) => countShapes(tally),
   buildQuestion: ({ starCell, tally }) => ({
-    text: 'Squares count as rectangles too. How many rectangles on this beach towel have the star inside?',
+    text: 'Look at this beach towel. Squares count as rectangles too. How many rectangles of all sizes have the star inside?',
     picture: {
       shapes: buildQuestionFigure(tally),
       description: `A grid with a star in row ${starCell.row + 1}, column ${starCell.column + 1}.`,

@@ -5,6 +5,7 @@ import type { Region } from '../../../diagrams/polygon-regions';
 import { arrangeRow } from '../../../diagrams/token-row';
 import { getItem } from '../../../domain/lists';
 import {
+  createGroup,
   fitShapes,
   getBounds,
   getCenter,
@@ -32,6 +33,8 @@ interface RegionTallyProps {
   /** At most 144 wide. */
   figure: Shape[];
   overlay?: Shape[];
+  /** Drawn on every region, so that congruent regions differ in the tally. */
+  marker?: Shape;
   regions: Region[];
   /** Defaults to the number of pieces. */
   getSize?: (region: Region) => number;
@@ -55,6 +58,7 @@ export function createRegionTally({
   noun,
   figure,
   overlay = [],
+  marker,
   regions,
   getSize = (region) => region.pieces.length,
   describeSize = (size) => `made of ${formatCount(size, 'piece')}`,
@@ -67,9 +71,11 @@ export function createRegionTally({
   ]);
   const groups = Object.entries(groupBy(sortedRegions, getSize)).map(([size, members], rowIndex) => {
     const tone = getItem(ROW_TONES, rowIndex);
-    const shapes = members.map((region, index) =>
-      buildLitRegion({ id: `${noun}-${size}-${index}`, region, tone }),
-    );
+    const shapes = members.map((region, index) => {
+      const id = `${noun}-${size}-${index}`;
+      const litRegion = buildLitRegion({ id, region, tone });
+      return marker ? createGroup({ id, children: [litRegion, marker], entrance: 'fade' }) : litRegion;
+    });
     return {
       name: `${noun} ${describeSize(Number(size))}`,
       tone,

@@ -76,7 +76,7 @@ export const segmentsOnLine = defineTemplate({
   }),
   computeAnswer: ({ tally }) => countShapes(tally),
   buildQuestion: ({ tally }) => ({
-    text: 'A segment joins any two dots, like AB or AC. How many different segments are on this line?',
+    text: 'A segment joins any two dots, like AB or AC. BA is the same as AB. How many different segments are on this line?',
     picture: {
       shapes: [...tally.figure, ...tally.overlay],
       description: 'A straight line with lettered dots on it.',
@@ -84,5 +84,8 @@ export const segmentsOnLine = defineTemplate({
   }),
   buildHint: ({ tally }) => buildTallyHint(tally),
   buildExplanation: ({ tally }) => buildTallyExplanation(tally),
-  listMistakes: ({ tally }) => listTallyMistakes(tally),
+  listMistakes: ({ tally }) => [
+    ...listTallyMistakes(tally),
+    { answer: 2 * countShapes(tally), feedback: 'That counts each segment two times, once from each end.' },
+  ],
 });

@@ -26,7 +26,7 @@ export const trianglesInSail = defineTemplate({
   satisfiesConstraint: ({ stripeCount, crossbarCount }) => stripeCount + crossbarCount <= 5,
   computeAnswer: ({ countPerBase, crossbarCount }) => countPerBase * (crossbarCount + 1),
   buildQuestion: (sail) => ({
-    text: 'This sail hides short triangles and tall triangles. How many triangles of all sizes are there?',
+    text: 'Triangles of different heights hide in this sail. How many triangles of all sizes are there?',
     picture: {
       shapes: buildQuestionFigure(createSailTally(sail)),
       description:
