@@ -67,7 +67,7 @@ const idea: NarratedSection = {
       shapes: [...countedDogFish, ...gap],
     },
     {
-      text: `Or take the start from the end: ${difference.expression} = ${markGreen(4)}.`,
+      text: `Or take the start number away from the end number: ${difference.expression} = ${markGreen(4)}.`,
       shapes: appendEquation([...countedDogFish, ...gap], difference),
     },
   ],
@@ -129,7 +129,7 @@ const recap: NarratedSection = {
       shapes: buildStrips(STRIPS, '15 cm'),
     },
     {
-      text: 'To go round a staircase, slide its edges out into a rectangle.',
+      text: 'To measure round a staircase, slide its edges out into a rectangle.',
       frames: [buildStaircase(STAIRCASE, 'none')],
       shapes: buildStaircase(STAIRCASE, 'all'),
     },
@@ -140,7 +140,7 @@ export const lesson: LessonScript = [
   story,
   idea,
   mistake,
-  buildExample(rulerOffset, { start: 3, length: 8 }),
+  buildExample(rulerOffset, { start: 3, length: 5 }),
   buildExample(gluedStrips, STRIPS),
   buildExample(staircasePerimeter, STAIRCASE),
   recap,

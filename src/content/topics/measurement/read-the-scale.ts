@@ -17,7 +17,7 @@ const SCALES = [
   { instrument: 'jug', valuePerInterval: 100, labelPeriod: 5 },
 ] as const;
 const WORDING = {
-  jug: { text: 'Bear pours juice into a jug. How many millilitres of juice are in the jug?', unit: 'ml' },
+  jug: { text: 'Bear’s jug measures in millilitres. How many millilitres of juice are in it?', unit: 'ml' },
   thermometer: {
     text: 'Bear checks the thermometer outside. How many degrees does it show?',
     unit: 'degrees',

@@ -22,10 +22,10 @@ export interface Road {
   totalM: number;
 }
 
-/** Four landmarks above two overlapping distances. A sharedLabel highlights the overlap. */
+/** Four landmarks above two overlapping distances. sharedLabel is shown on the highlighted overlap. */
 export function buildRoad(
   { toTreeM, sharedM, blueM, pinkM, totalM }: Road,
-  sharedLabel?: string | number,
+  sharedLabel: string | number,
 ): Shape[] {
   const unitWidth = ROAD_WIDTH / totalM;
   const stops: { name: SpriteName; x: number }[] = [
@@ -46,21 +46,18 @@ export function buildRoad(
     },
   ];
   const walks = buildBarModel({ bars, maxValue: totalM, width: ROAD_WIDTH, rowPitch: 41 });
-  const shared = { x: (toTreeM + sharedM / 2) * unitWidth, y: ROAD_Y, syncWord: 'tree' };
-  const highlight =
-    sharedLabel === undefined
-      ? []
-      : [
-          createRect({
-            id: 'shared',
-            ...shared,
-            width: sharedM * unitWidth,
-            height: 22,
-            fill: TONES.green.bright,
-            entrance: 'grow-right',
-          }),
-          createLabel({ id: 'shared-label', ...shared, text: sharedLabel, fontSize: 17 }),
-        ];
+  const shared = { x: (toTreeM + sharedM / 2) * unitWidth, y: ROAD_Y };
+  const highlight = [
+    createRect({
+      id: 'shared',
+      ...shared,
+      width: sharedM * unitWidth,
+      height: 22,
+      fill: TONES.green.bright,
+      entrance: 'grow-right',
+    }),
+    createLabel({ id: 'shared-label', ...shared, text: sharedLabel, fontSize: 17 }),
+  ];
   return [
     createRect({
       id: 'road',

@@ -3,8 +3,17 @@ import { markBlue, markGreen, markPink, markTone, type Shape, type Step } from '
 import { defineTemplate } from '../../define-template';
 import { buildRoad, type Road } from './road';
 
+function emphasizeOverlap(shapes: Shape[], syncWord: string): Shape[] {
+  return shapes.map((shape): Shape =>
+    shape.id === 'shared' ? { ...shape, emphasis: 'pulse', syncWord } : shape,
+  );
+}
+
 function buildOverlapStep(road: Road): Step {
-  return { text: 'Both bars cover the part from the tree to the tent.', shapes: buildRoad(road, '?') };
+  return {
+    text: 'Both bars cover the part from the tree to the tent.',
+    shapes: emphasizeOverlap(buildRoad(road, '?'), 'tree'),
+  };
 }
 
 export const sharedRoad = defineTemplate({
@@ -32,7 +41,7 @@ export const sharedRoad = defineTemplate({
   buildQuestion: (road) => ({
     text: `The whole path is ${markTone('purple', road.totalM)} m long. From hut to tent is ${markBlue(road.blueM)} m. From tree to boat is ${markPink(road.pinkM)} m. How many metres is it from the tree to the tent?`,
     picture: {
-      shapes: buildRoad(road),
+      shapes: buildRoad(road, '?'),
       description: 'A hut, a tree, a tent and a boat stand along a path, in that order.',
     },
   }),
@@ -61,9 +70,7 @@ export const sharedRoad = defineTemplate({
       { text: `Together the bars make ${sumExpression} = ${sumM} m.`, shapes: sumShapes },
       {
         text: 'That is the whole path, with the green part counted one extra time.',
-        shapes: sumShapes.map((shape): Shape =>
-          shape.id === 'shared' ? { ...shape, emphasis: 'pulse', syncWord: 'green' } : shape,
-        ),
+        shapes: emphasizeOverlap(sumShapes, 'green'),
       },
       {
         text: `So from the tree to the tent is ${expression} = ${markGreen(sharedM)} m.`,

@@ -7,11 +7,11 @@ import { buildStaircase, type Staircase } from './staircase';
 function buildOpeningSteps(staircase: Staircase): Step[] {
   return [
     {
-      text: 'We do not know the small edges. But sliding an edge keeps its length.',
+      text: 'We do not know how long the small edges are. But sliding an edge keeps its length.',
       shapes: buildStaircase(staircase, 'none'),
     },
     {
-      text: `Slide the blue edges up. Together they match the bottom: ${markBlue(staircase.widthM)} m.`,
+      text: `Slide the small blue edges up. Together they match the bottom: ${markBlue(staircase.widthM)} m.`,
       shapes: buildStaircase(staircase, 'horizontal'),
     },
   ];
@@ -35,7 +35,7 @@ export const staircasePerimeter = defineTemplate({
   buildHint: (staircase) => [
     ...buildOpeningSteps(staircase),
     {
-      text: 'What shape do you get if the pink edges slide out too?',
+      text: 'What shape do you get if the small pink edges slide out too?',
       shapes: [
         ...buildStaircase(staircase, 'horizontal'),
         ...buildArrow({
@@ -55,7 +55,7 @@ export const staircasePerimeter = defineTemplate({
     return [
       ...buildOpeningSteps(staircase),
       {
-        text: `Slide the pink edges out. Together they match the tall side: ${markPink(heightM)} m.`,
+        text: `Slide the small pink edges out. Together they match the tall side: ${markPink(heightM)} m.`,
         shapes,
       },
       {

@@ -88,7 +88,7 @@ export const tilePerimeter = defineTemplate({
     );
     const horizontalEdges = buildOuterEdges(cells, 'horizontal');
     const verticalEdges = buildOuterEdges(cells, 'vertical');
-    const deck = buildPiece({ id: 'deck', cells, layout: LAYOUT, tone: 'yellow' });
+    const deck = buildPiece({ id: 'deck', cells, layout: LAYOUT, tone: 'green' });
     return {
       cells,
       deck,
