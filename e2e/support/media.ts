@@ -1,0 +1,21 @@
+import { expect, type Locator } from '@playwright/test';
+
+const MIN_PLAYED_SEC = 0.3;
+
+/** Returns the end of the last time range that was played. A seek does not extend it. */
+function readPlayedEndSec(player: Locator): Promise<number> {
+  return player.evaluate(({ played }: HTMLVideoElement) =>
+    played.length > 0 ? played.end(played.length - 1) : 0,
+  );
+}
+
+export async function expectPlayback(player: Locator): Promise<void> {
+  await expect.poll(() => readPlayedEndSec(player)).toBeGreaterThan(MIN_PLAYED_SEC);
+  await expect(player).toHaveJSProperty('muted', false);
+}
+
+export async function setPlaybackRate(player: Locator, playbackRate: number): Promise<void> {
+  await player.evaluate((video: HTMLVideoElement, rate) => {
+    video.playbackRate = rate;
+  }, playbackRate);
+}
