@@ -1,4 +1,4 @@
-import { buildBalance } from '../../../diagrams/balance';
+import { buildBalance, type Balance } from '../../../diagrams/balance';
 import { appendEquation } from '../../../diagrams/equation';
 import { markBlue, markGreen, markPink, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
@@ -12,6 +12,17 @@ function buildMatchingFruits(name: 'pear' | 'red-apple', count: number): { left:
   return {
     left: buildFruits(name, count, APPLE_SIZE, `left-${name}`),
     right: buildFruits(name, count, APPLE_SIZE, `right-${name}`),
+  };
+}
+
+/** Animates the fruits from buildMatchingFruits, whose ids start with their side. */
+function buildMatchingStep(balance: Balance): Step {
+  return {
+    text: 'Look for fruits that are on both sides.',
+    shapes: buildBalance(balance).map((shape): Shape =>
+      /^(left|right)-/.test(shape.id) ? { ...shape, emphasis: 'hop' } : shape,
+    ),
+    frames: [buildBalance(balance)],
   };
 }
 
@@ -51,14 +62,14 @@ export const cancelFruits = defineTemplate({
   satisfiesConstraint: ({ pearCount, leftAppleCount }) => pearCount + leftAppleCount <= 3,
   computeAnswer: ({ applesPerPineapple }) => applesPerPineapple,
   buildQuestion: ({ pearCount, leftAppleCount, rightAppleCount, balance }) => ({
-    text: 'The scale is level. Fruits of one kind weigh the same. How many apples weigh as much as the pineapple?',
+    text: 'The scale is level. Fruits of the same kind weigh the same. How many apples weigh as much as the pineapple?',
     picture: {
       shapes: buildBalance(balance),
       description: `A pineapple, ${formatCount(leftAppleCount, 'apple')} and ${formatCount(pearCount, 'pear')} balance ${rightAppleCount} apples and ${formatCount(pearCount, 'pear')}.`,
     },
   }),
   buildHint: ({ pearCount, pears, withoutPears, balance }) => [
-    { text: 'Look for fruits that are on both sides.', shapes: buildBalance(balance) },
+    buildMatchingStep(balance),
     {
       text: `Lift ${formatCount(pearCount, 'pear')} off both sides. What else can come off both sides?`,
       ...buildRemoval(withoutPears, pears),
@@ -69,7 +80,7 @@ export const cancelFruits = defineTemplate({
     const appleRemoval = buildRemoval(model.solved, model.apples);
     const expression = `${markBlue(rightAppleCount)} − ${markPink(leftAppleCount)}`;
     return [
-      { text: 'Look for fruits that are on both sides.', shapes: buildBalance(model.balance) },
+      buildMatchingStep(model.balance),
       {
         text: `Lift ${formatCount(pearCount, 'pear')} off both sides. The scale is level again.`,
         ...buildRemoval(model.withoutPears, model.pears),

@@ -76,7 +76,7 @@ export const story: NarratedSection = {
   kind: 'story',
   steps: [
     {
-      text: 'It is market day in town! Rabbit wants strawberries for her pineapple.',
+      text: 'It is market day in town! Rabbit wants to swap her pineapple for strawberries.',
       shapes: [
         booth,
         monkey,
@@ -117,7 +117,7 @@ export const ending: NarratedSection = {
   kind: 'story',
   steps: [
     {
-      text: 'Monkey drops on one more strawberry. Now there are 6, and the scale is level!',
+      text: 'Monkey adds one more strawberry. Now there are 6, and the scale is level!',
       frames: [[...scene, ...unfairStall]],
       shapes: [
         ...scene,

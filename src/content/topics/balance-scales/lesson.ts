@@ -96,7 +96,7 @@ const recap: NarratedSection = {
   kind: 'recap',
   steps: [
     {
-      text: 'Remember, a level scale weighs the same on both sides.',
+      text: 'Remember, when a scale is level, both sides weigh the same.',
       shapes: appendNote(withApples, { text: 'Level means equal' }),
     },
     {
@@ -118,7 +118,7 @@ export const lesson: LessonScript = [
   mistake,
   buildExample(missingWeight, { firstKg: 5, secondKg: 2, extraKg: 3 }),
   buildExample(cancelFruits, { pearCount: 1, leftAppleCount: 2, applesPerPineapple: 5 }),
-  buildExample(mixedPan, { extraBerryCount: 4, berriesPerPear: 3, pearCount: 1 }),
+  buildExample(mixedPan, { extraBerryCount: 3, berriesPerPear: 3, pearCount: 1 }),
   recap,
   ending,
 ];

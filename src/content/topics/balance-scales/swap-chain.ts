@@ -4,12 +4,27 @@ import { markBlue, markGreen, markPink, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
 import { buildFruits, unknownCard } from './pan-items';
-import { buildPears, buildPearSwaps, buildSwapScene, SMALL_FRUIT_SIZE, type SwapScene } from './swap-scene';
+import {
+  buildPears,
+  buildPearSwaps,
+  buildSwapScene,
+  PEAR_SIZE,
+  SMALL_FRUIT_SIZE,
+  type SwapScene,
+} from './swap-scene';
 
-function buildPearStep(model: { scene: SwapScene; pineappleCount: number; pearCount: number }): Step {
+interface PineappleSwap {
+  scene: SwapScene;
+  pineappleCount: number;
+  pearsPerPineapple: number;
+  pearCount: number;
+}
+
+function buildPearStep({ scene, pineappleCount, pearsPerPineapple, pearCount }: PineappleSwap): Step {
+  const calculation = pineappleCount > 1 ? `${pineappleCount} × ${pearsPerPineapple} = ` : '';
   return {
-    text: `Use the first scale. We can balance ${formatCount(model.pineappleCount, 'pineapple')} with ${markBlue(model.pearCount)} pears.`,
-    shapes: buildSwapScene(model.scene, buildPears(model.pearCount), 'pineapple'),
+    text: `Use the first scale. We can balance ${formatCount(pineappleCount, 'pineapple')} with ${calculation}${markBlue(pearCount)} pears.`,
+    shapes: buildSwapScene(scene, buildPears(pearCount), 'pineapple'),
   };
 }
 
@@ -28,7 +43,7 @@ export const swapChain = defineTemplate({
       pineappleLoad: buildFruits(
         'pear',
         pearsPerPineapple,
-        pearsPerPineapple > 2 ? SMALL_FRUIT_SIZE : 32,
+        pearsPerPineapple > 2 ? SMALL_FRUIT_SIZE : PEAR_SIZE,
         'clue-pear',
       ),
       berriesPerPear,

@@ -13,9 +13,10 @@ import {
 import { buildFruits } from './pan-items';
 
 export const SMALL_FRUIT_SIZE = 23;
+export const PEAR_SIZE = 27;
 const CLUE_WIDTH = 148;
 const CLUE_X = 82;
-const MAIN_Y = 101;
+const MAIN_Y = 102;
 
 /** Two small balances that give the exchange rates, above a large one that is being solved. */
 export interface SwapScene {
@@ -27,7 +28,9 @@ export interface SwapScene {
 }
 
 export function buildPears(count: number, id = 'pear'): Shape[] {
-  return applyMotion(buildFruits('pear', count, count > 3 ? SMALL_FRUIT_SIZE : 27, id), { entrance: 'drop' });
+  return applyMotion(buildFruits('pear', count, count > 3 ? SMALL_FRUIT_SIZE : PEAR_SIZE, id), {
+    entrance: 'drop',
+  });
 }
 
 export function buildBerries(count: number, id: string): Shape[] {
@@ -56,7 +59,7 @@ export function buildSwapScene(scene: SwapScene, right: Shape[], activeClue?: 'p
   };
   const pearClue = {
     id: 'pear-clue',
-    left: buildFruits('pear', 1, 32, 'single-pear'),
+    left: buildFruits('pear', 1, PEAR_SIZE, 'single-pear'),
     right: buildBerries(scene.berriesPerPear, 'clue-berry'),
   };
   return [
@@ -72,7 +75,8 @@ export function buildBerryGroup(count: number, id: string, tone: Tone): Shape[] 
     id: 'background',
     width: SMALL_FRUIT_SIZE,
     height: SMALL_FRUIT_SIZE - 2,
-    fill: TONES[tone].tint,
+    fill: TONES[tone].bright,
+    opacity: 0.55,
   });
   return buildBerries(count, id).map((berry) =>
     createGroup({ id: berry.id, children: [background, berry], entrance: 'drop' }),

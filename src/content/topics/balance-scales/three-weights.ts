@@ -95,6 +95,9 @@ export const threeWeights = defineTemplate({
     const distinctSelections = uniqBy(selections, ({ totalKg }) => totalKg);
     return { mediumKg, largeKg, weights: items.map(({ shape }) => shape), selections, distinctSelections };
   },
+  // Limits the puzzles without a repeated total, because they all have the answer 7.
+  satisfiesConstraint: ({ largeKg, selections, distinctSelections }) =>
+    distinctSelections.length < selections.length || largeKg <= 6,
   computeAnswer: ({ distinctSelections }) => distinctSelections.length,
   buildQuestion: ({ smallKg, mediumKg, largeKg, weights }) => ({
     text: `Tiger has three weights: ${smallKg} kg, ${mediumKg} kg and ${largeKg} kg. He puts one, two or all three on the same pan. How many different totals can he make?`,
@@ -137,8 +140,11 @@ export const threeWeights = defineTemplate({
       },
     ];
   },
-  listMistakes: ({ weights, selections, distinctSelections }) => [
-    { answer: weights.length, feedback: 'That uses only one weight at a time. Weights can go together too.' },
+  listMistakes: ({ selections, distinctSelections }) => [
+    {
+      answer: distinctSelections.filter(({ weights }) => weights.length === 1).length,
+      feedback: 'That uses only one weight at a time. Weights can go together too.',
+    },
     { answer: selections.length, feedback: 'That counts every way to pick. Some ways make the same total.' },
     {
       answer: distinctSelections.length - 1,
