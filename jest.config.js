@@ -41,7 +41,9 @@ module.exports = {
       testEnvironment: 'node',
       roots: ['<rootDir>/src', '<rootDir>/tools', '<rootDir>/plugins'],
       testMatch: ['**/*.test.ts'],
-      transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+      transform: { '\\.(m?js|tsx?)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      // Jest's sandbox makes each access to a global slow, and the content suite calls Math often.
+      sandboxInjectedGlobals: ['Math'],
       transformIgnorePatterns: ['/node_modules/(?!d3-)'],
     },
     createPlatformProject('ios'),
