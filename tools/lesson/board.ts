@@ -1,3 +1,4 @@
+import { bindEquations } from '../../src/components/bind-equations';
 import type { LessonSection } from '../../src/content/lesson-script';
 import {
   createGroup,
@@ -75,7 +76,7 @@ function buildQuestionLabel(text: string): Shape {
 }
 
 export function buildHeader(header: BoardHeader): Shape[] {
-  const question = header.questionText ? [buildQuestionLabel(header.questionText)] : [];
+  const question = header.questionText ? [buildQuestionLabel(bindEquations(header.questionText))] : [];
   return stackVertically([[buildHeading(header)], question], 9);
 }
 
