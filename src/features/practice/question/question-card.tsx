@@ -1,57 +1,38 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
-import { MediaFailure } from '../../../components/media-failure';
-import { RichText } from '../../../components/rich-text';
+import { IconButton } from '../../../components/icon-button';
 import { SPACING } from '../../../components/theme';
-import type { PreparedQuestion } from '../../../domain/prepare-question';
-import { listSpokenTexts } from '../../../domain/question-speech';
-import { useAppSelector } from '../../../store/hooks';
-import { selectAutoReadOn } from '../../../store/selectors/profile';
-import { ClueList } from '../clue-list';
 import { ReadButton } from '../read-button';
 import { ScrollArea } from '../scroll-area';
-import { getFontStyle } from '../text-metrics';
-import { useInitialSpeech } from '../use-initial-speech';
 import { useViewport } from '../use-viewport';
 import { PictureArea } from './picture-area';
-import type { QuestionLayout } from './question-layout';
+import { QuestionText, type QuestionTextProps } from './question-text';
 
-interface QuestionCardProps {
-  question: PreparedQuestion;
-  layout: QuestionLayout;
+interface QuestionCardProps extends QuestionTextProps {
+  onDraw: () => void;
 }
 
-export function QuestionCard({ question, layout }: QuestionCardProps): ReactElement {
+export function QuestionCard({ onDraw, ...textProps }: QuestionCardProps): ReactElement {
+  const { question, speech, spokenTexts } = textProps;
   const { isShort } = useViewport();
-  const autoReadOn = useAppSelector(selectAutoReadOn);
-  const spokenTexts = listSpokenTexts(question, question.choices ?? []);
-  const speech = useInitialSpeech(question.template, autoReadOn ? spokenTexts : []);
-  const { fontSize, clueFontSize, cardPadding } = layout;
-  const tools = <ReadButton speech={speech} texts={spokenTexts} isIconOnly={isShort} />;
+  const drawProps = { label: 'Draw', icon: 'pencil-simple-fill', variant: 'tint', onPress: onDraw } as const;
+  const tools = (
+    <View style={isShort ? styles.toolColumn : styles.toolRow}>
+      <ReadButton speech={speech} texts={spokenTexts} isIconOnly={isShort} />
+      {isShort ? <IconButton {...drawProps} /> : <Button {...drawProps} size="small" />}
+    </View>
+  );
 
   return (
     <Card style={styles.card}>
-      <ScrollArea contentStyle={[styles.content, { paddingTop: cardPadding }]}>
-        <View style={[styles.texts, { paddingHorizontal: cardPadding }]}>
-          <View style={styles.textRow}>
-            <RichText
-              role="heading"
-              variant="question"
-              text={question.text}
-              style={[styles.text, getFontStyle(fontSize)]}
-            />
-            {isShort && <View style={styles.toolColumn}>{tools}</View>}
-          </View>
-          <ClueList clues={question.clues} fontSize={clueFontSize} />
-          {speech.hasFailed && (
-            <MediaFailure layout="inline" onRetry={() => speech.speakTexts(spokenTexts)} />
-          )}
-        </View>
+      <ScrollArea contentStyle={styles.content}>
+        <QuestionText {...textProps} right={isShort && tools} />
         <PictureArea question={question} isSpeaking={speech.isSpeaking} />
       </ScrollArea>
-      {!isShort && <View style={styles.toolRow}>{tools}</View>}
+      {!isShort && tools}
     </Card>
   );
 }
@@ -59,9 +40,6 @@ export function QuestionCard({ question, layout }: QuestionCardProps): ReactElem
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 0, overflow: 'hidden' },
   content: { gap: 6, paddingBottom: SPACING.sm },
-  texts: { gap: SPACING.sm },
-  textRow: { flexDirection: 'row', gap: SPACING.xs },
-  text: { flex: 1 },
   toolColumn: { gap: SPACING.xs, marginTop: -SPACING.xs, marginRight: -SPACING.xs },
   toolRow: { flexDirection: 'row', justifyContent: 'space-between', padding: SPACING.md, paddingTop: 0 },
 });

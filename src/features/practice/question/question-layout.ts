@@ -10,7 +10,8 @@ import { CHOICE_GAP, getChoiceLayout } from './choice-layout';
 
 /** The header, and the padding below the input. */
 const FRAME_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.sm + SPACING.md;
-const READ_BUTTON_SPACE = MIN_TOUCH_SIZE + SPACING.sm;
+const TOOL_BUTTON_SPACE = MIN_TOUCH_SIZE + SPACING.sm;
+const TOOL_COLUMN_HEIGHT = 2 * MIN_TOUCH_SIZE;
 /** Padding and bullet beside a clue. */
 const CLUE_INSET = 44;
 /** The text shrinks before a picture goes below this scale. */
@@ -75,10 +76,13 @@ export function getMinPictureHeight(question: QuestionContent, viewport: Viewpor
 function estimateCardHeight(question: QuestionContent, viewport: Viewport, layout: QuestionLayout): number {
   const { isShort, fontScale } = viewport;
   const innerWidth = viewport.contentWidth - 2 * (layout.cardPadding + BORDER_WIDTH);
-  // The read button is beside the text on a short screen, and below the picture otherwise.
-  const textWidth = isShort ? innerWidth - READ_BUTTON_SPACE : innerWidth;
-  const toolbarHeight = isShort ? 0 : READ_BUTTON_SPACE;
-  const textHeight = estimateTextHeight(question.text, layout.fontSize * fontScale, textWidth);
+  // The read and draw buttons are beside the text on a short screen, and below the picture otherwise.
+  const textWidth = isShort ? innerWidth - TOOL_BUTTON_SPACE : innerWidth;
+  const toolbarHeight = isShort ? 0 : TOOL_BUTTON_SPACE;
+  const textHeight = Math.max(
+    estimateTextHeight(question.text, layout.fontSize * fontScale, textWidth),
+    isShort ? TOOL_COLUMN_HEIGHT : 0,
+  );
   const cluesHeight = sumBy(
     question.clues,
     (clue) => estimateTextHeight(clue, layout.clueFontSize * fontScale, innerWidth - CLUE_INSET) + SPACING.md,

@@ -1,13 +1,20 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { MotiView } from '../../../components/moti-view';
 import { SPACING } from '../../../components/theme';
 import { useAnnouncement } from '../../../components/use-announcement';
 import type { PreparedQuestion } from '../../../domain/prepare-question';
+import { listSpokenTexts } from '../../../domain/question-speech';
 import { stripMarks } from '../../../scene/rich-text';
-import { useAppDispatch } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectAutoReadOn } from '../../../store/selectors/profile';
 import { giveUpQuestion, submitAnswer } from '../../../store/thunks/practice';
+import { DoubleTapGuard } from '../../shell/double-tap-guard';
+import { buildAnnotatedPicture } from '../drawing/drawing-scene';
+import { DrawingView } from '../drawing/drawing-view';
+import { useDrawing } from '../drawing/use-drawing';
+import { useInitialSpeech } from '../use-initial-speech';
 import { useViewport } from '../use-viewport';
 import { ChoiceInput } from './choice-input';
 import { NumberInput } from './number-input';
@@ -29,7 +36,17 @@ export function QuestionView({
   onOpenHint,
 }: QuestionViewProps): ReactElement {
   const dispatch = useAppDispatch();
-  const layout = getQuestionLayout(question, useViewport());
+  const viewport = useViewport();
+  const autoReadOn = useAppSelector(selectAutoReadOn);
+  const spokenTexts = listSpokenTexts(question, question.choices ?? []);
+  const speech = useInitialSpeech(question.template, autoReadOn ? spokenTexts : []);
+  const drawing = useDrawing();
+  const [isDrawing, setIsDrawing] = useState(false);
+  const displayedQuestion = isDrawing
+    ? question
+    : { ...question, picture: buildAnnotatedPicture(question, drawing.strokes) };
+  const layout = getQuestionLayout(displayedQuestion, viewport);
+  const textProps = { question: displayedQuestion, layout, speech, spokenTexts };
   const help = { hintUsed, onOpenHint, onGiveUp: () => dispatch(giveUpQuestion()) };
   useAnnouncement(`${positionLabel}. ${stripMarks(question.text)}`);
 
@@ -39,28 +56,37 @@ export function QuestionView({
 
   return (
     <>
-      <MotiView
-        from={{ opacity: 0.3, translateX: SPACING.lg }}
-        animate={{ opacity: 1, translateX: 0 }}
-        transition={{ type: 'timing', duration: 200 }}
-        style={styles.card}
-      >
-        <QuestionCard question={question} layout={layout} />
-      </MotiView>
-      {question.choices ? (
-        <ChoiceInput
-          choices={question.choices}
-          controlHeight={layout.controlHeight}
-          help={help}
-          onSubmit={submitInput}
-        />
+      {isDrawing ? (
+        <DrawingView {...textProps} drawing={drawing} onClose={() => setIsDrawing(false)} />
       ) : (
-        <NumberInput layout={layout} help={help} onSubmit={submitInput} />
+        <MotiView
+          from={{ opacity: 0.3, translateX: SPACING.lg }}
+          animate={{ opacity: 1, translateX: 0 }}
+          transition={{ type: 'timing', duration: 200 }}
+          style={styles.card}
+        >
+          <QuestionCard {...textProps} onDraw={() => setIsDrawing(true)} />
+        </MotiView>
       )}
+      {/* Stays mounted while hidden, which keeps the typed digits or the selected choice. */}
+      <View style={isDrawing && styles.hidden}>
+        {question.choices ? (
+          <ChoiceInput
+            choices={question.choices}
+            controlHeight={layout.controlHeight}
+            help={help}
+            onSubmit={submitInput}
+          />
+        ) : (
+          <NumberInput layout={layout} help={help} onSubmit={submitInput} />
+        )}
+      </View>
+      <DoubleTapGuard viewKey={String(isDrawing)} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flex: 1 },
+  hidden: { display: 'none' },
 });

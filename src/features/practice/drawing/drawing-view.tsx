@@ -1,0 +1,76 @@
+import { usePreventRemove } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../components/card';
+import { COLORS } from '../../../components/theme';
+import { useAnnouncement } from '../../../components/use-announcement';
+import { QuestionText, type QuestionTextProps } from '../question/question-text';
+import { ReadButton } from '../read-button';
+import { ScrollArea } from '../scroll-area';
+import { useViewport } from '../use-viewport';
+import { DrawingCanvas } from './drawing-canvas';
+import { getDrawingLayout, getMinCanvasHeight, type CanvasSize } from './drawing-layout';
+import { buildBackground, describeStrokes } from './drawing-scene';
+import { DrawingToolbar } from './drawing-toolbar';
+import { TextChoices } from './text-choices';
+import type { DrawingState } from './use-drawing';
+
+interface DrawingViewProps extends QuestionTextProps {
+  drawing: DrawingState;
+  onClose: () => void;
+}
+
+/** Replaces the question card and the input. The canvas has no scrollable ancestor; only the text scrolls. */
+export function DrawingView({ drawing, onClose, ...textProps }: DrawingViewProps): ReactElement {
+  const { question, layout, speech, spokenTexts } = textProps;
+  const viewport = useViewport();
+  const background = useMemo(() => buildBackground(question), [question]);
+  const [canvasSize, setCanvasSize] = useState<CanvasSize | null>(null);
+  const { maxWidth, maxScale } = viewport.pictureLimits;
+  const drawingLayout = useMemo(
+    () => canvasSize && getDrawingLayout(background, canvasSize, { maxWidth, maxScale }),
+    [background, canvasSize, maxWidth, maxScale],
+  );
+  useAnnouncement(describeStrokes(drawing.strokes));
+
+  // Android Back closes this view and not the set.
+  usePreventRemove(true, ({ data, repeat }) => {
+    onClose();
+    if (data.action.type !== 'GO_BACK') repeat();
+  });
+
+  return (
+    <>
+      <Card onAccessibilityEscape={onClose} style={styles.card}>
+        <ScrollArea style={styles.textArea} contentStyle={null}>
+          <QuestionText {...textProps}>
+            <TextChoices choices={question.choices} fontSize={layout.clueFontSize} />
+          </QuestionText>
+        </ScrollArea>
+        <View
+          role="group"
+          aria-label="Drawing area"
+          style={[styles.canvas, { minHeight: getMinCanvasHeight(background, viewport) }]}
+          onLayout={(event) => setCanvasSize(event.nativeEvent.layout)}
+        >
+          {drawingLayout && (
+            <DrawingCanvas background={background} layout={drawingLayout} drawing={drawing} />
+          )}
+        </View>
+      </Card>
+      <DrawingToolbar
+        drawing={drawing}
+        height={layout.controlHeight}
+        readButton={<ReadButton speech={speech} texts={spokenTexts} isIconOnly />}
+        onDone={onClose}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, padding: 0, overflow: 'hidden', borderColor: COLORS.primary },
+  textArea: { flexShrink: 1 },
+  canvas: { flexGrow: 1 },
+});
