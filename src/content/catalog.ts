@@ -1,5 +1,5 @@
 import contentFile from '../../assets/content.json';
-import type { Catalog, Certificate, Lesson, Topic, Unit } from './content-schema';
+import type { Catalog, Certificate, Lesson, TemplateRecord, Topic, Unit } from './content-schema';
 import { parseCatalog } from './parse-catalog';
 
 export const catalog: Catalog = parseCatalog(contentFile);
@@ -14,6 +14,10 @@ export function findTopic(topicId: string): Topic | undefined {
 
 export function findLesson(lessonId: string): Lesson | undefined {
   return catalog.lessons.find((lesson) => lesson.id === lessonId);
+}
+
+export function findTemplateRecord(templateId: string): TemplateRecord | undefined {
+  return catalog.templates.find((template) => template.id === templateId);
 }
 
 export function findCertificate(certificateId: string): Certificate | undefined {

@@ -21,6 +21,10 @@ export const topicSchema = z.object({
   subject: z.string(),
   /** One line for the child. */
   tagline: z.string(),
+  /** One sentence for parents that states the method. */
+  idea: z.string().min(1),
+  /** One sentence for parents that states the most common error. */
+  classicMistake: z.string().min(1),
   /** Background colour of the tile picture. */
   tone: z.enum(Object.keys(TONES) as Tone[]),
   lessonId: idSchema,

@@ -2,6 +2,7 @@ import { combineReducers, type ThunkAction, type UnknownAction } from '@reduxjs/
 
 import { getExchangeStatus } from '../domain/exchange';
 import { attemptRecorded, certificateClaimed, progressReset } from './events';
+import type { AttemptLog } from './persistence/attempt-log';
 import { claimsReducer } from './slices/claims';
 import { historyReducer } from './slices/history';
 import { lessonProgressSlice } from './slices/lesson-progress';
@@ -19,7 +20,8 @@ const combinedReducer = combineReducers({
 });
 
 export type RootState = ReturnType<typeof combinedReducer>;
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, undefined, UnknownAction>;
+export type ThunkExtra = Pick<AttemptLog, 'readAttempts'>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
 
 /** Checks the preconditions that span slices, so that an action applies to all of them or to none. */
 function isActionAllowed(state: RootState, action: UnknownAction): boolean {

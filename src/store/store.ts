@@ -5,9 +5,9 @@ import { createAttemptLog } from './persistence/attempt-log';
 import { loadState } from './persistence/load-state';
 import { createPersistenceMiddleware, repairRequested } from './persistence/middleware';
 import { STATE_INSTANCE_ID } from './persistence/storage-keys';
-import { rootReducer, type RootState } from './root-reducer';
+import { rootReducer, type RootState, type ThunkExtra } from './root-reducer';
 
-export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 /** Loads the stored state synchronously, and saves every later change. */
@@ -17,14 +17,17 @@ export function createAppStore({ openStorage }: Pick<Services, 'openStorage'>): 
     attemptLog: createAttemptLog(openStorage),
   };
   const { state, pending, isReadOnly } = loadState(database);
+  const extraArgument: ThunkExtra = database.attemptLog;
   const store = configureStore({
     reducer: rootReducer,
     preloadedState: state,
     middleware: (getDefaultMiddleware) =>
       // Both development checks traverse the whole state on each action, which delays input.
-      getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }).concat(
-        isReadOnly ? [] : [createPersistenceMiddleware(database)],
-      ),
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(isReadOnly ? [] : [createPersistenceMiddleware(database)]),
   });
   if (pending) store.dispatch(repairRequested(pending));
   return store;

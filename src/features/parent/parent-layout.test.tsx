@@ -19,6 +19,7 @@ describe('ParentLayout', () => {
   it.each([
     { url: '/parent', heading: 'Statistics' },
     { url: '/parent/settings', heading: 'Settings' },
+    { url: '/parent/topic/queue-positions', heading: 'The idea' },
   ])('renders the gate instead of $heading at $url', async ({ url, heading }) => {
     await renderApp(url);
 

@@ -24,6 +24,8 @@ export function ParentLayout(): ReactElement {
     <NicknameDraftContext value={{ draft, setDraft }}>
       <Stack screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="index" />
+        <Stack.Screen name="topic/[topicId]" dangerouslySingular />
+        <Stack.Screen name="attempt/[attemptIndex]" dangerouslySingular />
         <Stack.Screen name="settings" dangerouslySingular />
       </Stack>
     </NicknameDraftContext>

@@ -7,6 +7,7 @@ import type { Unit } from '../../../content/content-schema';
 import type { Totals } from '../../../store/selectors/statistics';
 import { AccuracyHeading } from './accuracy-heading';
 import { DailyChart } from './daily-chart';
+import { NoPracticeCard } from './no-practice-card';
 import { TotalsGrid } from './totals-grid';
 import { UnitAccuracyChart } from './unit-accuracy-chart';
 import { WeakestTopics } from './weakest-topics';
@@ -32,8 +33,14 @@ export function StatisticsList({ totals }: { totals: Totals }): ReactElement {
       ListHeaderComponent={
         <View style={styles.summary}>
           <TotalsGrid totals={totals} />
-          <DailyChart />
-          <WeakestTopics />
+          {totals.attemptCount === 0 ? (
+            <NoPracticeCard />
+          ) : (
+            <>
+              <DailyChart />
+              <WeakestTopics />
+            </>
+          )}
           <AccuracyHeading />
         </View>
       }

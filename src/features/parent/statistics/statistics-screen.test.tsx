@@ -1,8 +1,9 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
 import { range } from 'es-toolkit';
 
 import { createAttempt } from '../../../../test/fixtures/records';
+import { listRowLabels } from '../../../../test/list-row-labels';
 import { openStatistics } from '../../../../test/parent-gate';
 import { createProgressState } from '../../../../test/progress-state';
 import { createTestStore } from '../../../../test/render-app';
@@ -34,11 +35,6 @@ function openWithAttempts(...batches: AttemptBatch[]) {
     }
   }
   return openStatistics({ store });
-}
-
-function listRowLabels(listLabel: string) {
-  const rows = within(screen.getByLabelText(listLabel)).getAllByRole('listitem');
-  return rows.map((row) => row.props['aria-label']);
 }
 
 describe('StatisticsScreen', () => {
@@ -79,7 +75,7 @@ describe('StatisticsScreen', () => {
       { topicId: 'sums', correctCount: 3, attemptCount: 4 },
     );
 
-    expect(listRowLabels('Accuracy by topic in Unit')).toEqual([
+    expect(listRowLabels('Accuracy by topic in Unit', 'button')).toEqual([
       'Topic sums, sums: 75%, 3 of 4 right',
       'Topic words, words: not practised',
       'Topic pictures, pictures: 0%, 0 of 2 right',
@@ -89,7 +85,7 @@ describe('StatisticsScreen', () => {
   it('shows "—" for a topic without attempts', async () => {
     await openWithAttempts({ topicId: 'sums', correctCount: 1, attemptCount: 1 });
 
-    expect(screen.getByRole('listitem', { name: /^Topic words/ })).toHaveTextContent(/—/);
+    expect(screen.getByRole('button', { name: /^Topic words/ })).toHaveTextContent(/—/);
   });
 
   it('describes the count of each day in the line chart', async () => {
@@ -111,7 +107,7 @@ describe('StatisticsScreen', () => {
       { topicId: 'pictures', correctCount: 4, attemptCount: 5 },
     );
 
-    expect(listRowLabels('Weakest topics')).toEqual([
+    expect(listRowLabels('Weakest topics', 'button')).toEqual([
       'Topic words, words: 20%, 1 of 5 right',
       'Topic sums, sums: 60%, 3 of 5 right',
     ]);

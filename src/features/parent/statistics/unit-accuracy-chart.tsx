@@ -8,6 +8,7 @@ import type { Unit } from '../../../content/content-schema';
 import { TONES } from '../../../scene/palette';
 import { useAppSelector } from '../../../store/hooks';
 import { selectTopicAccuracies, type TopicAccuracy } from '../../../store/selectors/statistics';
+import { LinkRow } from '../link-row';
 import { RowText } from '../row-text';
 import { SectionCard } from '../section-card';
 import { describeTopicAccuracy, formatPercent, getAccuracyTone } from './accuracy-display';
@@ -30,22 +31,23 @@ function TopicRow({ entry }: { entry: TopicAccuracy }): ReactElement {
   const { topic, accuracyPercent, correctCount, attemptCount } = entry;
   const hasAttempts = accuracyPercent !== null;
   return (
-    <View accessible role="listitem" aria-label={describeTopicAccuracy(entry)} style={styles.row}>
-      <View style={styles.labels}>
-        <RowText title={topic.title} description={topic.subject} />
-        <View>
-          <Text variant="label" align="right" color={hasAttempts ? COLORS.text : COLORS.textSecondary}>
-            {formatPercent(entry)}
+    <LinkRow
+      href={`/parent/topic/${topic.id}`}
+      label={describeTopicAccuracy(entry)}
+      footer={hasAttempts && <Bar percent={accuracyPercent} color={TONES[getAccuracyTone(entry)].bright} />}
+    >
+      <RowText title={topic.title} description={topic.subject} />
+      <View>
+        <Text variant="label" align="right" color={hasAttempts ? COLORS.text : COLORS.textSecondary}>
+          {formatPercent(entry)}
+        </Text>
+        {hasAttempts && (
+          <Text variant="caption" align="right" color={COLORS.textSecondary} maxFontSizeMultiplier={1.1}>
+            {`${correctCount} of ${attemptCount}`}
           </Text>
-          {hasAttempts && (
-            <Text variant="caption" align="right" color={COLORS.textSecondary} maxFontSizeMultiplier={1.1}>
-              {`${correctCount}/${attemptCount}`}
-            </Text>
-          )}
-        </View>
+        )}
       </View>
-      {hasAttempts && <Bar percent={accuracyPercent} color={TONES[getAccuracyTone(entry)].bright} />}
-    </View>
+    </LinkRow>
   );
 }
 
@@ -67,6 +69,4 @@ export function UnitAccuracyChart({ unit }: { unit: Unit }): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.lg, paddingTop: SPACING.md, borderTopWidth: 1, borderColor: COLORS.parentBorder },
-  row: { gap: SPACING.xs },
-  labels: { flexDirection: 'row', gap: SPACING.sm },
 });

@@ -12,9 +12,10 @@ import {
   selectWeakestTopics,
   type TopicAccuracy,
 } from '../../../store/selectors/statistics';
-import { IconBadge } from '../icon-badge';
+import { LinkRow } from '../link-row';
 import { RowText } from '../row-text';
 import { SectionCard } from '../section-card';
+import { StatusRow } from '../status-row';
 import { describeTopicAccuracy, formatScore, getAccuracyTone } from './accuracy-display';
 import { PercentBadge } from './percent-badge';
 
@@ -25,15 +26,17 @@ function WeakTopicRow({ entry }: { entry: TopicAccuracy }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const { topic } = entry;
   return (
-    <View accessible role="listitem" aria-label={describeTopicAccuracy(entry)} style={styles.row}>
+    <LinkRow href={`/parent/topic/${topic.id}`} label={describeTopicAccuracy(entry)}>
       {width / fontScale >= MIN_PICTURE_WINDOW_WIDTH && <TopicPicture topic={topic} style={styles.picture} />}
       <RowText title={topic.title} description={topic.subject}>
-        <Text variant="caption" color={TONES[getAccuracyTone(entry)].main}>
-          {formatScore(entry)}
-        </Text>
+        <View style={styles.score}>
+          <PercentBadge accuracy={entry} />
+          <Text variant="caption" color={TONES[getAccuracyTone(entry)].main}>
+            {formatScore(entry)}
+          </Text>
+        </View>
       </RowText>
-      <PercentBadge accuracy={entry} />
-    </View>
+    </LinkRow>
   );
 }
 
@@ -41,21 +44,19 @@ function EmptyReason(): ReactElement {
   const accuracies = useAppSelector(selectTopicAccuracies);
   const hasEnoughAttempts = accuracies.some((entry) => entry.attemptCount >= WEAK_TOPIC_MIN_ATTEMPT_COUNT);
   return hasEnoughAttempts ? (
-    <View style={styles.row}>
-      <IconBadge icon="check-circle-fill" tone="green" size={44} />
-      <RowText
-        title="No weak topics"
-        description={`Every topic with ${WEAK_TOPIC_MIN_ATTEMPT_COUNT} or more answers is at ${WEAK_TOPIC_ACCURACY_PERCENT}% or better.`}
-      />
-    </View>
+    <StatusRow
+      icon="check-circle-fill"
+      tone="green"
+      title="No weak topics"
+      description={`Every topic with ${WEAK_TOPIC_MIN_ATTEMPT_COUNT} or more answers is at ${WEAK_TOPIC_ACCURACY_PERCENT}% or better.`}
+    />
   ) : (
-    <View style={styles.row}>
-      <IconBadge icon="plant-fill" tone="purple" size={44} />
-      <RowText
-        title="Too early to tell"
-        description={`A topic needs ${WEAK_TOPIC_MIN_ATTEMPT_COUNT} answers before it can show here.`}
-      />
-    </View>
+    <StatusRow
+      icon="plant-fill"
+      tone="purple"
+      title="Too early to tell"
+      description={`A topic needs ${WEAK_TOPIC_MIN_ATTEMPT_COUNT} answers before it can show here.`}
+    />
   );
 }
 
@@ -81,6 +82,12 @@ export function WeakestTopics(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  picture: { width: 80, aspectRatio: 1.25 },
+  picture: { width: 88, aspectRatio: 1.2, marginRight: SPACING.xs },
+  score: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingTop: 2,
+  },
 });

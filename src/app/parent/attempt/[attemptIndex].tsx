@@ -1,0 +1,1 @@
+export { AttemptScreen as default } from '../../../features/parent/topic-detail/attempt-screen';

@@ -1,0 +1,1 @@
+export { TopicDetailScreen as default } from '../../../features/parent/topic-detail/topic-detail-screen';

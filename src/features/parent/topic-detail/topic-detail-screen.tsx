@@ -1,0 +1,43 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useDeferredValue, type ReactElement } from 'react';
+
+import { NotFoundScreen } from '../../../components/not-found-screen';
+import { Screen } from '../../../components/screen';
+import { COLORS } from '../../../components/theme';
+import { useNavigate } from '../../../components/use-navigate';
+import { findTopic } from '../../../content/catalog';
+import { ParentHeader } from '../parent-header';
+import { IdeaCard } from './idea-card';
+import { MissedQuestions } from './missed-questions';
+import { TemplateStates } from './template-states';
+import { TopicActions } from './topic-actions';
+import { TopicTotals } from './topic-totals';
+
+export function TopicDetailScreen(): ReactElement {
+  const { topicId } = useLocalSearchParams<{ topicId: string }>();
+  const navigate = useNavigate();
+  // MissedQuestions opens the attempt log, whose cost grows with the history, so it follows the first paint.
+  const isFirstRender = useDeferredValue(false, true);
+  const topic = findTopic(topicId);
+  if (!topic) return <NotFoundScreen />;
+
+  return (
+    <Screen
+      key={topic.id}
+      backgroundColor={COLORS.parentBackground}
+      header={
+        <ParentHeader
+          title={topic.title}
+          subtitle={topic.subject}
+          onBack={() => navigate.dismissTo('/parent')}
+        />
+      }
+      footer={<TopicActions topicId={topic.id} />}
+    >
+      <IdeaCard topic={topic} />
+      <TopicTotals topicId={topic.id} />
+      <TemplateStates topic={topic} />
+      {!isFirstRender && <MissedQuestions topicId={topic.id} />}
+    </Screen>
+  );
+}
