@@ -8,7 +8,7 @@ import type { AppState } from './app-state';
 const TOPIC_ROUTE = `/topic/${TOPIC.id}`;
 const FIRST_RUN = { profile: { createdAt: null } };
 const ALL_MASTERED = {
-  attempts: [...catalog.templates, ...catalog.templates].map(({ id }) => buildAttempt(id, true)),
+  attempts: [...catalog.templates, ...catalog.templates].map(({ id }) => buildAttempt(id, true, new Date())),
   lessons: catalog.lessons.map(({ id }) => ({ lessonId: id, watched: true })),
 };
 const PARTLY_MASTERED = {

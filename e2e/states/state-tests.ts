@@ -6,10 +6,13 @@ import { test } from '../support/fixtures';
 import { buildSet, type Seed } from '../support/seed';
 import { WIDEST_PROFILE, type AppState } from './app-state';
 import { CERTIFICATE_STATES } from './certificate-states';
+import { DRAWING_STATES } from './drawing-states';
 import { HOME_STATES } from './home-states';
 import { LESSON_STATES } from './lesson-states';
 import { PARENT_STATES } from './parent-states';
 import { PRACTICE_STATES } from './practice-states';
+import { REVIEW_AND_CHALLENGE_STATES } from './review-and-challenge-states';
+import { TOPIC_DETAIL_STATES } from './topic-detail-states';
 
 const MIN_NOTICE_DURATION_MS = 4000;
 
@@ -17,8 +20,11 @@ export const APP_STATES = [
   ...HOME_STATES,
   ...LESSON_STATES,
   ...PRACTICE_STATES,
+  ...DRAWING_STATES,
+  ...REVIEW_AND_CHALLENGE_STATES,
   ...CERTIFICATE_STATES,
   ...PARENT_STATES,
+  ...TOPIC_DETAIL_STATES,
 ];
 
 function buildSeed({ name, seed, matchesQuestion }: AppState): Seed {
