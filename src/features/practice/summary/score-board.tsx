@@ -15,9 +15,20 @@ import { useViewport } from '../use-viewport';
 
 const MARK_STAGGER_MS = 90;
 
-type TotalCardProps = PropsWithChildren<{ title: string; value: string; accessibleName: string }>;
+type TotalCardProps = PropsWithChildren<{
+  title: string;
+  value: string;
+  accessibleName: string;
+  hasTwoDigitScore: boolean;
+}>;
 
-function TotalCard({ title, value, accessibleName, children: icon }: TotalCardProps): ReactElement {
+function TotalCard({
+  title,
+  value,
+  accessibleName,
+  hasTwoDigitScore,
+  children: icon,
+}: TotalCardProps): ReactElement {
   const { isShort } = useViewport();
   return (
     <Card
@@ -31,7 +42,7 @@ function TotalCard({ title, value, accessibleName, children: icon }: TotalCardPr
       </Text>
       <View style={styles.value}>
         {icon}
-        <Text variant="title">{value}</Text>
+        <Text variant={isShort && hasTwoDigitScore ? 'heading' : 'title'}>{value}</Text>
       </View>
     </Card>
   );
@@ -62,16 +73,23 @@ export function MarkRow({ questions }: { questions: SetQuestion[] }): ReactEleme
 export function ScoreBoard({ summary }: { summary: SetSummary }): ReactElement {
   const { gap } = useViewport();
   const { correctCount, questionCount, coins } = summary;
+  const hasTwoDigitScore = String(correctCount).length > 1;
   return (
     <View style={[styles.totals, { gap }]}>
       <TotalCard
         title="Score"
+        hasTwoDigitScore={hasTwoDigitScore}
         value={`${correctCount} / ${questionCount}`}
         accessibleName={`Score: ${correctCount} out of ${questionCount}`}
       >
         <Icon name="target-bold" size={28} color={TONES.pink.main} />
       </TotalCard>
-      <TotalCard title="Coins" value={`+${coins}`} accessibleName={`${coins} coins earned`}>
+      <TotalCard
+        title="Coins"
+        hasTwoDigitScore={hasTwoDigitScore}
+        value={`+${coins}`}
+        accessibleName={`${coins} coins earned`}
+      >
         <Coin size={28} />
       </TotalCard>
     </View>
