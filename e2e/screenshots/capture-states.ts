@@ -8,7 +8,7 @@ import { OUTPUT_DIRECTORY } from '../../tools/paths';
 import { APP_STATES, declareStateTest } from '../states/state-tests';
 import { test } from '../support/fixtures';
 import { DEVICES, emulateDevice } from './devices';
-import { exposeFontScale } from './font-scale';
+import { patchBundle } from './patch-bundle';
 
 const SCREENSHOT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'screenshots');
 const GAP = 12;
@@ -27,7 +27,7 @@ async function writeContactSheet(outputPath: string, images: Image[]) {
   await writeFile(outputPath, await canvas.encode('png'));
 }
 
-test.beforeEach(({ page }) => exposeFontScale(page));
+test.beforeEach(({ page }) => patchBundle(page));
 
 for (const state of APP_STATES) {
   declareStateTest(state, async (page, expectedElement) => {

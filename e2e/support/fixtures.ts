@@ -14,6 +14,7 @@ interface TestFixtures {
 
 export const test = baseTest.extend<TestFixtures, { origin: string }>({
   origin: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
     async ({}, provide) => {
       const server = await startPreviewServer();
       await provide(server.origin);
