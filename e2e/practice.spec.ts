@@ -14,7 +14,7 @@ import {
 } from './support/locators';
 import { expectPlayback } from './support/media';
 import { buildAttempt, buildSet } from './support/seed';
-import { readAttempts, readCurrentQuestion, readSnapshot } from './support/storage';
+import { readAttempts, readSnapshot } from './support/storage';
 
 const TOPIC_ROUTE = `/topic/${TOPIC.id}`;
 const activeSet = buildSet();

@@ -8,12 +8,13 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export const PHONE_OPTIONS = { viewport: { width: 390, height: 844 }, hasTouch: true };
 
 function findExecutablePath(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) {
-    if (!existsSync(CHROMIUM_PATH)) throw new Error(`CHROMIUM_PATH "${CHROMIUM_PATH}" does not exist`);
-    return CHROMIUM_PATH;
+  const configuredPath = process.env.CHROMIUM_PATH;
+  if (configuredPath) {
+    if (!existsSync(configuredPath)) throw new Error(`CHROMIUM_PATH "${configuredPath}" does not exist`);
+    return configuredPath;
   }
-  const executablePath = PATH.split(path.delimiter)
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const executablePath = directories
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find((candidatePath) => existsSync(candidatePath));
   if (executablePath) return executablePath;
