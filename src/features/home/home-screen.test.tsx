@@ -92,6 +92,19 @@ describe('HomeScreen', () => {
     expect(app.getPathname()).toBe('/');
   });
 
+  it.each(['/topic/sums', '/certificate/unknown', '/parent'])(
+    'opens %s once when it is pushed twice',
+    async (href) => {
+      const app = await renderApp();
+
+      await act(() => router.push(href));
+      await act(() => router.push(href));
+      await act(() => router.back());
+
+      expect(app.getPathname()).toBe('/');
+    },
+  );
+
   it('navigates again immediately after regaining focus', async () => {
     const app = await renderApp();
     await fireEvent.press(screen.getByRole('button', { name: /^Topic sums/ }));
