@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { copyFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Writable } from 'node:stream';
-import { promisify } from 'node:util';
 
 import { SAMPLE_RATE } from '../../src/narration/audio-format';
 import { runInTempDirectory } from '../voice/run-program';
@@ -29,14 +28,20 @@ interface VideoSource {
   durationSec: number;
 }
 
+/** Resolves once the stream has consumed bytes, so that the caller may overwrite them. */
+function writeBytes(stream: Writable, bytes: Uint8Array): Promise<void> {
+  return new Promise((resolve, reject) =>
+    stream.write(bytes, (error) => (error ? reject(error) : resolve())),
+  );
+}
+
 async function writeFrames({ renderer, durationSec }: VideoSource, stream: Writable): Promise<void> {
-  const writeBytes = promisify<Uint8Array, unknown>(stream.write.bind(stream));
   const frame = createYuvImage(VIDEO_SIZE);
   // The talking teacher repeats a few patches within each step.
   const patchCache = new Map<string, YuvImage>();
   let lastWrittenIndex = 0;
 
-  await writeBytes(createIvfHeader(VIDEO_SIZE, FRAME_RATE));
+  await writeBytes(stream, createIvfHeader(VIDEO_SIZE, FRAME_RATE));
   for (let frameIndex = 0; frameIndex < durationSec * FRAME_RATE; frameIndex += 1) {
     const patches = renderer.listPatches(frameIndex / FRAME_RATE);
     if (patches.length === 0 && frameIndex - lastWrittenIndex < MAX_FRAME_GAP) continue;
@@ -46,8 +51,8 @@ async function writeFrames({ renderer, durationSec }: VideoSource, stream: Writa
       patchCache.set(key, image);
       copyYuvImage(image, frame, region);
     }
-    await writeBytes(createIvfFrameHeader(frame.bytes.length, frameIndex));
-    await writeBytes(frame.bytes);
+    await writeBytes(stream, createIvfFrameHeader(frame.bytes.length, frameIndex));
+    await writeBytes(stream, frame.bytes);
     lastWrittenIndex = frameIndex;
   }
 }

@@ -104,7 +104,7 @@ export const countWeekdays = defineTemplate({
       description: 'Monkey beside the calendar sheet for the first day of the month.',
     },
   }),
-  buildHint,
+  buildHint: (puzzle) => buildHint(puzzle),
   buildExplanation: (puzzle) => buildSteps(puzzle),
   listMistakes: () => [
     { answer: 4, feedback: 'This month is longer than 4 weeks, and one more hop still fits.' },
