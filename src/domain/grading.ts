@@ -15,7 +15,7 @@ export function parseNumberAnswer(input: string): string | null {
 }
 
 /** The coins that a correct answer earns. */
-export function getCoinReward(hintUsed: boolean): number {
+function getCoinReward(hintUsed: boolean): number {
   return hintUsed ? COINS_WITH_HINT : COINS_WITHOUT_HINT;
 }
 

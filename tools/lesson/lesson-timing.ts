@@ -7,7 +7,7 @@ const SECTION_LEAD_IN_SEC = 0.6;
 const SENTENCE_PAUSE_SEC = 0.55;
 const SECTION_PAUSE_SEC = 1.2;
 /** Silence and stillness on each side of a cue, which absorbs a late time update. */
-export const CUE_MARGIN_SEC = 0.6;
+const CUE_MARGIN_SEC = 0.6;
 
 export interface SpeechTiming {
   durationSec: number;

@@ -16,7 +16,7 @@ export function rasterizeSvg(svg: string, width: number, height: number): Promis
   return loadImage(Buffer.from(sizedSvg));
 }
 
-export function listSpriteNames(shapes: readonly Shape[]): SpriteName[] {
+function listSpriteNames(shapes: readonly Shape[]): SpriteName[] {
   const names = shapes.flatMap(({ drawing }) => {
     if (drawing.kind === 'group') return listSpriteNames(drawing.children);
     return drawing.kind === 'sprite' ? [drawing.name] : [];

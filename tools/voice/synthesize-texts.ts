@@ -10,8 +10,6 @@ import { countWords, formatSentence, splitSentences } from './sentences';
 import { synthesizeSentences } from './synthesize-sentences';
 import { getAudibleRange, getWordsTimeRange, type Phone, type Utterance } from './utterance';
 
-export { SAMPLE_RATE };
-
 export interface SpokenText {
   /** Mono at SAMPLE_RATE, without leading or trailing silence. */
   samples: Int16Array;

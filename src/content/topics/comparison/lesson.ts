@@ -39,7 +39,7 @@ const unsortedApples = [
   ...buildAppleRow('Pig', { x: -76, y: 62 }, 54),
 ];
 
-function appendNote(shapes: readonly Shape[], text: string, syncWord?: string): Shape[] {
+function appendGapNote(shapes: readonly Shape[], text: string, syncWord?: string): Shape[] {
   return stackVertically(
     [shapes, [buildPill({ id: `note-${text}`, text, fontSize: 22, tone: 'orange', syncWord })]],
     10,
@@ -58,8 +58,8 @@ const idea: NarratedSection = {
     },
     {
       text: `Mouse has ${markGap('3 more')}. Pig has ${markGap('3 fewer')}. It is the same gap!`,
-      shapes: appendNote(
-        appendNote(buildPairedGraph(graph, 3), 'Mouse has 3 more'),
+      shapes: appendGapNote(
+        appendGapNote(buildPairedGraph(graph, 3), 'Mouse has 3 more'),
         'Pig has 3 fewer',
         'Pig',
       ),
@@ -89,7 +89,7 @@ function buildNextDayBars(pigLabel: string | number): Shape[] {
     { ...mouse, value: 10 },
     { ...pig, value: 6, label: pigLabel },
   ];
-  return appendNote(buildGapBars(amounts, { gapLabel: 4 }), 'Who has more?');
+  return appendGapNote(buildGapBars(amounts, { gapLabel: 4 }), 'Who has more?');
 }
 
 const mistake: NarratedSection = {
@@ -97,7 +97,7 @@ const mistake: NarratedSection = {
   steps: [
     {
       text: `The next day, Mouse has ${markBlue(10)} apples. She has ${markGap('4 more')} than Pig.`,
-      shapes: appendNote(owners, 'Mouse has 4 more', 'She'),
+      shapes: appendGapNote(owners, 'Mouse has 4 more', 'She'),
     },
     {
       text: `Pig hears the word more, and adds. ${markBlue(10)} + ${markGap(4)} = 14. Is that right?`,
@@ -123,11 +123,11 @@ const recap: NarratedSection = {
     {
       text: 'First ask who has more. Give that one the long bar.',
       frames: [buildPairedGraph(graph)],
-      shapes: appendNote(buildGapBars([mouse, pig]), 'Who has more?'),
+      shapes: appendGapNote(buildGapBars([mouse, pig]), 'Who has more?'),
     },
     {
       text: 'Then mark the gap. The picture shows you when to add and when to take away.',
-      shapes: appendNote(appendNote(bars, 'Who has more?'), 'Mark the gap'),
+      shapes: appendGapNote(appendGapNote(bars, 'Who has more?'), 'Mark the gap'),
     },
   ],
 };

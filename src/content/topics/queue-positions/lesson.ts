@@ -1,6 +1,6 @@
-import { buildPill } from '../../../diagrams/card';
 import { appendEquation, buildEquation } from '../../../diagrams/equation';
 import { buildVerdict } from '../../../diagrams/marks';
+import { appendNote } from '../../../diagrams/note';
 import { buildQueue, type Queue, type QueueSpan } from '../../../diagrams/queue';
 import { arrangeRow, createSpriteTokens } from '../../../diagrams/token-row';
 import {
@@ -10,7 +10,6 @@ import {
   sequenceShapes,
   stackHorizontally,
   stackVertically,
-  type Shape,
 } from '../../../scene';
 import { buildExample } from '../../build-example';
 import type { LessonScript, NarratedSection } from '../../lesson-script';
@@ -33,10 +32,6 @@ const neighborSpans: QueueSpan[] = [
   { from: 4, to: 5, side: 'above', tone: 'pink', label: '2 behind', syncWord: 'and' },
 ];
 
-function appendNote(shapes: readonly Shape[], text: string, syncWord: string): Shape[] {
-  return stackVertically([shapes, [buildPill({ id: `note-${text}`, text, fontSize: 22, syncWord })]]);
-}
-
 const idea: NarratedSection = {
   kind: 'idea',
   steps: [
@@ -51,7 +46,10 @@ const idea: NarratedSection = {
     },
     {
       text: 'Look! Frog has two numbers. Bear counted Frog two times.',
-      shapes: appendNote(buildQueue(hoppingQueue, { spans: rankSpans }), 'Counted two times!', 'Bear'),
+      shapes: appendNote(buildQueue(hoppingQueue, { spans: rankSpans }), {
+        text: 'Counted two times!',
+        syncWord: 'Bear',
+      }),
     },
     {
       text: `So take one away. ${markBlue(3)} + ${markPink(3)} − 1 = ${markGreen(5)} animals.`,
@@ -81,7 +79,10 @@ const mistake: NarratedSection = {
     },
     {
       text: 'Poor Frog! This time Frog was not counted at all.',
-      shapes: appendNote(buildQueue(hoppingQueue, { spans: neighborSpans }), 'Not counted!', 'not'),
+      shapes: appendNote(buildQueue(hoppingQueue, { spans: neighborSpans }), {
+        text: 'Not counted!',
+        syncWord: 'not',
+      }),
     },
     {
       text: `So add one for Frog. ${markBlue(2)} + 1 + ${markPink(2)} = ${markGreen(5)}.`,
@@ -100,11 +101,17 @@ const recap: NarratedSection = {
   steps: [
     {
       text: 'Always draw the line. If someone is counted two times, take one away.',
-      shapes: appendNote(buildQueue(queue, { spans: rankSpans }), 'Two times? Take 1 away', 'take'),
+      shapes: appendNote(buildQueue(queue, { spans: rankSpans }), {
+        text: 'Two times? Take 1 away',
+        syncWord: 'take',
+      }),
     },
     {
       text: 'If you count only in front and behind, add one for the animal you left out.',
-      shapes: appendNote(buildQueue(queue, { spans: neighborSpans }), 'Left out? Add 1', 'add'),
+      shapes: appendNote(buildQueue(queue, { spans: neighborSpans }), {
+        text: 'Left out? Add 1',
+        syncWord: 'add',
+      }),
     },
     {
       text: 'Count everyone exactly once, and everyone gets an ice cream. Now it is your turn!',
