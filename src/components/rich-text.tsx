@@ -4,6 +4,7 @@ import { Text as NativeText } from 'react-native';
 import { TONES } from '../scene/palette';
 import { parseRichText } from '../scene/rich-text';
 import { bindEquations } from './bind-equations';
+import { bindUnits } from './bind-units';
 import { Text, type TextProps } from './text';
 import { FONTS } from './theme';
 
@@ -15,7 +16,7 @@ interface RichTextProps extends Omit<TextProps, 'children'> {
 export function RichText({ text, ...props }: RichTextProps): ReactElement {
   return (
     <Text {...props}>
-      {parseRichText(bindEquations(text)).map((span, index) =>
+      {parseRichText(bindUnits(bindEquations(text))).map((span, index) =>
         span.tone ? (
           <NativeText key={index} style={{ color: TONES[span.tone].main, fontFamily: FONTS.black }}>
             {span.text}
