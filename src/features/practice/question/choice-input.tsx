@@ -12,14 +12,22 @@ import { InputError } from './input-error';
 
 interface ChoiceInputProps {
   choices: Choice[];
+  /** The height that the choices can grow into. */
+  availableHeight: number;
   controlHeight: number;
   help: HelpProps;
   onSubmit: (choiceId: string) => void;
 }
 
-export function ChoiceInput({ choices, controlHeight, help, onSubmit }: ChoiceInputProps): ReactElement {
+export function ChoiceInput({
+  choices,
+  availableHeight,
+  controlHeight,
+  help,
+  onSubmit,
+}: ChoiceInputProps): ReactElement {
   const viewport = useViewport();
-  const layout = getChoiceLayout(choices, viewport);
+  const layout = getChoiceLayout(choices, viewport, availableHeight);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [rejectionCount, setRejectionCount] = useState(0);
 

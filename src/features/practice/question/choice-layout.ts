@@ -14,6 +14,8 @@ const PICTURE_INSET = 14;
 const LABEL_INSET = 56;
 const MAX_LABEL_FONT_SCALE = 1.3;
 const PICTURE_HEIGHT_FRACTION = 0.125;
+/** A cell grows into spare height up to this fraction of Viewport.height. */
+const MAX_CELL_HEIGHT_FRACTION = 0.18;
 /** Pictures share one row when that keeps this fraction of their scale in two columns. */
 const MIN_SINGLE_ROW_SCALE_RATIO = 0.8;
 
@@ -49,34 +51,53 @@ function getTextLayout(choices: Choice[], viewport: Viewport): ChoiceLayout {
   return { rowCount, cellWidth, cellHeight, fontSize, maxFontScale, pictureScale: 1 };
 }
 
-function getPictureLayout(choices: Choice[], viewport: Viewport): ChoiceLayout {
-  const allBounds = choices.map(({ shapes = [] }) => getBounds(shapes));
-
-  function getScale(columnCount: number): number {
-    const limits = {
-      maxWidth: getCellWidth(viewport, columnCount) - PICTURE_INSET,
-      maxHeight: viewport.height * PICTURE_HEIGHT_FRACTION,
-      maxScale: viewport.pictureLimits.maxScale,
-    };
-    return Math.min(...allBounds.map((bounds) => getFitScale(bounds, limits)));
-  }
-
-  const isSingleRow = getScale(choices.length) >= MIN_SINGLE_ROW_SCALE_RATIO * getScale(2);
-  const columnCount = isSingleRow ? choices.length : 2;
-  const pictureScale = getScale(columnCount);
-  const pictureHeight = Math.max(...allBounds.map((bounds) => getCanvasLayout(bounds, pictureScale).height));
-  const { fontSize, cellHeight: minCellHeight } = getTextSizes(viewport);
-  return {
-    rowCount: Math.ceil(choices.length / columnCount),
-    cellWidth: getCellWidth(viewport, columnCount),
-    cellHeight: Math.max(minCellHeight, pictureHeight + PICTURE_INSET + (viewport.isShort ? 0 : SPACING.sm)),
-    fontSize,
-    maxFontScale: 1,
-    pictureScale,
-  };
+/** The height of a cell when the rows share availableHeight. */
+function getAvailableCellHeight(availableHeight: number, rowCount: number): number {
+  return Math.floor(availableHeight / rowCount) - CHOICE_GAP;
 }
 
-export function getChoiceLayout(choices: Choice[], viewport: Viewport): ChoiceLayout {
+function getPictureLayout(choices: Choice[], viewport: Viewport, availableHeight: number): ChoiceLayout {
+  const allBounds = choices.map(({ shapes = [] }) => getBounds(shapes));
+  const { fontSize, cellHeight: minCellHeight } = getTextSizes(viewport);
+  const verticalInset = PICTURE_INSET + (viewport.isShort ? 0 : SPACING.md);
+
+  function getGridLayout(columnCount: number): ChoiceLayout {
+    const rowCount = Math.ceil(choices.length / columnCount);
+    const cellWidth = getCellWidth(viewport, columnCount);
+    const preferredCellHeight = Math.min(
+      getAvailableCellHeight(availableHeight, rowCount),
+      viewport.height * MAX_CELL_HEIGHT_FRACTION,
+      cellWidth,
+    );
+    const limits = {
+      maxWidth: cellWidth - PICTURE_INSET,
+      maxHeight: Math.max(viewport.height * PICTURE_HEIGHT_FRACTION, preferredCellHeight - verticalInset),
+      maxScale: viewport.pictureLimits.maxScale,
+    };
+    const pictureScale = Math.min(...allBounds.map((bounds) => getFitScale(bounds, limits)));
+    const pictureHeight = Math.max(
+      ...allBounds.map((bounds) => getCanvasLayout(bounds, pictureScale).height),
+    );
+    const cellHeight = Math.max(minCellHeight, preferredCellHeight, pictureHeight + verticalInset);
+    return { rowCount, cellWidth, cellHeight, fontSize, maxFontScale: 1, pictureScale };
+  }
+
+  const singleRow = getGridLayout(choices.length);
+  const twoColumns = getGridLayout(2);
+  const isSingleRowTooSmall = singleRow.pictureScale < MIN_SINGLE_ROW_SCALE_RATIO * twoColumns.pictureScale;
+  const isFullGridFitting = choices.length % 2 === 0 && getChoicesHeight(twoColumns) <= availableHeight;
+  return isSingleRowTooSmall || isFullGridFitting ? twoColumns : singleRow;
+}
+
+/** Includes the gap below the last row. */
+export function getChoicesHeight({ rowCount, cellHeight }: ChoiceLayout): number {
+  return rowCount * (cellHeight + CHOICE_GAP);
+}
+
+/** Picture choices grow into availableHeight. The default gives the smallest layout. */
+export function getChoiceLayout(choices: Choice[], viewport: Viewport, availableHeight = 0): ChoiceLayout {
   const hasPictures = choices.some(({ shapes }) => shapes);
-  return hasPictures ? getPictureLayout(choices, viewport) : getTextLayout(choices, viewport);
+  return hasPictures
+    ? getPictureLayout(choices, viewport, availableHeight)
+    : getTextLayout(choices, viewport);
 }

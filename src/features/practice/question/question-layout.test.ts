@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import { createRect } from '../../../scene';
 import { createViewport } from '../viewport';
-import { getChoiceLayout } from './choice-layout';
+import { getChoiceLayout, getChoicesHeight } from './choice-layout';
 import { getQuestionLayout } from './question-layout';
 
 const smallPhone = createViewport(320, 548, 1);
@@ -47,6 +47,21 @@ it('scales picture choices so that the largest fits its cell', () => {
   }));
   const { pictureScale, cellWidth } = getChoiceLayout(choices, smallPhone);
   expect(136 * pictureScale).toBeLessThan(cellWidth);
+});
+
+describe('four small picture choices', () => {
+  const choices = range(4).map((index) => ({ id: String(index), label: '', shapes: createShapes(48, 48) }));
+
+  it.each([
+    [0, 1],
+    [260, 2],
+  ])('with an availableHeight of %i use %i rows', (availableHeight, expectedRowCount) => {
+    expect(getChoiceLayout(choices, tallPhone, availableHeight).rowCount).toBe(expectedRowCount);
+  });
+
+  it('fill availableHeight', () => {
+    expect(getChoicesHeight(getChoiceLayout(choices, tallPhone, 260))).toBe(260);
+  });
 });
 
 it('does not enlarge choice labels that already fill their row', () => {

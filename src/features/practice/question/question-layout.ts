@@ -6,7 +6,7 @@ import { getCanvasLayout, getFitScale } from '../../../playback/canvas-layout';
 import { getBounds } from '../../../scene/geometry';
 import { estimateTextHeight } from '../text-metrics';
 import type { Viewport } from '../viewport';
-import { CHOICE_GAP, getChoiceLayout } from './choice-layout';
+import { getChoiceLayout, getChoicesHeight } from './choice-layout';
 
 /** The header, and the padding below the input. */
 const FRAME_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.sm + SPACING.md;
@@ -14,6 +14,8 @@ const TOOL_BUTTON_SPACE = MIN_TOUCH_SIZE + SPACING.sm;
 const TOOL_COLUMN_HEIGHT = 2 * MIN_TOUCH_SIZE;
 /** Padding and bullet beside a clue. */
 const CLUE_INSET = 44;
+/** The choices grow only after a picture reaches this scale or the card's width. */
+const FULL_PICTURE_SCALE = 1.35;
 /** The text shrinks before a picture goes below this scale. */
 const PREFERRED_PICTURE_SCALE = 0.95;
 /** The card scrolls before a picture goes below this scale. */
@@ -73,7 +75,12 @@ export function getMinPictureHeight(question: QuestionContent, viewport: Viewpor
   return getPictureHeight(question, viewport, MIN_PICTURE_SCALE);
 }
 
-function estimateCardHeight(question: QuestionContent, viewport: Viewport, layout: QuestionLayout): number {
+function estimateCardHeight(
+  question: QuestionContent,
+  viewport: Viewport,
+  layout: QuestionLayout,
+  pictureScale: number,
+): number {
   const { isShort, fontScale } = viewport;
   const innerWidth = viewport.contentWidth - 2 * (layout.cardPadding + BORDER_WIDTH);
   // The read and draw buttons are beside the text on a short screen, and below the picture otherwise.
@@ -87,15 +94,24 @@ function estimateCardHeight(question: QuestionContent, viewport: Viewport, layou
     question.clues,
     (clue) => estimateTextHeight(clue, layout.clueFontSize * fontScale, innerWidth - CLUE_INSET) + SPACING.md,
   );
-  const pictureHeight = getPictureHeight(question, viewport, PREFERRED_PICTURE_SCALE);
+  const pictureHeight = getPictureHeight(question, viewport, pictureScale);
   return 2 * layout.cardPadding + textHeight + cluesHeight + SPACING.sm + pictureHeight + toolbarHeight;
 }
 
 function getInputHeight({ choices }: QuestionContent, viewport: Viewport, layout: QuestionLayout): number {
   const rowHeight = layout.controlHeight + SPACING.sm;
   if (!choices) return rowHeight + (layout.padLayout === 'regular' ? 4 : 2) * rowHeight;
-  const { rowCount, cellHeight } = getChoiceLayout(choices, viewport);
-  return rowHeight + rowCount * (cellHeight + CHOICE_GAP);
+  return rowHeight + getChoicesHeight(getChoiceLayout(choices, viewport));
+}
+
+/** Returns the height that the choices can take while the card has its picture at full size, with a margin. */
+export function getAvailableChoicesHeight(
+  question: QuestionContent,
+  viewport: Viewport,
+  layout: QuestionLayout,
+): number {
+  const cardHeight = estimateCardHeight(question, viewport, layout, FULL_PICTURE_SCALE) + SPACING.xxl;
+  return viewport.height - FRAME_HEIGHT - cardHeight - layout.controlHeight - viewport.gap;
 }
 
 /**
@@ -105,7 +121,8 @@ function getInputHeight({ choices }: QuestionContent, viewport: Viewport, layout
 export function getQuestionLayout(question: QuestionContent, viewport: Viewport): QuestionLayout {
   function isFitting(layout: QuestionLayout): boolean {
     const contentHeight =
-      estimateCardHeight(question, viewport, layout) + getInputHeight(question, viewport, layout);
+      estimateCardHeight(question, viewport, layout, PREFERRED_PICTURE_SCALE) +
+      getInputHeight(question, viewport, layout);
     return FRAME_HEIGHT + contentHeight <= viewport.height;
   }
   return listLayouts(viewport).reduce((layout, smallerLayout) =>

@@ -19,7 +19,7 @@ import { useViewport } from '../use-viewport';
 import { ChoiceInput } from './choice-input';
 import { NumberInput } from './number-input';
 import { QuestionCard } from './question-card';
-import { getQuestionLayout } from './question-layout';
+import { getAvailableChoicesHeight, getQuestionLayout } from './question-layout';
 
 interface QuestionViewProps {
   question: PreparedQuestion;
@@ -73,6 +73,7 @@ export function QuestionView({
         {question.choices ? (
           <ChoiceInput
             choices={question.choices}
+            availableHeight={getAvailableChoicesHeight(displayedQuestion, viewport, layout)}
             controlHeight={layout.controlHeight}
             help={help}
             onSubmit={submitInput}
