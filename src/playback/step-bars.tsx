@@ -1,13 +1,14 @@
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   clamp,
   useAnimatedStyle,
   useDerivedValue,
+  useReducedMotion,
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { COLORS, MIN_TOUCH_SIZE, RADII } from '../components/theme';
+import { COLORS, MIN_TOUCH_SIZE, RADII, SPACING } from '../components/theme';
 import type { StepTiming } from '../scene';
 
 const BAR_GAP = 6;
@@ -26,9 +27,27 @@ function StepFill({ timing, timeSec }: { timing: StepTiming; timeSec: SharedValu
   return <Animated.View style={[styles.fill, animatedStyle]} />;
 }
 
+/** Each bar is at least MIN_TOUCH_SIZE wide. A row that overflows the sheet scrolls to follow stepIndex. */
 export function StepBars({ timings, timeSec, stepIndex, onSelectStep }: StepBarsProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
+  const isInSecondHalf = stepIndex >= timings.length / 2;
+  useEffect(() => {
+    if (isInSecondHalf) scrollViewRef.current?.scrollToEnd({ animated });
+    else scrollViewRef.current?.scrollTo({ x: 0, animated });
+  }, [isInSecondHalf, animated]);
+
   return (
-    <View role="tablist" aria-label="Steps" style={styles.row}>
+    <ScrollView
+      ref={scrollViewRef}
+      role="tablist"
+      aria-label="Steps"
+      horizontal
+      bounces={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.row}
+    >
       {timings.map((timing, index) => (
         <Pressable
           key={index}
@@ -51,13 +70,21 @@ export function StepBars({ timings, timeSec, stepIndex, onSelectStep }: StepBars
           )}
         </Pressable>
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: -BAR_GAP / 2 },
-  target: { flex: 1, height: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: BAR_GAP / 2 },
+  // Extends through the sheet's padding.
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  row: { flexGrow: 1, paddingHorizontal: SPACING.lg - BAR_GAP / 2 },
+  target: {
+    flexGrow: 1,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: BAR_GAP / 2,
+  },
   track: { height: 10, overflow: 'hidden', borderRadius: RADII.round, backgroundColor: COLORS.border },
   currentTrack: { backgroundColor: COLORS.primaryTintEdge },
   pressedTrack: { height: 16 },
