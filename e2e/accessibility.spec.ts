@@ -16,6 +16,9 @@ async function expectNoSeriousViolation(page) {
   expect(seriousViolations).toEqual([]);
 }
 
+// The states share one window, because opening a window takes longer than reaching a state.
+test.use({ reuseContext: true });
+
 test.describe('axe reports no serious violation', () => {
   for (const state of APP_STATES.filter(({ isVariant }) => !isVariant)) {
     declareStateTest(state, expectNoSeriousViolation);

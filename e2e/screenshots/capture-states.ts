@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { createCanvas, loadImage, type Image } from '@napi-rs/canvas';
+import { expect } from '@playwright/test';
 import { sumBy } from 'es-toolkit';
 
 import { OUTPUT_DIRECTORY } from '../../tools/paths';
@@ -9,6 +10,7 @@ import { APP_STATES, declareStateTest } from '../states/state-tests';
 import { test } from '../support/fixtures';
 import { DEVICES, emulateDevice } from './devices';
 import { patchBundle } from './patch-bundle';
+import { listUndersizedControls } from './touch-targets';
 
 const SCREENSHOT_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'screenshots');
 const GAP = 12;
@@ -27,7 +29,7 @@ async function writeContactSheet(outputPath: string, images: Image[]) {
   await writeFile(outputPath, await canvas.encode('png'));
 }
 
-test.beforeEach(({ page }) => patchBundle(page));
+test.use({ reuseContext: true, scriptOverrides: patchBundle() });
 
 for (const state of APP_STATES) {
   declareStateTest(state, async (page, expectedElement) => {
@@ -38,7 +40,9 @@ for (const state of APP_STATES) {
       await expectedElement.scrollIntoViewIfNeeded();
       const outputPath = path.join(SCREENSHOT_DIRECTORY, state.name, `${device.name}.png`);
       images.push(await loadImage(await page.screenshot({ path: outputPath })));
+      expect.soft(await listUndersizedControls(page), `Undersized controls at ${device.name}`).toEqual([]);
     }
+    await session.detach();
     await writeContactSheet(path.join(SCREENSHOT_DIRECTORY, `${state.name}.png`), images);
   });
 }

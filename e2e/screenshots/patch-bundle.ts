@@ -1,4 +1,7 @@
-import type { Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { PREVIEW_DIRECTORY } from '../support/preview-server';
 
 const PATCHES = [
   // react-native-web reports a constant font scale. setFontScale assigns the global.
@@ -10,15 +13,15 @@ const PATCHES = [
   },
 ];
 
-/** Makes the served bundle follow the emulated font scale and safe-area insets. Call it before launch. */
-export async function patchBundle(page: Page) {
-  await page.route('**/index-*.js', async (route) => {
-    const response = await route.fetch();
-    let body = await response.text();
-    for (const { pattern, replacement } of PATCHES) {
-      if (!body.match(pattern)) throw new Error(`The preview bundle has no match for ${pattern}`);
-      body = body.replace(pattern, replacement);
-    }
-    await route.fulfill({ contentType: 'text/javascript; charset=utf-8', body });
-  });
+/** Returns scriptOverrides with a bundle that follows the emulated font scale and safe-area insets. */
+export function patchBundle(): Record<string, string> {
+  const html = readFileSync(path.join(PREVIEW_DIRECTORY, 'index.html'), 'utf8');
+  const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
+  if (!bundlePath) throw new Error(`index.html in ${PREVIEW_DIRECTORY} has no script element`);
+  let script = readFileSync(path.join(PREVIEW_DIRECTORY, bundlePath), 'utf8');
+  for (const { pattern, replacement } of PATCHES) {
+    if (!script.match(pattern)) throw new Error(`The preview bundle has no match for ${pattern}`);
+    script = script.replace(pattern, replacement);
+  }
+  return { [bundlePath]: script };
 }

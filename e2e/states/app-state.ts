@@ -22,4 +22,6 @@ export interface AppState {
   buttonNames?: (string | RegExp)[];
   /** Is visible once the state is reached. A screenshot scrolls it into view. */
   expectedText: string | RegExp;
+  /** The app hides expectedText after a timeout, which the test disables. */
+  isTransient?: boolean;
 }

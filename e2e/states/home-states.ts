@@ -1,4 +1,5 @@
 import { catalog } from '../../src/content/catalog';
+import { STORAGE_VERSION } from '../../src/store/persistence/snapshot';
 import { LESSON, TOPIC } from '../support/content';
 import { getButton } from '../support/locators';
 import { buildAttempt, buildSet } from '../support/seed';
@@ -57,6 +58,13 @@ export const HOME_STATES: AppState[] = [
     seed: { rawEntries: { [SNAPSHOT_STORAGE_KEY]: '{"version":' } },
     route: '/',
     expectedText: 'Some progress could not be read',
+  },
+  {
+    name: 'notice-newer-version',
+    isVariant: true,
+    seed: { rawEntries: { [SNAPSHOT_STORAGE_KEY]: JSON.stringify({ version: STORAGE_VERSION + 1 }) } },
+    route: '/',
+    expectedText: 'This app needs an update',
   },
   {
     name: 'notice-failed-write',

@@ -2,7 +2,7 @@ import { noop, uniqBy } from 'es-toolkit';
 
 import { catalog } from '../../src/content/catalog';
 import { getById, LESSON, TOPIC } from '../support/content';
-import { getLessonVideo } from '../support/locators';
+import { getButton, getLessonVideo } from '../support/locators';
 import { expectPlayback } from '../support/media';
 import type { AppState } from './app-state';
 
@@ -13,7 +13,14 @@ const RESUMED_AND_PAUSED = {
   runActions: (page) => expectPlayback(getLessonVideo(page)),
   buttonNames: ['Pause'],
   expectedText: 'Welcome back!',
+  isTransient: true,
 };
+
+/** The notice covers the title of a lesson that starts from a seeded position. */
+async function waitForResumeNoticeTimeout(page) {
+  await getButton(page, 'Close lesson').waitFor();
+  await page.getByText('Welcome back!').waitFor({ state: 'detached' });
+}
 
 function buildCueState(topic, unitIndex): AppState {
   const [cue] = getById(catalog.lessons, topic.lessonId).exampleCues;
@@ -22,6 +29,7 @@ function buildCueState(topic, unitIndex): AppState {
     isVariant: unitIndex > 0,
     seed: { lessons: [{ lessonId: topic.lessonId, lastPositionSec: cue.atSec, pausedCueId: cue.id }] },
     route: `/lesson/${topic.id}`,
+    runActions: waitForResumeNoticeTimeout,
     expectedText: 'Think about it first',
   };
 }
@@ -47,6 +55,7 @@ export const LESSON_STATES: AppState[] = [
     isVariant: true,
     ...RESUMED_AND_PAUSED,
     seed: { ...RESUMED_AND_PAUSED.seed, profile: { soundOn: false } },
+    runActions: (page) => expectPlayback(getLessonVideo(page), { isMuted: true }),
   },
   ...uniqBy(catalog.topics, (topic) => topic.unitId).map(buildCueState),
   {
@@ -54,6 +63,7 @@ export const LESSON_STATES: AppState[] = [
     isVariant: true,
     seed: { lessons: [{ lessonId: LESSON.id, lastPositionSec: LESSON.durationSec - 1 }] },
     route: LESSON_ROUTE,
+    runActions: waitForResumeNoticeTimeout,
     expectedText: 'Lesson finished!',
   },
 ];

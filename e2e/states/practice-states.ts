@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { TOPIC_SET_SIZE } from '../../src/domain/practice-set';
+import { splitWords } from '../../src/scene/rich-text';
 import { submitCorrectAnswer, submitNumber, tapButton } from '../support/actions';
 import { getQuestion, TOPIC } from '../support/content';
 import { getButton, getVoicePlayer } from '../support/locators';
@@ -49,6 +50,7 @@ export const PRACTICE_STATES: AppState[] = [
     ...NUMBER_QUESTION,
     buttonNames: ['Submit'],
     expectedText: 'Enter a number',
+    isTransient: true,
   },
   {
     name: 'question-hint-used-sound-off',
@@ -71,8 +73,24 @@ export const PRACTICE_STATES: AppState[] = [
     expectedText: 'Submit',
   },
   {
+    name: 'question-no-selection',
+    isVariant: true,
+    matchesQuestion: ({ choices, picture }) => Boolean(choices?.[0].shapes) && picture === null,
+    route: '/practice',
+    buttonNames: ['Submit'],
+    expectedText: 'Pick an answer',
+    isTransient: true,
+  },
+  {
+    name: 'question-long',
+    isVariant: true,
+    matchesQuestion: ({ text, picture }) => picture !== null && splitWords(text).length >= 32,
+    route: '/practice',
+    expectedText: 'Hint',
+  },
+  {
     name: 'question-clues',
-    matchesQuestion: ({ clues }) => clues.length >= 3,
+    matchesQuestion: ({ clues, picture }) => clues.length >= 3 && picture !== null,
     route: '/practice',
     expectedText: 'Hint',
   },
@@ -97,6 +115,20 @@ export const PRACTICE_STATES: AppState[] = [
     runActions: async (page) => {
       await submitCorrectAnswer(page);
       await playClipToEnd(page, 'Watch explanation');
+    },
+    expectedText: 'Got it',
+  },
+  {
+    name: 'explanation-seven-steps-sound-off',
+    isVariant: true,
+    seed: { profile: { soundOn: false } },
+    matchesQuestion: ({ explanation }) => explanation.length === 7,
+    route: '/practice',
+    runActions: async (page) => {
+      await submitCorrectAnswer(page);
+      await tapButton(page, 'Watch explanation');
+      await page.getByRole('tab', { name: 'Step 7 of 7' }).tap();
+      await getButton(page, 'Play').waitFor();
     },
     expectedText: 'Got it',
   },

@@ -44,6 +44,13 @@ function disableNoticeTimeouts(page: Page) {
   }, MIN_NOTICE_DURATION_MS);
 }
 
+/** A seeded celebration plays its haptic effect before any tap, which Chromium blocks with an error. */
+function stubVibration(page: Page) {
+  return page.addInitScript(() => {
+    navigator.vibrate = () => true;
+  });
+}
+
 /** Declares a test that reaches `state` with reduced motion, and then calls inspectPage. */
 export function declareStateTest(
   state: AppState,
@@ -57,7 +64,8 @@ export function declareStateTest(
 
     test(state.name, async ({ page, launchApp }) => {
       const expectedElement = page.getByText(state.expectedText).filter({ visible: true }).first();
-      await disableNoticeTimeouts(page);
+      await stubVibration(page);
+      if (state.isTransient) await disableNoticeTimeouts(page);
       await state.injectFault?.(page);
       await launchApp(state.route, buildSeed(state));
       await state.runActions?.(page);

@@ -12,11 +12,23 @@ interface TestFixtures {
   launchApp: (route: string, seed?: Seed) => Promise<void>;
 }
 
-export const test = baseTest.extend<TestFixtures, { origin: string }>({
+interface WorkerFixtures {
+  /** Passed to startPreviewServer. */
+  scriptOverrides: Record<string, string>;
+  origin: string;
+}
+
+/** Runs in the page before the app. A relaunch keeps the records that the app has stored. */
+function seedEmptyStorage(entries: Record<string, string>): void {
+  if (localStorage.length === 0) Object.assign(localStorage, entries);
+}
+
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  scriptOverrides: [{}, { option: true, scope: 'worker' }],
+
   origin: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
-    async ({}, provide) => {
-      const server = await startPreviewServer();
+    async ({ scriptOverrides }, provide) => {
+      const server = await startPreviewServer(scriptOverrides);
       await provide(server.origin);
       server.close();
     },
@@ -53,15 +65,9 @@ export const test = baseTest.extend<TestFixtures, { origin: string }>({
     { auto: true },
   ],
 
-  launchApp: ({ context, page, origin }, provide) =>
+  launchApp: ({ page }, provide) =>
     provide(async (route, seed) => {
-      if (seed) {
-        const localStorage = Object.entries(buildStorageEntries(seed)).map(([name, value]) => ({
-          name,
-          value,
-        }));
-        await context.setStorageState({ cookies: [], origins: [{ origin, localStorage }] });
-      }
+      if (seed) await page.addInitScript(seedEmptyStorage, buildStorageEntries(seed));
       await page.goto(route, { waitUntil: 'domcontentloaded' });
     }),
 });

@@ -9,9 +9,9 @@ function readPlayedEndSec(player: Locator): Promise<number> {
   );
 }
 
-export async function expectPlayback(player: Locator): Promise<void> {
+export async function expectPlayback(player: Locator, { isMuted = false } = {}): Promise<void> {
   await expect.poll(() => readPlayedEndSec(player)).toBeGreaterThan(MIN_PLAYED_SEC);
-  await expect(player).toHaveJSProperty('muted', false);
+  await expect(player).toHaveJSProperty('muted', isMuted);
 }
 
 export async function setPlaybackRate(player: Locator, playbackRate: number): Promise<void> {
