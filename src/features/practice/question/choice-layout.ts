@@ -14,6 +14,9 @@ const PICTURE_INSET = 14;
 const LABEL_INSET = 56;
 const MAX_LABEL_FONT_SCALE = 1.3;
 const PICTURE_HEIGHT_FRACTION = 0.125;
+const MAX_PICTURE_WIDTH_FRACTION = 0.88;
+/** In spare height, a choice can exceed the scale limit of other pictures by this factor. */
+const EXPANDED_SCALE_FACTOR = 1.6;
 /** A cell grows into spare height up to this fraction of Viewport.height. */
 const MAX_CELL_HEIGHT_FRACTION = 0.18;
 /** Pictures share one row when that keeps this fraction of their scale in two columns. */
@@ -39,65 +42,68 @@ function getTextSizes({ isShort, isTablet }: Viewport): Pick<ChoiceLayout, 'font
   return isTablet ? { fontSize: 26, cellHeight: 76 } : { fontSize: 20, cellHeight: 60 };
 }
 
-function getTextLayout(choices: Choice[], viewport: Viewport): ChoiceLayout {
+/** The height of a cell when the rows share availableHeight. Each row has a gap below it. */
+function getAvailableCellHeight(availableHeight: number, rowCount: number): number {
+  return Math.floor(availableHeight / rowCount) - CHOICE_GAP;
+}
+
+function getTextLayout(choices: Choice[], viewport: Viewport, availableHeight: number): ChoiceLayout {
   const { fontSize, cellHeight } = getTextSizes(viewport);
   const labelWidth = Math.max(...choices.map(({ label }) => estimateTextWidth(label, fontSize)));
   const minCellWidth = labelWidth * Math.min(viewport.fontScale, MAX_LABEL_FONT_SCALE) + LABEL_INSET;
   const maxColumnCount = choices.length === 3 ? 3 : 2;
-  const columnCount = getCellWidth(viewport, maxColumnCount) >= minCellWidth ? maxColumnCount : 1;
+  const isGridTooNarrow = getCellWidth(viewport, maxColumnCount) < minCellWidth;
+  const isColumnFitting = getAvailableCellHeight(availableHeight, choices.length) >= cellHeight;
+  const columnCount = isGridTooNarrow || isColumnFitting ? 1 : maxColumnCount;
   const rowCount = Math.ceil(choices.length / columnCount);
   const cellWidth = getCellWidth(viewport, columnCount);
   const maxFontScale = clamp((cellWidth - LABEL_INSET) / labelWidth, 1, MAX_LABEL_FONT_SCALE);
   return { rowCount, cellWidth, cellHeight, fontSize, maxFontScale, pictureScale: 1 };
 }
 
-/** The height of a cell when the rows share availableHeight. */
-function getAvailableCellHeight(availableHeight: number, rowCount: number): number {
-  return Math.floor(availableHeight / rowCount) - CHOICE_GAP;
-}
-
 function getPictureLayout(choices: Choice[], viewport: Viewport, availableHeight: number): ChoiceLayout {
   const allBounds = choices.map(({ shapes = [] }) => getBounds(shapes));
   const { fontSize, cellHeight: minCellHeight } = getTextSizes(viewport);
-  const verticalInset = PICTURE_INSET + (viewport.isShort ? 0 : SPACING.md);
+  const verticalInset = PICTURE_INSET + (viewport.isShort ? 0 : SPACING.sm);
 
-  function getGridLayout(columnCount: number): ChoiceLayout {
+  function getScale(cellWidth: number, maxHeight: number, maxScale: number): number {
+    const maxWidth = Math.min(cellWidth - PICTURE_INSET, cellWidth * MAX_PICTURE_WIDTH_FRACTION);
+    return Math.min(...allBounds.map((bounds) => getFitScale(bounds, { maxWidth, maxHeight, maxScale })));
+  }
+
+  function getCompactLayout(columnCount: number): ChoiceLayout {
     const rowCount = Math.ceil(choices.length / columnCount);
     const cellWidth = getCellWidth(viewport, columnCount);
-    const preferredCellHeight = Math.min(
-      getAvailableCellHeight(availableHeight, rowCount),
-      viewport.height * MAX_CELL_HEIGHT_FRACTION,
-      cellWidth,
-    );
-    const limits = {
-      maxWidth: cellWidth - PICTURE_INSET,
-      maxHeight: Math.max(viewport.height * PICTURE_HEIGHT_FRACTION, preferredCellHeight - verticalInset),
-      maxScale: viewport.pictureLimits.maxScale,
-    };
-    const pictureScale = Math.min(...allBounds.map((bounds) => getFitScale(bounds, limits)));
-    const pictureHeight = Math.max(
-      ...allBounds.map((bounds) => getCanvasLayout(bounds, pictureScale).height),
-    );
-    const cellHeight = Math.max(minCellHeight, preferredCellHeight, pictureHeight + verticalInset);
+    const maxHeight = viewport.height * PICTURE_HEIGHT_FRACTION;
+    const pictureScale = getScale(cellWidth, maxHeight, viewport.pictureLimits.maxScale);
+    const pictureHeights = allBounds.map((bounds) => getCanvasLayout(bounds, pictureScale).height);
+    const cellHeight = Math.max(minCellHeight, Math.max(...pictureHeights) + verticalInset);
     return { rowCount, cellWidth, cellHeight, fontSize, maxFontScale: 1, pictureScale };
   }
 
-  const singleRow = getGridLayout(choices.length);
-  const twoColumns = getGridLayout(2);
-  const isSingleRowTooSmall = singleRow.pictureScale < MIN_SINGLE_ROW_SCALE_RATIO * twoColumns.pictureScale;
-  const isFullGridFitting = choices.length % 2 === 0 && getChoicesHeight(twoColumns) <= availableHeight;
-  return isSingleRowTooSmall || isFullGridFitting ? twoColumns : singleRow;
+  function getExpandedLayout(columnCount: number): ChoiceLayout {
+    const rowCount = Math.ceil(choices.length / columnCount);
+    const cellWidth = getCellWidth(viewport, columnCount);
+    const maxCellHeight = Math.min(viewport.height * MAX_CELL_HEIGHT_FRACTION, cellWidth);
+    const cellHeight = Math.min(getAvailableCellHeight(availableHeight, rowCount), maxCellHeight);
+    const maxScale = EXPANDED_SCALE_FACTOR * viewport.pictureLimits.maxScale;
+    const pictureScale = getScale(cellWidth, cellHeight - verticalInset, maxScale);
+    return { rowCount, cellWidth, cellHeight, fontSize, maxFontScale: 1, pictureScale };
+  }
+
+  const singleRow = getCompactLayout(choices.length);
+  const twoColumns = getCompactLayout(2);
+  const isSingleRow = singleRow.pictureScale >= MIN_SINGLE_ROW_SCALE_RATIO * twoColumns.pictureScale;
+  return [getExpandedLayout(choices.length), getExpandedLayout(2)]
+    .filter(({ cellHeight }) => cellHeight >= minCellHeight)
+    .reduce(
+      (largest, layout) => (layout.pictureScale >= largest.pictureScale ? layout : largest),
+      isSingleRow ? singleRow : twoColumns,
+    );
 }
 
-/** Includes the gap below the last row. */
-export function getChoicesHeight({ rowCount, cellHeight }: ChoiceLayout): number {
-  return rowCount * (cellHeight + CHOICE_GAP);
-}
-
-/** Picture choices grow into availableHeight. The default gives the smallest layout. */
+/** The choices grow into availableHeight. The default gives the smallest layout. */
 export function getChoiceLayout(choices: Choice[], viewport: Viewport, availableHeight = 0): ChoiceLayout {
-  const hasPictures = choices.some(({ shapes }) => shapes);
-  return hasPictures
-    ? getPictureLayout(choices, viewport, availableHeight)
-    : getTextLayout(choices, viewport);
+  const getLayout = choices.some(({ shapes }) => shapes) ? getPictureLayout : getTextLayout;
+  return getLayout(choices, viewport, availableHeight);
 }

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import { createRect } from '../../../scene';
 import { createViewport } from '../viewport';
-import { getChoiceLayout, getChoicesHeight } from './choice-layout';
+import { CHOICE_GAP, getChoiceLayout } from './choice-layout';
 import { getQuestionLayout } from './question-layout';
 
 const smallPhone = createViewport(320, 548, 1);
@@ -60,8 +60,14 @@ describe('four small picture choices', () => {
   });
 
   it('fill availableHeight', () => {
-    expect(getChoicesHeight(getChoiceLayout(choices, tallPhone, 260))).toBe(260);
+    const { rowCount, cellHeight } = getChoiceLayout(choices, tallPhone, 260);
+    expect(rowCount * (cellHeight + CHOICE_GAP)).toBe(260);
   });
+});
+
+it('puts short labels in one column when it fits availableHeight', () => {
+  const choices = range(4).map((index) => ({ id: String(index), label: 'Odd' }));
+  expect(getChoiceLayout(choices, tallPhone, 300).rowCount).toBe(4);
 });
 
 it('does not enlarge choice labels that already fill their row', () => {

@@ -6,7 +6,7 @@ import { getCanvasLayout, getFitScale } from '../../../playback/canvas-layout';
 import { getBounds } from '../../../scene/geometry';
 import { estimateTextHeight } from '../text-metrics';
 import type { Viewport } from '../viewport';
-import { getChoiceLayout, getChoicesHeight } from './choice-layout';
+import { CHOICE_GAP, getChoiceLayout } from './choice-layout';
 
 /** The header, and the padding below the input. */
 const FRAME_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.sm + SPACING.md;
@@ -15,7 +15,7 @@ const TOOL_COLUMN_HEIGHT = 2 * MIN_TOUCH_SIZE;
 /** Padding and bullet beside a clue. */
 const CLUE_INSET = 44;
 /** The choices grow only after a picture reaches this scale or the card's width. */
-const FULL_PICTURE_SCALE = 1.35;
+const FULL_PICTURE_SCALE = 1.25;
 /** The text shrinks before a picture goes below this scale. */
 const PREFERRED_PICTURE_SCALE = 0.95;
 /** The card scrolls before a picture goes below this scale. */
@@ -101,7 +101,8 @@ function estimateCardHeight(
 function getInputHeight({ choices }: QuestionContent, viewport: Viewport, layout: QuestionLayout): number {
   const rowHeight = layout.controlHeight + SPACING.sm;
   if (!choices) return rowHeight + (layout.padLayout === 'regular' ? 4 : 2) * rowHeight;
-  return rowHeight + getChoicesHeight(getChoiceLayout(choices, viewport));
+  const { rowCount, cellHeight } = getChoiceLayout(choices, viewport);
+  return rowHeight + rowCount * (cellHeight + CHOICE_GAP);
 }
 
 /** Returns the height that the choices can take while the card has its picture at full size, with a margin. */
@@ -110,7 +111,7 @@ export function getAvailableChoicesHeight(
   viewport: Viewport,
   layout: QuestionLayout,
 ): number {
-  const cardHeight = estimateCardHeight(question, viewport, layout, FULL_PICTURE_SCALE) + SPACING.xxl;
+  const cardHeight = estimateCardHeight(question, viewport, layout, FULL_PICTURE_SCALE) + SPACING.lg;
   return viewport.height - FRAME_HEIGHT - cardHeight - layout.controlHeight - viewport.gap;
 }
 
