@@ -10,7 +10,7 @@ import { useAppSelector } from '../store/hooks';
 import { selectSoundOn } from '../store/selectors/profile';
 import type { Clip } from './build-clip';
 import { getFitScale } from './canvas-layout';
-import type { ClipLayout } from './clip-layout';
+import { MAX_SENTENCE_FONT_SCALE, type ClipLayout } from './clip-layout';
 import { ClipStage } from './clip-stage';
 import { MutedBadge } from './muted-badge';
 import { SceneView } from './scene-view';
@@ -66,7 +66,11 @@ export function ClipBody({ clip, playback, layout }: ClipBodyProps): ReactElemen
                 aria-hidden={index !== stepIndex}
                 style={[styles.sentence, index !== stepIndex && styles.hidden]}
               >
-                <RichText text={sentence} style={[styles.text, layout.textStyle]} />
+                <RichText
+                  text={sentence}
+                  maxFontSizeMultiplier={MAX_SENTENCE_FONT_SCALE}
+                  style={[styles.text, layout.textStyle]}
+                />
               </View>
             ))}
           </View>

@@ -5,6 +5,8 @@ import type { SizeLimits } from './canvas-layout';
 const FIXED_HEIGHT = 228;
 const MIN_SCENE_HEIGHT = 160;
 const MAX_SENTENCE_LINE_COUNT = 4;
+/** Limit of the system font scale, so that the sentence and its picture are visible together. */
+export const MAX_SENTENCE_FONT_SCALE = 1.3;
 export const STAGE_PADDING = SPACING.xs;
 
 const METRICS = {
@@ -25,9 +27,11 @@ function getSizeClass(width: number, height: number): keyof typeof METRICS {
 }
 
 /** width and height are the window's, less the safe-area insets. */
-export function getClipLayout(width: number, height: number): ClipLayout {
+export function getClipLayout(width: number, height: number, fontScale: number): ClipLayout {
   const { teacherSize, fontSize, lineHeight, maxScale } = METRICS[getSizeClass(width, height)];
-  const bubbleHeight = MAX_SENTENCE_LINE_COUNT * lineHeight + 2 * SPACING.lg;
+  // The font scale multiplies both the line count and the line height.
+  const textHeightScale = Math.min(fontScale, MAX_SENTENCE_FONT_SCALE) ** 2;
+  const bubbleHeight = MAX_SENTENCE_LINE_COUNT * lineHeight * textHeightScale + 2 * SPACING.lg;
   const maxWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * (SPACING.lg + STAGE_PADDING);
   const maxHeight = Math.max(MIN_SCENE_HEIGHT, height - FIXED_HEIGHT - bubbleHeight);
   return { sceneLimits: { maxWidth, maxHeight, maxScale }, teacherSize, textStyle: { fontSize, lineHeight } };

@@ -23,9 +23,9 @@ interface ClipPlayerProps extends Omit<ComponentProps<typeof Sheet>, 'headerRigh
 }
 
 function ClipSheet({ template, steps, ...sheetProps }: ClipPlayerProps): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const layout = getClipLayout(width, height - insets.top - insets.bottom);
+  const layout = getClipLayout(width, height - insets.top - insets.bottom, fontScale);
   const [clip, setClip] = useState(() => buildClip(template, steps));
   const playback = useClipPlayback(template, clip?.plan ?? null, sheetProps.isVisible);
   const isPlaying = isPlayRequested(playback.status);

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   clamp,
@@ -32,10 +32,11 @@ export function StepBars({ timings, timeSec, stepIndex, onSelectStep }: StepBars
   const scrollViewRef = useRef<ScrollView>(null);
   const animated = !useReducedMotion();
   const isInSecondHalf = stepIndex >= timings.length / 2;
-  useEffect(() => {
+  const scrollToCurrentStep = useCallback(() => {
     if (isInSecondHalf) scrollViewRef.current?.scrollToEnd({ animated });
     else scrollViewRef.current?.scrollTo({ x: 0, animated });
   }, [isInSecondHalf, animated]);
+  useEffect(scrollToCurrentStep, [scrollToCurrentStep]);
 
   return (
     <ScrollView
@@ -45,6 +46,7 @@ export function StepBars({ timings, timeSec, stepIndex, onSelectStep }: StepBars
       horizontal
       bounces={false}
       showsHorizontalScrollIndicator={false}
+      onLayout={scrollToCurrentStep}
       style={styles.scrollView}
       contentContainerStyle={styles.row}
     >

@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
   pill: { flex: 1, height: 20, borderRadius: RADII.round, backgroundColor: COLORS.border },
   current: { backgroundColor: COLORS.primary },
   answered: { backgroundColor: TONES.purple.bright },
-  counter: { minWidth: 56 },
+  counter: { minWidth: 56, paddingLeft: SPACING.xs },
   mark: { height: 20 },
 });

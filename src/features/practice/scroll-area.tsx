@@ -3,7 +3,7 @@ import { Pressable, ScrollView, StyleSheet, View, type StyleProp, type ViewStyle
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon } from '../../components/icon';
-import { COLORS, MIN_TOUCH_SIZE, RADII, SPACING } from '../../components/theme';
+import { BORDER_WIDTH, COLORS, MIN_TOUCH_SIZE, RADII, SPACING } from '../../components/theme';
 
 /** An overflow below this height is only padding. */
 const OVERFLOW_TOLERANCE = 12;
@@ -50,7 +50,7 @@ export function ScrollArea({ style, contentStyle, children }: ScrollAreaProps): 
         <Pressable role="button" aria-label="Show more" onPress={scrollDown} style={styles.arrowButton}>
           {({ pressed }) => (
             <View style={[styles.arrow, pressed && styles.pressedArrow]}>
-              <Icon name="caret-down-bold" size={18} color={COLORS.primary} />
+              <Icon name="caret-down-bold" size={18} color={COLORS.primaryEdge} />
             </View>
           )}
         </Pressable>
@@ -62,7 +62,11 @@ export function ScrollArea({ style, contentStyle, children }: ScrollAreaProps): 
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { flexGrow: 1 },
-  aboveArrow: { marginBottom: ARROW_HEIGHT + SPACING.xs },
+  aboveArrow: {
+    marginBottom: ARROW_HEIGHT + SPACING.xs / 2,
+    borderBottomWidth: BORDER_WIDTH,
+    borderColor: COLORS.primaryTintEdge,
+  },
   arrowButton: {
     position: 'absolute',
     alignSelf: 'center',
@@ -75,8 +79,9 @@ const styles = StyleSheet.create({
     height: ARROW_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADII.round,
-    backgroundColor: COLORS.primaryTint,
+    borderBottomLeftRadius: RADII.small,
+    borderBottomRightRadius: RADII.small,
+    backgroundColor: COLORS.primaryTintEdge,
   },
   pressedArrow: { opacity: 0.6 },
 });

@@ -15,7 +15,12 @@ export function TextChoices({ choices, fontSize }: TextChoicesProps): ReactEleme
     <View role="list" aria-label="Choices" style={styles.list}>
       {choices.map(({ id, label }) => (
         <View key={id} role="listitem" style={styles.item}>
-          <RichText variant="question" text={label} style={getFontStyle(fontSize)} />
+          <RichText
+            variant="question"
+            text={label}
+            maxFontSizeMultiplier={1.2}
+            style={getFontStyle(fontSize)}
+          />
         </View>
       ))}
     </View>
@@ -29,6 +34,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: 2,
     borderRadius: RADII.small,
-    backgroundColor: COLORS.background,
+    backgroundColor: COLORS.disabled,
   },
 });

@@ -15,10 +15,10 @@ interface ResultActionsProps {
 /** The primary button is "Next" after a correct answer, and "Watch explanation" otherwise. */
 export function ResultActions({ correct, onOpenExplanation }: ResultActionsProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { isShort } = useViewport();
+  const { isShort, isTablet } = useViewport();
   const size = isShort ? 'small' : 'large';
   return (
-    <View style={[styles.actions, isShort && styles.row]}>
+    <View style={[styles.actions, (isShort || isTablet) && styles.row]}>
       <Button
         label="Watch explanation"
         icon="play-circle-fill"
@@ -44,7 +44,7 @@ export function ResultActions({ correct, onOpenExplanation }: ResultActionsProps
 const styles = StyleSheet.create({
   actions: { gap: SPACING.sm },
   row: { flexDirection: 'row' },
-  explanation: { flexShrink: 1 },
+  explanation: { flexGrow: 1, flexShrink: 1 },
   next: { flexGrow: 1 },
   face: { paddingHorizontal: SPACING.md },
   trailingIcon: { flexDirection: 'row-reverse' },

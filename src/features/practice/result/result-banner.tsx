@@ -16,6 +16,8 @@ import { useViewport } from '../use-viewport';
 import type { ResultText } from './result-text';
 
 const TEACHER_WIDTH_FRACTION = 0.23;
+/** Below this content width, in dp at font scale 1, the message takes the teacher's width. */
+const MIN_WIDTH_FOR_TEACHER = 250;
 
 interface ResultBannerProps {
   result: QuestionResult;
@@ -26,7 +28,7 @@ interface ResultBannerProps {
 }
 
 export function ResultBanner({ result, text, speech, rewardRef }: ResultBannerProps): ReactElement {
-  const { contentWidth, bodyFontSize, gap } = useViewport();
+  const { contentWidth, bodyFontSize, fontScale, gap } = useViewport();
   const { correct, coins } = result;
   const restingPose = correct ? 'cheer' : 'think';
   return (
@@ -36,11 +38,13 @@ export function ResultBanner({ result, text, speech, rewardRef }: ResultBannerPr
         { padding: gap, backgroundColor: correct ? COLORS.rightTint : COLORS.wrongTint },
       ]}
     >
-      <Teacher
-        pose={speech.isSpeaking ? 'talk' : restingPose}
-        isTalking={speech.isSpeaking}
-        size={TEACHER_WIDTH_FRACTION * contentWidth}
-      />
+      {contentWidth / fontScale >= MIN_WIDTH_FOR_TEACHER && (
+        <Teacher
+          pose={speech.isSpeaking ? 'talk' : restingPose}
+          isTalking={speech.isSpeaking}
+          size={TEACHER_WIDTH_FRACTION * contentWidth}
+        />
+      )}
       <View style={styles.details}>
         <View style={styles.row}>
           <MotiView from={{ scale: 0.2 }} animate={{ scale: 1 }} transition={MARK_TRANSITION}>
