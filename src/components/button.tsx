@@ -2,15 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BUTTON_COLORS, type ButtonVariant } from './button-variants';
+import { useDisplayScale } from './display-scale';
 import { Icon, type IconName } from './icon';
 import { RaisedPressable, type RaisedPressableProps } from './raised-pressable';
 import { Text } from './text';
-import { RADII, SPACING } from './theme';
+import { COLORS, MIN_TOUCH_SIZE, RADII, SPACING } from './theme';
+
+const LARGE_HEIGHT = 58;
 
 interface ButtonProps extends Omit<RaisedPressableProps, 'children' | 'colors' | 'radius'> {
   label: string;
   variant?: ButtonVariant;
-  /** Minimum height: 58 dp for large, 48 dp for small. */
+  /** Minimum height on a phone: 58 dp for large, 48 dp for small. */
   size?: 'large' | 'small';
   icon?: IconName;
   /** Secondary text after the label. The accessible name is then "<label>, <badge>". */
@@ -29,15 +32,18 @@ export function Button({
 }: ButtonProps): ReactElement {
   const colors = BUTTON_COLORS[props.disabled ? 'disabled' : variant];
   const isLarge = size === 'large';
+  const displayScale = useDisplayScale();
+  const minHeight = Math.round((isLarge ? LARGE_HEIGHT : MIN_TOUCH_SIZE) * displayScale);
+  const badgeColor = variant === 'secondary' ? COLORS.primaryTint : colors.edge;
   return (
     <RaisedPressable
       aria-label={badge ? `${label}, ${badge}` : label}
       colors={colors}
-      style={[isLarge && styles.large, style]}
+      style={[{ minHeight }, style]}
       faceStyle={[styles.face, faceStyle]}
       {...props}
     >
-      {icon && <Icon name={icon} size={isLarge ? 24 : 22} color={colors.content} />}
+      {icon && <Icon name={icon} size={(isLarge ? 24 : 22) * displayScale} color={colors.content} />}
       <Text
         variant={isLarge ? 'button' : 'label'}
         color={colors.content}
@@ -47,8 +53,8 @@ export function Button({
         {label}
       </Text>
       {badge !== undefined && (
-        <View style={[styles.badge, styles.shrinkable, { backgroundColor: colors.edge }]}>
-          <Text variant="label" color={colors.content} align="center">
+        <View style={[styles.badge, styles.shrinkable, { backgroundColor: badgeColor }]}>
+          <Text variant="label" color={colors.content} align="center" maxFontSizeMultiplier={1.1}>
             {badge}
           </Text>
         </View>
@@ -58,7 +64,6 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  large: { minHeight: 58 },
   face: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,16 +5,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { BackdropId } from '../art/backdrop-ids';
 import type { TeacherPose } from '../art/teacher';
+import { useDisplayScale } from './display-scale';
 import { Header } from './header';
 import { Hero, HeroHeader, useHeroLayout } from './hero';
 import { IconButton } from './icon-button';
 import { SpeechBubble } from './speech-bubble';
 import { Teacher } from './teacher';
 import { Text } from './text';
-import { COLORS, CONTENT_COLUMN, FONTS, SPACING } from './theme';
+import { BORDER_WIDTH, COLORS, CONTENT_COLUMN, FONTS, SPACING } from './theme';
 
 /** A shorter window uses the compact layout, so that the first card is visible without scrolling. */
 const MIN_REGULAR_HEIGHT = 780;
+const MAX_BUBBLE_WIDTH = 270;
 
 export function useIsHeroCompact(): boolean {
   return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
@@ -44,6 +46,7 @@ export function HeroScreen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isCompact = useIsHeroCompact();
+  const displayScale = useDisplayScale();
   const { isScrolled, scrollProps, teacherSize } = useHeroLayout();
   return (
     <View style={styles.screen}>
@@ -57,7 +60,10 @@ export function HeroScreen({
         <Hero backdropId={backdropId}>
           <View style={isCompact ? styles.teacherRow : styles.teacherColumn}>
             <Teacher pose={pose} size={teacherSize} isPaused={!isFocused} />
-            <SpeechBubble tailSide={isCompact ? 'left' : 'bottom'} style={styles.bubble}>
+            <SpeechBubble
+              tailSide={isCompact ? 'left' : 'bottom'}
+              style={[styles.bubble, { maxWidth: MAX_BUBBLE_WIDTH * displayScale }]}
+            >
               <Text
                 variant={isCompact ? 'caption' : 'body'}
                 align={isCompact ? 'left' : 'center'}
@@ -71,7 +77,9 @@ export function HeroScreen({
         </Hero>
         <View style={styles.content}>{children}</View>
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>{footer}</View>
+      <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>
+        <View style={CONTENT_COLUMN}>{footer}</View>
+      </View>
     </View>
   );
 }
@@ -81,8 +89,8 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   teacherRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
   teacherColumn: { flexDirection: 'column-reverse', alignItems: 'center', gap: SPACING.sm },
-  bubble: { flexShrink: 1, alignSelf: 'center', maxWidth: 270 },
+  bubble: { flexShrink: 1, alignSelf: 'center' },
   bubbleText: { fontFamily: FONTS.extraBold },
   content: { ...CONTENT_COLUMN, gap: SPACING.md, marginTop: -SPACING.sm, paddingBottom: SPACING.lg },
-  footer: { ...CONTENT_COLUMN, paddingTop: SPACING.sm },
+  footer: { paddingTop: SPACING.md, borderTopWidth: BORDER_WIDTH, borderColor: COLORS.border },
 });

@@ -2,10 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { MAX_NICKNAME_LENGTH, type NicknameError } from '../domain/nickname';
+import { useDisplayScale } from './display-scale';
 import { Icon } from './icon';
 import { Text } from './text';
 import { BORDER_WIDTH, COLORS, FONTS, RADII, SPACING } from './theme';
 import { useAnnouncement } from './use-announcement';
+
+const INPUT_HEIGHT = 58;
+const INPUT_FONT_SIZE = 22;
 
 export const NICKNAME_ERROR_MESSAGES: Record<NicknameError, string> = {
   blank: 'Enter a nickname',
@@ -27,6 +31,8 @@ export function NicknameField({
   errorMessage,
 }: NicknameFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const displayScale = useDisplayScale();
+  const sizeStyle = { minHeight: INPUT_HEIGHT * displayScale, fontSize: INPUT_FONT_SIZE * displayScale };
   useAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
@@ -48,7 +54,12 @@ export function NicknameField({
         autoCorrect={false}
         enterKeyHint="done"
         maxFontSizeMultiplier={1.3}
-        style={[styles.input, isFocused && styles.focused, Boolean(errorMessage) && styles.invalid]}
+        style={[
+          styles.input,
+          sizeStyle,
+          isFocused && styles.focused,
+          Boolean(errorMessage) && styles.invalid,
+        ]}
       />
       {errorMessage ? (
         <View accessible role="alert" style={styles.error}>
@@ -65,7 +76,6 @@ export function NicknameField({
 const styles = StyleSheet.create({
   field: { gap: 6 },
   input: {
-    minHeight: 58,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.button,
     borderWidth: BORDER_WIDTH,
@@ -75,7 +85,6 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.card,
     color: COLORS.text,
     fontFamily: FONTS.extraBold,
-    fontSize: 22,
   },
   focused: { borderColor: COLORS.primary, outlineWidth: 3, outlineColor: COLORS.primaryTint },
   invalid: { borderColor: COLORS.wrong, outlineColor: COLORS.wrongTint },

@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from './button';
+import { useDisplayScale } from './display-scale';
 import { IconButton } from './icon-button';
 import { RaisedPressable } from './raised-pressable';
 import { Text } from './text';
 import { COLORS, SPACING } from './theme';
 
+const DEFAULT_KEY_HEIGHT = 58;
 const KEY_ROWS = {
   regular: [
     ['1', '2', '3'],
@@ -38,10 +40,11 @@ export function NumberPad({
   onChange,
   onSubmit,
   layout = 'regular',
-  keyHeight = 58,
+  keyHeight,
 }: NumberPadProps): ReactElement {
   const isCompact = layout === 'compact';
-  const keyStyle = { flex: 1, minHeight: keyHeight };
+  const displayScale = useDisplayScale();
+  const keyStyle = { flex: 1, minHeight: keyHeight ?? Math.round(DEFAULT_KEY_HEIGHT * displayScale) };
 
   function renderKey(key: string): ReactElement {
     if (key === 'delete') {

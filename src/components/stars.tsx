@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_STAR_COUNT } from '../domain/mastery';
+import { useDisplayScale } from './display-scale';
 import { Icon } from './icon';
 import { COLORS } from './theme';
 
@@ -11,13 +12,14 @@ export function formatStarCount(starCount: number, maxStarCount = MAX_STAR_COUNT
 }
 
 export function Stars({ starCount, size = 20 }: { starCount: number; size?: number }): ReactElement {
+  const displayScale = useDisplayScale();
   return (
     <View accessible role="img" aria-label={formatStarCount(starCount)} style={styles.row}>
       {range(MAX_STAR_COUNT).map((index) => (
         <Icon
           key={index}
           name="star-fill"
-          size={size}
+          size={size * displayScale}
           color={index < starCount ? COLORS.star : COLORS.emptyStar}
         />
       ))}

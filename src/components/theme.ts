@@ -10,6 +10,7 @@ export const COLORS = {
   card: WHITE,
   border: '#E9E2D3',
   parentBorder: '#E3E5F0',
+  divider: 'rgba(34, 38, 75, 0.08)',
   disabled: '#F3EEE3',
   scrim: 'rgba(34, 38, 75, 0.55)',
   primary: TONES.purple.main,

@@ -15,6 +15,8 @@ import { formatClaimDate } from './format-claim-date';
 const OWNED_SURFACE = { face: COLORS.rightTint, edge: '#AEE3BF' };
 
 interface CertificateCardProps extends CertificateEntry {
+  /** The card shares its row with a second card. */
+  isInGrid: boolean;
   onExchange: () => void;
   onOpen: () => void;
 }
@@ -57,7 +59,7 @@ function CardAction({ certificate, status, onExchange, onOpen }: CertificateCard
             <Text variant="label" color={COLORS.right}>
               {ownerText}
             </Text>
-            <Text variant="caption" color={COLORS.right}>
+            <Text variant="footnote" color={COLORS.right} maxFontSizeMultiplier={1.4}>
               {dateText}
             </Text>
           </View>
@@ -70,8 +72,12 @@ function CardAction({ certificate, status, onExchange, onOpen }: CertificateCard
 
 export function CertificateCard(props: CertificateCardProps): ReactElement {
   return (
-    <Card role="group" aria-label={props.certificate.title} style={styles.card}>
-      <CertificateSummary certificate={props.certificate} />
+    <Card
+      role="group"
+      aria-label={props.certificate.title}
+      style={[styles.card, props.isInGrid && styles.gridCard]}
+    >
+      <CertificateSummary certificate={props.certificate} isStacked={props.isInGrid} />
       <CardAction {...props} />
     </Card>
   );
@@ -79,6 +85,7 @@ export function CertificateCard(props: CertificateCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: 10, padding: SPACING.md },
+  gridCard: { flexBasis: '40%', flexGrow: 1 },
   ownedFace: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,15 +8,24 @@ import { COLORS, RADII, SPACING } from '../../components/theme';
 import type { Certificate } from '../../content/content-schema';
 import { Medal } from './medal';
 
+interface CertificateSummaryProps {
+  certificate: Certificate;
+  /** The medal is larger and above the text. */
+  isStacked?: boolean;
+}
+
 /** A certificate's medal, title, description and cost. */
-export function CertificateSummary({ certificate }: { certificate: Certificate }): ReactElement {
+export function CertificateSummary({
+  certificate,
+  isStacked = false,
+}: CertificateSummaryProps): ReactElement {
   const { title, description, cost, artAsset } = certificate;
   return (
-    <View style={styles.row}>
+    <View style={isStacked ? styles.column : styles.row}>
       <View style={[styles.medalTile, { backgroundColor: getCertificateArt(artAsset).backgroundColor }]}>
-        <Medal artAsset={artAsset} size={84} />
+        <Medal artAsset={artAsset} size={isStacked ? 150 : 84} />
       </View>
-      <View style={styles.details}>
+      <View style={!isStacked && styles.details}>
         <Text role="heading" variant="button">
           {title}
         </Text>
@@ -34,7 +43,8 @@ export function CertificateSummary({ certificate }: { certificate: Certificate }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  medalTile: { padding: SPACING.xs, borderRadius: RADII.button },
+  column: { flexGrow: 1, gap: SPACING.md },
+  medalTile: { alignItems: 'center', padding: SPACING.xs, borderRadius: RADII.button },
   details: { flex: 1 },
   cost: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: SPACING.xs },
 });

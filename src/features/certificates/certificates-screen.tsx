@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CoinBalance } from '../../components/coin-balance';
+import { useDisplayScale } from '../../components/display-scale';
 import { Header } from '../../components/header';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
+import { SPACING } from '../../components/theme';
 import { useNavigate } from '../../components/use-navigate';
 import type { Certificate } from '../../content/content-schema';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -25,6 +27,7 @@ export function CertificatesScreen(): ReactElement {
   const coinBalance = useAppSelector(selectCoinBalance);
   const nickname = useAppSelector(selectNickname);
   const { width, fontScale } = useWindowDimensions();
+  const isGrid = useDisplayScale() > 1;
   const [offer, setOffer] = useState<ExchangeOffer | null>(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -57,17 +60,20 @@ export function CertificatesScreen(): ReactElement {
   );
   return (
     <>
-      <Screen hasTabBar header={header}>
+      <Screen hasDividers hasBottomInset={false} header={header}>
         <CollectionBanner entries={entries} />
-        {entries.map(({ certificate, status }) => (
-          <CertificateCard
-            key={certificate.id}
-            certificate={certificate}
-            status={status}
-            onExchange={() => openExchangeSheet(certificate)}
-            onOpen={() => openCertificate(certificate)}
-          />
-        ))}
+        <View style={[styles.list, isGrid && styles.grid]}>
+          {entries.map(({ certificate, status }) => (
+            <CertificateCard
+              key={certificate.id}
+              certificate={certificate}
+              status={status}
+              isInGrid={isGrid}
+              onExchange={() => openExchangeSheet(certificate)}
+              onOpen={() => openCertificate(certificate)}
+            />
+          ))}
+        </View>
       </Screen>
       {offer && (
         <ExchangeSheet
@@ -80,3 +86,8 @@ export function CertificatesScreen(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TeacherPose } from '../../art/teacher';
+import { useDisplayScale } from '../../components/display-scale';
 import { Teacher } from '../../components/teacher';
 import { Text } from '../../components/text';
 import { COLORS, RADII, SPACING } from '../../components/theme';
@@ -37,10 +38,11 @@ function getBannerContent(entries: readonly CertificateEntry[]): BannerContent {
 
 export function CollectionBanner({ entries }: { entries: readonly CertificateEntry[] }): ReactElement {
   const { pose, message, backgroundColor } = getBannerContent(entries);
+  const displayScale = useDisplayScale();
   const ownedCount = entries.filter(({ status }) => status.kind === 'owned').length;
   return (
     <View style={[styles.banner, { backgroundColor }]}>
-      <Teacher pose={pose} size={92} />
+      <Teacher pose={pose} size={92 * displayScale} />
       <View style={styles.text}>
         <Text variant="button" color={COLORS.primaryEdge}>
           {ownedCount} of {entries.length} collected

@@ -16,8 +16,8 @@ import type { Suggestion } from './suggestion';
 
 /** A longer nickname uses a smaller text variant. In UTF-16 code units. */
 const MAX_TITLE_NICKNAME_LENGTH = 8;
-/** In a narrower window the large button's label would wrap at a large font scale. */
-const MIN_LARGE_BUTTON_WINDOW_WIDTH = 360;
+/** In a narrower window the suggestion's title and button are smaller, so that they do not wrap. */
+const MIN_REGULAR_WIDTH = 360;
 
 interface HomeHeroProps {
   backdropId: BackdropId;
@@ -28,7 +28,7 @@ interface HomeHeroProps {
 export function HomeHero({ backdropId, suggestion, teacherSize }: HomeHeroProps): ReactElement {
   const nickname = useAppSelector(selectNickname);
   const isFocused = useIsFocused();
-  const { width } = useWindowDimensions();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const { isDark, skyColor } = getBackdrop(backdropId);
   return (
     <Hero backdropId={backdropId}>
@@ -48,11 +48,11 @@ export function HomeHero({ backdropId, suggestion, teacherSize }: HomeHeroProps)
             <Text variant="label" color={COLORS.primary}>
               {suggestion.caption}
             </Text>
-            <Text variant="button">{suggestion.title}</Text>
+            <Text variant={isNarrow ? 'label' : 'button'}>{suggestion.title}</Text>
             <Button
               label={suggestion.buttonLabel}
               icon="play-fill"
-              size={width >= MIN_LARGE_BUTTON_WINDOW_WIDTH ? 'large' : 'small'}
+              size={isNarrow ? 'small' : 'large'}
               onPress={suggestion.onPress}
               style={styles.button}
               faceStyle={styles.buttonFace}
@@ -61,7 +61,7 @@ export function HomeHero({ backdropId, suggestion, teacherSize }: HomeHeroProps)
         ) : (
           <SpeechBubble tailSide="left" style={styles.bubble}>
             <Text variant="button">You earned every star!</Text>
-            <Text variant="caption" color={COLORS.textSecondary}>
+            <Text variant="caption" color={COLORS.textSecondary} maxFontSizeMultiplier={1.3}>
               Pick any topic for fresh puzzles.
             </Text>
           </SpeechBubble>

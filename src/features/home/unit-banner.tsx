@@ -66,8 +66,9 @@ const styles = StyleSheet.create({
   orderBadge: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 28,
-    height: 28,
+    minWidth: 28,
+    minHeight: 28,
+    paddingHorizontal: SPACING.sm,
     borderRadius: 10,
     backgroundColor: COLORS.card,
   },

@@ -20,7 +20,7 @@ interface BubbleMetrics {
   captionStyle: FontStyle;
   titleStyle: FontStyle;
   messageStyle: FontStyle;
-  /** True when a title, a message and a large button fit together. */
+  /** True when a title, a message and a button fit together. */
   isTall: boolean;
 }
 

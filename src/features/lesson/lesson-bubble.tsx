@@ -55,7 +55,7 @@ export function PromptBubble({ prompt, layout, onAction }: PromptBubbleProps): R
             </Text>
           )}
         </View>
-        {hasButton && <Button {...prompt.action} size={isTall ? 'large' : 'small'} onPress={onAction} />}
+        {hasButton && <Button {...prompt.action} size="small" onPress={onAction} />}
       </SpeechBubble>
     </MotiView>
   );

@@ -13,6 +13,7 @@ import { findLesson, findTopic, findUnit } from '../../content/catalog';
 import type { Topic, Unit } from '../../content/content-schema';
 import { useAppDispatch } from '../../store/hooks';
 import { openTopicSet } from '../../store/thunks/practice';
+import { CaptionBubble } from './lesson-bubble';
 import { LessonHeader } from './lesson-header';
 import { getLessonLayout } from './lesson-layout';
 import { LessonPlayer } from './lesson-player';
@@ -62,6 +63,7 @@ function TopicLesson({ topic, unit }: { topic: Topic; unit: Unit }): ReactElemen
       ) : (
         <>
           <VideoPoster backdrop={backdrop} layout={layout} pose="think" />
+          <CaptionBubble text="Oops! Let’s give it another go." layout={layout} />
           <View style={[styles.failure, layout.content]}>
             <MediaFailure onRetry={failedPart === 'practice' ? openPractice : () => setFailedPart(null)} />
           </View>

@@ -29,7 +29,7 @@ export function ResumeNotice({ startSec, header }: { startSec: number; header: R
         <Text variant="label" color={COLORS.textOnGold} allowFontScaling={false}>
           Welcome back!
         </Text>
-        <Text variant="caption" color={COLORS.textOnGold} allowFontScaling={false} style={styles.detail}>
+        <Text variant="footnote" color={COLORS.textOnGold} allowFontScaling={false}>
           You were at {formatTime(startSec)}.
         </Text>
       </MotiView>
@@ -45,11 +45,10 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   notice: {
-    height: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.button,
     backgroundColor: COLORS.goldTint,
   },
-  detail: { fontSize: 14, lineHeight: 18 },
 });

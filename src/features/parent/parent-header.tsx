@@ -19,7 +19,7 @@ export function ParentHeader({ title, subtitle, right, onBack }: ParentHeaderPro
       left={<IconButton icon="arrow-left-bold" label="Back" onPress={onBack} />}
       right={right}
     >
-      <Text variant="caption" color={COLORS.textSecondary} numberOfLines={2} maxFontSizeMultiplier={1.2}>
+      <Text variant="footnote" color={COLORS.textSecondary} numberOfLines={2} maxFontSizeMultiplier={1.3}>
         {subtitle}
       </Text>
     </Header>

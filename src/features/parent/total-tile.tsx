@@ -40,7 +40,7 @@ export function TotalTile({ icon, tone, label, value, suffix = '' }: TotalTilePr
           </Text>
         </Text>
       </View>
-      <Text variant="caption" color={COLORS.textSecondary} style={styles.label}>
+      <Text variant="footnote" color={COLORS.textSecondary}>
         {label}
       </Text>
     </Card>
@@ -60,5 +60,4 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: 6, padding: SPACING.md, paddingRight: SPACING.xs },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   value: { flex: 1 },
-  label: { fontSize: 14, lineHeight: 19 },
 });

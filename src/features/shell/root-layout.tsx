@@ -5,6 +5,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
+import { DisplayScaleProvider } from '../../components/display-scale';
 import { FeedbackProvider } from '../../components/feedback';
 import { FONTS } from '../../components/theme';
 import { VoiceProvider } from '../../playback/voice-provider';
@@ -27,13 +28,15 @@ export function RootLayout(): ReactElement | null {
   // The splash screen is visible meanwhile. After a fontError, text uses the system font.
   if (!areFontsLoaded && !fontError) return null;
   return (
-    <FeedbackProvider soundOn={soundOn}>
-      <StatusBar style="dark" />
-      <VoiceProvider>
-        <RootStack />
-      </VoiceProvider>
-      <DoubleTapGuard />
-      <StorageNotice />
-    </FeedbackProvider>
+    <DisplayScaleProvider>
+      <FeedbackProvider soundOn={soundOn}>
+        <StatusBar style="dark" />
+        <VoiceProvider>
+          <RootStack />
+        </VoiceProvider>
+        <DoubleTapGuard />
+        <StorageNotice />
+      </FeedbackProvider>
+    </DisplayScaleProvider>
   );
 }

@@ -52,7 +52,7 @@ export function StorageNotice(): ReactElement | null {
           </Text>
           <Button label="OK" variant="gold" size="small" onPress={() => dispatch(noticeDismissed(notice))} />
         </View>
-        <Text variant="caption" color={COLORS.textOnGold}>
+        <Text variant="caption" color={COLORS.textOnGold} maxFontSizeMultiplier={1.3}>
           {message}
         </Text>
       </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BUTTON_COLORS } from '../../components/button-variants';
 import { PressableCard } from '../../components/card';
+import { useDisplayScale } from '../../components/display-scale';
 import { Icon } from '../../components/icon';
 import { ProgressBar } from '../../components/progress-bar';
 import { Text } from '../../components/text';
@@ -32,6 +33,7 @@ function formatStatus(isWatched: boolean, positionSec: number): string {
 
 export function LessonTile({ topic, lesson, isHighlighted, onPress }: LessonTileProps): ReactElement {
   const progress = useAppSelector((state) => selectLessonProgress(state, lesson.id));
+  const displayScale = useDisplayScale();
   const isWatched = progress?.watched ?? false;
   const positionSec = progress?.lastPositionSec ?? 0;
   const duration = formatDuration(lesson.durationSec);
@@ -51,14 +53,18 @@ export function LessonTile({ topic, lesson, isHighlighted, onPress }: LessonTile
           <Text variant="heading" color={isHighlighted ? colors.content : COLORS.text}>
             Lesson
           </Text>
-          <Text variant="caption" color={isHighlighted ? colors.content : COLORS.textSecondary}>
+          <Text
+            variant="caption"
+            color={isHighlighted ? colors.content : COLORS.textSecondary}
+            maxFontSizeMultiplier={1.3}
+          >
             {duration}
           </Text>
           <Text variant="label" color={isWatched ? COLORS.right : colors.content}>
             {status}
           </Text>
         </View>
-        <Icon name="play-circle-fill" size={52} color={colors.content} />
+        <Icon name="play-circle-fill" size={52 * displayScale} color={colors.content} />
       </View>
       {positionSec > 0 && (
         <ProgressBar

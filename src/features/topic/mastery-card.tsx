@@ -2,12 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/card';
+import { useDisplayScale } from '../../components/display-scale';
 import { Icon, type IconName } from '../../components/icon';
 import { Text } from '../../components/text';
 import { COLORS, SPACING } from '../../components/theme';
 import type { TemplateState } from '../../domain/records';
 import { useAppSelector } from '../../store/hooks';
 import { selectTemplateStats } from '../../store/selectors/progress';
+
+const CELL_HEIGHT = 40;
 
 interface StateGroup {
   label: string;
@@ -56,6 +59,7 @@ interface MasteryCardProps {
 
 export function MasteryCard({ templateIds, masteredCount }: MasteryCardProps): ReactElement {
   const stats = useAppSelector(selectTemplateStats);
+  const displayScale = useDisplayScale();
   const groups = STATE_GROUPS.map((group) => ({
     ...group,
     memberIds: templateIds.filter((id) => group.states.includes(stats[id]?.state ?? 'new')),
@@ -75,8 +79,11 @@ export function MasteryCard({ templateIds, masteredCount }: MasteryCardProps): R
       <View accessible role="img" aria-label={summary} style={styles.cellRow}>
         {groups.flatMap(({ memberIds, icon, color, backgroundColor }) =>
           memberIds.map((templateId) => (
-            <View key={templateId} style={[styles.cell, { backgroundColor }]}>
-              <Icon name={icon} size={22} color={color} />
+            <View
+              key={templateId}
+              style={[styles.cell, { height: CELL_HEIGHT * displayScale, backgroundColor }]}
+            >
+              <Icon name={icon} size={22 * displayScale} color={color} />
             </View>
           )),
         )}
@@ -85,8 +92,8 @@ export function MasteryCard({ templateIds, masteredCount }: MasteryCardProps): R
         <View aria-hidden style={styles.legend}>
           {groups.map(({ label, icon, color }) => (
             <View key={label} style={styles.legendItem}>
-              <Icon name={icon} size={14} color={color} />
-              <Text variant="caption" color={COLORS.textSecondary} style={styles.legendText}>
+              <Icon name={icon} size={14 * displayScale} color={color} />
+              <Text variant="footnote" color={COLORS.textSecondary}>
                 {label}
               </Text>
             </View>
@@ -107,8 +114,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   cellRow: { flexDirection: 'row', gap: SPACING.xs },
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'center', height: 40, borderRadius: 10 },
+  cell: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  legendText: { fontSize: 14 },
 });

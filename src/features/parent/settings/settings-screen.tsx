@@ -18,6 +18,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen
       backgroundColor={COLORS.parentBackground}
+      hasDividers
       header={
         <Header
           title="Settings"

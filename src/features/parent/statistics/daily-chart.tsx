@@ -4,6 +4,7 @@ import { sum } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDisplayScale } from '../../../components/display-scale';
 import { Text, type TextProps } from '../../../components/text';
 import { COLORS, SPACING } from '../../../components/theme';
 import { formatLocalDate } from '../../../domain/statistics';
@@ -35,13 +36,14 @@ export function DailyChart(): ReactElement {
   const [today] = useState(() => formatLocalDate(new Date()));
   const days = useAppSelector((state) => selectDailyCounts(state, today));
   const plotWidth = useChartWidth() - Y_AXIS_WIDTH;
+  const plotHeight = Math.round(PLOT_HEIGHT * useDisplayScale());
 
   const counts = days.map((day) => day.attemptCount);
   const dateLabels = days.map(({ localDate }) =>
     localDate === today ? 'Today' : format(parseISO(localDate), 'd MMM'),
   );
   const description = dateLabels.map((dateLabel, index) => `${dateLabel}: ${counts[index]}`).join(', ');
-  const geometry = buildLineChart(counts, plotWidth, PLOT_HEIGHT);
+  const geometry = buildLineChart(counts, plotWidth, plotHeight);
 
   return (
     <SectionCard title="Questions per day" subtitle={`${sum(counts)} in the last ${days.length} days`}>
@@ -52,7 +54,7 @@ export function DailyChart(): ReactElement {
           </View>
         ))}
         <View style={styles.plot}>
-          <LinePlot geometry={geometry} width={plotWidth} height={PLOT_HEIGHT} />
+          <LinePlot geometry={geometry} width={plotWidth} height={plotHeight} />
           <View style={styles.xAxis}>
             <AxisLabel>{dateLabels[0]}</AxisLabel>
             <AxisLabel

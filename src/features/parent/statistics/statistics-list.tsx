@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_COLUMN, SPACING } from '../../../components/theme';
 import { catalog } from '../../../content/catalog';
@@ -22,6 +23,7 @@ function renderUnit({ item }: { item: Unit }): ReactElement {
 
 /** The first render has one unit, so its cost does not depend on the number of topics. */
 export function StatisticsList({ totals }: { totals: Totals }): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
     <FlatList
       tabIndex={0}
@@ -29,7 +31,7 @@ export function StatisticsList({ totals }: { totals: Totals }): ReactElement {
       renderItem={renderUnit}
       initialNumToRender={1}
       maxToRenderPerBatch={2}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
       ListHeaderComponent={
         <View style={styles.summary}>
           <TotalsGrid totals={totals} />
@@ -49,7 +51,7 @@ export function StatisticsList({ totals }: { totals: Totals }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { ...CONTENT_COLUMN, paddingBottom: SPACING.lg },
+  content: { ...CONTENT_COLUMN, paddingTop: SPACING.md },
   summary: { gap: SPACING.md },
   unit: { paddingTop: SPACING.md },
 });

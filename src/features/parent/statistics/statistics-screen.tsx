@@ -5,6 +5,7 @@ import { IconButton } from '../../../components/icon-button';
 import { Screen } from '../../../components/screen';
 import { COLORS } from '../../../components/theme';
 import { useNavigate } from '../../../components/use-navigate';
+import { formatPossessive } from '../../../domain/nickname';
 import { useAppSelector } from '../../../store/hooks';
 import { selectNickname } from '../../../store/selectors/profile';
 import { selectTotals } from '../../../store/selectors/statistics';
@@ -21,7 +22,7 @@ export function StatisticsScreen(): ReactElement {
       header={
         <ParentHeader
           title="Statistics"
-          subtitle={`${nickname}’s progress`}
+          subtitle={`${formatPossessive(nickname)} progress`}
           onBack={() => navigate.dismissTo('/')}
           right={
             <IconButton icon="gear-fill" label="Settings" onPress={() => navigate.push('/parent/settings')} />
@@ -29,6 +30,8 @@ export function StatisticsScreen(): ReactElement {
         />
       }
       backgroundColor={COLORS.parentBackground}
+      hasDividers
+      hasBottomInset={false}
       isScrollable={false}
       contentStyle={styles.fullWidth}
     >

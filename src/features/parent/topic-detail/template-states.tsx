@@ -60,7 +60,7 @@ export function TemplateStates({ topic }: { topic: Topic }): ReactElement {
           <TemplateRow key={templateId} stat={getTemplateStat(stats, templateId)} />
         ))}
       </View>
-      <Text variant="caption" color={COLORS.textSecondary} style={styles.definitions}>
+      <Text variant="footnote" color={COLORS.textSecondary}>
         {STATE_DEFINITIONS}
       </Text>
     </SectionCard>
@@ -76,5 +76,4 @@ const styles = StyleSheet.create({
     borderColor: COLORS.parentBorder,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  definitions: { fontSize: 14, lineHeight: 19 },
 });

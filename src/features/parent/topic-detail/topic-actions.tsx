@@ -35,6 +35,6 @@ export function TopicActions({ topicId }: { topicId: string }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flexGrow: 1, flexShrink: 1, minHeight: 52 },
+  button: { flexGrow: 1, flexShrink: 1 },
   face: { paddingHorizontal: SPACING.xs },
 });

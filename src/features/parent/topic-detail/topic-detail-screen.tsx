@@ -25,6 +25,7 @@ export function TopicDetailScreen(): ReactElement {
     <Screen
       key={topic.id}
       backgroundColor={COLORS.parentBackground}
+      hasDividers
       header={
         <ParentHeader
           title={topic.title}
