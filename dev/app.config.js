@@ -8,4 +8,5 @@ module.exports = {
   userInterfaceStyle,
   experiments,
   platforms: ['ios', 'android', 'web'],
+  web: { favicon: '../assets/app-icons/favicon.png' },
 };

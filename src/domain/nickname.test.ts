@@ -1,4 +1,4 @@
-import { findNicknameError } from './nickname';
+import { formatPossessive, findNicknameError } from './nickname';
 
 it.each([
   ['one letter', 'M', null],
@@ -11,4 +11,11 @@ it.each([
   ['whitespace', ' \t ', 'blank'],
 ])('validates %s', (_description, input, expectedError) => {
   expect(findNicknameError(input)).toBe(expectedError);
+});
+
+it.each([
+  ['Mia', 'Mia’s'],
+  ['مريم', '\u200Eمريم\u200E’s'],
+])('formatPossessive maps %s to %s', (nickname, expectedText) => {
+  expect(formatPossessive(nickname)).toBe(expectedText);
 });

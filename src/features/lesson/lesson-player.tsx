@@ -13,6 +13,7 @@ import { KeepAwake } from '../../playback/keep-awake';
 import { usePlayer } from '../../playback/use-player';
 import { useAppSelector } from '../../store/hooks';
 import { selectCaptionsOn, selectSoundOn } from '../../store/selectors/profile';
+import { DoubleTapGuard } from '../shell/double-tap-guard';
 import { CaptionBubble, PromptBubble } from './lesson-bubble';
 import { LessonControls } from './lesson-controls';
 import type { LessonLayout } from './lesson-layout';
@@ -74,6 +75,7 @@ export function LessonPlayer(props: LessonPlayerProps): ReactElement {
       )}
       {phase === 'ended' && <Confetti />}
       {(phase === 'playing' || phase === 'cue') && <KeepAwake />}
+      <DoubleTapGuard viewKey={phase} />
     </>
   );
 }

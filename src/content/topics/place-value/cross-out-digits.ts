@@ -62,7 +62,10 @@ function buildOpeningSteps(digits: readonly number[]): Step[] {
   const note = buildPill({ id: 'note', text: 'Big hundreds first', y: 58 });
   return [
     { text: 'Make the hundreds digit as big as you can.', shapes: [...buildRow(digits), note] },
-    { text: 'It needs two cards after it, so it must be one of these.', shapes: buildSelection(digits, []) },
+    {
+      text: 'It needs two cards after it, so it cannot be one of the last two.',
+      shapes: buildSelection(digits, []),
+    },
   ];
 }
 

@@ -101,7 +101,7 @@ export const numberFromCards = defineTemplate({
       ? [
           {
             answer: joinDigits([lowDigit, middleDigit]),
-            feedback: 'A three-digit number never starts with 0.',
+            feedback: 'With the 0 card first, you get only a two-digit number.',
           },
           {
             answer: joinDigits([lowDigit, middleDigit, highDigit]),

@@ -5,6 +5,7 @@ import { Sheet } from '../../../components/sheet';
 import { Text } from '../../../components/text';
 import { COLORS } from '../../../components/theme';
 import { useAnnouncement } from '../../../components/use-announcement';
+import { formatPossessive } from '../../../domain/nickname';
 import { progressReset } from '../../../store/events';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectNickname } from '../../../store/selectors/profile';
@@ -41,7 +42,7 @@ export function ResetSection(): ReactElement {
   // The two steps order their buttons oppositely, so repeated taps at one position cannot confirm both.
   const firstStep = {
     title: 'Reset all progress?',
-    message: `This deletes ${nickname}’s answers, stars, coins, certificates and watched lessons, and your settings.`,
+    message: `This deletes ${formatPossessive(nickname)} answers, stars, coins, certificates and watched lessons, and your settings.`,
     buttons: (
       <>
         <Button label="Yes, reset" variant="danger" onPress={() => setIsFinalStep(true)} />

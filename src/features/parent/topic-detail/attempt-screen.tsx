@@ -6,6 +6,7 @@ import { Screen } from '../../../components/screen';
 import { COLORS } from '../../../components/theme';
 import { useNavigate } from '../../../components/use-navigate';
 import { findTemplateRecord } from '../../../content/catalog';
+import { formatPossessive } from '../../../domain/nickname';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectNickname } from '../../../store/selectors/profile';
 import { readAttempt } from '../../../store/thunks/attempts';
@@ -35,7 +36,11 @@ export function AttemptScreen(): ReactElement {
         />
       }
     >
-      <AnsweredQuestion stored={attempt} result={attempt} answerLabel={`${nickname}’s answer`} />
+      <AnsweredQuestion
+        stored={attempt}
+        result={attempt}
+        answerLabel={`${formatPossessive(nickname)} answer`}
+      />
     </Screen>
   );
 }
