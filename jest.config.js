@@ -12,11 +12,19 @@ const TRANSPILED_PACKAGES = [
   'd3-',
 ];
 
-const transformIgnorePatterns = [
-  `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
-  '/node_modules/react-native-reanimated/plugin/',
-  '/node_modules/@react-native/babel-preset/',
-];
+const FLOW_PARSER = { syntax: 'flow', jsx: true, all: true, enums: true, components: true };
+const TYPESCRIPT_PARSER = { syntax: 'typescript', tsx: true };
+
+/** Inlines process.env.EXPO_OS, as babel-preset-expo does. */
+function createSwcTransformer(platform, parser, moduleOptions = {}) {
+  const transform = {
+    useDefineForClassFields: false,
+    react: { runtime: 'automatic' },
+    optimizer: { simplify: false, globals: { envs: { EXPO_OS: JSON.stringify(platform) } } },
+  };
+  const jsc = { target: 'es2022', parser, transform };
+  return ['@swc/jest', { jsc, module: moduleOptions, sourceMaps: true, inputSourceMap: false }];
+}
 
 function createPlatformProject(platform) {
   return {
@@ -26,8 +34,22 @@ function createPlatformProject(platform) {
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-    transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns,
+    // The preset's asset transformer would read and hash every lesson video.
+    moduleNameMapper: { '\\.(mp3|mp4|png|ttf)$': '<rootDir>/test/fixtures/asset-id.json' },
+    // The first match applies, so these replace the preset's slower Babel transformer.
+    transform: {
+      '/node_modules/@?react-native/.+\\.js$': createSwcTransformer(platform, FLOW_PARSER),
+      // Reanimated's mock imports the package's index. Lazy imports load only the modules that it uses.
+      '/node_modules/react-native-reanimated/.+\\.(js|tsx?)$': createSwcTransformer(
+        platform,
+        TYPESCRIPT_PARSER,
+        { lazy: { patterns: ['.'] } },
+      ),
+      '\\.(m?js|tsx?)$': createSwcTransformer(platform, TYPESCRIPT_PARSER),
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
+    // Jest's sandbox makes each access to a global slow, and React uses these for every element.
+    sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
   };
 }
 
@@ -35,6 +57,9 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first test of a file includes transpiling the modules that it loads lazily.
   testTimeout: 120_000,
+  // The default is the core count minus 1, which is a single worker on 2 cores.
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',

@@ -3,6 +3,8 @@ import { render, screen } from '@testing-library/react-native';
 import { createGroup, createLabel, createRect, createSprite } from '../scene';
 import { getCommonScale, ScenePicture } from './scene-picture';
 
+jest.unmock('react-native-svg');
+
 const limits = { maxWidth: 100, maxHeight: 100 };
 const children = [
   createRect({ id: 'card', width: 40, height: 40, stroke: '#000000', isDashed: true }),

@@ -4,6 +4,8 @@ import { useSharedValue } from 'react-native-reanimated';
 import { buildTimeline, createCenteredBounds, createLabel } from '../scene';
 import { SceneView } from './scene-view';
 
+jest.unmock('react-native-svg');
+
 const steps = ['A', 'B', 'C'].map((text) => ({ text, shapes: [createLabel({ id: text, text })] }));
 const timings = [0, 1, 2].map((startSec) => ({ startSec, endSec: startSec + 1, wordStartsSec: [] }));
 const tracks = buildTimeline(steps, timings);

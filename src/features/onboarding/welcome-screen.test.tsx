@@ -3,6 +3,11 @@ import { router } from 'expo-router';
 
 import { renderApp } from '../../../test/render-app';
 
+jest.mock('../../../assets/content.json', () => ({
+  ...jest.requireActual('../../../test/fixtures/content-file'),
+}));
+jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
+
 function renderFirstRun() {
   return renderApp('/', { state: { profile: { createdAt: null } } });
 }

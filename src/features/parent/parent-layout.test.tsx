@@ -6,6 +6,11 @@ import { renderApp } from '../../../test/render-app';
 import { pressButton, submitDigits } from '../../../test/render-practice';
 import { spyOnPlayback } from '../../../test/video-player';
 
+jest.mock('../../../assets/content.json', () => ({
+  ...jest.requireActual('../../../test/fixtures/content-file'),
+}));
+jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
+
 // A constant seed draws the same first question on every visit.
 jest.mock('expo-crypto', () => ({
   getRandomBytes: (byteCount: number) => new Uint8Array(byteCount).fill(7),

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { addDays, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { subDays } from 'date-fns/subDays';
 import { range } from 'es-toolkit';
 
 import { answerQuestions } from '../../../test/fixtures/practice-actions';

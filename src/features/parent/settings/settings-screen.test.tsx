@@ -8,6 +8,11 @@ import { spyOnPlayback } from '../../../../test/video-player';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../../components/use-is-interactive';
 import { createInitialState } from '../../../store/root-reducer';
 
+jest.mock('../../../../assets/content.json', () => ({
+  ...jest.requireActual('../../../../test/fixtures/content-file'),
+}));
+jest.mock('../../../content/topics', () => jest.requireActual('../../../../test/fixtures/templates'));
+
 async function openSettings() {
   const app = await openStatistics({ state: { profile: { coins: 40, coinsEarnedTotal: 40 } } });
   await pressButton('Settings');

@@ -4,6 +4,8 @@ import { Profiler } from 'react';
 
 import { DrawingCanvas } from './drawing-canvas';
 
+jest.unmock('react-native-svg');
+
 const LAYOUT = { width: 300, height: 400, scale: 2, origin: { x: -75, y: 0 }, blankHeight: 392 };
 const CANVAS_PAGE_Y = 200;
 
