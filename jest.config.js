@@ -60,6 +60,8 @@ module.exports = {
   // The default is the core count minus 1, which is a single worker on 2 cores.
   maxWorkers: 2,
   workerIdleMemoryLimit: '1GB',
+  // On a busy machine a worker needs more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 10_000,
   projects: [
     {
       displayName: 'node',
