@@ -69,7 +69,7 @@ export const columnSum = defineTemplate({
       tone: 'pink',
     });
     return {
-      text: `Tiger picks three dates on a calendar, each just below the one before. They add up to ${markPink(total)}. What is the ${isTopAsked ? 'top' : 'bottom'} date?`,
+      text: `Tiger picks three dates in a calendar column, each one week after the last. They add up to ${markPink(total)}. What is the ${isTopAsked ? 'top' : 'bottom'} date?`,
       picture: {
         shapes: stackHorizontally([
           [buildCharacter({ id: 'Tiger', name: 'Tiger', size: 72 })],

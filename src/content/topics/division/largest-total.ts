@@ -1,6 +1,6 @@
 import { buildDealing, type Dealing } from '../../../diagrams/counter-rings';
 import { appendEquation } from '../../../diagrams/equation';
-import { buildBadge, buildVerdict } from '../../../diagrams/marks';
+import { buildVerdict } from '../../../diagrams/marks';
 import { appendNote } from '../../../diagrams/note';
 import {
   createSprite,
@@ -18,11 +18,7 @@ import { buildBags } from './bags';
 import { buildRingCounts } from './dealing-pictures';
 
 function appendLeaf(shapes: readonly Shape[]): Shape[] {
-  const leaf = [
-    createSprite({ id: 'leaf', name: 'maple-leaf', size: 84 }),
-    buildBadge({ id: 'unknown', text: '?', tone: 'red', scaleX: 1.4, scaleY: 1.4 }),
-  ];
-  return stackVertically([shapes, leaf], 4);
+  return stackVertically([shapes, [createSprite({ id: 'leaf', name: 'maple-leaf', size: 84 })]], 4);
 }
 
 function buildOpenBags(dealing: Dealing, remainder: number): Shape[] {

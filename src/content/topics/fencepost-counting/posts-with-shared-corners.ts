@@ -25,24 +25,24 @@ export const postsWithSharedCorners = defineTemplate({
     const gapsPerSide = postsPerSide - 1;
     const { field, sides } = buildPostPolygon({ sideCount, gapsPerSide });
     const corners = sides.map((posts) => getItem(posts, 0));
-    const bottomPosts = [...getItem(sides, 0), getItem(corners, 1)];
+    const givenPosts = [...getItem(sides, 0), ...corners.slice(1)];
     const cornerOutlines = corners.map((corner) =>
       buildOutline({ id: `${corner.id}-outline`, around: [corner], padding: 4 }),
     );
     const garden = [field, dog];
     const cornerStep: Step = {
       text: 'Each corner post belongs to two sides. We must count it only once.',
-      shapes: [...garden, ...bottomPosts, ...corners.slice(2), ...sequenceShapes(cornerOutlines)],
+      shapes: [...garden, ...givenPosts, ...sequenceShapes(cornerOutlines)],
     };
-    return { gapsPerSide, postCount: sideCount * gapsPerSide, garden, sides, bottomPosts, cornerStep };
+    return { gapsPerSide, postCount: sideCount * gapsPerSide, garden, sides, givenPosts, cornerStep };
   },
   satisfiesConstraint: ({ postCount }) => postCount <= 32,
   computeAnswer: ({ postCount }) => postCount,
-  buildQuestion: ({ sideCount, postsPerSide, garden, bottomPosts }) => ({
+  buildQuestion: ({ sideCount, postsPerSide, garden, givenPosts }) => ({
     text: `Dog’s garden has ${markTone('purple', sideCount)} sides, with one post at each corner. Each side gets ${markBlue(postsPerSide)} posts, including its corner posts. How many posts in all?`,
     picture: {
-      shapes: [...garden, ...bottomPosts],
-      description: 'A garden seen from above. Only one side has its posts so far.',
+      shapes: [...garden, ...givenPosts],
+      description: 'A garden seen from above. Only the corners and one side have their posts so far.',
     },
   }),
   buildHint: ({ sides, cornerStep }) => [

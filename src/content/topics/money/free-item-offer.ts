@@ -64,7 +64,7 @@ export const freeItemOffer = defineTemplate({
     freeCount >= 2 && itemCount <= MAX_ROW_COUNT * rowSize && itemCount % rowSize !== requiredCount,
   computeAnswer: ({ cost }) => cost,
   buildQuestion: (offer) => ({
-    text: `Doughnuts cost ${offer.price} cents each. For every ${offer.requiredCount} you pay for, you get one more free. Dog takes home ${markTone('purple', offer.itemCount)} doughnuts in all. How many cents does Dog pay?`,
+    text: `Doughnuts cost ${offer.price} cents each. For every ${offer.requiredCount} doughnuts you buy, you get one more free. Dog takes home ${markTone('purple', offer.itemCount)} doughnuts in all. How many cents does Dog pay?`,
     picture: {
       shapes: fitShapes(buildFirstStep(offer).shapes, { width: 316, height: 96 }),
       description: `${offer.requiredCount} doughnuts with prices, and one that is free.`,

@@ -47,7 +47,7 @@ export const repeatedSum = defineTemplate({
       buildCard({ id: 'factor', text: groupSize, tone: 'blue' }),
     ]);
     return {
-      text: `Which number is missing? ${terms.join(' + ')} = ? × ${markBlue(groupSize)}`,
+      text: `Look at the sum ${terms.join(' + ')}. How many groups of ${markBlue(groupSize)} does it make?`,
       picture: {
         shapes: stackVertically([buildSumCards(terms), product]),
         description: 'The sum on cards, with one empty card below it.',
