@@ -1,6 +1,6 @@
-import { range, sumBy } from 'es-toolkit';
+import { range, sumBy, without } from 'es-toolkit';
 
-import { getCyclicItem } from '../domain/lists';
+import { getCyclicItem, getItem } from '../domain/lists';
 import { createGroup, createPath, createRect, getBounds, SCENE_WIDTH, TONES } from '../scene';
 import type { Motion, Shape, Tone } from '../scene';
 import { buildBracket } from './bracket';
@@ -74,13 +74,19 @@ function buildBush(rank: number, x: number, pitch: number): Shape {
   });
 }
 
-function buildAnimal({ members }: Queue, rank: number, x: number, size: number): Shape {
+/** The unnamed animals at ranks 1 and count appear at no other rank, so a sketch and its full line agree. */
+function buildAnimal({ count, members }: Queue, rank: number, x: number, size: number): Shape {
   const member = members.find((candidate) => candidate.rank === rank);
   if (member) return buildCharacter({ id: member.name, x, size, ...member });
   // The index ignores members, so an animal keeps its identity when a member overtakes it.
   const index = rank - 1 - members.filter((candidate) => candidate.rank < rank).length;
-  const otherNames = CHARACTER_NAMES.filter((name) => members.every((candidate) => candidate.name !== name));
-  return buildCharacter({ id: `animal-${index}`, name: getCyclicItem(otherNames, index), x, size });
+  const id = `animal-${index}`;
+  const memberNames = members.map(({ name }) => name);
+  const backName: CharacterName = memberNames.includes('Rabbit') ? 'Dog' : 'Rabbit';
+  if (rank === count) return buildCharacter({ id, name: backName, x, size });
+  const otherNames = without(CHARACTER_NAMES, backName, ...memberNames);
+  const name = index === 0 ? getItem(otherNames, 0) : getCyclicItem(otherNames.slice(1), index - 1);
+  return buildCharacter({ id, name, x, size });
 }
 
 /** Positions each animal, and one bush for each run of omitted ranks, with their feet on y = 0. */

@@ -56,7 +56,7 @@ export const countBetweenRanks = defineTemplate({
       shapes: buildQueue(queue, { spans: [catSpan] }),
     },
     {
-      text: 'Between means after Pig and before Cat. Leave those two out.',
+      text: 'Between means after Pig and before Cat. Leave Pig and Cat out.',
       shapes: buildQueue(queue, { spans: [catSpan, { ...betweenSpan, label: '?' }] }),
     },
   ],
