@@ -27,7 +27,7 @@ export interface Wheel {
 
 const stand = createPath({
   id: 'stand',
-  data: 'M-52 98L0 0L52 98M-66 98H66',
+  data: 'M-52 104L0 0L52 104M-66 104H66',
   stroke: TONES.grey.bright,
   strokeWidth: 6,
   entrance: 'fade',
@@ -49,8 +49,8 @@ export function buildWheel(
       ? { fill: TONES[tone].bright, stroke: TONES[tone].main }
       : { fill: WHITE, stroke: TONES.purple.bright };
     const children = [
-      createCircle({ id: 'cabin', radius: 26, ...colors }),
-      buildCharacterHead({ id: name, name, size: 42 }),
+      createCircle({ id: 'cabin', radius: 32, ...colors }),
+      buildCharacterHead({ id: name, name, size: 54 }),
     ];
     return createGroup({
       id: `seat-${name}`,
@@ -70,7 +70,7 @@ export function buildWheel(
     name: 'star',
     tone: 'yellow',
     size: 40,
-    x: starSeat.x + Math.sign(starSeat.x) * 52,
+    x: starSeat.x + Math.sign(starSeat.x) * 56,
     y: starSeat.y,
   });
   return [stand, rim, spokes, buildPin({ id: 'hub' }), ...seats, star];

@@ -1,17 +1,18 @@
 import { uniqBy } from 'es-toolkit';
 
 import { sortChoices } from '../../../diagrams/choice-review';
-import { buildFigureTile, TILE_FIGURES } from '../../../diagrams/figure-tile';
+import { TILE_FIGURES } from '../../../diagrams/figure-tile';
 import { buildVerdict } from '../../../diagrams/marks';
 import { getItem, getPermutation } from '../../../domain/lists';
-import { scaleShapes, type Step } from '../../../scene';
+import type { Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { formatOrdinal } from '../../text';
 import { buildTileChoice, describeTile, moveFigures, type Move } from './tile-moves';
-import { buildGuide, buildProgress, TILE_SIZE, type Task } from './tile-progress';
+import { buildGuide, buildProgress, buildQuestionTile, TILE_SIZE, type Task } from './tile-progress';
 
 const MOVES: Move[] = ['turn', 'vertical', 'horizontal'];
 const INSTRUCTIONS: Record<Move, string> = {
-  turn: 'Make a quarter turn, like the arrow.',
+  turn: 'Make a quarter turn.',
   vertical: 'Flip it from left to right.',
   horizontal: 'Flip it from top to bottom.',
 };
@@ -76,13 +77,10 @@ export const flipsAndTurns = defineTemplate({
     firstMove !== secondMove && secondMove !== thirdMove && moves.includes('turn'),
   computeAnswer: ({ answerId }) => answerId,
   buildQuestion: ({ figures, moves }) => ({
-    text: 'What does the tile look like after these moves?',
-    clues: moves.map((move) => INSTRUCTIONS[move]),
+    text: 'The arrow shows the turn. What does the tile look like after these moves?',
+    clues: moves.map((move, index) => `${formatOrdinal(index + 1)}: ${INSTRUCTIONS[move]}`),
     picture: {
-      shapes: scaleShapes(
-        [buildFigureTile({ id: 'tile', figures, size: TILE_SIZE }), ...buildGuide('turn')],
-        0.6,
-      ),
+      shapes: buildQuestionTile(figures),
       description: `A tile with a clockwise arrow. ${describeTile(figures)}`,
     },
   }),

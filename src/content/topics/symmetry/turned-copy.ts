@@ -17,6 +17,7 @@ import { getItem } from '../../../domain/lists';
 import type { Choice } from '../../../domain/template';
 import { translateShapes, type Shape } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { buildMarkedPiece } from './marked-piece';
 
 /** No piece has mirror or rotational symmetry, so its eight orientations differ. */
 const PATTERNS = [
@@ -78,10 +79,10 @@ export const turnedCopy = defineTemplate({
   }),
   buildChoices: (model) => listChoices(model),
   buildHint: ({ cells }) => [
-    { text: 'Pick a square that sticks out. Which side is it on?', shapes: buildPinnedPiece(cells, 0) },
+    { text: 'The blue square sticks out. Which side is it on?', shapes: buildMarkedPiece(cells, 0) },
     {
-      text: 'Follow that square as the piece turns. You can turn your phone too!',
-      shapes: buildPinnedPiece(cells, 0.5),
+      text: 'Follow the blue square as the piece turns. You can turn your phone too!',
+      shapes: buildMarkedPiece(cells, 0.5),
     },
   ],
   buildExplanation: (model) => {

@@ -7,7 +7,7 @@ import { defineTemplate } from '../../define-template';
 import { formatCount, formatList } from '../../text';
 import { buildWheel, SEAT_COUNT } from './big-wheel';
 
-const RIDERS: CharacterName[] = ['Frog', 'Lion', 'Panda', 'Rabbit', 'Bear'];
+const RIDERS: CharacterName[] = ['Frog', 'Cat', 'Panda', 'Rabbit', 'Bear'];
 
 export const wheelSeat = defineTemplate({
   id: 'symmetry/wheel-seat',
@@ -29,9 +29,9 @@ export const wheelSeat = defineTemplate({
   satisfiesConstraint: ({ turnCount, starIndex }) => turnCount !== 0 && starIndex !== SEAT_COUNT / 2,
   computeAnswer: ({ arrivingRider }) => arrivingRider,
   buildQuestion: ({ wheel, currentRider }) => ({
-    text: 'The wheel turns until Pig is at the top. The star does not move. Which animal is next to the star then?',
+    text: 'The wheel turns Pig to the top. The star stays still. Which animal stops by it?',
     picture: {
-      shapes: scaleShapes(buildWheel(wheel, 0), 0.64),
+      shapes: scaleShapes(buildWheel(wheel, 0), 0.76),
       description: `A big wheel. Clockwise from the top: ${formatList(wheel.riders)}. The star is next to ${currentRider}.`,
     },
   }),
