@@ -1,4 +1,5 @@
 import { appendEquation } from '../../../diagrams/equation';
+import { appendNote } from '../../../diagrams/note';
 import { markBlue, markGreen, markPink, markTone, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildRoad, type Road } from './road';
@@ -49,11 +50,7 @@ export const sharedRoad = defineTemplate({
     buildOverlapStep(road),
     {
       text: 'Add the two bars. How much longer is that than the whole path?',
-      shapes: appendEquation(buildRoad(road, '?'), {
-        expression: road.sumExpression,
-        result: '?',
-        tone: 'grey',
-      }),
+      shapes: appendNote(buildRoad(road, '?'), { text: `First add ${road.sumExpression}`, tone: 'grey' }),
     },
   ],
   buildExplanation: (road) => {

@@ -2,11 +2,11 @@ import { sortBy } from 'es-toolkit';
 
 import { appendEquation } from '../../../diagrams/equation';
 import { getCellCenter, listCells, type Cell, type GridLayout } from '../../../diagrams/grid';
+import { buildBadge } from '../../../diagrams/marks';
 import { describeCells, includesCell } from '../../../diagrams/polyomino';
 import { buildPiece } from '../../../diagrams/polyomino-piece';
 import { getItem } from '../../../domain/lists';
 import {
-  createLabel,
   createRect,
   createSprite,
   markBlue,
@@ -18,15 +18,13 @@ import {
 } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 
-const LAYOUT: GridLayout = { rowCount: 3, columnCount: 4, cellSize: 46 };
-/** Distance of an edge's label from the centre of its cell, in cells. */
-const LABEL_DISTANCE = 0.76;
+const LAYOUT: GridLayout = { rowCount: 3, columnCount: 4, cellSize: 52 };
 const ORIENTATIONS = {
   horizontal: { tone: 'blue', rotation: 0, normal: { row: 1, column: 0 } },
   vertical: { tone: 'pink', rotation: 90, normal: { row: 0, column: 1 } },
 } as const;
 
-/** Returns the line and the ordinal label of each outer edge that has this orientation. */
+/** Returns the line and the counting badge of each outer edge that has this orientation. */
 function buildOuterEdges(cells: Cell[], orientation: keyof typeof ORIENTATIONS): Shape[][] {
   const { tone, rotation, normal } = ORIENTATIONS[orientation];
   const color = TONES[tone].main;
@@ -47,12 +45,11 @@ function buildOuterEdges(cells: Cell[], orientation: keyof typeof ORIENTATIONS):
       fill: color,
       sequenceIndex: index,
     }),
-    createLabel({
-      id: `${orientation}-${index}-label`,
-      ...getCellCenter(LAYOUT, offsetCell(cell, sign * LABEL_DISTANCE)),
+    buildBadge({
+      id: `${orientation}-${index}-badge`,
+      ...getCellCenter(LAYOUT, offsetCell(cell, sign / 2)),
       text: index + 1,
-      fontSize: 14,
-      color,
+      tone,
       sequenceIndex: index,
     }),
   ]);
@@ -101,7 +98,7 @@ export const tilePerimeter = defineTemplate({
   buildQuestion: ({ cells, deck }) => ({
     text: 'Each side of a square tile is 1 m long. Crab walks once round the edge of this shape. How many metres does Crab walk?',
     picture: {
-      shapes: [deck, createSprite({ id: 'crab', name: 'crab', x: -120, y: 48, size: 46 })],
+      shapes: [deck, createSprite({ id: 'crab', name: 'crab', x: -132, y: 56, size: 46 })],
       description: `A shape made of square tiles. ${describeCells(cells)}`,
     },
   }),
