@@ -2,6 +2,7 @@ import { buildFigure } from '../../../diagrams/figure';
 import { getCellCenter, listCells, type GridLayout } from '../../../diagrams/grid';
 import { includesCell } from '../../../diagrams/polyomino';
 import { getItem } from '../../../domain/lists';
+import { createCircle, createGroup, INK } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildCellFigure, createBlockRegion, listBlocks } from './grid-regions';
 import { buildQuestionFigure, createRegionTally } from './region-tally';
@@ -33,13 +34,21 @@ export const rectanglesWithStar = defineTemplate({
       id: 'star',
       name: 'star',
       tone: 'yellow',
-      size: 0.7 * layout.cellSize,
+      size: 0.8 * layout.cellSize,
       ...getCellCenter(layout, starCell),
     });
+    // The dark disc gives the star contrast on every row tone.
+    const disc = createCircle({
+      id: 'disc',
+      radius: 0.46 * layout.cellSize,
+      fill: INK,
+      ...getCellCenter(layout, starCell),
+    });
+    const marker = createGroup({ id: 'marker', children: [disc, star] });
     const figure = [buildCellFigure(layout, cells)];
     return {
       starCell,
-      tally: createRegionTally({ noun: 'star rectangles', figure, overlay: [star], marker: star, regions }),
+      tally: createRegionTally({ noun: 'star rectangles', figure, overlay: [star], marker, regions }),
     };
   },
   computeAnswer: ({ tally }) => countShapes(tally),
