@@ -62,7 +62,7 @@ export const countLitLamps = defineTemplate({
   },
   computeAnswer: ({ litLamps }) => litLamps.length,
   buildQuestion: ({ startsOn, pressCounts, initialLamps }) => ({
-    text: `All these lamps are ${formatLampState(startsOn)}. Each press changes a lamp: off to on, or on to off. The cards show how many times Mouse presses each switch. How many lamps are on at the end?`,
+    text: `All these lamps are ${formatLampState(startsOn)}. A press turns a lamp on or off. Cards show the presses. How many lamps end up on?`,
     picture: {
       shapes: buildLampRow(initialLamps),
       description: `Five lamps with the cards ${pressCounts.join(', ')}.`,

@@ -4,6 +4,7 @@ import { buildBadge } from '../../../diagrams/marks';
 import { appendNote } from '../../../diagrams/note';
 import { buildPairs } from '../../../diagrams/pairs';
 import { arrangeArray } from '../../../diagrams/token-row';
+import { getItem } from '../../../domain/lists';
 import {
   centerShapes,
   createLabel,
@@ -47,6 +48,9 @@ function buildHutPairs(values: readonly number[], isColored = true): Shape[] {
 
 function buildCountedPairs(values: readonly number[], badgeCount: number): Shape[] {
   const pairs = buildHutPairs(values);
+  // Each badge is adjacent to its even number, which is in the bottom row when values starts odd.
+  const { top, bottom } = getBounds(pairs);
+  const y = isOdd(getItem(values, 0)) ? bottom + BADGE_GAP : top - BADGE_GAP;
   const badges = range(badgeCount).map((index) => {
     const { x } = getShape(pairs, `pair-holder-${index}`);
     return buildBadge({
@@ -54,7 +58,7 @@ function buildCountedPairs(values: readonly number[], badgeCount: number): Shape
       text: index + 1,
       tone: 'green',
       x,
-      y: getBounds(pairs).top - BADGE_GAP,
+      y,
       sequenceIndex: index,
     });
   });
