@@ -1,6 +1,6 @@
-import { act, render } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren } from 'react';
 
 import { AppProviders } from '../src/app-providers';
 import { createSnapshot, type Snapshot } from '../src/store/persistence/snapshot';
@@ -67,13 +67,6 @@ export async function renderApp(initialUrl = '/', options: RenderOptions = {}) {
   const { services, store, wrapper } = createProviders(options);
   const { getPathname, unmount } = await renderRouter('./src/app', { initialUrl, wrapper });
   return { services, store, getPathname, unmount };
-}
-
-/** Renders an element that needs the store or the services, without a router. */
-export async function renderWithProviders(element: ReactElement, options: RenderOptions = {}) {
-  const { services, store, wrapper } = createProviders(options);
-  const { rerender, unmount } = await render(element, { wrapper });
-  return { services, store, rerender, unmount };
 }
 
 export async function advanceTimers(durationMs: number) {
