@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { catalog } from '../src/content/catalog';
 import { readGateProduct, submitNumber, tapButton, tapButtons, unlockGate } from './support/actions';
 import { LESSON, TOPIC } from './support/content';
+import { rejectRandomValues } from './support/faults';
 import { test } from './support/fixtures';
 import { getBalance, getHeading, getTotal } from './support/locators';
 import { buildAttempt } from './support/seed';
@@ -50,4 +51,18 @@ test('Reset', async ({ page, launchApp }) => {
   await expect(getHeading(page, 'No practice yet')).toBeVisible();
   await expect(getTotal(page, `Lessons watched: 0 of ${catalog.lessons.length}`)).toBeVisible();
   await expect(getTotal(page, 'Coins earned: 0')).toBeVisible();
+});
+
+test.describe(() => {
+  test.use({ expectedErrorPattern: /Injected fault/ });
+
+  test('A render error in the gate leads to Home', async ({ page, launchApp }) => {
+    await launchApp('/', PROGRESS);
+    await rejectRandomValues(page);
+
+    await tapButtons(page, ['Parents', 'Go Home']);
+
+    await expect(getHeading(page, 'Hi, Mia!')).toBeVisible();
+    await expect(page).toHaveURL('/');
+  });
 });

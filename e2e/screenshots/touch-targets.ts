@@ -7,17 +7,17 @@ const CONTROL_SELECTOR = ['input', ...CONTROL_ROLES.map((role) => `[role="${role
 
 /** Returns the name and size of each visible control whose width or height is below MIN_TOUCH_SIZE. */
 export async function listUndersizedControls(page: Page) {
-  const controls = await page
-    .locator(CONTROL_SELECTOR)
-    .filter({ visible: true })
-    .evaluateAll((elements: HTMLElement[]) =>
-      elements
-        .filter((element) => !element.closest('[aria-hidden="true"]'))
+  // The query and the measurement are one task, because a virtualized list can unmount a row between two.
+  const controls = await page.evaluate(
+    (selector) =>
+      [...document.querySelectorAll<HTMLElement>(selector)]
+        .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
         .map((element) => ({
           name: element.ariaLabel ?? element.textContent,
           width: element.offsetWidth,
           height: element.offsetHeight,
         })),
-    );
+    CONTROL_SELECTOR,
+  );
   return controls.filter(({ width, height }) => Math.min(width, height) < MIN_TOUCH_SIZE);
 }
