@@ -30,7 +30,6 @@ export function ReviewSummary({ set, onExit }: SummaryProps): ReactElement {
 
   const footer = (
     <>
-      <Button label="Go Home" icon="house-fill" onPress={onExit} />
       {isDue && (
         <Button
           label="Review more"
@@ -39,6 +38,7 @@ export function ReviewSummary({ set, onExit }: SummaryProps): ReactElement {
           onPress={startAnotherSet}
         />
       )}
+      <Button label="Go Home" icon="house-fill" onPress={onExit} />
     </>
   );
 

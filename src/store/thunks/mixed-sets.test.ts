@@ -9,6 +9,7 @@ import { TEMPLATE_LOADERS } from '../../../test/fixtures/templates';
 import { REVIEW_SCOPE } from '../../domain/practice-set';
 import { selectBestChallengeScore } from '../selectors/challenge';
 import { selectActiveSet } from '../selectors/practice';
+import { selectCoinBalance } from '../selectors/profile';
 import { selectUpNext } from '../selectors/progress';
 import { selectReviewStatus } from '../selectors/review';
 import { selectTotals } from '../selectors/statistics';
@@ -59,6 +60,14 @@ describe('a challenge', () => {
       correctCount: 7,
       coinsEarned: 70,
     });
+  });
+
+  it.each([
+    [9, 0],
+    [10, 100],
+  ])('after %i correct answers shows a balance of %i', (answerCount, expectedBalance) => {
+    answerQuestions(store, Array(answerCount).fill(true), CHALLENGE_SCOPE);
+    expect(selectCoinBalance(store.getState())).toBe(expectedBalance);
   });
 
   it('keeps the highest score', () => {

@@ -10,8 +10,14 @@ import { MARK_TRANSITION } from '../result-mark';
 
 const VISIBLE_DURATION_MS = 5000;
 
+interface InputErrorProps {
+  message: string;
+  /** Points at the field below. Above choices it would seem to recommend one. */
+  hasTail?: boolean;
+}
+
 /** A tooltip above its parent, so that the keys do not move. It times out, because it overlaps the picture. */
-export function InputError({ message }: { message: string }): ReactElement | null {
+export function InputError({ message, hasTail = false }: InputErrorProps): ReactElement | null {
   const [isVisible, setIsVisible] = useState(true);
   useAnnouncement(message);
   useEffect(() => {
@@ -27,7 +33,7 @@ export function InputError({ message }: { message: string }): ReactElement | nul
       transition={MARK_TRANSITION}
       style={styles.tooltip}
     >
-      <View style={styles.tail} />
+      {hasTail && <View style={styles.tail} />}
       <Icon name="warning-circle-fill" size={20} color={COLORS.gold} />
       <Text role="alert" variant="label" color={COLORS.textOnPrimary}>
         {message}

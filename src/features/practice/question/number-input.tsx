@@ -60,7 +60,7 @@ export function NumberInput({ layout, help, onSubmit }: NumberInputProps): React
           onSubmit={submitDigits}
         />
       </View>
-      {hasError && <InputError key={rejectionCount} message="Enter a number" />}
+      {hasError && <InputError key={rejectionCount} message="Enter a number" hasTail />}
     </View>
   );
 }
