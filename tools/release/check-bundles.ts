@@ -12,16 +12,18 @@ const RELEASE_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'release');
 const REQUIRED_PREFIXES = ['/index.ts', '/src/services/file-service.ts', '/node_modules/react-native-mmkv/'];
 const FORBIDDEN_PREFIXES = ['/dev/', '/e2e/', '/test/', '/tools/', '/node_modules/react-native-web/'];
 
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+const sourceMapSchema = z.object({
+  sections: z.array(z.object({ map: z.object({ sources: z.array(z.string()) }) })),
+});
 
 function listModulePaths(platform: string): string[] {
   const mapPaths = globSync(`_expo/static/js/${platform}/*.map`, { cwd: RELEASE_DIRECTORY, absolute: true });
   if (mapPaths.length === 0) {
     throw new UsageError(`${RELEASE_DIRECTORY} has no ${platform} source map. Run "npm run test:release".`);
   }
-  return mapPaths.flatMap(
-    (mapPath) => sourceMapSchema.parse(JSON.parse(readFileSync(mapPath, 'utf8'))).sources,
-  );
+  return mapPaths
+    .flatMap((mapPath) => sourceMapSchema.parse(JSON.parse(readFileSync(mapPath, 'utf8'))).sections)
+    .flatMap((section) => section.map.sources);
 }
 
 function checkBundle(platform: string): void {
