@@ -1,5 +1,3 @@
-import { memoize } from 'es-toolkit';
-
 import { BRIGHT_BEGINNER } from './certificates/bright-beginner';
 import {
   MEDAL_SIZE,
@@ -29,17 +27,20 @@ const DEFINITIONS: Record<string, CertificateDefinition> = {
   'grand-champion': GRAND_CHAMPION,
 };
 
-function buildCertificateArt(artAsset: string): CertificateArt {
+/** Each SVG is built when it is read, so the list does not build six papers. Throws for an unknown artAsset. */
+export function getCertificateArt(artAsset: string): CertificateArt {
   const definition = DEFINITIONS[artAsset];
   if (!definition) throw new Error(`No certificate art for artAsset "${artAsset}"`);
   const { drawMedal, drawPaper, ...colors } = definition;
-  const centeredMedal = drawGroup({ x: MEDAL_SIZE.width / 2, y: MEDAL_SIZE.height / 2 }, drawMedal());
   return {
     ...colors,
-    medalSvg: buildSvg(MEDAL_SIZE, [centeredMedal]),
-    paperSvg: buildSvg(PAPER_SIZE, drawPaper()),
+    get medalSvg() {
+      return buildSvg(MEDAL_SIZE, [
+        drawGroup({ x: MEDAL_SIZE.width / 2, y: MEDAL_SIZE.height / 2 }, drawMedal()),
+      ]);
+    },
+    get paperSvg() {
+      return buildSvg(PAPER_SIZE, drawPaper());
+    },
   };
 }
-
-/** Builds the art on the first call with artAsset and caches it. Throws for an unknown artAsset. */
-export const getCertificateArt: (artAsset: string) => CertificateArt = memoize(buildCertificateArt);

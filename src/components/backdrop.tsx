@@ -6,6 +6,7 @@ import type { BackdropId } from '../art/backdrop-ids';
 import { getBackdrop } from '../art/backdrops';
 import { prefixSvgIds } from '../art/svg';
 import { LESSON_FRAME } from '../scene/lesson-frame';
+import { Deferred } from './deferred';
 
 /** The scenery row that is drawn at 75% of the box's height, so a taller box shows more ground. */
 const ANCHOR_Y = 224;
@@ -33,7 +34,9 @@ export function Backdrop({ backdropId, style, children }: BackdropProps): ReactE
   const { skyColor, scenerySvg } = getBackdrop(backdropId);
   return (
     <View style={[styles.box, { backgroundColor: skyColor }, style]}>
-      <Scenery svg={scenerySvg} />
+      <Deferred>
+        <Scenery svg={scenerySvg} />
+      </Deferred>
       {children}
     </View>
   );

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { SvgXml } from 'react-native-svg';
 
 import {
@@ -48,8 +48,15 @@ export const TeacherLayerImage = memo(function TeacherLayerImage({
 });
 
 export function BlinkingEyes({ pose }: { pose: TeacherPose }): ReactElement {
-  const phase = useCyclePhase({ periodMs: BLINK_PERIOD_MS, isRunning: true });
-  const isBlinking = useDerivedValue(() => phase.get() > 1 - BLINK_DURATION_MS / BLINK_PERIOD_MS);
+  const blinkCount = useSharedValue(0);
+  const isBlinking = useDerivedValue(() => !Number.isInteger(blinkCount.get()));
+  // A repeating animation would run on every frame of an otherwise idle screen.
+  useEffect(() => {
+    const intervalId = setInterval(() => {
+      blinkCount.set(withTiming(Math.floor(blinkCount.get()) + 1, { duration: BLINK_DURATION_MS }));
+    }, BLINK_PERIOD_MS);
+    return () => clearInterval(intervalId);
+  }, [blinkCount]);
   return (
     <>
       {[false, true].map((variant) => (

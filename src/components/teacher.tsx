@@ -3,6 +3,7 @@ import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reani
 
 import { TEACHER_PIVOTS, TEACHER_SIZE, type TeacherLayerId, type TeacherPose } from '../art/teacher';
 import type { Point } from '../scene/shape';
+import { Deferred } from './deferred';
 import { BlinkingEyes, TalkingMouth, TeacherLayerImage } from './teacher-layers';
 import { OscillatingLayer, useCyclePhase } from './teacher-motion';
 
@@ -46,25 +47,27 @@ export function Teacher({ pose, size, isTalking = false, isPaused = false }: Tea
       aria-hidden
       style={[{ width: size, height: TEACHER_SIZE.height * scale, pointerEvents: 'none' }, jumpStyle]}
     >
-      <OscillatingLayer phase={tailPhase} amplitudeDeg={5} pivot={getPivot('tail')}>
-        <TeacherLayerImage layerId="tail" pose={pose} />
-      </OscillatingLayer>
-      <TeacherLayerImage layerId="body" pose={pose} />
-      <OscillatingLayer phase={speechPhase} amplitudeDeg={-2} pivot={getPivot('head')}>
-        <TeacherLayerImage layerId="head" pose={pose} />
-        {isAnimated ? <BlinkingEyes pose={pose} /> : <TeacherLayerImage layerId="eyes" pose={pose} />}
-        {isAnimated && isTalking ? (
-          <TalkingMouth pose={pose} />
-        ) : (
-          <TeacherLayerImage layerId="mouth" pose={pose} />
-        )}
-      </OscillatingLayer>
-      <OscillatingLayer phase={armPhase} amplitudeDeg={-armAmplitudeDeg} pivot={getPivot('leftArm')}>
-        <TeacherLayerImage layerId="leftArm" pose={pose} />
-      </OscillatingLayer>
-      <OscillatingLayer phase={armPhase} amplitudeDeg={armAmplitudeDeg} pivot={getPivot('rightArm')}>
-        <TeacherLayerImage layerId="rightArm" pose={pose} />
-      </OscillatingLayer>
+      <Deferred>
+        <OscillatingLayer phase={tailPhase} amplitudeDeg={5} pivot={getPivot('tail')}>
+          <TeacherLayerImage layerId="tail" pose={pose} />
+        </OscillatingLayer>
+        <TeacherLayerImage layerId="body" pose={pose} />
+        <OscillatingLayer phase={speechPhase} amplitudeDeg={-2} pivot={getPivot('head')}>
+          <TeacherLayerImage layerId="head" pose={pose} />
+          {isAnimated ? <BlinkingEyes pose={pose} /> : <TeacherLayerImage layerId="eyes" pose={pose} />}
+          {isAnimated && isTalking ? (
+            <TalkingMouth pose={pose} />
+          ) : (
+            <TeacherLayerImage layerId="mouth" pose={pose} />
+          )}
+        </OscillatingLayer>
+        <OscillatingLayer phase={armPhase} amplitudeDeg={-armAmplitudeDeg} pivot={getPivot('leftArm')}>
+          <TeacherLayerImage layerId="leftArm" pose={pose} />
+        </OscillatingLayer>
+        <OscillatingLayer phase={armPhase} amplitudeDeg={armAmplitudeDeg} pivot={getPivot('rightArm')}>
+          <TeacherLayerImage layerId="rightArm" pose={pose} />
+        </OscillatingLayer>
+      </Deferred>
     </Animated.View>
   );
 }

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { Deferred } from '../components/deferred';
 import { getBounds, type Shape } from '../scene';
 import { getCanvasLayout, getFitScale, type SizeLimits } from './canvas-layout';
 import { PosedShapes } from './shape-drawing';
@@ -10,6 +11,8 @@ interface ScenePictureProps extends SizeLimits {
   shapes: readonly Shape[];
   /** Text alternative. Omit it when a parent, such as a choice button, has the accessibility label. */
   description?: string;
+  /** Reserves the picture's size at once, and draws it after the first frame. */
+  isDeferred?: boolean;
 }
 
 /** Returns the largest scale at which every picture fits. Pass it to each ScenePicture as maxScale. */
@@ -19,9 +22,10 @@ export function getCommonScale(pictures: readonly (readonly Shape[])[], limits: 
 
 /** A static picture, cropped to the bounds of `shapes` and scaled to fit the limits. */
 export const ScenePicture = memo(function ScenePicture(props: ScenePictureProps): ReactElement {
-  const { shapes, description, ...limits } = props;
+  const { shapes, description, isDeferred = false, ...limits } = props;
   const bounds = getBounds(shapes);
   const isDescribed = description !== undefined;
+  const drawing = <PosedShapes shapes={shapes} />;
   return (
     <View
       accessible={isDescribed}
@@ -31,7 +35,7 @@ export const ScenePicture = memo(function ScenePicture(props: ScenePictureProps)
       style={styles.picture}
     >
       <Svg {...getCanvasLayout(bounds, getFitScale(bounds, limits))}>
-        <PosedShapes shapes={shapes} />
+        {isDeferred ? <Deferred>{drawing}</Deferred> : drawing}
       </Svg>
     </View>
   );

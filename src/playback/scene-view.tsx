@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion, type SharedValue } from 'react-native-reanimated';
 
+import { Deferred } from '../components/deferred';
 import { getCenter, type Bounds, type Track } from '../scene';
 import { getCanvasLayout } from './canvas-layout';
 import { TrackView } from './track-view';
@@ -31,18 +32,20 @@ export function SceneView(props: SceneViewProps): ReactElement {
   return (
     <View aria-hidden style={{ width, height, pointerEvents: 'none' }}>
       <View style={{ left: width / 2 - center.x * scale, top: height / 2 - center.y * scale, width: 0 }}>
-        {tracks.map(
-          (track, trackIndex) =>
-            isMounted(track) && (
-              <TrackView
-                key={trackIndex}
-                track={track}
-                timeSec={timeSec}
-                scale={scale}
-                isMotionReduced={isMotionReduced}
-              />
-            ),
-        )}
+        <Deferred>
+          {tracks.map(
+            (track, trackIndex) =>
+              isMounted(track) && (
+                <TrackView
+                  key={trackIndex}
+                  track={track}
+                  timeSec={timeSec}
+                  scale={scale}
+                  isMotionReduced={isMotionReduced}
+                />
+              ),
+          )}
+        </Deferred>
       </View>
     </View>
   );

@@ -43,8 +43,16 @@ export function getPointBounds(points: readonly Point[]): Bounds {
   return bounds;
 }
 
+/** Two opposite corners suffice for an unrotated shape, which layout measures thousands of times. */
 function listCorners(shape: Shape): Point[] {
   const { left, top, right, bottom } = shape.localBounds;
+  if (shape.rotation === 0) {
+    const { x, y, scaleX, scaleY, origin } = shape;
+    return [
+      { x: x + (left - origin.x) * scaleX, y: y + (top - origin.y) * scaleY },
+      { x: x + (right - origin.x) * scaleX, y: y + (bottom - origin.y) * scaleY },
+    ];
+  }
   const angleRad = (shape.rotation * Math.PI) / 180;
   const cosine = Math.cos(angleRad);
   const sine = Math.sin(angleRad);

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CoinBalance } from '../../components/coin-balance';
+import { Deferred } from '../../components/deferred';
 import { useDisplayScale } from '../../components/display-scale';
 import { Header } from '../../components/header';
 import { Screen } from '../../components/screen';
@@ -10,7 +11,7 @@ import { SPACING } from '../../components/theme';
 import { useNavigate } from '../../components/use-navigate';
 import type { Certificate } from '../../content/content-schema';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectCertificateEntries } from '../../store/selectors/certificates';
+import { selectCertificateEntries, type CertificateEntry } from '../../store/selectors/certificates';
 import { selectCoinBalance, selectNickname } from '../../store/selectors/profile';
 import { exchangeCertificate } from '../../store/thunks/certificates';
 import { CertificateCard } from './certificate-card';
@@ -19,6 +20,7 @@ import { ExchangeSheet, type ExchangeOffer } from './exchange-sheet';
 
 /** Below this width in dp per unit of font scale, the title variant does not fit beside a 5-digit balance. */
 const MIN_WIDTH_FOR_LARGE_TITLE = 350;
+const INITIAL_CARD_COUNT = 2;
 
 export function CertificatesScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -46,6 +48,19 @@ export function CertificatesScreen(): ReactElement {
     if (isExchanged) openCertificate(certificate);
   }
 
+  function renderCard({ certificate, status }: CertificateEntry): ReactElement {
+    return (
+      <CertificateCard
+        key={certificate.id}
+        certificate={certificate}
+        status={status}
+        isInGrid={isGrid}
+        onExchange={() => openExchangeSheet(certificate)}
+        onOpen={() => openCertificate(certificate)}
+      />
+    );
+  }
+
   const header = (
     <Header right={<CoinBalance coinBalance={coinBalance} />}>
       <Text
@@ -63,16 +78,8 @@ export function CertificatesScreen(): ReactElement {
       <Screen hasDividers hasBottomInset={false} header={header}>
         <CollectionBanner entries={entries} />
         <View style={[styles.list, isGrid && styles.grid]}>
-          {entries.map(({ certificate, status }) => (
-            <CertificateCard
-              key={certificate.id}
-              certificate={certificate}
-              status={status}
-              isInGrid={isGrid}
-              onExchange={() => openExchangeSheet(certificate)}
-              onOpen={() => openCertificate(certificate)}
-            />
-          ))}
+          {entries.slice(0, INITIAL_CARD_COUNT).map(renderCard)}
+          <Deferred>{entries.slice(INITIAL_CARD_COUNT).map(renderCard)}</Deferred>
         </View>
       </Screen>
       {offer && (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { getCertificateArt } from '../../art/certificate-art';
+import { Deferred } from '../../components/deferred';
 
 interface MedalProps {
   artAsset: string;
@@ -10,11 +11,17 @@ interface MedalProps {
   size: number;
 }
 
+function MedalDrawing({ artAsset, size }: MedalProps): ReactElement {
+  return <SvgXml xml={getCertificateArt(artAsset).medalSvg} width={size} height={size} />;
+}
+
 /** Decorative: the certificate's title is always beside it. */
 export const Medal = memo(function Medal({ artAsset, size }: MedalProps): ReactElement {
   return (
-    <View aria-hidden>
-      <SvgXml xml={getCertificateArt(artAsset).medalSvg} width={size} height={size} />
+    <View aria-hidden style={{ width: size, height: size }}>
+      <Deferred>
+        <MedalDrawing artAsset={artAsset} size={size} />
+      </Deferred>
     </View>
   );
 });

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, type ReactElement, type Ref } from 'react';
 import { StyleSheet, type View } from 'react-native';
 
+import { Deferred } from '../../../components/deferred';
 import { useFeedback } from '../../../components/feedback';
 import { MediaFailure } from '../../../components/media-failure';
 import { MotiView } from '../../../components/moti-view';
@@ -63,7 +64,9 @@ export function ResultView({
             <MediaFailure layout="inline" onRetry={() => speech.speakTexts(text.spokenTexts)} />
           )}
           <SolutionCard question={question} givenAnswer={result.givenAnswer} />
-          <QuestionRecap question={question} />
+          <Deferred>
+            <QuestionRecap question={question} />
+          </Deferred>
         </ScrollArea>
       </MotiView>
       <ResultActions correct={result.correct} onOpenExplanation={onOpenExplanation} />
