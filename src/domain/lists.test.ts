@@ -1,4 +1,4 @@
-import { getCyclicItem, getItem, listCombinations, listPermutations } from './lists';
+import { getCyclicItem, getDigits, getItem, listCombinations, listPermutations } from './lists';
 
 it('getItem throws for an index outside the list', () => {
   expect(() => getItem(['a'], 1)).toThrow('index 1 is outside a list of length 1');
@@ -30,4 +30,8 @@ it('listCombinations has a stable order', () => {
     [1, 3],
     [2, 3],
   ]);
+});
+
+it('getDigits lists the least significant digit first and pads with zeros', () => {
+  expect(getDigits(7, 3, 3)).toEqual([1, 2, 0]);
 });

@@ -35,3 +35,8 @@ export function listCombinations<Item>(items: readonly Item[], size: number): It
     listCombinations(items.slice(index + 1), size - 1).map((rest) => [item, ...rest]),
   );
 }
+
+/** Decodes code into digitCount digits in [0, base - 1], least significant first. */
+export function getDigits(code: number, base: number, digitCount: number): number[] {
+  return range(digitCount).map((digitIndex) => Math.floor(code / base ** digitIndex) % base);
+}
