@@ -1,0 +1,43 @@
+import { getCellCenter, getCellCorner, type Cell, type GridLayout } from '../../../diagrams/grid';
+import { buildMatchstick, type Matchstick } from '../../../diagrams/matchstick';
+import { createGroup, createLabel, createRect, TONES, type Shape, type Tone } from '../../../scene';
+
+/** A square of `size` x `size` cells, by its top left cell. */
+export interface Square extends Cell {
+  size: number;
+}
+
+/** Tints the cells and numbers them from 1, one by one. List the result before the sticks. */
+export function buildCountedCells(layout: GridLayout, cells: readonly Cell[], tone: Tone): Shape[] {
+  return cells.map((cell, index) => {
+    const children = [
+      createRect({ id: 'fill', width: layout.cellSize, height: layout.cellSize, fill: TONES[tone].tint }),
+      createLabel({ id: 'number', text: index + 1, color: TONES[tone].main }),
+    ];
+    return createGroup({
+      id: `cell-${cell.row}-${cell.column}`,
+      ...getCellCenter(layout, cell),
+      children,
+      sequenceIndex: index,
+    });
+  });
+}
+
+export function buildSquareFill(layout: GridLayout, { row, column, size }: Square, tone: Tone): Shape {
+  const center = getCellCorner(layout, { row: row + size / 2, column: column + size / 2 });
+  const side = size * layout.cellSize;
+  return createRect({
+    id: 'square-fill',
+    ...center,
+    width: side,
+    height: side,
+    fill: TONES[tone].bright,
+    opacity: 0.6,
+  });
+}
+
+/** A blue stick that is tilted and enlarged, about to be removed. */
+export function buildLiftedStick(stick: Matchstick, sequenceIndex: number): Shape {
+  const shape = buildMatchstick({ ...stick, tone: 'blue', scaleX: 1.2, scaleY: 1.2, sequenceIndex });
+  return { ...shape, rotation: shape.rotation + 25 };
+}

@@ -1,0 +1,94 @@
+import { clamp, round } from 'es-toolkit';
+
+import { getItem } from '../domain/lists';
+import { createGroup, createLineSegments, interpolatePoint, TONES } from '../scene';
+import type { Point, Shape, ShapeProps, Tone } from '../scene';
+import type { Segment } from './polygon-regions';
+
+const WOOD_COLORS = { main: '#A8641C', bright: '#F7C566' };
+const HEAD_COLOR = '#E03A2F';
+const THICKNESS_TO_LENGTH_RATIO = 0.11;
+/** Fractions of a segment. A stick stops short of both ends, so that sticks which meet stay distinct. */
+const SHAFT_SPAN = { start: 0.11, end: 0.83 };
+const HEAD_SPAN = { start: 0.81, end: 0.86 };
+const GAP_SPAN = { start: 0.13, end: 0.87 };
+
+/** The head is at `to`. */
+export interface Matchstick extends Segment {
+  id: string;
+}
+
+function getLength({ from, to }: Segment): number {
+  return round(Math.hypot(to.x - from.x, to.y - from.y), 1);
+}
+
+export function getMatchstickCenter({ from, to }: Segment): Point {
+  return interpolatePoint(from, to, 0.5);
+}
+
+function trimSegments(sticks: readonly Segment[], { start, end }: { start: number; end: number }): Segment[] {
+  return sticks.map(({ from, to }) => ({
+    from: interpolatePoint(from, to, start),
+    to: interpolatePoint(from, to, end),
+  }));
+}
+
+function buildLayers(sticks: readonly Segment[], tone?: Tone): Shape[] {
+  const thickness = clamp(getLength(getItem(sticks, 0)) * THICKNESS_TO_LENGTH_RATIO, 3.2, 8.5);
+  const { main, bright } = tone ? TONES[tone] : WOOD_COLORS;
+  const shafts = trimSegments(sticks, SHAFT_SPAN);
+  const heads = trimSegments(sticks, HEAD_SPAN);
+  return [
+    createLineSegments({ id: 'outline', segments: shafts, stroke: main, strokeWidth: thickness }),
+    createLineSegments({ id: 'shaft', segments: shafts, stroke: bright, strokeWidth: thickness - 2 }),
+    createLineSegments({
+      id: 'head',
+      segments: heads,
+      stroke: tone ? main : HEAD_COLOR,
+      strokeWidth: thickness * 1.4,
+    }),
+  ];
+}
+
+/** One stick that moves and turns about its centre. Without a tone it is wooden with a red head. */
+export function buildMatchstick({ tone, ...props }: ShapeProps & Matchstick & { tone?: Tone }): Shape {
+  const { from, to } = props;
+  const halfLength = getLength(props) / 2;
+  const children = buildLayers([{ from: { x: 0, y: halfLength }, to: { x: 0, y: -halfLength } }], tone);
+  const rotation = (Math.atan2(to.x - from.x, from.y - to.y) * 180) / Math.PI;
+  return createGroup({ ...getMatchstickCenter(props), rotation, ...props, origin: { x: 0, y: 0 }, children });
+}
+
+/** One or more sticks of equal length as a single shape of three paths. */
+export function buildMatchstickGroup({
+  sticks,
+  tone,
+  ...props
+}: ShapeProps & { sticks: readonly Segment[]; tone?: Tone }): Shape {
+  return createGroup({ entrance: 'fade', ...props, children: buildLayers(sticks, tone) });
+}
+
+/** Thin pink lines where one or more sticks have been removed. */
+export function buildMatchstickGaps({
+  sticks,
+  ...props
+}: ShapeProps & { sticks: readonly Segment[] }): Shape {
+  const style = { stroke: TONES.pink.bright, strokeWidth: 1.6 };
+  return createLineSegments({
+    entrance: 'fade',
+    ...props,
+    segments: trimSegments(sticks, GAP_SPAN),
+    ...style,
+  });
+}
+
+/** Upright sticks side by side, centred on (x, y), with the ids `${id}-0`, `${id}-1` and so on. */
+export function layOutMatchstickPile(
+  pile: Point & { id: string; count: number; length: number; pitch: number },
+): Matchstick[] {
+  const { id, count, length, pitch, y } = pile;
+  return Array.from({ length: count }, (_, index) => {
+    const x = pile.x + (index - (count - 1) / 2) * pitch;
+    return { id: `${id}-${index}`, from: { x, y: y + length / 2 }, to: { x, y: y - length / 2 } };
+  });
+}
