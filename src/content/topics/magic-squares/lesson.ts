@@ -1,0 +1,126 @@
+import { appendEquation } from '../../../diagrams/equation';
+import { appendNote } from '../../../diagrams/note';
+import { createDotTokens } from '../../../diagrams/pairs';
+import { arrangeRow } from '../../../diagrams/token-row';
+import { markBlue, markTone, sequenceShapes, stackVertically, type Shape } from '../../../scene';
+import { buildExample } from '../../build-example';
+import type { LessonScript, NarratedSection } from '../../lesson-script';
+import { additionPyramid } from './addition-pyramid';
+import { buildLineStep } from './calculation';
+import { crossCenter } from './cross-center';
+import { ACROSS_LINE, BOTTOM_INDEX, DOWN_LINE, LOCK, MIDDLE_INDEX } from './lesson-lock';
+import { ending, story } from './lesson-story';
+import { magicSquareCell } from './magic-square-cell';
+import { buildNumberFigure, type NumberFigure } from './number-figure';
+
+const lock: NumberFigure = { ...LOCK, character: 'Monkey' };
+
+/** The lock with other numbers in its two blanks. */
+function buildGuess(middle: number, bottom: number): Shape[] {
+  return buildNumberFigure(
+    { ...lock, values: [2, middle, 5, 1, bottom] },
+    { filledIndexes: lock.blankIndexes, litLines: [DOWN_LINE], isGuess: true },
+  );
+}
+
+const oneBlankLine = appendNote(buildNumberFigure(lock, { litLines: [ACROSS_LINE] }), {
+  text: 'One blank: go!',
+  tone: 'green',
+});
+const sharedMiddle = appendNote(
+  buildNumberFigure(lock, { filledIndexes: [MIDDLE_INDEX], litLines: [ACROSS_LINE, DOWN_LINE] }),
+  {
+    text: 'In both lines',
+    tone: 'orange',
+    syncWord: 'both',
+  },
+);
+const dots = arrangeRow(
+  [
+    ...sequenceShapes(createDotTokens({ id: 'given', count: 7, size: 26, tone: 'blue' })),
+    ...sequenceShapes(createDotTokens({ id: 'missing', count: 3, size: 26, tone: 'orange' }), {
+      syncWord: 'need',
+    }),
+  ],
+  3,
+);
+
+const idea: NarratedSection = {
+  kind: 'idea',
+  steps: [
+    {
+      text: 'The line going down has two blanks. Lots of pairs could fit.',
+      frames: [buildGuess(4, 5), buildGuess(7, 2)],
+      shapes: appendNote(buildNumberFigure(lock, { litLines: [DOWN_LINE] }), {
+        text: 'Two blanks: wait',
+        tone: 'orange',
+      }),
+    },
+    { text: 'The line going across has only one blank. Start there!', shapes: oneBlankLine },
+    {
+      text: `${markBlue(2)} and ${markBlue(5)} make ${markBlue(7)}. We need ${markTone('orange', 3)} more to reach 10.`,
+      frames: [stackVertically([buildNumberFigure(lock, { litLines: [ACROSS_LINE] }), dots.slice(0, 7)])],
+      shapes: stackVertically([
+        buildNumberFigure(lock, { filledIndexes: [MIDDLE_INDEX], litLines: [ACROSS_LINE] }),
+        dots,
+      ]),
+    },
+    {
+      text: 'Now the line going down has only one blank too.',
+      shapes: appendNote(buildNumberFigure(lock, { filledIndexes: [MIDDLE_INDEX], litLines: [DOWN_LINE] }), {
+        text: 'One blank: go!',
+        tone: 'green',
+      }),
+    },
+  ],
+};
+
+const mistake: NarratedSection = {
+  kind: 'mistake',
+  steps: [
+    {
+      text: 'Monkey thinks the 3 is used up, and tries 9 again: 1 + 9 = 10.',
+      shapes: appendEquation(
+        buildGuess(3, 9).map((shape) =>
+          shape.id === `cell-${MIDDLE_INDEX}` ? { ...shape, opacity: 0.3 } : shape,
+        ),
+        { id: 'wrong', expression: '1 + 9', result: 10, tone: 'red' },
+      ),
+    },
+    {
+      text: 'But the middle belongs to both lines. 1 + 3 + 9 = 13. Too much!',
+      frames: [sharedMiddle],
+      shapes: appendEquation(buildGuess(3, 9), {
+        id: 'excess',
+        expression: `1 + ${markTone('orange', 3)} + 9`,
+        result: 13,
+        tone: 'red',
+      }),
+    },
+    buildLineStep(lock, {
+      lead: 'Use the middle again. The last blank is',
+      line: DOWN_LINE,
+      resultIndex: BOTTOM_INDEX,
+      filledIndexes: [MIDDLE_INDEX],
+    }),
+  ],
+};
+
+const recap: NarratedSection = {
+  kind: 'recap',
+  steps: [
+    { text: 'Do not guess. Start with a line that has only one blank.', shapes: oneBlankLine },
+    { text: 'Where two lines cross, the number counts in both of them.', shapes: sharedMiddle },
+  ],
+};
+
+export const lesson: LessonScript = [
+  story,
+  idea,
+  mistake,
+  buildExample(additionPyramid, { patternIndex: 0, isMirrored: 0, left: 2, middle: 3, right: 4 }),
+  buildExample(magicSquareCell, { center: 5, topLeft: 2, topRight: 6, patternIndex: 1, symmetryIndex: 0 }),
+  buildExample(crossCenter, { center: 5, left: 1, right: 4, top: 2 }),
+  recap,
+  ending,
+];

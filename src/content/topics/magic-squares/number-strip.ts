@@ -1,0 +1,79 @@
+import { range } from 'es-toolkit';
+
+import { buildBracket } from '../../../diagrams/bracket';
+import { buildCard } from '../../../diagrams/card';
+import { buildOutline } from '../../../diagrams/marks';
+import type { Shape, Tone } from '../../../scene';
+
+export const STRIP_LENGTH = 9;
+export const WINDOW_LENGTH = 3;
+const CELL_PITCH = 35;
+const CARD_SIZE = { width: 31, height: 52, fontSize: 26 };
+
+export interface Strip {
+  total: number;
+  /** Their indexes and targetIndex all differ modulo WINDOW_LENGTH. */
+  givens: { index: number; value: number; tone: Tone }[];
+  targetIndex: number;
+}
+
+export function getStripX(index: number): number {
+  return (index - (STRIP_LENGTH - 1) / 2) * CELL_PITCH;
+}
+
+/** One card per cell, from left to right. The target shows `answer` when that is defined. */
+export function buildStrip({ givens, targetIndex }: Strip, answer?: number): Shape[] {
+  return range(STRIP_LENGTH).map((index) => {
+    const card = { id: `cell-${index}`, x: getStripX(index), ...CARD_SIZE };
+    const given = givens.find((candidate) => candidate.index === index);
+    if (given) return buildCard({ ...card, text: given.value, tone: given.tone });
+    if (index !== targetIndex) return buildCard({ ...card, text: '' });
+    return buildCard({
+      ...card,
+      text: answer ?? '?',
+      tone: 'green',
+      isSlot: answer === undefined,
+      syncWord: '=',
+    });
+  });
+}
+
+/** A copy of each given for every other cell that has its value. Until isSpread, the copies lie on the given. */
+export function buildCopies({ givens }: Strip, isSpread: boolean): Shape[] {
+  return givens.flatMap(({ index, value, tone }, givenRank) => {
+    const copyIndexes = range(index % WINDOW_LENGTH, STRIP_LENGTH, WINDOW_LENGTH).filter(
+      (copyIndex) => copyIndex !== index,
+    );
+    return copyIndexes.map((copyIndex, copyRank) => {
+      const motion = isSpread
+        ? { x: getStripX(copyIndex), sequenceIndex: 4 * givenRank + copyRank }
+        : { x: getStripX(index), opacity: 0 };
+      return buildCard({
+        id: `copy-${copyIndex}`,
+        text: value,
+        tone,
+        ...CARD_SIZE,
+        entrance: 'fade',
+        arcHeight: 44,
+        ...motion,
+      });
+    });
+  });
+}
+
+/** Frames the three cells from startIndex, with their total below. */
+export function buildWindow(cells: readonly Shape[], startIndex: number, total: number): Shape[] {
+  const around = cells.slice(startIndex, startIndex + WINDOW_LENGTH);
+  return [
+    buildOutline({ id: 'window', around, padding: 1.5 }),
+    ...buildBracket({
+      id: 'window-total',
+      around,
+      side: 'below',
+      label: total,
+      tone: 'purple',
+      fontSize: 26,
+      offset: 3,
+    }),
+  ];
+}

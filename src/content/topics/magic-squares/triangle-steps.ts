@@ -1,0 +1,62 @@
+import { appendEquation } from '../../../diagrams/equation';
+import { arrangeRow } from '../../../diagrams/token-row';
+import {
+  applyMotion,
+  createLabel,
+  dimShapes,
+  getShape,
+  markBlue,
+  markGreen,
+  markPink,
+  scaleShapes,
+  stackVertically,
+} from '../../../scene';
+import type { Shape, Step } from '../../../scene';
+
+/** Two sides without their shared corner: first + second = third + target, in cells 0 to 3. */
+type Remainders = Record<'first' | 'second' | 'third' | 'target', number>;
+
+const SIGNS_AFTER_CELLS = ['+', '=', '+', undefined];
+
+/** Copies of cells 0 to 3 move from the figure into an equation below it. */
+export function buildMatchingStep(figure: readonly Shape[]): Step {
+  const terms = SIGNS_AFTER_CELLS.map((sign, index) => ({
+    copy: { ...getShape(figure, sign ? `cell-${index}` : `blank-${index}`), id: `copy-${index}` },
+    signs: sign ? [createLabel({ id: `sign-${index}`, text: sign, fontSize: 30 })] : [],
+  }));
+  const equation = arrangeRow(terms.flatMap(({ copy, signs }) => [copy, ...signs]));
+  const copies = terms.map(({ copy }) => copy);
+  return {
+    text: 'The totals are the same. So the two pairs that are left must match.',
+    frames: [[...figure, ...dimShapes(applyMotion(copies, { entrance: 'fade' }))]],
+    shapes: stackVertically([figure, scaleShapes(equation, 0.9)], 8),
+  };
+}
+
+export function buildRemainderSteps(
+  { first, second, third, target }: Remainders,
+  figure: readonly Shape[],
+  solvedFigure: readonly Shape[],
+): Step[] {
+  const pairSum = first + second;
+  const pair = `${markBlue(first)} + ${markBlue(second)}`;
+  return [
+    buildMatchingStep(figure),
+    {
+      text: `${pair} = ${markBlue(pairSum)}, so the other pair makes ${markBlue(pairSum)} too.`,
+      shapes: appendEquation(figure, {
+        id: 'pair',
+        expression: `${markPink(third)} + ${markGreen('?')}`,
+        result: pairSum,
+        tone: 'blue',
+      }),
+    },
+    {
+      text: `The missing number is ${markBlue(pairSum)} − ${markPink(third)} = ${markGreen(target)}.`,
+      shapes: appendEquation(solvedFigure, {
+        expression: `${markBlue(pairSum)} − ${markPink(third)}`,
+        result: target,
+      }),
+    },
+  ];
+}
