@@ -1,4 +1,4 @@
-import { getBounds, getShape } from '../scene';
+import { createRect, getBounds, getShape } from '../scene';
 import { buildBarModel } from './bar-model';
 
 describe('buildBarModel', () => {
@@ -11,5 +11,17 @@ describe('buildBarModel', () => {
     const shapes = buildBarModel({ bars: [{ startValue, segments }], maxValue: 20, width: 200 });
 
     expect(getBounds([getShape(shapes, 'segment')])).toMatchObject({ left, right });
+  });
+
+  it.each([
+    { isDashed: false, expectedKind: 'group' },
+    { isDashed: true, expectedKind: 'path' },
+  ])('applies buildBody only to a solid segment (isDashed $isDashed)', ({ isDashed, expectedKind }) => {
+    const segments = [{ id: 'segment', value: 5, tone: 'blue', isDashed }];
+    const buildBody = (_segment, { width, height }) => [createRect({ id: 'body', width, height })];
+
+    const shapes = buildBarModel({ bars: [{ segments }], maxValue: 20, buildBody });
+
+    expect(getShape(shapes, 'segment').drawing.kind).toBe(expectedKind);
   });
 });

@@ -1,4 +1,4 @@
-import { createLabel, createRect, INK, SCENE_WIDTH, TONES, WHITE } from '../scene';
+import { createGroup, createLabel, createRect, INK, SCENE_WIDTH, TONES, WHITE } from '../scene';
 import type { Motion, Shape, Tone } from '../scene';
 
 const BAR_HEIGHT = 38;
@@ -22,6 +22,9 @@ export interface Bar {
   segments: readonly BarSegment[];
 }
 
+/** Returns the drawing of a solid segment, centred on (0, 0). */
+type BodyBuilder = (segment: BarSegment, size: { width: number; height: number }) => Shape[];
+
 interface BarModelProps {
   bars: readonly Bar[];
   /** The value that spans the full width. Keep it the same in every step of a clip. */
@@ -29,19 +32,35 @@ interface BarModelProps {
   /** Width of the headings and the longest bar together. */
   width?: number;
   rowPitch?: number;
+  /** Replaces the plain rectangle of each segment that is not dashed. */
+  buildBody?: BodyBuilder;
 }
 
-function buildSegment(segment: BarSegment, box: { x: number; y: number; width: number }): Shape[] {
+interface SegmentBox {
+  x: number;
+  y: number;
+  width: number;
+}
+
+function buildSegmentBody(segment: BarSegment, box: SegmentBox, buildBody?: BodyBuilder): Shape {
+  const props = { entrance: 'grow-right', ...segment, ...box, height: BAR_HEIGHT } as const;
+  if (buildBody && !segment.isDashed) return createGroup({ ...props, children: buildBody(segment, props) });
+  const { main, bright } = TONES[segment.tone];
+  return createRect({
+    ...props,
+    fill: segment.isDashed ? WHITE : bright,
+    stroke: main,
+    strokeWidth: 2,
+    radius: 7,
+  });
+}
+
+function buildSegment(segment: BarSegment, box: SegmentBox, buildBody?: BodyBuilder): Shape[] {
   const { id, label, tone, isDashed } = segment;
-  const { main, bright } = TONES[tone];
-  const style = { fill: isDashed ? WHITE : bright, stroke: main, strokeWidth: 2, radius: 7 };
-  const rectangle = createRect({ entrance: 'grow-right', ...segment, ...box, ...style, height: BAR_HEIGHT });
-  if (label === undefined) return [rectangle];
-  const color = isDashed ? main : INK;
-  return [
-    rectangle,
-    createLabel({ ...segment, ...box, id: `${id}-label`, text: label, color, entrance: 'fade' }),
-  ];
+  const body = buildSegmentBody(segment, box, buildBody);
+  if (label === undefined) return [body];
+  const color = isDashed ? TONES[tone].main : INK;
+  return [body, createLabel({ ...segment, ...box, id: `${id}-label`, text: label, color, entrance: 'fade' })];
 }
 
 /** Left-aligned bars, drawn to scale. The first bar is on y = 0. */
@@ -50,6 +69,7 @@ export function buildBarModel({
   maxValue,
   width = SCENE_WIDTH - 8,
   rowPitch = 52,
+  buildBody,
 }: BarModelProps): Shape[] {
   const headingWidth = bars.some((bar) => bar.heading) ? HEADING_WIDTH : 0;
   const unitWidth = (width - headingWidth) / maxValue;
@@ -59,7 +79,7 @@ export function buildBarModel({
     const segmentShapes = segments.flatMap((segment) => {
       const segmentWidth = segment.value * unitWidth;
       right += segmentWidth;
-      return buildSegment(segment, { x: right - segmentWidth / 2, y, width: segmentWidth });
+      return buildSegment(segment, { x: right - segmentWidth / 2, y, width: segmentWidth }, buildBody);
     });
     return heading ? [{ ...heading, x: -width / 2 + 20, y }, ...segmentShapes] : segmentShapes;
   });
