@@ -1,0 +1,104 @@
+import { createCalculation, markGap } from '../../../diagrams/calculation';
+import { appendEquation } from '../../../diagrams/equation';
+import { appendNote } from '../../../diagrams/note';
+import { markBlue, markPink, type Shape } from '../../../scene';
+import { buildExample } from '../../build-example';
+import type { LessonScript, NarratedSection } from '../../lesson-script';
+import { largerFromShortfall } from './larger-from-shortfall';
+import { ending, GAP, SHORT_LENGTH, story } from './lesson-story';
+import { appendCalculations, buildPlanks, createParts } from './planks';
+import { sumAndMultiple } from './sum-and-multiple';
+import { threePlanks } from './three-planks';
+import { buildPuzzle, buildTrimSteps, listCalculations, listSawFrames, type TrimPuzzle } from './trim-steps';
+
+const puzzle: TrimPuzzle = {
+  amounts: [
+    { name: 'Pig', tone: 'blue', extras: [{ value: GAP, tone: 'orange' }] },
+    { name: 'Koala', tone: 'pink' },
+  ],
+  partSize: SHORT_LENGTH,
+};
+const longLength = createCalculation(
+  `${markPink(SHORT_LENGTH)} + ${markGap(GAP)}`,
+  SHORT_LENGTH + GAP,
+  'blue',
+);
+
+const idea: NarratedSection = {
+  kind: 'idea',
+  steps: [
+    {
+      text: `Line the planks up. They make 50 together, and they match except for one ${markGap('extra piece')}.`,
+      shapes: buildPuzzle(puzzle),
+    },
+    ...buildTrimSteps(puzzle, 'pink'),
+    {
+      text: `Glue the piece back on. The long plank is ${longLength.text}.`,
+      shapes: appendCalculations(buildPuzzle(puzzle, { isSolved: true }), [
+        ...listCalculations(puzzle, 'pink'),
+        longLength,
+      ]),
+    },
+  ],
+};
+
+const halves = buildPlanks(
+  puzzle.amounts.map(({ name, tone }) => ({
+    name,
+    segments: createParts(name, 1, { value: 25, label: 25, tone }),
+  })),
+  { total: 50, maxValue: 35 },
+);
+const wrongPlanks = buildPuzzle({ ...puzzle, partSize: 25 }, { isSolved: true });
+const wrongTotal = createCalculation(`${markBlue(35)} + ${markPink(25)}`, 60, 'red');
+
+const mistake: NarratedSection = {
+  kind: 'mistake',
+  steps: [
+    {
+      text: 'Koala is in a hurry, and splits 50 in half first.',
+      shapes: appendEquation(halves, createCalculation('50 ÷ 2', 25, 'red')),
+    },
+    {
+      text: `Then Koala adds the extra ${markGap(GAP)}. Oops! That makes 60, not 50.`,
+      shapes: appendNote(appendCalculations(wrongPlanks, [wrongTotal]), {
+        text: 'Too long!',
+        tone: 'red',
+        syncWord: 'Oops',
+      }),
+    },
+  ],
+};
+
+function appendTrimNote(shapes: readonly Shape[]): Shape[] {
+  return appendNote(shapes, { text: 'Make equal parts', tone: 'orange' });
+}
+
+const recap: NarratedSection = {
+  kind: 'recap',
+  steps: [
+    {
+      text: 'Draw the bars, and make all the parts equal.',
+      frames: listSawFrames(puzzle),
+      shapes: appendTrimNote(buildPuzzle(puzzle, { isTrimmed: true })),
+    },
+    {
+      text: 'Only then share out the new total.',
+      shapes: appendNote(appendTrimNote(buildPuzzle(puzzle, { isTrimmed: true, isSolved: true })), {
+        text: 'Then share',
+        tone: 'green',
+      }),
+    },
+  ],
+};
+
+export const lesson: LessonScript = [
+  story,
+  idea,
+  mistake,
+  buildExample(largerFromShortfall, { catCount: 12, gap: 4 }),
+  buildExample(sumAndMultiple, { shortLength: 5, multiplier: 3 }),
+  buildExample(threePlanks, { shortLength: 10, firstGap: 3, secondGap: 4 }),
+  recap,
+  ending,
+];
