@@ -1,3 +1,5 @@
+import { weakMapMemoize } from 'reselect';
+
 import { createEllipse, createGroup, createPolyline, createRect, createSprite, INK, TONES } from '../scene';
 import type { Shape, ShapeProps, SpriteName, Tone } from '../scene';
 
@@ -32,7 +34,8 @@ const DRAWING_SIZE = 40;
 
 export type CharacterProps = ShapeProps & { name: CharacterName; size: number };
 
-function buildParts({ head, furColor, shirtTone }: Appearance, isCheering: boolean): Shape[] {
+function buildParts(name: CharacterName, isCheering: boolean): Shape[] {
+  const { head, furColor, shirtTone } = APPEARANCES[name];
   const hand = isCheering ? { x: 19, y: -28 } : { x: 14.5, y: -12 };
   const limbs = [-1, 1].flatMap((side) => {
     const points = [
@@ -60,10 +63,12 @@ function buildParts({ head, furColor, shirtTone }: Appearance, isCheering: boole
   ];
 }
 
+const getParts = weakMapMemoize(buildParts);
+
 /** A standing animal with its feet at (x, y). It is `size` wide and about 1.5 times as tall. */
 export function buildCharacter(props: CharacterProps & { isCheering?: boolean }): Shape {
   const scale = props.size / DRAWING_SIZE;
-  const children = buildParts(APPEARANCES[props.name], props.isCheering ?? false);
+  const children = getParts(props.name, props.isCheering ?? false);
   return createGroup({ ...props, scaleX: scale, scaleY: scale, origin: { x: 0, y: 0 }, children });
 }
 

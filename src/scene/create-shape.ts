@@ -1,3 +1,4 @@
+import { lruMemoize } from 'reselect';
 import { svgPathBbox } from 'svg-path-bbox';
 
 import { createCenteredBounds, getBounds, getCenter, getPointBounds, padBounds } from './geometry';
@@ -13,14 +14,29 @@ type OriginProps = { origin?: Point };
 
 const DEFAULT_STROKE_WIDTH = 3;
 
+/** Parsing is slow, and each step of an explanation builds the paths of the previous step again. */
+const measurePath = lruMemoize(svgPathBbox, { maxSize: 32 });
+
 /** Without props.x and props.y, the drawing appears at its own coordinates. */
 function createShape(props: ShapeProps & OriginProps, drawing: Drawing, localBounds: Bounds): Shape {
   const origin = props.origin ?? getCenter(localBounds);
-  const { id, x = origin.x, y = origin.y, scaleX = 1, scaleY = 1, rotation = 0, opacity = 1 } = props;
-  const { entrance, arcHeight, emphasis, syncWord, sequenceIndex } = props;
-  const pose = { x, y, scaleX, scaleY, rotation, opacity };
-  const motion = { entrance, arcHeight, emphasis, syncWord, sequenceIndex };
-  return { id, drawing, localBounds, origin, ...pose, ...motion };
+  return {
+    id: props.id,
+    drawing,
+    localBounds,
+    origin,
+    x: props.x ?? origin.x,
+    y: props.y ?? origin.y,
+    scaleX: props.scaleX ?? 1,
+    scaleY: props.scaleY ?? 1,
+    rotation: props.rotation ?? 0,
+    opacity: props.opacity ?? 1,
+    entrance: props.entrance,
+    arcHeight: props.arcHeight,
+    emphasis: props.emphasis,
+    syncWord: props.syncWord,
+    sequenceIndex: props.sequenceIndex,
+  };
 }
 
 function createPathShape(props: PathProps & OriginProps, data: string, outlineBounds: Bounds): Shape {
@@ -36,13 +52,21 @@ export function formatPoint({ x, y }: Point): string {
 }
 
 export function createPath(props: PathProps & OriginProps & { data: string }): Shape {
-  const [left, top, right, bottom] = svgPathBbox(props.data);
+  const [left, top, right, bottom] = measurePath(props.data);
   return createPathShape(props, props.data, { left, top, right, bottom });
 }
 
 export function createPolyline(props: PathProps & OriginProps & { points: readonly Point[] }): Shape {
   const data = `M${props.points.map(formatPoint).join('L')}`;
   return createPathShape({ stroke: INK, ...props }, data, getPointBounds(props.points));
+}
+
+/** Separate straight lines as one path. Unlike createPath, it parses no path data. */
+export function createLineSegments(
+  props: PathProps & { segments: readonly { from: Point; to: Point }[] },
+): Shape {
+  const data = props.segments.map(({ from, to }) => `M${formatPoint(from)}L${formatPoint(to)}`).join('');
+  return createPathShape(props, data, getPointBounds(props.segments.flatMap(({ from, to }) => [from, to])));
 }
 
 export function createPolygon(props: PathProps & OriginProps & { points: readonly Point[] }): Shape {

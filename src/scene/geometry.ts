@@ -43,16 +43,8 @@ export function getPointBounds(points: readonly Point[]): Bounds {
   return bounds;
 }
 
-/** Two opposite corners suffice for an unrotated shape, which layout measures thousands of times. */
-function listCorners(shape: Shape): Point[] {
+function listRotatedCorners(shape: Shape): Point[] {
   const { left, top, right, bottom } = shape.localBounds;
-  if (shape.rotation === 0) {
-    const { x, y, scaleX, scaleY, origin } = shape;
-    return [
-      { x: x + (left - origin.x) * scaleX, y: y + (top - origin.y) * scaleY },
-      { x: x + (right - origin.x) * scaleX, y: y + (bottom - origin.y) * scaleY },
-    ];
-  }
   const angleRad = (shape.rotation * Math.PI) / 180;
   const cosine = Math.cos(angleRad);
   const sine = Math.sin(angleRad);
@@ -70,7 +62,33 @@ function listCorners(shape: Shape): Point[] {
 }
 
 export function getBounds(shapes: readonly Shape[]): Bounds {
-  return getPointBounds(shapes.flatMap(listCorners));
+  const corners: Point[] = [];
+  for (const shape of shapes) {
+    const { x, y, scaleX, scaleY, rotation, origin, localBounds } = shape;
+    if (rotation === 0) {
+      // Two opposite corners suffice, and layout measures thousands of shapes for one explanation.
+      corners.push(
+        { x: x + (localBounds.left - origin.x) * scaleX, y: y + (localBounds.top - origin.y) * scaleY },
+        { x: x + (localBounds.right - origin.x) * scaleX, y: y + (localBounds.bottom - origin.y) * scaleY },
+      );
+    } else {
+      corners.push(...listRotatedCorners(shape));
+    }
+  }
+  return getPointBounds(corners);
+}
+
+/** In the order of SVG's matrix(a b c d e f). */
+export type Matrix = [a: number, b: number, c: number, d: number, e: number, f: number];
+
+/** Returns the transform from the coordinates of shape.drawing to those of its parent. */
+export function getPoseMatrix({ x, y, rotation, scaleX, scaleY, origin }: Shape): Matrix {
+  const angleRad = (rotation * Math.PI) / 180;
+  const a = scaleX * Math.cos(angleRad);
+  const b = scaleX * Math.sin(angleRad);
+  const c = -scaleY * Math.sin(angleRad);
+  const d = scaleY * Math.cos(angleRad);
+  return [a, b, c, d, x - a * origin.x - c * origin.y, y - b * origin.x - d * origin.y];
 }
 
 export function doBoundsOverlap(first: Bounds, second: Bounds): boolean {

@@ -1,3 +1,4 @@
+export { hasSamePose } from './compare-shapes';
 export * from './create-shape';
 export * from './geometry';
 export * from './interpolation';

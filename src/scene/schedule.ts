@@ -1,4 +1,4 @@
-import { clamp, sum, sumBy } from 'es-toolkit';
+import { clamp, memoize, sum, sumBy } from 'es-toolkit';
 
 import { findWordIndex } from './rich-text';
 import type { Shape } from './shape';
@@ -13,6 +13,12 @@ const MAX_FRAME_STRETCH = 1.6;
 export interface ScheduledFrame {
   startSec: number;
   entries: { shape: Shape; startSec: number }[];
+}
+
+/** The shapes of one frame that share a syncWord. */
+interface Sequence {
+  startSec: number;
+  intervalSec: number;
 }
 
 export function listFrames(step: Step): Shape[][] {
@@ -44,18 +50,19 @@ export function scheduleStep(step: Step, timing: StepTiming): ScheduledFrame[] {
     const endSec = isLastFrame ? timing.endSec : startSec + stretch * getMinFrameDurationSec(shapes);
     const latestStartSec = endSec - MOVE_DURATION_SEC;
 
-    function getShapeStartSec({ syncWord, sequenceIndex = 0 }: Shape): number {
+    const scheduleSequence = memoize((syncWord: Shape['syncWord']): Sequence => {
       const lastIndex = getLastSequenceIndex(shapes.filter((shape) => shape.syncWord === syncWord));
       const wordIndex = syncWord === undefined ? -1 : findWordIndex(step.text, syncWord);
       const wordStartSec = timing.wordStartsSec[wordIndex] ?? startSec;
       const latestSequenceStartSec = latestStartSec - lastIndex * MIN_SEQUENCE_INTERVAL_SEC;
       const sequenceStartSec = Math.max(startSec, Math.min(wordStartSec, latestSequenceStartSec));
-      if (sequenceIndex === 0) return sequenceStartSec;
-      const intervalSec = Math.min(
-        (latestStartSec - sequenceStartSec) / lastIndex,
-        MAX_SEQUENCE_INTERVAL_SEC,
-      );
-      return sequenceStartSec + sequenceIndex * intervalSec;
+      const intervalSec = (latestStartSec - sequenceStartSec) / Math.max(lastIndex, 1);
+      return { startSec: sequenceStartSec, intervalSec: Math.min(intervalSec, MAX_SEQUENCE_INTERVAL_SEC) };
+    });
+
+    function getShapeStartSec({ syncWord, sequenceIndex = 0 }: Shape): number {
+      const sequence = scheduleSequence(syncWord);
+      return sequence.startSec + sequenceIndex * sequence.intervalSec;
     }
 
     return { startSec, entries: shapes.map((shape) => ({ shape, startSec: getShapeStartSec(shape) })) };

@@ -9,6 +9,7 @@ const ADVANCE_WIDTHS: Record<string, number> = fontMetrics;
 const LINE_HEIGHT_RATIO = 1.28;
 /** Distance from the top of a line's em box to its baseline, chosen to centre digits vertically. */
 const BASELINE_RATIO = 0.855;
+const PLAIN_WORD_PATTERN = /^[^\s{}]+$/;
 export const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 } as const;
 
 export interface TextStyle {
@@ -63,8 +64,15 @@ function splitIntoLines(richText: string, style: TextStyle): TextSpan[][] {
   return lines;
 }
 
+/** Most labels are one number, which needs no parsing or wrapping. */
+function layOutPlainWord(text: string, { fontSize, color }: TextStyle): TextLayout {
+  const runs = [{ text, x: 0, y: BASELINE_RATIO * fontSize, color }];
+  return { runs, width: measureText(text, fontSize), height: fontSize };
+}
+
 /** Lays text out from font metrics, so that the app and the video build position every run identically. */
 export function layOutText(richText: string, style: TextStyle): TextLayout {
+  if (PLAIN_WORD_PATTERN.test(richText)) return layOutPlainWord(richText, style);
   const { fontSize, align } = style;
   const lines = splitIntoLines(richText, style).map((spans) => ({
     spans,

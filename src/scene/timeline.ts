@@ -1,5 +1,6 @@
-import { isEqual, zip } from 'es-toolkit';
+import { zip } from 'es-toolkit';
 
+import { hasSameDrawing, hasSamePose } from './compare-shapes';
 import type { Keyframe } from './interpolation';
 import { scheduleStep, type ScheduledFrame } from './schedule';
 import type { Shape } from './shape';
@@ -28,14 +29,6 @@ interface TimelineState {
   activeTracksById: Map<string, Track>;
 }
 
-function hasSameDrawing(first: Shape, second: Shape): boolean {
-  return (
-    isEqual(first.localBounds, second.localBounds) &&
-    isEqual(first.origin, second.origin) &&
-    isEqual(first.drawing, second.drawing)
-  );
-}
-
 function appendFrame(timeline: TimelineState, frame: ScheduledFrame, stepIndex: number): void {
   const { tracks, activeTracksById: previousTracksById } = timeline;
   const activeTracksById = new Map<string, Track>();
@@ -53,8 +46,7 @@ function appendFrame(timeline: TimelineState, frame: ScheduledFrame, stepIndex: 
       track.keyframes.push(...outgoing);
       return startTrack(shape, incoming);
     }
-    const state = getRestingState(track.shape);
-    const hasMoved = !isEqual(state, getRestingState(shape));
+    const hasMoved = !hasSamePose(track.shape, shape);
     const keyframes = hasMoved ? buildMove(track.shape, shape, startSec) : buildEmphasis(shape, startSec);
     if (tracks.indexOf(track) >= insertionIndex) {
       track.keyframes.push(...keyframes);
@@ -62,6 +54,7 @@ function appendFrame(timeline: TimelineState, frame: ScheduledFrame, stepIndex: 
       return track;
     }
     // Tracks have a fixed paint order, so a shape that moves to the front switches to a new track.
+    const state = getRestingState(track.shape);
     const visibleKeyframe = { atSec: frame.startSec, state };
     const hiddenKeyframe = { atSec: frame.startSec, state: { ...state, opacity: 0 } };
     track.keyframes.push(visibleKeyframe, hiddenKeyframe);
