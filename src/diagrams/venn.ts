@@ -8,7 +8,7 @@ import { buildGraphNode } from './graph';
 const RING_SIZE = { radiusX: 100, radiusY: 62 };
 const RING_X = 52;
 const CROSSING_Y = RING_SIZE.radiusY * Math.sqrt(1 - (RING_X / RING_SIZE.radiusX) ** 2);
-const APART_RING = { x: 80, scaleX: 0.77 };
+const APART_RING = { x: 78, scaleX: 0.75 };
 const FRAME_TOP = -80;
 const RINGS = [
   { name: 'first', side: -1, tone: 'blue' },
@@ -42,7 +42,7 @@ export function getVennRegionCenter(region: VennRegion, isApart = false): Point 
 }
 
 /** Positions items in centred rows within a region. */
-export function arrangeInVennRegion(items: readonly Shape[], region: VennRegion, isApart = false): Shape[] {
+function arrangeInVennRegion(items: readonly Shape[], region: VennRegion, isApart = false): Shape[] {
   const center = getVennRegionCenter(region, isApart);
   const pitch = isApart ? 26 : 28;
   const rowCount = region === 'neither' ? 1 : Math.min(3, Math.ceil(items.length / 2));
@@ -125,12 +125,13 @@ function buildCount(venn: Venn, region: VennRegion): Shape[] {
   const text = venn.counts?.[region];
   if (text === undefined) return [];
   const id = `venn-count-${region}`;
-  if (region !== 'neither' && !venn.items?.[region]?.length) {
+  const itemCount = venn.items?.[region]?.length ?? 0;
+  if (region !== 'neither' && itemCount === 0) {
     return [createLabel({ id, text, fontSize: 32, ...getVennRegionCenter(region, venn.isApart) })];
   }
   const position = {
     first: { x: -53, y: 45 },
-    both: { x: 0, y: 54 },
+    both: { x: 0, y: itemCount > 4 ? 52 : 42 },
     second: { x: 53, y: 45 },
     neither: { x: 139, y: getFrameBottom(venn) - 18 },
   }[region];
