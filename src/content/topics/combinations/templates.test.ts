@@ -1,0 +1,76 @@
+import { range, uniq } from 'es-toolkit';
+
+import { describeSolvers } from '../../../../test/describe-solvers';
+import { listPermutations } from '../../../domain/lists';
+import { TONES, WHITE } from '../../../scene';
+import { templates } from './templates';
+
+/** Lists every way to take one item from each list. */
+function listSelections(lists) {
+  return lists.reduce(
+    (selections, list) => selections.flatMap((selection) => list.map((item) => [...selection, item])),
+    [[]],
+  );
+}
+
+function listShapes(question, idPrefix) {
+  return question.picture.shapes.filter(({ id }) => id.startsWith(idPrefix));
+}
+
+function getFill({ drawing }) {
+  return drawing.kind === 'group' ? getFill(drawing.children[0]) : drawing.fill;
+}
+
+function listFills(question, idPrefix) {
+  return listShapes(question, idPrefix).map(getFill);
+}
+
+function listOutfits(question) {
+  return listSelections([uniq(listFills(question, 'hat')), uniq(listFills(question, 'scarf'))]);
+}
+
+function listOrderedPairs(count) {
+  return listSelections([range(count), range(count)]).filter(([first, second]) => first !== second);
+}
+
+describeSolvers(templates, {
+  'one-from-either-shelf': ({ question }) => {
+    const sprites = question.picture.shapes.filter(({ drawing }) => drawing.kind === 'sprite');
+    return [uniq(sprites.map(({ drawing }) => drawing.name)).length];
+  },
+
+  'two-part-outfits': ({ question }) => [listOutfits(question).length],
+
+  'three-part-meals': ({ numbers }) => [listSelections(numbers.map((count) => range(count))).length],
+
+  'outfits-with-forbidden-pairs': ({ text, question }) => {
+    const forbiddenOutfits = [...text.matchAll(/(\w+) hat with the (\w+) scarf/g)].map(([, hat, scarf]) =>
+      [TONES[hat].bright, TONES[scarf].bright].join(),
+    );
+    return [listOutfits(question).filter((outfit) => !forbiddenOutfits.includes(outfit.join())).length];
+  },
+
+  handshakes: ({ numbers: [friendCount, doneCount = 0] }) => {
+    const pairs = uniq(listOrderedPairs(friendCount).map((pair) => pair.sort().join()));
+    return [pairs.slice(doneCount).length];
+  },
+
+  'cards-both-ways': ({ numbers: [friendCount, homeCardCount = 0] }) => [
+    [...listOrderedPairs(friendCount), ...listSelections([range(friendCount), range(homeCardCount)])].length,
+  ],
+
+  'photo-orders': ({ question }) => {
+    const seatings = listPermutations(listShapes(question, 'stool'));
+    return [
+      seatings.filter(([catStool]) => catStool.drawing.children.some(({ id }) => id === 'star')).length,
+    ];
+  },
+
+  'flag-colorings': ({ question }) => {
+    const paints = listFills(question, 'pot');
+    const flags = listSelections(
+      listFills(question, 'stripe').map((fill) => (fill === WHITE ? paints : [fill])),
+    );
+    return [flags.filter((fills) => fills.every((fill, index) => fill !== fills[index + 1])).length];
+  },
+});
