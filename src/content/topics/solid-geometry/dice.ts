@@ -29,7 +29,7 @@ const DOT_RADIUS = 0.095;
 const FLAT_FACE_SIZE = 42;
 const FACE_FILLS: Record<CubeSide, string> = { top: WHITE, front: '#FFF3CF', right: '#FFDF8A' };
 
-export interface Die {
+interface Die {
   cube: Position;
   /** The faces that no other die covers. */
   visibleFaces: { side: CubeSide; dotCount: number }[];

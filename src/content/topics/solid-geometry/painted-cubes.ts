@@ -4,7 +4,7 @@ import { buildCharacter } from '../../../diagrams/character';
 import type { StackSize } from '../../../diagrams/cube-layout';
 import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
-import { centerShapes, markBlue, markGreen, stackHorizontally, type Step } from '../../../scene';
+import { centerShapes, markBlue, markGreen, stackHorizontally, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
 import {

@@ -56,7 +56,7 @@ export const SOLIDS: Solid[] = [
   { rings: PYRAMID, sideCount: 3, rotationDeg: 16 },
   { rings: PYRAMID, sideCount: 4, rotationDeg: 18 },
   { rings: PYRAMID, sideCount: 5, rotationDeg: 36 },
-  { rings: PYRAMID, sideCount: 6, rotationDeg: 26 },
+  { rings: PYRAMID, sideCount: 6, rotationDeg: 30 },
   { rings: DOUBLE_PYRAMID, sideCount: 3, rotationDeg: 8 },
   { rings: DOUBLE_PYRAMID, sideCount: 4, rotationDeg: 16 },
   { rings: ROOFED_PRISM, sideCount: 3, rotationDeg: 12 },

@@ -13,7 +13,7 @@ const STACK_HEIGHT = 180;
 const ROW_HEIGHT = 120;
 const ROW_TOTAL_Y = 76;
 
-export interface TowerPicture {
+interface TowerPicture {
   stack: Shape[];
   /** The height of each tower, on its top face. */
   badges: Shape[];
