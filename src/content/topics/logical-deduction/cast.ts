@@ -1,0 +1,29 @@
+import { buildCharacter, buildCharacterHead, type CharacterName } from '../../../diagrams/character';
+import { arrangeArray } from '../../../diagrams/token-row';
+import type { Choice } from '../../../domain/template';
+import { createSprite, type Shape, type SpriteName } from '../../../scene';
+
+/** Each sprite name is also the snack's name in text. */
+export const SNACKS: SpriteName[] = ['carrot', 'cookie', 'doughnut', 'pear'];
+
+/** The range of an index that getPermutation decodes into an order of 3 or 4 items. */
+export const ORDER_OF_3 = { min: 0, max: 5 };
+export const ORDER_OF_4 = { min: 0, max: 23 };
+
+export function buildNameChoices(names: readonly CharacterName[]): Choice[] {
+  return names.map((name) => ({ id: name, label: name }));
+}
+
+export function buildHeads(names: readonly CharacterName[], size: number): Shape[] {
+  return names.map((name) => buildCharacterHead({ id: name, name, size }));
+}
+
+export function buildSnacks(snacks: readonly SpriteName[], size: number): Shape[] {
+  return snacks.map((name) => createSprite({ id: name, name, size }));
+}
+
+/** Animals side by side with their feet on y = 0. Each shape's id is the animal's name. */
+export function buildLineup(names: readonly CharacterName[], size: number, pitch: number): Shape[] {
+  const characters = names.map((name) => buildCharacter({ id: name, name, size }));
+  return arrangeArray(characters, { columnCount: names.length, pitch });
+}

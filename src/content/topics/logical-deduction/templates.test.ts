@@ -1,0 +1,144 @@
+import { range, sum } from 'es-toolkit';
+
+import { describeSolvers } from '../../../../test/describe-solvers';
+import { listCombinations, listPermutations } from '../../../domain/lists';
+import { templates } from './templates';
+
+const ALL_CODES = listCombinations(range(10), 3).flatMap(listPermutations);
+
+function listChoiceIds({ choices }) {
+  return choices.map(({ id }) => id);
+}
+
+function findShapes({ picture }, idPattern) {
+  return picture.shapes.filter(({ id }) => idPattern.test(id));
+}
+
+function readText({ drawing }) {
+  return (drawing.children?.map(readText) ?? drawing.runs?.map(({ text }) => text) ?? []).join(' ').trim();
+}
+
+function readNumbers(question, idPattern) {
+  return findShapes(question, idPattern).map(readText).map(Number);
+}
+
+/** Returns the words of the vocabulary in their order of occurrence. */
+function findWords(text, vocabulary) {
+  return text.match(/\w+/g).filter((word) => vocabulary.includes(word));
+}
+
+/** parseClue returns a predicate on a candidate. */
+function filterByClues(candidates, clues, parseClue) {
+  return clues.map(parseClue).reduce((remaining, predicate) => remaining.filter(predicate), candidates);
+}
+
+describeSolvers(templates, {
+  'order-from-clues': ({ text, question }) => {
+    const names = listChoiceIds(question);
+    const rankings = filterByClues(listPermutations(names), question.clues, (clue) => {
+      const [first, second] = findWords(clue, names);
+      return (ranking) => ranking.indexOf(first) < ranking.indexOf(second) === clue.includes('higher');
+    });
+    const offset = text.includes('second') ? 1 : 0;
+    return rankings.map((ranking) => ranking.at(text.includes('highest') ? offset : -1 - offset));
+  },
+
+  'owner-from-not-clues': ({ text, question }) => {
+    const names = listChoiceIds(question);
+    const snacks = ['carrot', 'cookie', 'doughnut', 'pear'];
+    const assignments = filterByClues(listPermutations(names), question.clues, (clue) => {
+      const snackIndexes = findWords(clue, snacks).map((snack) => snacks.indexOf(snack));
+      return (owners) => snackIndexes.every((index) => !clue.includes(owners[index]));
+    });
+    return assignments.map((owners) => owners[snacks.indexOf(findWords(text, snacks)[0])]);
+  },
+
+  'seat-from-neighbours': ({ question, numbers: [askedSeat, givenSeat] }) => {
+    const names = listChoiceIds(question);
+    const seatings = filterByClues(listPermutations(names), question.clues, (clue) => (seating) => {
+      const [seat, otherSeat] = findWords(clue, names).map((name) => seating.indexOf(name) + 1);
+      if (clue.includes('in seat')) return seat === givenSeat;
+      const isTrue = clue.includes('next to') ? Math.abs(seat - otherSeat) === 1 : [1, 4].includes(seat);
+      return isTrue !== clue.includes('not');
+    });
+    return seatings.map((seating) => seating[askedSeat - 1]);
+  },
+
+  'match-two-features': ({ text, question }) => {
+    const names = ['Cat', 'Dog', 'Pig'];
+    const colors = ['red', 'blue', 'yellow'];
+    const snacks = ['carrot', 'cookie', 'pear'];
+    const candidates = listPermutations(colors).flatMap((colorOrder) =>
+      listPermutations(snacks).map((snackOrder) =>
+        names.map((name, index) => [name, colorOrder[index], snackOrder[index]]),
+      ),
+    );
+    const crews = filterByClues(candidates, question.clues, (clue) => {
+      const [subject, ...features] = findWords(clue, [...names, ...colors, ...snacks]);
+      return (crew) =>
+        crew.find((pilot) => pilot.includes(subject)).some((word) => features.includes(word)) !==
+        / not? /.test(clue);
+    });
+    return crews.map((crew) => crew[names.indexOf(findWords(text, names)[0])].slice(1).join('-'));
+  },
+
+  'row-from-counts': ({ question }) => {
+    const columnCounts = readNumbers(question, /^column-count/);
+    const [arrow] = findShapes(question, /^asked-row$/);
+    const askedRow = findShapes(question, /^row-count/).findIndex(({ y }) => Math.abs(y - arrow.y) < 1);
+    const [tops, middles, bottoms] = readNumbers(question, /^row-count/).map((count) =>
+      listCombinations(range(4), count),
+    );
+    return tops
+      .flatMap((top) => middles.flatMap((middle) => bottoms.map((bottom) => [top, middle, bottom])))
+      .filter((rows) =>
+        columnCounts.every((count, column) => rows.filter((row) => row.includes(column)).length === count),
+      )
+      .map((rows) =>
+        range(4)
+          .map((column) => Number(rows[askedRow].includes(column)))
+          .join(''),
+      );
+  },
+
+  'hidden-aliens': ({ question }) => {
+    const rocks = findShapes(question, /^rock-/);
+    const rockIndexes = range(rocks.length);
+    const countBits = (mask, indexes) => sum(indexes.map((index) => (mask >> index) & 1));
+    const masks = filterByClues(range(2 ** rocks.length), findShapes(question, /-text$/), (label) => {
+      const expectedCount = Number(readText(label));
+      const neighborIndexes = rockIndexes.filter(
+        (index) => Math.hypot(rocks[index].x - label.x, rocks[index].y - label.y) < 80,
+      );
+      return (mask) => countBits(mask, neighborIndexes) === expectedCount;
+    });
+    return masks.map((mask) => countBits(mask, rockIndexes));
+  },
+
+  'one-true-statement': ({ question }) =>
+    listChoiceIds(question).filter((culprit) => {
+      const trueClues = question.clues.filter((clue) => {
+        const [speaker, claim] = clue.split(':');
+        return claim.replace(' me', ` ${speaker}`).includes(culprit) !== claim.includes('not');
+      });
+      return trueClues.length === 1;
+    }),
+
+  'lock-code': ({ question }) => {
+    const codes = filterByClues(
+      ALL_CODES,
+      findShapes(question, /^score-/).map(readText),
+      (clue, rowIndex) => {
+        const guess = readNumbers(question, new RegExp(`^guess-${rowIndex}`));
+        const correctCount = ['No digit', 'Just one', 'Just two'].findIndex((start) =>
+          clue.startsWith(start),
+        );
+        const placedCount = clue.includes('right place') ? correctCount : 0;
+        return (code) =>
+          guess.filter((digit) => code.includes(digit)).length === correctCount &&
+          guess.filter((digit, index) => code[index] === digit).length === placedCount;
+      },
+    );
+    return codes.map((code) => code.join(''));
+  },
+});
