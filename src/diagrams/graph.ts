@@ -67,7 +67,7 @@ function getEndpoint(node: GraphNode, otherNode: GraphNode, gap: number): Point 
   return interpolatePoint(node, otherNode, ((node.radius ?? DEFAULT_RADIUS) + gap) / distance);
 }
 
-/** The edges alone, from rim to rim, for a graph whose nodes are drawn as other shapes. */
+/** Lines or arrows between nodes, from rim to rim. */
 export function buildGraphEdges(nodes: readonly GraphNode[], edges: readonly GraphEdge[]): Shape[] {
   return edges.flatMap(({ from, to, id = `edge-${from}-${to}`, isDirected = false, tone, ...props }) => {
     const source = getNode(nodes, from);
@@ -82,11 +82,6 @@ export function buildGraphEdges(nodes: readonly GraphNode[], edges: readonly Gra
       hasHead: isDirected,
     });
   });
-}
-
-/** Labelled discs joined by lines or arrows. Each node's shape has the node's id. */
-export function buildGraph(nodes: readonly GraphNode[], edges: readonly GraphEdge[]): Shape[] {
-  return [...buildGraphEdges(nodes, edges), ...nodes.map(buildGraphNode)];
 }
 
 /** Spaces nodes or shapes evenly on a circle about (0, 0), clockwise from 12 o'clock. */
