@@ -1,0 +1,157 @@
+import { chunk, sumBy, without } from 'es-toolkit';
+
+import { describeSolvers } from '../../../../test/describe-solvers';
+import { getShape } from '../../../scene';
+import { templates } from './templates';
+
+const COMPASS_OFFSETS = { north: [0, -1], east: [1, 0], south: [0, 1], west: [-1, 0] };
+const CLOCKWISE_TURNS = ['up right', 'right down', 'down left', 'left up'];
+const COMPASS_CELL = { width: 32, height: 29 };
+const MAZE_CELL_SIZE = 29;
+
+function readText({ drawing }) {
+  if (drawing.kind === 'group') return drawing.children.map(readText).join('');
+  return drawing.kind === 'label' ? drawing.runs.map((run) => run.text).join('') : '';
+}
+
+function readNumbers(pathData) {
+  return pathData.match(/-?[\d.]+/g).map(Number);
+}
+
+function readPoints(shape) {
+  return chunk<number>(readNumbers(shape.drawing.data), 2).map(([x, y]) => ({ x, y }));
+}
+
+function isSamePoint(first, second) {
+  return Math.hypot(first.x - second.x, first.y - second.y) < 1;
+}
+
+function getHeading(from, to) {
+  if (from.y === to.y) return to.x > from.x ? 'right' : 'left';
+  return to.y > from.y ? 'down' : 'up';
+}
+
+function readWalls(shapes) {
+  return getShape(shapes, 'walls')
+    .drawing.data.match(/M[^M]+/g)
+    .map((command) => {
+      const [left, top, end] = readNumbers(command);
+      return command.includes('H')
+        ? { left, top, right: end, bottom: top }
+        : { left, top, right: left, bottom: end };
+    });
+}
+
+function solveStreets({ question: { picture } }) {
+  const streets = chunk(readPoints(getShape(picture.shapes, 'streets')), 2);
+  const snowman = picture.shapes.find(({ id }) => id === 'snowman');
+  const goal = getShape(picture.shapes, 'goal');
+  function countWalks(point) {
+    if (snowman && isSamePoint(point, snowman)) return 0;
+    if (isSamePoint(point, goal)) return 1;
+    const neighbors = streets.filter((ends) => ends.some((end) => isSamePoint(end, point))).flat();
+    return sumBy(
+      neighbors.filter(({ x, y }) => x > point.x + 1 || y > point.y + 1),
+      countWalks,
+    );
+  }
+  return [countWalks(getShape(picture.shapes, 'start'))];
+}
+
+describeSolvers(templates, {
+  'word-from-codes': ({ text, question: { picture } }) => {
+    const findLabel = (labelText) => picture.shapes.find((shape) => readText(shape) === labelText);
+    const letters = text.match(/[A-E]\d/g).map(([column, row]) => {
+      const center = { x: findLabel(column).x, y: findLabel(row).y };
+      return picture.shapes
+        .filter((shape) => isSamePoint(shape, center))
+        .map(readText)
+        .join('');
+    });
+    return [letters.join('')];
+  },
+
+  'maze-exit': ({ question: { picture } }) => {
+    const walls = readWalls(picture.shapes);
+    const gates = picture.shapes.filter(({ id }) => id.startsWith('gate'));
+    const visitedKeys = new Set();
+    function listReachableGates({ x, y }) {
+      if (visitedKeys.has(`${x} ${y}`)) return [];
+      visitedKeys.add(`${x} ${y}`);
+      const gate = gates.find((candidate) => isSamePoint(candidate, { x, y }));
+      if (gate) return [readText(gate)];
+      return Object.values(COMPASS_OFFSETS).flatMap(([offsetX, offsetY]) => {
+        const next = { x: x + offsetX * MAZE_CELL_SIZE, y: y + offsetY * MAZE_CELL_SIZE };
+        const middle = { x: (x + next.x) / 2, y: (y + next.y) / 2 };
+        const isBlocked = walls.some(
+          ({ left, top, right, bottom }) =>
+            middle.x >= left && middle.x <= right && middle.y >= top && middle.y <= bottom,
+        );
+        return isBlocked ? [] : listReachableGates(next);
+      });
+    }
+    return listReachableGates(getShape(picture.shapes, 'Tiger'));
+  },
+
+  'compass-walk': ({ text, question: { picture } }) => {
+    const position = { ...getShape(picture.shapes, 'Frog') };
+    for (const [, distance, direction] of text.matchAll(/(\d) (north|east|south|west)/g)) {
+      const [offsetX, offsetY] = COMPASS_OFFSETS[direction];
+      position.x += offsetX * Number(distance) * COMPASS_CELL.width;
+      position.y += offsetY * Number(distance) * COMPASS_CELL.height;
+    }
+    return picture.shapes
+      .filter((shape) => shape.drawing.kind === 'sprite' && isSamePoint(shape, position))
+      .map((shape) => shape.drawing.name);
+  },
+
+  'turn-count': ({ text, question: { picture } }) => {
+    const points = readPoints(getShape(picture.shapes, 'track'));
+    const headings = points.slice(1).map((point, index) => getHeading(points[index], point));
+    const sides = headings
+      .slice(1)
+      .map((heading, index) =>
+        CLOCKWISE_TURNS.includes(`${headings[index]} ${heading}`) ? 'right' : 'left',
+      );
+    return [sides.filter((side) => text.endsWith(`turn ${side}?`)).length];
+  },
+
+  'quickest-trip': ({ question: { picture } }) => {
+    const roads = picture.shapes
+      .filter(({ id }) => /^road-\d-\d$/.test(id))
+      .map((road) => ({
+        ends: readPoints(road),
+        minutes: Number(readText(getShape(picture.shapes, `${road.id}-sign`))),
+      }));
+    function listTripTimes(point, unusedRoads) {
+      if (isSamePoint(point, getShape(picture.shapes, 'honey'))) return [0];
+      return unusedRoads
+        .filter(({ ends }) => ends.some((end) => isSamePoint(end, point)))
+        .flatMap((road) => {
+          const next = road.ends.find((end) => !isSamePoint(end, point));
+          return listTripTimes(next, without(unusedRoads, road)).map((minutes) => minutes + road.minutes);
+        });
+    }
+    return [Math.min(...listTripTimes(getShape(picture.shapes, 'Bear'), roads))];
+  },
+
+  'routes-via-stop': ({ question: { picture } }) => {
+    // The sign of x identifies a stop: -1 is the start, 0 the tent and 1 the castle.
+    const roads = picture.shapes
+      .filter(({ id }) => id.startsWith('road'))
+      .map((road) => readNumbers(road.drawing.data))
+      .map((numbers) => ({ from: Math.sign(numbers[0]), to: Math.sign(numbers.at(-2)) }));
+    const countWalks = (stop) =>
+      stop === 1
+        ? 1
+        : sumBy(
+            roads.filter(({ from }) => from === stop),
+            ({ to }) => countWalks(to),
+          );
+    return [countWalks(-1)];
+  },
+
+  'grid-routes': solveStreets,
+
+  'blocked-grid-routes': solveStreets,
+});
