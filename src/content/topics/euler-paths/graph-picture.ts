@@ -1,0 +1,168 @@
+import { sortBy } from 'es-toolkit';
+
+import { buildGraphNode } from '../../../diagrams/graph';
+import { buildBadge } from '../../../diagrams/marks';
+import { buildPen, type RouteTrace } from '../../../diagrams/route-trace';
+import { getItem } from '../../../domain/lists';
+import {
+  applyMotion,
+  createCircle,
+  createGroup,
+  createPath,
+  createPolyline,
+  formatPoint,
+  INK,
+  interpolatePoint,
+  TONES,
+  WHITE,
+} from '../../../scene';
+import type { Point, Shape, Tone } from '../../../scene';
+import { isOdd, listNeighbors, type Graph, type Vertex } from './euler-graph';
+
+export const CHOICE_LETTERS = ['A', 'B', 'C', 'D'];
+/** Tells strokes, or pairs of edges, apart. Pink is reserved for odd vertices. */
+export const STROKE_TONES: Tone[] = ['blue', 'orange', 'green', 'purple', 'red'];
+const DOT_RADIUS = 7;
+
+export function buildDots(vertices: readonly Vertex[]): Shape[] {
+  return vertices.map(({ name, x, y }) =>
+    createCircle({
+      id: name,
+      x,
+      y,
+      radius: DOT_RADIUS,
+      fill: TONES.yellow.bright,
+      stroke: INK,
+      strokeWidth: 2.5,
+    }),
+  );
+}
+
+/** Lines and dots as one shape. isFaint draws the lines in grey, as a base for coloured strokes. */
+export function buildGraphFigure(
+  { vertices, edges }: Pick<Graph, 'vertices' | 'edges'>,
+  { isFaint = false } = {},
+): Shape {
+  const lineData = edges.map(({ from, to }) => `M${formatPoint(from)}L${formatPoint(to)}`).join('');
+  const lines = createPath({
+    id: 'lines',
+    data: lineData,
+    stroke: isFaint ? TONES.grey.bright : TONES.purple.main,
+    strokeWidth: 5,
+  });
+  return createGroup({
+    id: 'figure',
+    origin: { x: 0, y: 0 },
+    children: [lines, ...buildDots(vertices)],
+    entrance: 'fade',
+  });
+}
+
+export function describeGraph({ name, vertices }: Graph): string {
+  return `A ${name}. Lines at each dot: ${vertices.map(({ degree }) => degree).join(', ')}.`;
+}
+
+/** The degree on each vertex, entering one by one: pink when odd, grey when even. */
+export function buildDegreeBadges(vertices: readonly Vertex[]): Shape[] {
+  return vertices.map(({ x, y, degree }, sequenceIndex) =>
+    buildBadge({
+      id: `degree-${x}-${y}`,
+      x,
+      y,
+      text: degree,
+      tone: isOdd({ degree }) ? 'pink' : 'grey',
+      sequenceIndex,
+    }),
+  );
+}
+
+/** A ring around the badge of each odd vertex, entering one by one. */
+export function buildOddRings(vertices: readonly Vertex[]): Shape[] {
+  return vertices.filter(isOdd).map(({ x, y }, sequenceIndex) =>
+    createCircle({
+      id: `ring-${x}-${y}`,
+      x,
+      y,
+      radius: 14,
+      stroke: TONES.pink.bright,
+      strokeWidth: 4,
+      sequenceIndex,
+    }),
+  );
+}
+
+/** The half of each edge that touches `vertex`, in clockwise order. getTone receives the index in that order. */
+export function buildHalfEdges(graph: Graph, vertex: Vertex, getTone: (index: number) => Tone): Shape[] {
+  return listEdgeMidpoints(graph, vertex).map((midpoint, index) =>
+    createPolyline({
+      id: `half-edge-${vertex.name}-${index}`,
+      points: [vertex, midpoint],
+      stroke: TONES[getTone(index)].bright,
+      strokeWidth: 10,
+      entrance: 'draw',
+      sequenceIndex: index,
+    }),
+  );
+}
+
+function listEdgeMidpoints(graph: Graph, vertex: Vertex): Point[] {
+  const neighbors = sortBy(listNeighbors(graph, vertex), [
+    ({ x, y }) => Math.atan2(y - vertex.y, x - vertex.x),
+  ]);
+  return neighbors.map((neighbor) => interpolatePoint(vertex, neighbor, 0.5));
+}
+
+/** Lights up and numbers the edges at `vertex`. */
+export function buildEdgeCount(graph: Graph, vertex: Vertex): Shape[] {
+  const badges = listEdgeMidpoints(graph, vertex).map((midpoint, index) =>
+    buildBadge({ id: `edge-count-${index}`, ...midpoint, text: index + 1, sequenceIndex: index }),
+  );
+  return [...buildHalfEdges(graph, vertex, () => 'blue'), ...badges];
+}
+
+/** Colours the edges at `vertex` two by two. The unpaired edge of an odd vertex is pink. */
+export function buildEdgePairs(graph: Graph, vertex: Vertex): Shape[] {
+  return buildHalfEdges(graph, vertex, (index) =>
+    isOdd(vertex) && index === vertex.degree - 1 ? 'pink' : getItem(STROKE_TONES, Math.floor(index / 2)),
+  );
+}
+
+/** The big pink dot that a question refers to. */
+export function buildTarget({ x, y }: Vertex): Shape {
+  return createCircle({
+    id: 'target',
+    x,
+    y,
+    radius: 11,
+    fill: TONES.pink.main,
+    stroke: WHITE,
+    strokeWidth: 2,
+    emphasis: 'pulse',
+  });
+}
+
+export function buildLetter(letter: string, { x, y }: Point, tone: Tone = 'blue'): Shape {
+  return buildGraphNode({ id: `letter-${letter}`, text: letter, x, y, tone, radius: 14 });
+}
+
+/** A pen whose tip touches the rim of a degree badge, which keeps the number readable. */
+export function buildRaisedPen(position?: Point): Shape {
+  return { ...buildPen(position), origin: { x: -6, y: 6 } };
+}
+
+/** A pen that draws the graph's first trail over its faint figure. */
+export function createPenTrace(
+  graph: Graph,
+  foreground: readonly Shape[] = buildDegreeBadges(graph.vertices),
+): RouteTrace {
+  return {
+    id: 'ink',
+    points: getItem(graph.trails, 0),
+    marker: buildRaisedPen(),
+    color: TONES.green.bright,
+    strokeWidth: 7,
+    background: [buildGraphFigure(graph, { isFaint: true })],
+    // A sequenceIndex would lengthen every frame of the trace.
+    foreground: applyMotion(foreground, { sequenceIndex: 0 }),
+  };
+}
