@@ -10,7 +10,8 @@ export async function scaleTextElements(page: Page, fontScale: number) {
   await page.locator('[dir="auto"], input').evaluateAll((elements, scale) => {
     for (const element of elements) {
       let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-      while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+      const hasScaleProps = (props) => props?.maxFontSizeMultiplier || props?.allowFontScaling === false;
+      while (fiber && !hasScaleProps(fiber.memoizedProps)) fiber = fiber.return;
       const { allowFontScaling = true, maxFontSizeMultiplier = scale } = fiber?.memoizedProps ?? {};
       if (allowFontScaling) element.style.zoom = String(Math.min(scale, maxFontSizeMultiplier));
     }

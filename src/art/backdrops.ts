@@ -12,7 +12,7 @@ import { ORCHARD } from './scenery/orchard';
 import { SPACE } from './scenery/space';
 import { TOWN } from './scenery/town';
 import { WORKSHOP } from './scenery/workshop';
-import { buildSvg, defineVerticalGradient, drawPath } from './svg';
+import { buildSvg, defineVerticalGradient, drawGroup, drawPath } from './svg';
 
 /** Both SVGs have the size of LESSON_FRAME. */
 export interface BackdropArt extends BackdropColors {
@@ -23,6 +23,9 @@ export interface BackdropArt extends BackdropColors {
 const FLAT_SKY_BOTTOM = 12;
 const HORIZON_Y = 215;
 const FLAT_GROUND_TOP = 300;
+/** The strip of the scenery that holds its landmarks. */
+const BANNER = { top: 149, width: LESSON_FRAME.width, height: 100 };
+export const BANNER_ASPECT_RATIO = BANNER.width / BANNER.height;
 
 const DEFINITIONS: Record<BackdropId, BackdropDefinition> = {
   meadow: MEADOW,
@@ -35,23 +38,40 @@ const DEFINITIONS: Record<BackdropId, BackdropDefinition> = {
   space: SPACE,
 };
 
-function buildBackdrop(id: BackdropId): BackdropArt {
-  const { horizonColor, drawScenery, drawForeground, ...colors } = DEFINITIONS[id];
+function drawBackground(id: BackdropId): string[] {
+  const { skyColor, horizonColor, groundColor, drawScenery } = DEFINITIONS[id];
   const { width, height } = LESSON_FRAME;
   const gradientId = `${id}-sky`;
-  const scenerySvg = buildSvg(LESSON_FRAME, [
+  return [
     defineVerticalGradient({
       id: gradientId,
       topY: FLAT_SKY_BOTTOM,
-      topColor: colors.skyColor,
+      topColor: skyColor,
       bottomY: HORIZON_Y,
       bottomColor: horizonColor,
     }),
     drawPath(`url(#${gradientId})`, traceRect(0, 0, width, FLAT_GROUND_TOP)),
     ...drawScenery(),
-    drawPath(colors.groundColor, traceRect(0, FLAT_GROUND_TOP, width, height - FLAT_GROUND_TOP)),
-  ]);
-  return { ...colors, scenerySvg, foregroundSvg: buildSvg(LESSON_FRAME, drawForeground()) };
+    drawPath(groundColor, traceRect(0, FLAT_GROUND_TOP, width, height - FLAT_GROUND_TOP)),
+  ];
+}
+
+/** Draws nothing, unlike getBackdrop. */
+export function getBackdropColors(id: BackdropId): BackdropColors {
+  const { skyColor, groundColor, accentColor, isDark } = DEFINITIONS[id];
+  return { skyColor, groundColor, accentColor, isDark };
+}
+
+function buildBackdrop(id: BackdropId): BackdropArt {
+  return {
+    ...getBackdropColors(id),
+    scenerySvg: buildSvg(LESSON_FRAME, drawBackground(id)),
+    foregroundSvg: buildSvg(LESSON_FRAME, DEFINITIONS[id].drawForeground()),
+  };
+}
+
+export function buildBannerSvg(id: BackdropId): string {
+  return buildSvg(BANNER, [drawGroup({ x: 0, y: -BANNER.top }, drawBackground(id))]);
 }
 
 /** Builds the backdrop on the first call with id and caches it. */

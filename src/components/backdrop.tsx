@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import type { BackdropId } from '../art/backdrop-ids';
-import { getBackdrop } from '../art/backdrops';
+import { getBackdrop, getBackdropColors } from '../art/backdrops';
 import { prefixSvgIds } from '../art/svg';
 import { LESSON_FRAME } from '../scene/lesson-frame';
 import { Deferred } from './deferred';
@@ -14,8 +14,8 @@ const ANCHOR_Y = 224;
 const VIEW_BOX_HEIGHT = 2000;
 const VIEW_BOX = `0 ${ANCHOR_Y - VIEW_BOX_HEIGHT / 2} ${LESSON_FRAME.width} ${VIEW_BOX_HEIGHT}`;
 
-const Scenery = memo(function Scenery({ svg }: { svg: string }): ReactElement {
-  const xml = prefixSvgIds(svg, useId());
+const Scenery = memo(function Scenery({ backdropId }: { backdropId: BackdropId }): ReactElement {
+  const xml = prefixSvgIds(getBackdrop(backdropId).scenerySvg, useId());
   return (
     <View aria-hidden style={styles.scenery}>
       <SvgXml xml={xml} width="100%" height="100%" viewBox={VIEW_BOX} preserveAspectRatio="xMidYMid slice" />
@@ -31,11 +31,11 @@ interface BackdropProps {
 
 /** Fills its box with a unit's scenery: the landmarks at the bottom and sky above them. */
 export function Backdrop({ backdropId, style, children }: BackdropProps): ReactElement {
-  const { skyColor, scenerySvg } = getBackdrop(backdropId);
+  const { skyColor } = getBackdropColors(backdropId);
   return (
     <View style={[styles.box, { backgroundColor: skyColor }, style]}>
       <Deferred>
-        <Scenery svg={scenerySvg} />
+        <Scenery backdropId={backdropId} />
       </Deferred>
       {children}
     </View>

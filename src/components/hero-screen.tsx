@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -44,7 +43,6 @@ export function HeroScreen({
   children,
 }: HeroScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const isCompact = useIsHeroCompact();
   const displayScale = useDisplayScale();
   const { isScrolled, scrollProps, teacherSize } = useHeroLayout();
@@ -59,7 +57,7 @@ export function HeroScreen({
       <ScrollView {...scrollProps} tabIndex={0} contentContainerStyle={styles.scrollContent}>
         <Hero backdropId={backdropId}>
           <View style={isCompact ? styles.teacherRow : styles.teacherColumn}>
-            <Teacher pose={pose} size={teacherSize} isPaused={!isFocused} />
+            <Teacher pose={pose} size={teacherSize} isPaused={isScrolled} />
             <SpeechBubble
               tailSide={isCompact ? 'left' : 'bottom'}
               style={[styles.bubble, { maxWidth: MAX_BUBBLE_WIDTH * displayScale }]}

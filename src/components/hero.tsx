@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { BackdropId } from '../art/backdrop-ids';
-import { getBackdrop } from '../art/backdrops';
+import { getBackdropColors } from '../art/backdrops';
 import { Backdrop } from './backdrop';
 import { MotiView } from './moti-view';
 import { BORDER_WIDTH, COLORS, CONTENT_COLUMN, MIN_TOUCH_SIZE, RADII, SPACING } from './theme';
@@ -35,7 +35,7 @@ export function HeroHeader({
 }: HeroProps & { isScrolled: boolean }): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isOverDarkSky = getBackdrop(backdropId).isDark && !isScrolled;
+  const isOverDarkSky = getBackdropColors(backdropId).isDark && !isScrolled;
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       {isFocused && isOverDarkSky && <StatusBar style="light" />}

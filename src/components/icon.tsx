@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Path, Svg } from 'react-native-svg';
+import { StyleSheet, Text } from 'react-native';
 
-import iconPaths from '../../assets/icons.json';
-import { COLORS } from './theme';
+import iconGlyphs from '../../assets/icons/glyphs.json';
+import { COLORS, FONTS } from './theme';
 
 /** `npm run icons:add -- <name>` adds a name. */
-export type IconName = keyof typeof iconPaths;
+export type IconName = keyof typeof iconGlyphs;
 
 interface IconProps {
   name: IconName;
@@ -14,13 +13,22 @@ interface IconProps {
   color?: string;
 }
 
-/** Decorative: the enclosing control or text provides the accessible name. */
+/**
+ * Decorative: the enclosing control or text provides the accessible name.
+ * A glyph of the icon font is one native view, and an SVG would be four.
+ */
 export function Icon({ name, size = 24, color = COLORS.text }: IconProps): ReactElement {
   return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 256 256">
-        <Path d={iconPaths[name]} fill={color} />
-      </Svg>
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, lineHeight: size, color }]}
+    >
+      {String.fromCodePoint(iconGlyphs[name])}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: FONTS.icons, includeFontPadding: false },
+});

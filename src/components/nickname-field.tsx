@@ -62,9 +62,9 @@ export function NicknameField({
         ]}
       />
       {errorMessage ? (
-        <View accessible role="alert" style={styles.error}>
+        <View style={styles.error}>
           <Icon name="warning-circle-fill" size={20} color={COLORS.wrong} />
-          <Text variant="caption" color={COLORS.wrong} style={styles.errorText}>
+          <Text role="alert" variant="caption" color={COLORS.wrong} style={styles.errorText}>
             {errorMessage}
           </Text>
         </View>

@@ -47,16 +47,17 @@ export const TeacherLayerImage = memo(function TeacherLayerImage({
   );
 });
 
-export function BlinkingEyes({ pose }: { pose: TeacherPose }): ReactElement {
+export function BlinkingEyes({ pose, isRunning }: { pose: TeacherPose; isRunning: boolean }): ReactElement {
   const blinkCount = useSharedValue(0);
   const isBlinking = useDerivedValue(() => !Number.isInteger(blinkCount.get()));
   // A repeating animation would run on every frame of an otherwise idle screen.
   useEffect(() => {
+    if (!isRunning) return undefined;
     const intervalId = setInterval(() => {
       blinkCount.set(withTiming(Math.floor(blinkCount.get()) + 1, { duration: BLINK_DURATION_MS }));
     }, BLINK_PERIOD_MS);
     return () => clearInterval(intervalId);
-  }, [blinkCount]);
+  }, [blinkCount, isRunning]);
   return (
     <>
       {[false, true].map((variant) => (

@@ -1,4 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
 import { TEACHER_PIVOTS, TEACHER_SIZE, type TeacherLayerId, type TeacherPose } from '../art/teacher';
@@ -7,7 +9,7 @@ import { Deferred } from './deferred';
 import { BlinkingEyes, TalkingMouth, TeacherLayerImage } from './teacher-layers';
 import { OscillatingLayer, useCyclePhase } from './teacher-motion';
 
-// The cycle counts are finite, so that a teacher on a covered screen stops updating styles on every frame.
+// The cycle counts are finite, so that an idle screen stops updating styles on every frame.
 const TAIL_SWAY = { periodMs: 2400, cycleCount: 6 };
 const GESTURE = { periodMs: 560, cycleCount: 4 };
 const SPEECH_PERIOD_MS = 2000;
@@ -18,13 +20,14 @@ interface TeacherProps {
   /** Width in dp. */
   size: number;
   isTalking?: boolean;
-  /** Stops every animation, for a screen that stays mounted below another. */
+  /** Stops every animation, as the screen's loss of focus does. */
   isPaused?: boolean;
 }
 
-/** Miss Maple. Each layer is a static SVG in its own view, and only view styles are animated. */
-export function Teacher({ pose, size, isTalking = false, isPaused = false }: TeacherProps): ReactElement {
-  const isAnimated = !useReducedMotion() && !isPaused;
+/** Each layer is a static SVG in its own view, and only view styles are animated. */
+function TeacherFigure({ pose, size, isTalking = false, isPaused = false }: TeacherProps): ReactElement {
+  const isFocused = useIsFocused();
+  const isAnimated = !useReducedMotion() && isFocused && !isPaused;
   const isGesturing = pose === 'cheer' || pose === 'wave';
   const scale = size / TEACHER_SIZE.width;
   const jumpHeight = pose === 'cheer' ? JUMP_HEIGHT_UNITS * scale : 0;
@@ -43,31 +46,38 @@ export function Teacher({ pose, size, isTalking = false, isPaused = false }: Tea
   }
 
   return (
-    <Animated.View
-      aria-hidden
-      style={[{ width: size, height: TEACHER_SIZE.height * scale, pointerEvents: 'none' }, jumpStyle]}
-    >
-      <Deferred>
-        <OscillatingLayer phase={tailPhase} amplitudeDeg={5} pivot={getPivot('tail')}>
-          <TeacherLayerImage layerId="tail" pose={pose} />
-        </OscillatingLayer>
-        <TeacherLayerImage layerId="body" pose={pose} />
-        <OscillatingLayer phase={speechPhase} amplitudeDeg={-2} pivot={getPivot('head')}>
-          <TeacherLayerImage layerId="head" pose={pose} />
-          {isAnimated ? <BlinkingEyes pose={pose} /> : <TeacherLayerImage layerId="eyes" pose={pose} />}
-          {isAnimated && isTalking ? (
-            <TalkingMouth pose={pose} />
-          ) : (
-            <TeacherLayerImage layerId="mouth" pose={pose} />
-          )}
-        </OscillatingLayer>
-        <OscillatingLayer phase={armPhase} amplitudeDeg={-armAmplitudeDeg} pivot={getPivot('leftArm')}>
-          <TeacherLayerImage layerId="leftArm" pose={pose} />
-        </OscillatingLayer>
-        <OscillatingLayer phase={armPhase} amplitudeDeg={armAmplitudeDeg} pivot={getPivot('rightArm')}>
-          <TeacherLayerImage layerId="rightArm" pose={pose} />
-        </OscillatingLayer>
-      </Deferred>
+    <Animated.View style={[StyleSheet.absoluteFill, jumpStyle]}>
+      <OscillatingLayer phase={tailPhase} amplitudeDeg={5} pivot={getPivot('tail')}>
+        <TeacherLayerImage layerId="tail" pose={pose} />
+      </OscillatingLayer>
+      <TeacherLayerImage layerId="body" pose={pose} />
+      <OscillatingLayer phase={speechPhase} amplitudeDeg={-2} pivot={getPivot('head')}>
+        <TeacherLayerImage layerId="head" pose={pose} />
+        <BlinkingEyes pose={pose} isRunning={isAnimated} />
+        {isAnimated && isTalking ? (
+          <TalkingMouth pose={pose} />
+        ) : (
+          <TeacherLayerImage layerId="mouth" pose={pose} />
+        )}
+      </OscillatingLayer>
+      <OscillatingLayer phase={armPhase} amplitudeDeg={-armAmplitudeDeg} pivot={getPivot('leftArm')}>
+        <TeacherLayerImage layerId="leftArm" pose={pose} />
+      </OscillatingLayer>
+      <OscillatingLayer phase={armPhase} amplitudeDeg={armAmplitudeDeg} pivot={getPivot('rightArm')}>
+        <TeacherLayerImage layerId="rightArm" pose={pose} />
+      </OscillatingLayer>
     </Animated.View>
+  );
+}
+
+/** Miss Maple. */
+export function Teacher(props: TeacherProps): ReactElement {
+  const height = (props.size * TEACHER_SIZE.height) / TEACHER_SIZE.width;
+  return (
+    <View aria-hidden style={{ width: props.size, height, pointerEvents: 'none' }}>
+      <Deferred>
+        <TeacherFigure {...props} />
+      </Deferred>
+    </View>
   );
 }

@@ -33,6 +33,7 @@ export const FONTS = {
   bold: 'Nunito_700Bold',
   extraBold: 'Nunito_800ExtraBold',
   black: 'Nunito_900Black',
+  icons: 'AppIcons',
 } as const;
 
 export const RADII = { small: 12, button: 18, card: 22, sheet: 30, round: 999 } as const;

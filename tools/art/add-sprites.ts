@@ -1,15 +1,19 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { icons } from '@iconify-json/fluent-emoji-flat';
-import { identity } from 'es-toolkit';
 
+import { ASSETS_DIRECTORY } from '../paths';
 import { runCommand } from '../run-command';
-import { extractDrawings } from './extract-drawings';
+import { selectDrawings } from './select-drawings';
 
-/** Copies the named Fluent Emoji drawings into assets/sprites.json. */
+const SPRITES_PATH = path.join(ASSETS_DIRECTORY, 'sprites.json');
+
+/** Copies the named Fluent Emoji drawings into assets/sprites.json, so that the app bundles only those in use. */
 function addSprites(): void {
-  extractDrawings(
-    { kind: 'sprite', drawings: icons.icons, outputFileName: 'sprites.json', convertBody: identity },
-    process.argv.slice(2),
-  );
+  const drawings = selectDrawings(icons.icons, SPRITES_PATH, process.argv.slice(2));
+  const bodies = Object.fromEntries(drawings.map(({ name, body }) => [name, body]));
+  writeFileSync(SPRITES_PATH, `${JSON.stringify(bodies, null, 1)}\n`);
 }
 
 void runCommand(addSprites);

@@ -1,9 +1,8 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { BackdropId } from '../../art/backdrop-ids';
-import { getBackdrop } from '../../art/backdrops';
+import { getBackdropColors } from '../../art/backdrops';
 import { Button } from '../../components/button';
 import { Hero } from '../../components/hero';
 import { SpeechBubble } from '../../components/speech-bubble';
@@ -19,17 +18,18 @@ const MAX_TITLE_NICKNAME_LENGTH = 8;
 /** In a narrower window the suggestion's title and button are smaller, so that they do not wrap. */
 const MIN_REGULAR_WIDTH = 360;
 
-interface HomeHeroProps {
+export interface HomeHeroProps {
   backdropId: BackdropId;
   suggestion: Suggestion | null;
   teacherSize: number;
+  /** The teacher does not animate meanwhile. */
+  isScrolled: boolean;
 }
 
-export function HomeHero({ backdropId, suggestion, teacherSize }: HomeHeroProps): ReactElement {
+export function HomeHero({ backdropId, suggestion, teacherSize, isScrolled }: HomeHeroProps): ReactElement {
   const nickname = useAppSelector(selectNickname);
-  const isFocused = useIsFocused();
   const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
-  const { isDark, skyColor } = getBackdrop(backdropId);
+  const { isDark, skyColor } = getBackdropColors(backdropId);
   return (
     <Hero backdropId={backdropId}>
       <Text
@@ -42,7 +42,7 @@ export function HomeHero({ backdropId, suggestion, teacherSize }: HomeHeroProps)
         Hi, {nickname}!
       </Text>
       <View style={styles.row}>
-        <Teacher pose={suggestion ? 'wave' : 'cheer'} size={teacherSize} isPaused={!isFocused} />
+        <Teacher pose={suggestion ? 'wave' : 'cheer'} size={teacherSize} isPaused={isScrolled} />
         {suggestion ? (
           <SpeechBubble tailSide="left" style={styles.bubble}>
             <Text variant="label" color={COLORS.primary}>

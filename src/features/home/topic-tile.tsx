@@ -3,23 +3,20 @@ import type { ReactElement } from 'react';
 import { formatStarCount, Stars } from '../../components/stars';
 import { TopicPicture } from '../../components/topic-picture';
 import type { Topic } from '../../content/content-schema';
+import { useAppSelector } from '../../store/hooks';
+import { selectTopicProgress, selectUpNext } from '../../store/selectors/progress';
 import { Tile } from './tile';
 
 interface TopicTileProps {
   topic: Topic;
-  starCount: number;
-  lessonWatched: boolean;
-  isUpNext: boolean;
-  onOpenTopic: (topicId: string) => void;
+  onPress: () => void;
 }
 
-export function TopicTile({
-  topic,
-  starCount,
-  lessonWatched,
-  isUpNext,
-  onOpenTopic,
-}: TopicTileProps): ReactElement {
+/** Selects primitives only, so that an answer renders no tile whose look is unchanged. */
+export function TopicTile({ topic, onPress }: TopicTileProps): ReactElement {
+  const starCount = useAppSelector((state) => selectTopicProgress(state, topic.id).starCount);
+  const lessonWatched = useAppSelector((state) => selectTopicProgress(state, topic.id).lessonWatched);
+  const isUpNext = useAppSelector((state) => selectUpNext(state)?.topic.id === topic.id);
   const label = `${topic.title}, ${formatStarCount(starCount)}`;
   return (
     <Tile
@@ -27,7 +24,7 @@ export function TopicTile({
       accessibleName={lessonWatched ? `${label}, lesson watched` : label}
       picture={<TopicPicture topic={topic} lessonWatched={lessonWatched} />}
       isHighlighted={isUpNext}
-      onPress={() => onOpenTopic(topic.id)}
+      onPress={onPress}
     >
       <Stars starCount={starCount} />
     </Tile>

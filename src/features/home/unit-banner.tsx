@@ -1,26 +1,30 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 
-import { getBackdrop } from '../../art/backdrops';
-import { Backdrop } from '../../components/backdrop';
+import { BANNER_IMAGES } from '../../../assets/banners';
+import { BANNER_ASPECT_RATIO, getBackdropColors } from '../../art/backdrops';
 import { Icon } from '../../components/icon';
 import { formatStarCount } from '../../components/stars';
 import { Text } from '../../components/text';
 import { COLORS, CONTENT_COLUMN, RADII, SPACING } from '../../components/theme';
 import type { Unit } from '../../content/content-schema';
+import { useAppSelector } from '../../store/hooks';
+import { selectUnitStarCount } from '../../store/selectors/progress';
 
 interface UnitBannerProps {
   unit: Unit;
-  starCount: number;
   maxStarCount: number;
 }
 
-export function UnitBanner({ unit, starCount, maxStarCount }: UnitBannerProps): ReactElement {
-  const { accentColor } = getBackdrop(unit.backdropId);
+export function UnitBanner({ unit, maxStarCount }: UnitBannerProps): ReactElement {
+  const starCount = useAppSelector((state) => selectUnitStarCount(state, unit.id));
+  const { accentColor } = getBackdropColors(unit.backdropId);
   return (
     <View style={CONTENT_COLUMN}>
       <View style={[styles.banner, { backgroundColor: accentColor }]}>
-        <Backdrop backdropId={unit.backdropId} style={styles.picture} />
+        <View aria-hidden style={styles.picture}>
+          <Image source={BANNER_IMAGES[unit.backdropId]} fadeDuration={0} style={styles.image} />
+        </View>
         <View style={styles.titleRow}>
           <View aria-hidden style={styles.orderBadge}>
             <Text variant="label" color={accentColor}>
@@ -55,7 +59,8 @@ export function UnitBanner({ unit, starCount, maxStarCount }: UnitBannerProps): 
 
 const styles = StyleSheet.create({
   banner: { borderRadius: RADII.card, overflow: 'hidden' },
-  picture: { aspectRatio: 3.6 },
+  picture: { aspectRatio: BANNER_ASPECT_RATIO },
+  image: { position: 'absolute', width: '100%', height: '100%' },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

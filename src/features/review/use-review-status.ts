@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { formatLocalDate } from '../../domain/statistics';
 import { useAppSelector } from '../../store/hooks';
@@ -25,5 +26,5 @@ function useLocalDate(): string {
 /** Also updates when the local date changes, in the foreground or the background. */
 export function useReviewStatus(): ReviewStatus {
   const today = useLocalDate();
-  return useAppSelector((state) => selectReviewStatus(state, today));
+  return useAppSelector((state) => selectReviewStatus(state, today), shallowEqual);
 }

@@ -9,7 +9,7 @@ import type { LessonProgress, SetScope, TemplateStats } from '../../domain/recor
 import { findUpNext, type UpNext } from '../../domain/up-next';
 import type { RootState } from '../root-reducer';
 
-export type CourseEntry = TopicProgress & { topic: Topic };
+type CourseEntry = TopicProgress & { topic: Topic };
 
 const UNKNOWN_TOPIC_PROGRESS = getTopicProgress([], {}, false);
 
@@ -30,8 +30,19 @@ export const selectCourseProgress = createSelector(
     }),
 );
 
+const selectProgressByTopicId = createSelector(
+  [selectCourseProgress],
+  (course) => new Map(course.map((entry) => [entry.topic.id, entry])),
+);
+
 export function selectTopicProgress(state: RootState, topicId: string): TopicProgress {
-  return selectCourseProgress(state).find(({ topic }) => topic.id === topicId) ?? UNKNOWN_TOPIC_PROGRESS;
+  return selectProgressByTopicId(state).get(topicId) ?? UNKNOWN_TOPIC_PROGRESS;
+}
+
+export function selectUnitStarCount(state: RootState, unitId: string): number {
+  return sumBy(selectCourseProgress(state), ({ topic, starCount }) =>
+    topic.unitId === unitId ? starCount : 0,
+  );
 }
 
 /** The stars of the topic, or of the whole course for any other scope. */
