@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from './button';
@@ -23,19 +23,48 @@ const KEY_ROWS = {
 };
 
 interface NumberPadProps {
-  /** The digits entered so far. */
-  value: string;
-  /** Digit keys are ignored once value has this length. */
+  /** Digit keys are ignored once the value has this length. */
   maxLength: number;
-  onChange: (value: string) => void;
+  /** Receives an updater of the entered digits. The pad does not read them, so a key press renders no other key. */
+  onChange: (updateValue: (value: string) => string) => void;
   onSubmit: () => void;
   /** regular has 4 rows. compact has 2 rows, and its Submit key shows an icon. */
   layout?: keyof typeof KEY_ROWS;
   keyHeight?: number;
 }
 
+interface EditKeyProps extends Pick<NumberPadProps, 'maxLength' | 'onChange'> {
+  /** A digit or "delete". */
+  name: string;
+  minHeight: number;
+}
+
+const EditKey = memo(function EditKey({ name, maxLength, minHeight, onChange }: EditKeyProps): ReactElement {
+  const style = { flex: 1, minHeight };
+  if (name === 'delete') {
+    return (
+      <IconButton
+        icon="backspace-fill"
+        label="Delete"
+        iconColor={COLORS.textSecondary}
+        onPress={() => onChange((value) => value.slice(0, -1))}
+        style={style}
+      />
+    );
+  }
+  return (
+    <RaisedPressable
+      aria-label={name}
+      onPress={() => onChange((value) => (value + name).slice(0, maxLength))}
+      style={style}
+      faceStyle={styles.keyFace}
+    >
+      <Text variant="title">{name}</Text>
+    </RaisedPressable>
+  );
+});
+
 export function NumberPad({
-  value,
   maxLength,
   onChange,
   onSubmit,
@@ -44,46 +73,17 @@ export function NumberPad({
 }: NumberPadProps): ReactElement {
   const isCompact = layout === 'compact';
   const displayScale = useDisplayScale();
-  const keyStyle = { flex: 1, minHeight: keyHeight ?? Math.round(DEFAULT_KEY_HEIGHT * displayScale) };
+  const minHeight = keyHeight ?? Math.round(DEFAULT_KEY_HEIGHT * displayScale);
+  const submitProps = { label: 'Submit', onPress: onSubmit, style: { flex: 1, minHeight } };
 
-  function renderKey(key: string): ReactElement {
-    if (key === 'delete') {
+  function renderKey(name: string): ReactElement {
+    if (name !== 'submit') {
       return (
-        <IconButton
-          key={key}
-          icon="backspace-fill"
-          label="Delete"
-          iconColor={COLORS.textSecondary}
-          onPress={() => onChange(value.slice(0, -1))}
-          style={keyStyle}
-        />
+        <EditKey key={name} name={name} maxLength={maxLength} minHeight={minHeight} onChange={onChange} />
       );
     }
-    if (key === 'submit') {
-      return isCompact ? (
-        <IconButton
-          key={key}
-          icon="check-bold"
-          label="Submit"
-          variant="primary"
-          onPress={onSubmit}
-          style={keyStyle}
-        />
-      ) : (
-        <Button key={key} label="Submit" onPress={onSubmit} style={keyStyle} faceStyle={styles.keyFace} />
-      );
-    }
-    return (
-      <RaisedPressable
-        key={key}
-        aria-label={key}
-        onPress={() => onChange((value + key).slice(0, maxLength))}
-        style={keyStyle}
-        faceStyle={styles.keyFace}
-      >
-        <Text variant="title">{key}</Text>
-      </RaisedPressable>
-    );
+    if (isCompact) return <IconButton key={name} {...submitProps} icon="check-bold" variant="primary" />;
+    return <Button key={name} {...submitProps} faceStyle={styles.keyFace} />;
   }
 
   return (

@@ -32,7 +32,8 @@ export function useNavigate(): Navigate {
   }
 
   return {
-    push: (href) => runAction(() => router.push(href)),
+    // In a transition, the new screen renders after the frame that answers the tap.
+    push: (href) => runAction(() => router.push(href, { inTransition: true })),
     replace: (href) => runAction(() => router.replace(href)),
     dismissTo: (href) => runAction(() => router.dismissTo(href)),
     goBack: (fallbackHref = '/') =>

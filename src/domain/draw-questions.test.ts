@@ -27,11 +27,23 @@ it('shuffles the choices', () => {
   expect(uniq(questions.map(({ choiceIds }) => choiceIds.join())).sort()).toEqual(['even,odd', 'odd,even']);
 });
 
+it.each(['buildHint', 'buildExplanation'])(
+  'never starts a set with a template whose %s throws',
+  (partName) => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    const faultyTemplate = {
+      ...validTemplate,
+      id: 'sums/faulty',
+      ...overrideQuestion({ [partName]: throwError }),
+    };
+    const [firstQuestion] = drawQuestions([faultyTemplate, validTemplate], {}, 5, createRandom(1));
+    expect(firstQuestion.templateId).toBe('sums/valid');
+  },
+);
+
 describe.each([
   ['an unsatisfiable constraint', { satisfiesConstraint: () => false }],
   ['a question that throws', { createQuestion: throwError }],
-  ['a hint that throws', overrideQuestion({ buildHint: throwError })],
-  ['an explanation that throws', overrideQuestion({ buildExplanation: throwError })],
   ['a negative answer', overrideQuestion({ answer: '-1' })],
   ['an answer that is not a choice', overrideQuestion({ choices: [{ id: 'odd', label: 'Odd' }] })],
 ])('a template with %s', (_description, overrides) => {

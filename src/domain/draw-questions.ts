@@ -2,7 +2,7 @@ import { mapValues, without } from 'es-toolkit';
 
 import { getItem } from './lists';
 import { generateParams } from './params';
-import { prepareQuestion } from './prepare-question';
+import { assertAnswerable, prepareQuestion } from './prepare-question';
 import { shuffleItems, type Random } from './random';
 import type { SetQuestion, TemplateStats } from './records';
 import { selectTemplates } from './selection';
@@ -10,10 +10,9 @@ import type { Params, Template } from './template';
 
 function drawQuestion(template: Template, previousParams: Params | null, random: Random): SetQuestion {
   const params = generateParams(template, random, previousParams);
-  const { choices } = template.createQuestion(params);
-  const choiceIds = choices && shuffleItems(choices, random).map(({ id }) => id);
-  // Evaluates every part, so that a faulty template throws here and not in the middle of the set.
-  prepareQuestion(template, { params, choiceIds });
+  const question = template.createQuestion(params);
+  assertAnswerable(question);
+  const choiceIds = question.choices && shuffleItems(question.choices, random).map(({ id }) => id);
   return { templateId: template.id, params, choiceIds, hintUsed: false, result: null };
 }
 
@@ -25,14 +24,19 @@ interface TemplateSource {
   loadTemplate: (templateId: string) => Template;
 }
 
-/** Returns one question for each selected id. A template that throws is logged, and selection repeats without it. */
+/**
+ * Returns one question for each selected id. A template that throws is logged, and selection repeats without it.
+ * Hints and explanations are slow to build, so only those of the first question are evaluated.
+ */
 export function drawFromSource(source: TemplateSource, stats: TemplateStats, random: Random): SetQuestion[] {
   const { templateIds, selectIds, loadTemplate } = source;
   const previousParamsById = mapValues(stats, (stat) => stat.lastParams);
   const questions: SetQuestion[] = [];
   for (const templateId of selectIds(templateIds)) {
     try {
-      const question = drawQuestion(loadTemplate(templateId), previousParamsById[templateId] ?? null, random);
+      const template = loadTemplate(templateId);
+      const question = drawQuestion(template, previousParamsById[templateId] ?? null, random);
+      if (questions.length === 0) prepareQuestion(template, question);
       previousParamsById[templateId] = question.params;
       questions.push(question);
     } catch (error) {

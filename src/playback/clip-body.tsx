@@ -6,26 +6,24 @@ import { RichText } from '../components/rich-text';
 import { SpeechBubble } from '../components/speech-bubble';
 import { Teacher } from '../components/teacher';
 import { COLORS, FONTS, RADII, SPACING } from '../components/theme';
+import type { Step, StepTiming } from '../scene';
 import { useAppSelector } from '../store/hooks';
 import { selectSoundOn } from '../store/selectors/profile';
-import type { Clip } from './build-clip';
-import { getFitScale } from './canvas-layout';
 import { MAX_SENTENCE_FONT_SCALE, type ClipLayout } from './clip-layout';
-import { ClipStage } from './clip-stage';
+import { ClipScene } from './clip-scene';
 import { MutedBadge } from './muted-badge';
-import { SceneView } from './scene-view';
 import { StepBars } from './step-bars';
 import type { ClipPlayback } from './use-clip-playback';
 
 interface ClipBodyProps {
-  clip: Clip;
+  steps: readonly Step[];
+  timings: readonly StepTiming[];
   playback: ClipPlayback;
   layout: ClipLayout;
 }
 
-export function ClipBody({ clip, playback, layout }: ClipBodyProps): ReactElement {
-  const { tracks, viewport } = clip;
-  const { status, timeSec, stepIndex, upcomingStepIndex, isInSpeech } = playback;
+export function ClipBody({ steps, timings, playback, layout }: ClipBodyProps): ReactElement {
+  const { status, timeSec, stepIndex, isInSpeech } = playback;
   const soundOn = useAppSelector(selectSoundOn);
   // The scene and the teacher are slow to mount, so they wait until the player has loaded the audio.
   const [hasLoaded, setHasLoaded] = useState(false);
@@ -33,24 +31,14 @@ export function ClipBody({ clip, playback, layout }: ClipBodyProps): ReactElemen
 
   return (
     <View>
-      {tracks.length > 0 && (
-        <ClipStage viewport={viewport} limits={layout.sceneLimits}>
-          <SceneView
-            tracks={hasLoaded ? tracks : []}
-            timeSec={timeSec}
-            stepIndex={stepIndex}
-            upcomingStepIndex={upcomingStepIndex}
-            viewport={viewport}
-            scale={getFitScale(viewport, layout.sceneLimits)}
-          />
-        </ClipStage>
-      )}
-      <StepBars
-        timings={clip.plan.timings}
-        timeSec={timeSec}
-        stepIndex={stepIndex}
-        onSelectStep={playback.playStep}
+      <ClipScene
+        steps={steps}
+        timings={timings}
+        playback={playback}
+        limits={layout.sceneLimits}
+        hasLoaded={hasLoaded}
       />
+      <StepBars timings={timings} timeSec={timeSec} stepIndex={stepIndex} onSelectStep={playback.playStep} />
       <View style={styles.narration}>
         <View style={[styles.teacher, { width: layout.teacherSize }]}>
           {hasLoaded && (
@@ -60,14 +48,14 @@ export function ClipBody({ clip, playback, layout }: ClipBodyProps): ReactElemen
         </View>
         <SpeechBubble tailSide="left" style={styles.bubble}>
           <View style={styles.sentenceStack}>
-            {clip.sentences.map((sentence, index) => (
+            {steps.map(({ text }, index) => (
               <View
                 key={index}
                 aria-hidden={index !== stepIndex}
                 style={[styles.sentence, index !== stepIndex && styles.hidden]}
               >
                 <RichText
-                  text={sentence}
+                  text={text}
                   maxFontSizeMultiplier={MAX_SENTENCE_FONT_SCALE}
                   style={[styles.text, layout.textStyle]}
                 />

@@ -7,12 +7,12 @@ import { question, renderWithVoice, template } from '../../test/render-voice';
 import { Button } from '../components/button';
 import { DOUBLE_TAP_INTERVAL_MS } from '../components/use-is-interactive';
 import { stripMarks } from '../scene';
-import { buildClip } from './build-clip';
 import { ClipPlayer } from './clip-player';
+import { planSteps } from './plan-steps';
 
 const steps = question.buildExplanation();
 const sentences = steps.map((step) => stripMarks(step.text));
-const secondStepSec = buildClip(template, steps)?.plan.timings[1].startSec ?? NaN;
+const secondStepSec = planSteps(template, steps)?.timings[1].startSec ?? NaN;
 
 function ClipScreen() {
   const [isVisible, setIsVisible] = useState(true);

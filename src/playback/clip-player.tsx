@@ -2,15 +2,16 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Deferred } from '../components/deferred';
 import { IconButton } from '../components/icon-button';
 import { MediaFailure } from '../components/media-failure';
 import { Sheet } from '../components/sheet';
 import type { Step } from '../scene';
-import { buildClip } from './build-clip';
 import { ClipBody } from './clip-body';
 import { getClipLayout } from './clip-layout';
 import { ClipTranscript } from './clip-transcript';
 import { KeepAwake } from './keep-awake';
+import { planSteps } from './plan-steps';
 import { isPlayRequested } from './playback-session';
 import type { NarratedTemplate } from './template-narration';
 import { getPlayPauseAction, REPLAY_ACTION } from './transport-actions';
@@ -26,35 +27,37 @@ function ClipSheet({ template, steps, ...sheetProps }: ClipPlayerProps): ReactEl
   const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const layout = getClipLayout(width, height - insets.top - insets.bottom, fontScale);
-  const [clip, setClip] = useState(() => buildClip(template, steps));
-  const playback = useClipPlayback(template, clip?.plan ?? null, sheetProps.isVisible);
+  const [plan, setPlan] = useState(() => planSteps(template, steps));
+  const playback = useClipPlayback(template, plan, sheetProps.isVisible);
   const isPlaying = isPlayRequested(playback.status);
 
   function retryClip(): void {
-    if (clip) playback.playStep(0);
-    else setClip(buildClip(template, steps));
+    if (plan) playback.playStep(0);
+    else setPlan(planSteps(template, steps));
   }
 
-  if (!clip || playback.status === 'failed') {
-    return (
-      <Sheet {...sheetProps}>
-        <MediaFailure layout="inline" onRetry={retryClip} />
-        <ClipTranscript steps={steps} layout={layout} />
-      </Sheet>
-    );
-  }
-
+  const isPlayable = plan !== null && playback.status !== 'failed';
   const controls = (
     <>
       <IconButton {...getPlayPauseAction(isPlaying)} onPress={playback.togglePlayback} />
       <IconButton {...REPLAY_ACTION} onPress={() => playback.playStep(0)} />
     </>
   );
+  // The sheet is deferred, so that the player loads the voice while it renders.
   return (
-    <Sheet {...sheetProps} headerRight={controls}>
-      <ClipBody clip={clip} playback={playback} layout={layout} />
-      {isPlaying && <KeepAwake />}
-    </Sheet>
+    <Deferred>
+      <Sheet {...sheetProps} headerRight={isPlayable && controls}>
+        {isPlayable ? (
+          <ClipBody steps={steps} timings={plan.timings} playback={playback} layout={layout} />
+        ) : (
+          <>
+            <MediaFailure layout="inline" onRetry={retryClip} />
+            <ClipTranscript steps={steps} layout={layout} />
+          </>
+        )}
+        {isPlaying && <KeepAwake />}
+      </Sheet>
+    </Deferred>
   );
 }
 

@@ -1,10 +1,12 @@
-import { isEqual } from 'es-toolkit';
-
-import type { Keyframe } from '../scene';
+import { hasSamePose, type Keyframe, type ShapeState } from '../scene';
 
 interface MotionInterval {
   startSec: number;
   endSec: number;
+}
+
+function isSameState(first: ShapeState, second: ShapeState): boolean {
+  return hasSamePose(first, second) && first.strokeProgress === second.strokeProgress;
 }
 
 /** Returns the intervals in which the state changes, in order. Adjacent intervals are merged. */
@@ -12,7 +14,7 @@ export function listMotionIntervals(keyframes: readonly Keyframe[]): MotionInter
   const intervals: MotionInterval[] = [];
   keyframes.forEach((keyframe, index) => {
     const previous = keyframes[index - 1];
-    if (!previous || isEqual(previous.state, keyframe.state)) return;
+    if (!previous || isSameState(previous.state, keyframe.state)) return;
     const lastInterval = intervals.at(-1);
     if (lastInterval?.endSec === previous.atSec) lastInterval.endSec = keyframe.atSec;
     else intervals.push({ startSec: previous.atSec, endSec: keyframe.atSec });

@@ -1,9 +1,10 @@
 import { memoize } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { G, parse, Path, Text as SvgText, type PathProps } from 'react-native-svg';
 
 import { FONTS } from '../components/theme';
-import { getHeight, getSpriteSvg, getWidth, type PathDrawing, type Shape, type SpriteName } from '../scene';
+import { getHeight, getPoseMatrix, getSpriteSvg, getWidth } from '../scene';
+import type { Bounds, Matrix, PathDrawing, Shape, SpriteName } from '../scene';
 
 const SPRITE_VIEW_BOX_SIZE = 32;
 
@@ -21,48 +22,67 @@ export function getPathProps({ data, fill, stroke, strokeWidth = 0, isDashed }: 
   };
 }
 
-/** Renders shape.drawing in its own coordinates, without the shape's pose. */
-export function ShapeDrawing({ shape }: { shape: Shape }): ReactElement {
-  const { drawing, localBounds } = shape;
+function getSpriteMatrix(bounds: Bounds): Matrix {
+  const scaleX = getWidth(bounds) / SPRITE_VIEW_BOX_SIZE;
+  const scaleY = getHeight(bounds) / SPRITE_VIEW_BOX_SIZE;
+  return [scaleX, 0, 0, scaleY, bounds.left, bounds.top];
+}
+
+/**
+ * Each SVG element is a native view, so `transform` is set on the drawing's own element. It is a matrix, because
+ * react-native-svg runs a parser for each transform string.
+ */
+function renderDrawing(shape: Shape, transform?: Matrix): ReactElement | ReactElement[] {
+  const { id, drawing } = shape;
   switch (drawing.kind) {
     case 'path':
-      return <Path {...getPathProps(drawing)} />;
+      return <Path key={id} {...getPathProps(drawing)} transform={transform} />;
     case 'label':
+      return drawing.runs.map(({ text, x, y, color }, runIndex) => (
+        <SvgText
+          key={`${id}/${runIndex}`}
+          x={x}
+          y={y}
+          fill={color}
+          fontFamily={FONTS.extraBold}
+          fontSize={drawing.fontSize}
+          transform={transform}
+        >
+          {text}
+        </SvgText>
+      ));
+    case 'sprite':
       return (
-        <>
-          {drawing.runs.map(({ text, x, y, color }, runIndex) => (
-            <SvgText
-              key={runIndex}
-              x={x}
-              y={y}
-              fill={color}
-              fontFamily={FONTS.extraBold}
-              fontSize={drawing.fontSize}
-            >
-              {text}
-            </SvgText>
-          ))}
-        </>
+        <G key={id} transform={transform}>
+          <G transform={getSpriteMatrix(shape.localBounds)}>{parseSprite(drawing.name)}</G>
+        </G>
       );
-    case 'sprite': {
-      const scaleX = getWidth(localBounds) / SPRITE_VIEW_BOX_SIZE;
-      const scaleY = getHeight(localBounds) / SPRITE_VIEW_BOX_SIZE;
-      const transform = `translate(${localBounds.left} ${localBounds.top}) scale(${scaleX} ${scaleY})`;
-      return <G transform={transform}>{parseSprite(drawing.name)}</G>;
-    }
     case 'group':
-      return <PosedShapes shapes={drawing.children} />;
+      return (
+        <G key={id} transform={transform}>
+          <PosedShapes shapes={drawing.children} />
+        </G>
+      );
   }
 }
 
-function formatTransform({ x, y, rotation, scaleX, scaleY, origin }: Shape): string {
-  return `translate(${x} ${y}) rotate(${rotation}) scale(${scaleX} ${scaleY}) translate(${-origin.x} ${-origin.y})`;
+function renderPosedShape(shape: Shape): ReactElement | ReactElement[] {
+  const drawing = renderDrawing(shape, getPoseMatrix(shape));
+  // On Android, the opacity of a path applies to its fill and its stroke separately, and their overlap shows.
+  return shape.opacity === 1 ? (
+    drawing
+  ) : (
+    <G key={shape.id} opacity={shape.opacity}>
+      {drawing}
+    </G>
+  );
 }
 
-export function PosedShapes({ shapes }: { shapes: readonly Shape[] }): ReactElement[] {
-  return shapes.map((shape) => (
-    <G key={shape.id} transform={formatTransform(shape)} opacity={shape.opacity}>
-      <ShapeDrawing shape={shape} />
-    </G>
-  ));
+/** Renders shape.drawing in its own coordinates, without the shape's pose. */
+export function ShapeDrawing({ shape }: { shape: Shape }): ReactNode {
+  return renderDrawing(shape);
+}
+
+export function PosedShapes({ shapes }: { shapes: readonly Shape[] }): ReactNode {
+  return shapes.flatMap(renderPosedShape);
 }

@@ -66,7 +66,7 @@ describe('an unfinished challenge', () => {
 
   it('offers "Continue" after an exit', async () => {
     await renderThirdQuestion();
-    await pressButton('Close practice');
+    await pressButton('Close challenge');
     expect(screen.getByRole('button', { name: 'Continue, Question 3 of 10' })).toBeOnTheScreen();
   });
 

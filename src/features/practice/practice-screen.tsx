@@ -1,8 +1,9 @@
 import { Redirect, useNavigation } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useNavigate } from '../../components/use-navigate';
+import type { PracticeSet } from '../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectActiveSet } from '../../store/selectors/practice';
 import { setExited } from '../../store/slices/practice';
@@ -26,7 +27,28 @@ function SummaryScreen(props: SummaryProps): ReactElement {
   }
 }
 
-/** Shows the active set's current phase: a question, its result, or the summary. */
+function getPhaseKey({ id, questions, questionIndex }: PracticeSet): string {
+  return `${id}/${questionIndex}/${questions[questionIndex]?.result ? 'graded' : 'ungraded'}`;
+}
+
+/** Shows a question, its result, or the summary. A new phase renders after the frame that answers the tap. */
+function SetPhases({ set, onExit }: SummaryProps): ReactElement {
+  const displayedSet = useDeferredValue(set);
+  const phaseKey = getPhaseKey(displayedSet);
+  // A tap on the outgoing phase would apply to the store's current question.
+  const isPending = phaseKey !== getPhaseKey(set);
+  return (
+    <View style={styles.screen}>
+      {displayedSet.questionIndex < displayedSet.questions.length ? (
+        <QuestionScreen key={displayedSet.id} set={displayedSet} onExit={onExit} />
+      ) : (
+        <SummaryScreen set={displayedSet} onExit={onExit} />
+      )}
+      <DoubleTapGuard viewKey={phaseKey} isPending={isPending} />
+    </View>
+  );
+}
+
 export function PracticeScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigate = useNavigate();
@@ -42,19 +64,8 @@ export function PracticeScreen(): ReactElement {
 
   if (!set) return <Redirect href="/" />;
 
-  const stored = set.questions[set.questionIndex];
-  const questionKey = `${set.id}/${set.questionIndex}`;
-  const exitSet = (): void => navigate.dismissTo(getOriginHref(set.scope));
-  return (
-    <View style={styles.screen}>
-      {stored ? (
-        <QuestionScreen key={questionKey} set={set} stored={stored} onExit={exitSet} />
-      ) : (
-        <SummaryScreen set={set} onExit={exitSet} />
-      )}
-      <DoubleTapGuard viewKey={`${questionKey}/${stored?.result ? 'graded' : 'ungraded'}`} />
-    </View>
-  );
+  const originHref = getOriginHref(set.scope);
+  return <SetPhases set={set} onExit={() => navigate.dismissTo(originHref)} />;
 }
 
 const styles = StyleSheet.create({

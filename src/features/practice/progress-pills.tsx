@@ -9,7 +9,10 @@ import type { PracticeSet } from '../../domain/records';
 import { TONES } from '../../scene/palette';
 import { MARK_TRANSITION, ResultMark } from './result-mark';
 
-export function formatSetPosition({ questionIndex, questions }: PracticeSet): string {
+export function formatSetPosition({
+  questionIndex,
+  questions,
+}: Pick<PracticeSet, 'questionIndex' | 'questions'>): string {
   return `Question ${questionIndex + 1} of ${questions.length}`;
 }
 

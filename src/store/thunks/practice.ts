@@ -122,7 +122,7 @@ export function replaceInvalidQuestion(): AppThunk {
       dispatch(resultDismissed());
       return;
     }
-    const candidates = drawSetQuestions(set.scope, selectTemplateStats(getState()));
+    const candidates = drawSetQuestions(set.scope, selectTemplateStats(getState())).filter(loadQuestion);
     const usedTemplateIds = set.questions
       .filter((other) => other !== stored)
       .map(({ templateId }) => templateId);

@@ -30,8 +30,8 @@ export function GateScreen({ onCorrectAnswer }: { onCorrectAnswer: () => void })
   const isNarrowWindow = width / fontScale < MIN_REGULAR_WIDTH;
   useAnnouncement(errorMessage);
 
-  function handleChange(nextInput: string): void {
-    setInput(nextInput);
+  function handleChange(updateInput: (previous: string) => string): void {
+    setInput(updateInput);
     setErrorMessage(null);
   }
 
@@ -53,7 +53,6 @@ export function GateScreen({ onCorrectAnswer }: { onCorrectAnswer: () => void })
       }
       footer={
         <NumberPad
-          value={input}
           maxLength={PRODUCT_DIGIT_COUNT}
           onChange={handleChange}
           onSubmit={handleSubmit}

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 
 interface GateLock {
@@ -23,5 +23,5 @@ export function useGateLock(): GateLock {
     }, []),
   );
 
-  return { isLocked, unlockGate: () => setIsLocked(false) };
+  return { isLocked, unlockGate: () => startTransition(() => setIsLocked(false)) };
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Deferred } from '../../../components/deferred';
 import { CONTENT_COLUMN, SPACING } from '../../../components/theme';
 import { catalog } from '../../../content/catalog';
 import type { Unit } from '../../../content/content-schema';
@@ -16,12 +17,14 @@ import { WeakestTopics } from './weakest-topics';
 function renderUnit({ item }: { item: Unit }): ReactElement {
   return (
     <View style={styles.unit}>
-      <UnitAccuracyChart unit={item} />
+      <Deferred>
+        <UnitAccuracyChart unit={item} />
+      </Deferred>
     </View>
   );
 }
 
-/** The first render has one unit, so its cost does not depend on the number of topics. */
+/** The first frame has only the totals, so its cost does not depend on the number of topics. */
 export function StatisticsList({ totals }: { totals: Totals }): ReactElement {
   const insets = useSafeAreaInsets();
   return (
@@ -35,15 +38,17 @@ export function StatisticsList({ totals }: { totals: Totals }): ReactElement {
       ListHeaderComponent={
         <View style={styles.summary}>
           <TotalsGrid totals={totals} />
-          {totals.attemptCount === 0 ? (
-            <NoPracticeCard />
-          ) : (
-            <>
-              <DailyChart />
-              <WeakestTopics />
-            </>
-          )}
-          <AccuracyHeading />
+          <Deferred>
+            {totals.attemptCount === 0 ? (
+              <NoPracticeCard />
+            ) : (
+              <>
+                <DailyChart />
+                <WeakestTopics />
+              </>
+            )}
+            <AccuracyHeading />
+          </Deferred>
         </View>
       }
     />

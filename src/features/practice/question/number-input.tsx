@@ -26,8 +26,8 @@ export function NumberInput({ layout, help, onSubmit }: NumberInputProps): React
   const hasError = rejectionCount > 0;
   useAnnouncement(digits);
 
-  function changeDigits(nextDigits: string): void {
-    setDigits(nextDigits);
+  function changeDigits(updateDigits: (previous: string) => string): void {
+    setDigits(updateDigits);
     setRejectionCount(0);
   }
 
@@ -52,7 +52,6 @@ export function NumberInput({ layout, help, onSubmit }: NumberInputProps): React
       </HelpRow>
       <View style={padLayout === 'compact' && styles.compactPad}>
         <NumberPad
-          value={digits}
           maxLength={MAX_DIGIT_COUNT}
           layout={padLayout}
           keyHeight={controlHeight}

@@ -1,0 +1,91 @@
+import { useEffect, useMemo, useRef, useState, type ReactElement, type RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { loadQuestion } from '../../content/templates';
+import type { SetQuestion } from '../../domain/records';
+import { useAppDispatch } from '../../store/hooks';
+import { hintOpened } from '../../store/slices/practice';
+import { replaceInvalidQuestion } from '../../store/thunks/practice';
+import { ClipSheet, type ClipKind } from './clip-sheet';
+import { QuestionView } from './question/question-view';
+import { CoinFlight } from './result/coin-flight';
+import { getResultText } from './result/result-text';
+import { ResultView } from './result/result-view';
+import { useViewport } from './use-viewport';
+
+interface QuestionPageProps {
+  stored: SetQuestion;
+  questionIndex: number;
+  /** For example "Question 2 of 5". */
+  positionLabel: string;
+  /** The view to which earned coins fly. */
+  balanceRef: RefObject<View | null>;
+}
+
+/** One question, before and after grading. */
+export function QuestionPage({
+  stored,
+  questionIndex,
+  positionLabel,
+  balanceRef,
+}: QuestionPageProps): ReactElement | null {
+  const { templateId, params, choiceIds, hintUsed, result } = stored;
+  const dispatch = useAppDispatch();
+  const { gap } = useViewport();
+  const question = useMemo(
+    () => loadQuestion({ templateId, params, choiceIds }),
+    [templateId, params, choiceIds],
+  );
+  const [wasUngradedOnMount] = useState(result === null);
+  const [visibleClip, setVisibleClip] = useState<ClipKind | null>(null);
+  const rewardRef = useRef<View>(null);
+  const clipKind = result ? 'explanation' : 'hint';
+
+  useEffect(() => {
+    if (!question) dispatch(replaceInvalidQuestion());
+  }, [question, dispatch]);
+
+  function openHint(): void {
+    dispatch(hintOpened());
+    setVisibleClip('hint');
+  }
+
+  if (!question) return null;
+  return (
+    <>
+      <View style={[styles.body, { gap }]}>
+        {result ? (
+          <ResultView
+            question={question}
+            result={result}
+            text={getResultText(question, result, { hintUsed, questionIndex })}
+            isNewResult={wasUngradedOnMount}
+            rewardRef={rewardRef}
+            onOpenExplanation={() => setVisibleClip('explanation')}
+          />
+        ) : (
+          <QuestionView
+            question={question}
+            positionLabel={positionLabel}
+            hintUsed={hintUsed}
+            onOpenHint={openHint}
+          />
+        )}
+      </View>
+      {wasUngradedOnMount && result?.correct && (
+        <CoinFlight coins={result.coins} sourceRef={rewardRef} targetRef={balanceRef} />
+      )}
+      <ClipSheet
+        key={clipKind}
+        kind={clipKind}
+        question={question}
+        isVisible={visibleClip === clipKind}
+        onClose={() => setVisibleClip(null)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+});

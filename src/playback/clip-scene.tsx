@@ -1,0 +1,40 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { buildTimeline, getBounds, listFrames, type Step, type StepTiming } from '../scene';
+import { getFitScale, type SizeLimits } from './canvas-layout';
+import { ClipStage } from './clip-stage';
+import { SceneView } from './scene-view';
+import type { ClipPlayback } from './use-clip-playback';
+
+interface ClipSceneProps {
+  steps: readonly Step[];
+  timings: readonly StepTiming[];
+  playback: ClipPlayback;
+  limits: SizeLimits;
+  /** The stage is empty while false. */
+  hasLoaded: boolean;
+}
+
+export function ClipScene({
+  steps,
+  timings,
+  playback,
+  limits,
+  hasLoaded,
+}: ClipSceneProps): ReactElement | null {
+  const tracks = useMemo(() => buildTimeline(steps, timings), [steps, timings]);
+  const viewport = useMemo(() => getBounds(steps.flatMap(listFrames).flat()), [steps]);
+  if (tracks.length === 0) return null;
+  return (
+    <ClipStage viewport={viewport} limits={limits}>
+      <SceneView
+        tracks={hasLoaded ? tracks : []}
+        timeSec={playback.timeSec}
+        stepIndex={playback.stepIndex}
+        upcomingStepIndex={playback.upcomingStepIndex}
+        viewport={viewport}
+        scale={getFitScale(viewport, limits)}
+      />
+    </ClipStage>
+  );
+}
