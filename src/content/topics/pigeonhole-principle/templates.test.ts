@@ -1,0 +1,73 @@
+import { countBy, range, sum } from 'es-toolkit';
+
+import { describeSolvers } from '../../../../test/describe-solvers';
+import { templates } from './templates';
+
+/** Returns the number of balls of each colour in the question's picture. */
+function countPicturedBalls(question) {
+  const balls = question.picture.shapes.filter(({ id }) => /-\d+$/.test(id));
+  return countBy(balls, ({ id }) => id.split('-')[0]);
+}
+
+/** Lists every selection from the bag, as a count per colour. */
+function listSelections(question) {
+  return Object.values(countPicturedBalls(question)).reduce(
+    (selections, count) =>
+      selections.flatMap((selection) => range(count + 1).map((takenCount) => [...selection, takenCount])),
+    [[]],
+  );
+}
+
+function findSurePickCount(question, reachesGoal) {
+  const failingSizes = new Set(
+    listSelections(question)
+      .filter((selection) => !reachesGoal(selection))
+      .map(sum),
+  );
+  const ballCount = sum(Object.values(countPicturedBalls(question)));
+  return range(ballCount + 1)
+    .filter((size) => !failingSizes.has(size))
+    .slice(0, 1);
+}
+
+function solveNamedColor({ text, question }) {
+  const [, countText, color] = text.match(/getting (a|\d+) (\w+)/);
+  const goalCount = countText === 'a' ? 1 : Number(countText);
+  const colorIndex = Object.keys(countPicturedBalls(question)).indexOf(color);
+  return findSurePickCount(question, (selection) => selection[colorIndex] >= goalCount);
+}
+
+function solveSameColor({ numbers, question }) {
+  return findSurePickCount(question, (selection) => Math.max(...selection) >= numbers.at(-1));
+}
+
+function solveDistinctColors({ numbers, question }) {
+  return findSurePickCount(question, (selection) => selection.filter(Boolean).length >= numbers.at(-1));
+}
+
+/** Lists every way to write total as partCount parts of at most maxPart, in descending order. */
+function listPartitions(total, partCount, maxPart) {
+  if (partCount === 0) return total === 0 ? [[]] : [];
+  return range(Math.min(total, maxPart) + 1).flatMap((part) =>
+    listPartitions(total - part, partCount - 1, part).map((rest) => [part, ...rest]),
+  );
+}
+
+describeSolvers(templates, {
+  'certain-or-impossible': ({ numbers: [, , pickCount, goalCount], question }) => {
+    const results = listSelections(question)
+      .filter((selection) => sum(selection) === pickCount)
+      .map(([redCount]) => redCount >= goalCount);
+    if (!results.includes(false)) return ['certain'];
+    return [results.includes(true) ? 'possible' : 'impossible'];
+  },
+  'one-of-a-color': solveNamedColor,
+  'matching-pair': solveSameColor,
+  'two-different-colors': solveDistinctColors,
+  'several-of-a-color': solveNamedColor,
+  'every-color': solveDistinctColors,
+  'several-alike': solveSameColor,
+  'fullest-rocket': ({ numbers: [alienCount, rocketCount] }) => [
+    range(alienCount + 1).find((capacity) => listPartitions(alienCount, rocketCount, capacity).length > 0),
+  ],
+});
