@@ -1,0 +1,57 @@
+import { runInThisContext } from 'node:vm';
+
+import { describeSolvers } from '../../../../test/describe-solvers';
+import { listPermutations } from '../../../domain/lists';
+import { templates } from './templates';
+
+const JAVASCRIPT_OPERATORS = { '−': '-', '×': '*', '÷': '/', '=': '===' };
+
+/** Evaluates displayed text with JavaScript's own operator precedence. */
+function evaluateText(text) {
+  return runInThisContext(text.replace(/[−×÷=]/g, (sign) => JAVASCRIPT_OPERATORS[sign]));
+}
+
+function fillBlanks(line, signs) {
+  return signs.reduce((text, sign) => text.replace('blank', sign), line);
+}
+
+/** Lists the choices whose signs make `equation` true when they replace its blanks. */
+function listFittingSignChoices({ choices }, equation) {
+  return choices
+    .filter(({ label }) => evaluateText(fillBlanks(equation, label.match(/[+−×÷]/g))))
+    .map(({ id }) => id);
+}
+
+/** Lists the lines that make `target` after one plus sign is replaced. */
+function listRepairedLines(line, replacement, target) {
+  return [...line.matchAll(/ \+ /g)]
+    .map(({ index }) => line.slice(0, index) + line.slice(index).replace(' + ', replacement))
+    .filter((repairedLine) => evaluateText(repairedLine) === target);
+}
+
+describeSolvers(templates, {
+  'brackets-first': ({ question }) => [evaluateText(question.picture.description)],
+
+  'one-missing-sign': ({ question }) => listFittingSignChoices(question, question.picture.description),
+
+  'plus-or-minus': ({ question, numbers: [target] }) =>
+    listFittingSignChoices(question, `${question.picture.description} = ${target}`),
+
+  'equal-sides': ({ question }) => listFittingSignChoices(question, question.picture.description),
+
+  'place-brackets': ({ question, numbers: [target] }) =>
+    question.choices.filter(({ label }) => evaluateText(label) === target).map(({ id }) => id),
+
+  'largest-result': ({ question }) => {
+    const [line] = question.picture.description.split('.');
+    return [
+      Math.max(...listPermutations(['+', '−', '×']).map((signs) => evaluateText(fillBlanks(line, signs)))),
+    ];
+  },
+
+  'flip-one-plus': ({ question, numbers: [target] }) =>
+    listRepairedLines(question.picture.description, ' − ', target).map((line) => line.match(/− (\d+)/)[1]),
+
+  'join-digits': ({ question, numbers: [target] }) =>
+    listRepairedLines(question.picture.description, '', target).map((line) => line.match(/\d\d/)[0]),
+});
