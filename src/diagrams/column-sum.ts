@@ -23,7 +23,7 @@ export interface ColumnSymbol extends Motion {
 }
 
 /** A carry out of columnIndex, or a borrow into it. */
-export interface Transfer extends Motion {
+interface Transfer extends Motion {
   columnIndex: number;
   /** Draws the mark in its source column. It hops to the other column in the first frame without this flag. */
   isPending?: boolean;
