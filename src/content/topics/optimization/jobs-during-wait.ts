@@ -1,15 +1,8 @@
 import { buildBracket } from '../../../diagrams/bracket';
 import { appendEquation } from '../../../diagrams/equation';
 import { arrangeRow } from '../../../diagrams/token-row';
-import {
-  applyMotion,
-  markBlue,
-  markGreen,
-  markPink,
-  markTone,
-  sequenceShapes,
-  type Step,
-} from '../../../scene';
+import { applyMotion, markBlue, markGreen, markPink, markTone, sequenceShapes } from '../../../scene';
+import type { Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildIdleGap, buildPendingChores, buildPieLanes, type PiePlan } from './pie-plan';
 import { buildLane, buildTaskCard } from './time-bars';
@@ -52,7 +45,7 @@ export const jobsDuringWait = defineTemplate({
   satisfiesConstraint: ({ bakeMin, sweepMin }) => sweepMin < bakeMin,
   computeAnswer: ({ totalMin }) => totalMin,
   buildQuestion: ({ mixMin, bakeMin, sweepMin, readMin, plan }) => ({
-    text: `Bear mixes a pie for ${markBlue(mixMin)} minutes. Then it bakes by itself for ${markPink(bakeMin)} minutes. Bear must also sweep for ${markTone('purple', sweepMin)} minutes and read for ${markTone('orange', readMin)}. He does one job at a time. How many minutes does the quickest plan take?`,
+    text: `Bear mixes a pie for ${markBlue(mixMin)} minutes. Then it bakes by itself for ${markPink(bakeMin)} minutes. Bear must also sweep for ${markTone('purple', sweepMin)} minutes and read for ${markTone('orange', readMin)} minutes. He does one job at a time. How many minutes does the quickest plan take?`,
     picture: {
       shapes: arrangeRow([plan.mix, plan.bake, ...plan.chores].map(buildTaskCard), 6),
       description: 'Four job cards with their minutes: mix, bake, sweep and read.',
@@ -78,6 +71,7 @@ export const jobsDuringWait = defineTemplate({
       ? markPink(bakeMin)
       : `${markTone('purple', sweepMin)} + ${markTone('orange', readMin)}`;
     const expression = `${markBlue(mixMin)} + ${laterTerms}`;
+    const reason = isOvenLast ? 'the pie alone needs' : 'Bear’s own jobs need';
     const bracket = { id: 'span', side: 'above' } as const;
     return [
       ...buildOpeningSteps(plan),
@@ -90,7 +84,7 @@ export const jobsDuringWait = defineTemplate({
         ],
       },
       {
-        text: `Everything is done after ${expression} = ${markGreen(totalMin)} minutes.`,
+        text: `No plan is quicker, because ${reason} ${expression} = ${markGreen(totalMin)} minutes.`,
         shapes: appendEquation(
           [
             ...lanes,
@@ -102,10 +96,7 @@ export const jobsDuringWait = defineTemplate({
     ];
   },
   listMistakes: ({ mixMin, bakeMin, choresMin }) => [
-    {
-      answer: mixMin + bakeMin + choresMin,
-      feedback: 'Bear can work while the pie bakes.',
-    },
+    { answer: mixMin + bakeMin + choresMin, feedback: 'Bear can work while the pie bakes.' },
     { answer: bakeMin, feedback: 'The pie must be mixed first.' },
     { answer: mixMin + bakeMin, feedback: 'Bear is still busy then.' },
     { answer: mixMin + choresMin, feedback: 'The pie is still baking then.' },

@@ -2,55 +2,15 @@ import { chunk } from 'es-toolkit';
 
 import { buildBadge, buildVerdict } from '../../../diagrams/marks';
 import { getItem } from '../../../domain/lists';
-import {
-  createGroup,
-  createLabel,
-  createRect,
-  markGreen,
-  sequenceShapes,
-  TONES,
-  WHITE,
-} from '../../../scene';
-import type { Shape, Step } from '../../../scene';
+import { markGreen, sequenceShapes, type Step } from '../../../scene';
 import { formatCount } from '../../text';
-import { EMPTY_VOLUMES, getOtherJug, type JugMove, type JugName, type Volumes } from './jug-plans';
-import { buildJugs, buildMoveFrames, buildTap, JUG_STYLES } from './jugs';
+import { buildMoveLog, getLogX } from './jug-log';
+import { EMPTY_VOLUMES, getOtherJug, type JugMove, type Volumes } from './jug-plans';
+import { buildJugs, buildMoveFrames, buildTap } from './jugs';
 
 const MOVES_PER_STEP = 2;
 const SLOW_LOG_Y = 23;
-const BEST_LOG_Y = 57;
-
-function getLogX(moveIndex: number, moveCount: number): number {
-  return (moveIndex - moveCount / 2) * 40;
-}
-
-function buildLogJug(jug: JugName, volume: number): Shape[] {
-  const { side, tone } = JUG_STYLES[jug];
-  const height = jug === 'big' ? 28 : 20;
-  const x = side * 8;
-  return [
-    createRect({
-      id: jug,
-      x,
-      y: 14 - height / 2,
-      width: 15,
-      height,
-      radius: 3,
-      fill: volume > 0 ? TONES.blue.tint : WHITE,
-      stroke: TONES[tone].main,
-      strokeWidth: 1.5,
-    }),
-    createLabel({ id: `${jug}-volume`, text: volume, x, y: 4, fontSize: 16 }),
-  ];
-}
-
-/** A row with a small picture of both jugs after each move. */
-function buildMoveLog(moves: readonly JugMove[], y: number): Shape[] {
-  return moves.map(({ volumesAfter }, index) => {
-    const children = [...buildLogJug('small', volumesAfter.small), ...buildLogJug('big', volumesAfter.big)];
-    return createGroup({ id: `log-${y}-${index}`, x: getLogX(index, moves.length), y, children });
-  });
-}
+const BEST_LOG_Y = 58;
 
 export function describeMove({ action, jug }: JugMove): string {
   return {
@@ -63,7 +23,7 @@ export function describeMove({ action, jug }: JugMove): string {
 export function buildTwoPlansStep(capacities: Volumes): Step {
   const jugs = buildJugs(capacities, EMPTY_VOLUMES);
   return {
-    text: 'Pouring back wastes moves. So there are two plans: always fill the small jug, or always fill the big jug.',
+    text: 'Pouring both ways wastes moves. That leaves only two plans: always fill the small jug, or always fill the big jug.',
     frames: [[...jugs, buildTap('small')]],
     shapes: [...jugs, { ...buildTap('big'), syncWord: 'or' }],
   };

@@ -124,7 +124,7 @@ export const lesson: LessonScript = [
   mistake,
   buildExample(jobsDuringWait, { mixMin: 3, bakeMin: 10, sweepMin: 4, readMin: 5 }),
   buildExample(pancakesInPan, { ...kitchen, sideMin: 4 }),
-  buildExample(riverCrossings, { animalCount: 9, boatCapacity: 3 }),
+  buildExample(riverCrossings, { animalCount: 8, boatCapacity: 3 }),
   recap,
   ending,
 ];

@@ -8,8 +8,10 @@ const RAW_COLOR = '#FFF1C9';
 const COOKED_COLOR = '#C9772B';
 const CRUST_COLOR = '#9A5A1E';
 const PANCAKE_PITCH = 60;
+const SIDE_HEIGHT = 9;
 const PLATE_COLUMN_COUNT = 5;
-const PLATE_ROW_PITCH = 29;
+const PLATE_ROW_PITCH = 32;
+const PLATE_Y = -32;
 const TALLY_Y = 68;
 const TALLY_SLOT_PITCH = 9;
 
@@ -27,7 +29,7 @@ function buildPancake(cookedSideCount: number): Shape {
   const children = [1, -1].map((direction, sideIndex) =>
     createPath({
       id: `side-${sideIndex}`,
-      data: `M-27 0q0 ${direction * 11} 16 ${direction * 11}h22q16 0 16 ${direction * -11}Z`,
+      data: `M-27 0q0 ${direction * SIDE_HEIGHT} 10 ${direction * SIDE_HEIGHT}h34q10 0 10 ${-direction * SIDE_HEIGHT}Z`,
       fill: sideIndex < cookedSideCount ? COOKED_COLOR : RAW_COLOR,
       stroke: CRUST_COLOR,
       strokeWidth: 1.5,
@@ -38,19 +40,19 @@ function buildPancake(cookedSideCount: number): Shape {
 
 const getPancake = memoize(buildPancake);
 
-/** The pan on its flames, below the plate. */
+/** The pan on its flames, below one plate for each row of pancakes. */
 function buildCookware({ pancakeCount, panCapacity }: Kitchen): Shape {
   const plateWidth = Math.min(pancakeCount, PLATE_COLUMN_COUNT) * PANCAKE_PITCH + 10;
+  const plates = range(Math.ceil(pancakeCount / PLATE_COLUMN_COUNT)).map((rowIndex) => {
+    const y = PLATE_Y - rowIndex * PLATE_ROW_PITCH;
+    return `M${-plateWidth / 2} ${y}h${plateWidth}q-4 7 -18 7h${36 - plateWidth}q-14 0 -18 -7Z`;
+  });
   const width = panCapacity * PANCAKE_PITCH;
   const flames = range(-width / 2 + 15, width / 2, 30).map(
     (x) => `M${x} 34q-11 -1 -7 -12l3 4l4 -8l4 8l3 -4q4 11 -7 12Z`,
   );
   const children = [
-    createPath({
-      id: 'plate',
-      data: `M${-plateWidth / 2} -32h${plateWidth}q-4 7 -18 7h${36 - plateWidth}q-14 0 -18 -7Z`,
-      fill: TONES.blue.bright,
-    }),
+    createPath({ id: 'plates', data: plates.join(''), fill: TONES.blue.bright }),
     createPath({
       id: 'flames',
       data: flames.join(''),
@@ -92,8 +94,8 @@ function buildPancakes(
   const plateLayout = { columnCount: PLATE_COLUMN_COUNT, pitch: PANCAKE_PITCH, rowPitch: -PLATE_ROW_PITCH };
   return arrangeArray(pancakes, plateLayout).map((pancake, index) => {
     const slotIndex = panIndexes.indexOf(index);
-    if (slotIndex < 0) return { ...pancake, y: pancake.y - 44 };
-    return { ...pancake, x: (slotIndex - (kitchen.panCapacity - 1) / 2) * PANCAKE_PITCH, y: 0 };
+    if (slotIndex < 0) return { ...pancake, y: pancake.y + PLATE_Y - SIDE_HEIGHT - 1 };
+    return { ...pancake, x: (slotIndex - (kitchen.panCapacity - 1) / 2) * PANCAKE_PITCH, y: 2 };
   });
 }
 

@@ -41,7 +41,7 @@ export const pancakesInPan = defineTemplate({
     pancakeCount > panCapacity && pancakeCount % panCapacity !== 0 && roundCount <= MAX_ROUND_COUNT,
   computeAnswer: ({ totalMin }) => totalMin,
   buildQuestion: ({ panCapacity, pancakeCount, sideMin, kitchen }) => ({
-    text: `You make ${markBlue(pancakeCount)} pancakes in a pan that holds ${panCapacity}. Each side cooks for ${markPink(formatCount(sideMin, 'minute'))} without stopping. You may take a pancake out after its first side. How many minutes does the quickest plan take?`,
+    text: `You cook both sides of ${markBlue(pancakeCount)} pancakes. The pan holds ${panCapacity}. Each side takes ${markPink(formatCount(sideMin, 'minute'))} without stopping. You may take a pancake out after its first side. How many minutes does the quickest plan take?`,
     picture: {
       shapes: buildKitchen(kitchen),
       description: `${pancakeCount} raw pancakes and a pan with room for ${panCapacity}.`,
@@ -60,7 +60,7 @@ export const pancakesInPan = defineTemplate({
   ],
   buildExplanation: ({ panCapacity, pancakeCount, sideMin, kitchen, roundCount, totalMin }) => {
     const frames = listCookingFrames(kitchen);
-    const served = [...buildKitchen(kitchen, roundCount), ...buildRoundTally(kitchen)];
+    const finishedKitchen = [...buildKitchen(kitchen, roundCount), ...buildRoundTally(kitchen)];
     const expression = `${markTone('purple', roundCount)} × ${markPink(sideMin)}`;
     return [
       buildSideCountStep(kitchen),
@@ -70,13 +70,13 @@ export const pancakesInPan = defineTemplate({
         frames.slice(FRAMES_PER_ROUND, -FRAMES_PER_ROUND),
       ),
       {
-        text: `With ${panCapacity} at a time, ${2 * pancakeCount} sides need ${markTone('purple', roundCount)} rounds.`,
+        text: `${roundCount - 1} rounds can cook only ${(roundCount - 1) * panCapacity} sides. So ${2 * pancakeCount} sides need ${markTone('purple', roundCount)} rounds.`,
         frames: frames.slice(-FRAMES_PER_ROUND),
-        shapes: served,
+        shapes: finishedKitchen,
       },
       {
         text: `Everything is done after ${expression} = ${markGreen(totalMin)} minutes.`,
-        shapes: appendEquation(served, { expression, result: totalMin }),
+        shapes: appendEquation(finishedKitchen, { expression, result: totalMin }),
       },
     ];
   },

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
@@ -9,6 +11,11 @@ import { buildRiver, listCrossingFrames, listPassengerGroups, type River } from 
 
 const MAX_FORWARD_COUNT = 6;
 
+/** The number of animals on the starting side after roundTripCount round trips, including the rower. */
+function countWaitingAnimals({ animalCount, boatCapacity }: River, roundTripCount: number): number {
+  return animalCount - roundTripCount * (boatCapacity - 1);
+}
+
 function buildRoundTripSteps(river: River, crossings: readonly Shape[][][]): Step[] {
   return [
     playFrames(`Fill the boat. ${river.boatCapacity} animals row over.`, [
@@ -16,7 +23,7 @@ function buildRoundTripSteps(river: River, crossings: readonly Shape[][][]): Ste
       ...getItem(crossings, 0),
     ]),
     playFrames(
-      `Lion must row the boat back. So two trips move only ${formatCount(river.boatCapacity - 1, 'animal')}.`,
+      `Someone must row the boat back. So two trips can move at most ${formatCount(river.boatCapacity - 1, 'animal')}.`,
       getItem(crossings, 1),
     ),
   ];
@@ -35,7 +42,7 @@ export const riverCrossings = defineTemplate({
     animalCount >= boatCapacity + 2 && forwardCount <= MAX_FORWARD_COUNT,
   computeAnswer: ({ crossingCount }) => crossingCount,
   buildQuestion: ({ animalCount, boatCapacity, river }) => ({
-    text: `${animalCount} animals must cross a river. Their boat holds ${boatCapacity} animals, and one of them must row. Going over is one trip, and coming back is another. What is the smallest number of trips?`,
+    text: `${animalCount} animals must cross a river. Their boat holds ${boatCapacity} animals and cannot cross empty. Going over is one trip, and coming back is another. What is the smallest number of trips?`,
     picture: {
       shapes: buildRiver(river),
       description: `${animalCount} animals wait on one bank of a river, beside an empty boat.`,
@@ -53,23 +60,21 @@ export const riverCrossings = defineTemplate({
   },
   buildExplanation: ({ river, forwardCount, crossingCount }) => {
     const crossings = listCrossingFrames(river);
-    const middleFrames = crossings.slice(2, -1).flat();
-    const middleSteps =
-      middleFrames.length > 0
-        ? [playFrames('Each time, a full boat goes over and Lion comes back.', middleFrames)]
-        : [];
-    const lastStep = playFrames(
-      'Now the rest fit in the boat. Nobody has to row back!',
-      getItem(crossings, -1),
+    const laterRoundTripSteps = range(1, forwardCount - 1).map((roundTripIndex) =>
+      playFrames(
+        `${countWaitingAnimals(river, roundTripIndex)} must still cross, too many for one trip. Over and back again!`,
+        crossings.slice(2 * roundTripIndex, 2 * roundTripIndex + 2).flat(),
+      ),
     );
+    const lastFrames = getItem(crossings, -1);
     const expression = `${markBlue(forwardCount)} + ${markPink(forwardCount - 1)}`;
     return [
       ...buildRoundTripSteps(river, crossings),
-      ...middleSteps,
-      lastStep,
+      ...laterRoundTripSteps,
       {
-        text: `Add both ways: ${expression} = ${markGreen(crossingCount)} trips.`,
-        shapes: appendEquation(lastStep.shapes, { expression, result: crossingCount }),
+        text: `The last ${countWaitingAnimals(river, forwardCount - 1)} fit. Nobody has to row back! The best plan takes ${expression} = ${markGreen(crossingCount)} trips.`,
+        frames: lastFrames,
+        shapes: appendEquation(getItem(lastFrames, -1), { expression, result: crossingCount }),
       },
     ];
   },

@@ -5,20 +5,12 @@ import { buildCharacterHead, CHARACTER_NAMES, type CharacterName } from '../../.
 import { buildBadge } from '../../../diagrams/marks';
 import { arrangeRow } from '../../../diagrams/token-row';
 import { getCyclicItem } from '../../../domain/lists';
-import {
-  createGroup,
-  createPath,
-  createRect,
-  TONES,
-  translateShapes,
-  WHITE,
-  type Point,
-  type Shape,
-} from '../../../scene';
+import { createGroup, createPath, createRect, TONES, translateShapes, WHITE } from '../../../scene';
+import type { Point, Pose, Shape } from '../../../scene';
 
 const ROWER_NAME: CharacterName = 'Lion';
 const HEAD_SIZE = 29;
-const BANK_COLUMN_COUNT = 3;
+const MAX_TWO_COLUMN_COUNT = 8;
 const BANK_X = 117;
 const DOCK_X = 33;
 const BOAT_Y = 14;
@@ -49,10 +41,12 @@ export function listPassengerGroups({ animalCount, boatCapacity }: River): numbe
   return chunk(range(1, animalCount), boatCapacity - 1);
 }
 
-function getBankPoint({ animalCount }: River, side: number, index: number): Point {
-  const rowCount = Math.ceil(animalCount / BANK_COLUMN_COUNT);
-  const row = Math.floor(index / BANK_COLUMN_COUNT) - (rowCount - 1) / 2;
-  return { x: side * BANK_X + ((index % BANK_COLUMN_COUNT) - 1) * 27, y: row * 28 };
+function getBankPose({ animalCount }: River, side: number, index: number): Partial<Pose> {
+  const { columnCount, scale } =
+    animalCount <= MAX_TWO_COLUMN_COUNT ? { columnCount: 2, scale: 1.25 } : { columnCount: 3, scale: 1 };
+  const row = Math.floor(index / columnCount) - (Math.ceil(animalCount / columnCount) - 1) / 2;
+  const column = (index % columnCount) - (columnCount - 1) / 2;
+  return { x: side * BANK_X + column * 27 * scale, y: row * 28 * scale, scaleX: scale, scaleY: scale };
 }
 
 /** Returns a function that positions one set of shapes for any state. */
@@ -93,11 +87,8 @@ function createRiverRenderer(river: River): (state: RiverState) => Shape[] {
     const positionedAnimals = animals.map((animal, index) => {
       const seat = SEATS[boatIndexes.indexOf(index)];
       if (seat) return { ...animal, x: boatX + seat.x, y: BOAT_Y + seat.y };
-      return {
-        ...animal,
-        ...getBankPoint(river, landedIndexes.includes(index) ? 1 : -1, index),
-        arcHeight: 18,
-      };
+      const side = landedIndexes.includes(index) ? 1 : -1;
+      return { ...animal, ...getBankPose(river, side, index), arcHeight: 18 };
     });
     return [...scenery, ...positionedAnimals, { ...boat, x: boatX }];
   };

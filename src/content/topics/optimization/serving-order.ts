@@ -5,7 +5,7 @@ import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
 import { markBlue, markGreen, markPink, markTone, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildTapScene, buildTurnLanes, listWaitsMin, type Customer } from './tap-queue';
+import { buildTapScene, buildTurnLanes, buildWeightedLanes, listWaitsMin, type Customer } from './tap-queue';
 
 function buildOpeningSteps(queue: readonly Customer[]): Step[] {
   return [
@@ -63,7 +63,14 @@ export const servingOrder = defineTemplate({
     const lanes = buildTurnLanes(bestQueue, { showsWaits: true });
     return [
       ...buildOpeningSteps(worstQueue),
-      { text: 'Put the quickest first and the slowest last. The waits shrink!', shapes: lanes },
+      {
+        text: 'The first turn always counts two times, and the second counts once. Nobody waits through the last.',
+        shapes: buildWeightedLanes(worstQueue),
+      },
+      {
+        text: 'So the quickest goes first, the next quickest second, and the slowest last.',
+        shapes: buildWeightedLanes(bestQueue),
+      },
       {
         text: `${first.id} does not wait. ${second.id} waits ${firstTerm} minutes.`,
         shapes: appendNote(lanes, {
@@ -82,22 +89,13 @@ export const servingOrder = defineTemplate({
       },
     ];
   },
-  listMistakes: ({ pigMin, rabbitMin, koalaMin, customers, bestQueue, totalWaitMin }) => [
-    {
-      answer: pigMin + rabbitMin + koalaMin,
-      feedback: 'Add the waits, not the turns.',
-    },
-    {
-      answer: getItem(listWaitsMin(bestQueue), -1),
-      feedback: 'The second animal waits too.',
-    },
-    {
-      answer: sum(listWaitsMin(customers)),
-      feedback: 'Try another order. Put the quickest first and the slowest last.',
-    },
-    {
-      answer: totalWaitMin + pigMin + rabbitMin + koalaMin,
-      feedback: 'Add the waits, not the turns.',
-    },
-  ],
+  listMistakes: ({ pigMin, rabbitMin, koalaMin, customers, bestQueue, totalWaitMin }) => {
+    const totalTurnMin = pigMin + rabbitMin + koalaMin;
+    return [
+      { answer: totalTurnMin, feedback: 'Add the waits, not the turns.' },
+      { answer: getItem(listWaitsMin(bestQueue), -1), feedback: 'The second animal waits too.' },
+      { answer: sum(listWaitsMin(customers)), feedback: 'Another order has less waiting.' },
+      { answer: totalWaitMin + totalTurnMin, feedback: 'Add the waits, not the turns.' },
+    ];
+  },
 });

@@ -77,6 +77,18 @@ export function listTurns(game: StarGame): Turn[] {
   return [{ player: 'Cat', stars: extraStars }, ...rowTurns];
 }
 
+/** Cat takes catCount stars, which must differ from extraCount. Tiger's reply leaves only full rows. */
+export function listLosingTurns(game: StarGame, catCount: number): Turn[] {
+  const { rows, extraStars } = layOutStarRows(game);
+  const stars = [...rows.flat(), ...extraStars];
+  const remainingStars = stars.slice(0, -catCount);
+  const tigerCount = remainingStars.length % game.rowSize;
+  return [
+    { player: 'Cat', stars: stars.slice(-catCount) },
+    { player: 'Tiger', stars: remainingStars.slice(-tigerCount) },
+  ];
+}
+
 /** The stars after playedCount turns. A taken star has flown to a pile below its player. */
 export function buildPlayedStars(turns: readonly Turn[], playedCount: number): Shape[] {
   return turns.flatMap(({ player, stars }, turnIndex) => {

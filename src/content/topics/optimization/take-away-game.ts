@@ -1,40 +1,17 @@
 import { range } from 'es-toolkit';
 
-import { buildOutline } from '../../../diagrams/marks';
 import { appendNote } from '../../../diagrams/note';
-import { markGreen, markTone, type Step } from '../../../scene';
+import { markTone } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { playFrames } from '../../play-frames';
-import { formatCount } from '../../text';
+import { buildStarPile, type StarGame } from './star-game';
 import {
-  buildOwnerDiscs,
-  buildPlayedStars,
-  buildPlayers,
-  buildStarPile,
-  layOutStarRows,
-  listTurns,
-  splitRow,
-  type StarGame,
-} from './star-game';
+  buildEndgameSteps,
+  buildLosingMoveStep,
+  buildSampleGameSteps,
+  buildWinningMoveStep,
+} from './star-steps';
 
 const MAX_STAR_COUNT = 30;
-
-function buildEndgameSteps({ rowSize }: StarGame): Step[] {
-  const players = buildPlayers();
-  const lastRow = layOutStarRows({ rowSize, rowCount: 1, extraCount: 0 });
-  const replies = layOutStarRows({ rowSize, rowCount: rowSize - 1, extraCount: 0 });
-  const replyDiscs = buildOwnerDiscs(replies.rows.flatMap((row, index) => splitRow(row, index + 1)));
-  return [
-    {
-      text: `Think about the end. If Cat leaves ${markTone('purple', rowSize)} stars, Tiger cannot take them all.`,
-      shapes: [...players, ...lastRow.panels, ...lastRow.rows.flat()],
-    },
-    {
-      text: 'Here are Tiger’s choices. Every time, Cat takes the rest and wins.',
-      shapes: [...players, ...replies.panels, ...replyDiscs, ...replies.rows.flat()],
-    },
-  ];
-}
 
 export const takeAwayGame = defineTemplate({
   id: 'optimization/take-away-game',
@@ -59,47 +36,18 @@ export const takeAwayGame = defineTemplate({
       shapes: appendNote(buildStarPile(game), { text: `Make rows of ${game.rowSize}`, syncWord: 'rows' }),
     },
   ],
-  buildExplanation: ({ extraCount, game }) => {
-    const turns = listTurns(game);
-    const { panels, extraStars } = layOutStarRows(game);
-    const board = [...buildPlayers(), ...panels];
-    const frames = range(turns.length + 1).map((playedCount) => [
-      ...board,
-      ...buildPlayedStars(turns, playedCount),
-    ]);
-    const summary = [
-      ...buildPlayers(true),
-      ...panels,
-      ...buildOwnerDiscs(turns),
-      ...buildPlayedStars(turns, 0),
-      buildOutline({ id: 'first-move', around: extraStars, tone: 'green', syncWord: 'first' }),
-    ];
-    return [
-      ...buildEndgameSteps(game),
-      playFrames(
-        `So make rows of ${markTone('purple', game.rowSize)}. That leaves ${markGreen(extraCount)} extra.`,
-        [buildStarPile(game), ...frames.slice(0, 1)],
-      ),
-      playFrames('Cat takes the short row, and leaves only full rows.', frames.slice(1, 2)),
-      playFrames(
-        'Each time Tiger starts a row, Cat finishes it. So Cat gets the last star!',
-        frames.slice(2),
-      ),
-      {
-        text: `So Cat must first take ${markGreen(formatCount(extraCount, 'star'))}.`,
-        shapes: appendNote(summary, { text: `Take ${extraCount} first`, tone: 'green', syncWord: 'take' }),
-      },
-    ];
-  },
-  listMistakes: ({ maxTakeCount, starCount, game }) => [
-    {
-      answer: maxTakeCount,
-      feedback: 'Taking the most is not always best.',
-    },
-    {
-      answer: starCount % maxTakeCount,
+  buildExplanation: ({ game }) => [
+    ...buildEndgameSteps(game),
+    ...buildSampleGameSteps(game),
+    buildLosingMoveStep(game),
+    buildWinningMoveStep(game),
+  ],
+  listMistakes: ({ maxTakeCount, game }) => [
+    { answer: maxTakeCount, feedback: 'Taking the most is not always best.' },
+    ...range(1, maxTakeCount).map((answer) => ({
+      answer,
       feedback: `That lets Tiger win. Leave full rows of ${game.rowSize}.`,
-    },
+    })),
     { answer: game.rowSize, feedback: 'Cat cannot take that many.' },
   ],
 });

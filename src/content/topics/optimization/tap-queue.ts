@@ -3,8 +3,11 @@ import { sumBy } from 'es-toolkit';
 import { buildPill } from '../../../diagrams/card';
 import { buildCharacter, buildCharacterHead, type CharacterName } from '../../../diagrams/character';
 import { buildStandingSprite } from '../../../diagrams/story';
-import { createPath, TONES, type Shape } from '../../../scene';
+import { getItem } from '../../../domain/lists';
+import { createLabel, createPath, getBounds, getShape, TONES, type Shape } from '../../../scene';
 import { buildLane, type Task } from './time-bars';
+
+const TURN_SYNC_WORDS = ['first', 'second', 'last'];
 
 export interface Customer extends Task {
   id: CharacterName;
@@ -57,4 +60,21 @@ export function buildTurnLanes(queue: readonly Customer[], { showsWaits }: { sho
         : { laneIndex, heading, startMin, tasks: [customer] },
     );
   });
+}
+
+/** The lanes with their waits. A label below each turn gives the number of customers who wait through it. */
+export function buildWeightedLanes(queue: readonly Customer[]): Shape[] {
+  const lanes = buildTurnLanes(queue, { showsWaits: true });
+  const y = getBounds(lanes).bottom + 16;
+  const weights = queue.map(({ id, tone }, index) =>
+    createLabel({
+      id: `weight-${index}`,
+      text: `×${queue.length - 1 - index}`,
+      x: getShape(lanes, id).x,
+      y,
+      color: TONES[tone].main,
+      syncWord: getItem(TURN_SYNC_WORDS, index),
+    }),
+  );
+  return [...lanes, ...weights];
 }

@@ -21,13 +21,13 @@ function countFewestMoves(startState, listNextStates, isGoal) {
 describeSolvers(templates, {
   'jobs-during-wait': ({ numbers: [mix, bake, sweep, read] }) => {
     const finishTimes = listPermutations(Object.entries({ mix, sweep, read })).map((jobs) => {
-      let clock = 0;
-      let pieReadyTime = 0;
+      let elapsedMin = 0;
+      let pieReadyMin = 0;
       for (const [name, duration] of jobs) {
-        clock += duration;
-        if (name === 'mix') pieReadyTime = clock + bake;
+        elapsedMin += duration;
+        if (name === 'mix') pieReadyMin = elapsedMin + bake;
       }
-      return Math.max(clock, pieReadyTime);
+      return Math.max(elapsedMin, pieReadyMin);
     });
     return [Math.min(...finishTimes)];
   },

@@ -14,7 +14,13 @@ const PAINTERS = {
   Monkey: { side: 1, tone: 'pink' },
 } as const;
 
-type PainterName = keyof typeof PAINTERS;
+export type PainterName = keyof typeof PAINTERS;
+
+export interface Work {
+  /** Tiles per minute. */
+  rate: number;
+  durationMin: number;
+}
 
 /** The widest full rectangle with at least two rows. */
 function getWallLayout(tileCount: number): { columnCount: number; pitch: number } {
@@ -48,11 +54,7 @@ export function buildWall(tileCount: number): Shape[] {
 }
 
 /** Paint on the tiles of `wall`, numbered by minute. Dog starts at the first tile and Monkey at the last. */
-export function buildPaint(
-  wall: readonly Shape[],
-  name: PainterName,
-  { rate, durationMin }: { rate: number; durationMin: number },
-): Shape[] {
+export function buildPaint(wall: readonly Shape[], name: PainterName, { rate, durationMin }: Work): Shape[] {
   const { side, tone } = PAINTERS[name];
   const size = getWallLayout(wall.length).pitch - 1.5;
   const coat = createRect({ id: 'coat', width: size, height: size, radius: 5, fill: TONES[tone].bright });

@@ -86,7 +86,7 @@ export const toysFromParts = defineTemplate({
         shapes: [...bodies, ...mountedParts],
       },
       {
-        text: `The ${eyeSetCount < wheelSetCount ? 'eyes' : 'wheels'} run out first. Each robot needs both parts.`,
+        text: `Each robot needs both parts. There are not enough ${eyeSetCount < wheelSetCount ? 'eyes' : 'wheels'} for another.`,
         shapes: sortedRobots,
       },
       {

@@ -1,38 +1,13 @@
-import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, markGreen, markPink, type Shape, type Step } from '../../../scene';
+import { markBlue, markPink } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { formatCount } from '../../text';
-import { buildPaint, buildPainter, buildWall } from './tile-wall';
+import { buildRateQuestionStep, buildSharedSteps, buildSoloStep } from './painting-steps';
+import { buildPainter, buildWall, type Work } from './tile-wall';
 
 const MAX_TILE_COUNT = 48;
 const MAX_SOLO_MIN = 30;
 
-interface Work {
-  /** Tiles per minute. */
-  rate: number;
-  durationMin: number;
-}
-
 function getGreatestCommonDivisor(first: number, second: number): number {
   return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
-}
-
-function buildSoloStep(name: 'Dog' | 'Monkey', work: Work): Step {
-  const tileCount = work.rate * work.durationMin;
-  const wall = buildWall(tileCount);
-  const expression = `${tileCount} ÷ ${work.durationMin}`;
-  return {
-    text: `Count the minutes as ${name} paints alone. That is ${expression} = ${formatCount(work.rate, 'tile')} each minute.`,
-    shapes: appendEquation(
-      [...wall, ...buildPainter(name, `${work.rate} a minute`), ...buildPaint(wall, name, work)],
-      {
-        id: `${name}-rate`,
-        expression,
-        result: work.rate,
-        tone: name === 'Dog' ? 'blue' : 'pink',
-      },
-    ),
-  };
 }
 
 export const workingTogether = defineTemplate({
@@ -66,58 +41,12 @@ export const workingTogether = defineTemplate({
       description: `Dog and Monkey hold brushes above a wall of ${tileCount} tiles.`,
     },
   }),
-  buildHint: ({ tileCount, dog }) => {
-    const wall = buildWall(tileCount);
-    return [
-      buildSoloStep('Dog', dog),
-      {
-        text: 'How many can both paint in one minute?',
-        shapes: [
-          ...wall,
-          ...buildPainter('Dog', `${dog.rate} a minute`),
-          ...buildPaint(wall, 'Dog', { ...dog, durationMin: 1 }),
-          ...buildPainter('Monkey', '? a minute'),
-        ],
-      },
-    ];
-  },
-  buildExplanation: ({ togetherMin, tileCount, dog, monkey }) => {
-    const wall = buildWall(tileCount);
-    const painters = [
-      ...buildPainter('Dog', `${dog.rate} a minute`),
-      ...buildPainter('Monkey', `${monkey.rate} a minute`),
-    ];
-    function buildSharedWall(durationMin: number): Shape[] {
-      return [
-        ...wall,
-        ...painters,
-        ...buildPaint(wall, 'Dog', { ...dog, durationMin }),
-        ...buildPaint(wall, 'Monkey', { ...monkey, durationMin }),
-      ];
-    }
-    const sharedRate = dog.rate + monkey.rate;
-    const rateSum = `${markBlue(dog.rate)} + ${markPink(monkey.rate)}`;
-    const expression = `${tileCount} ÷ ${sharedRate}`;
-    const paintedWall = buildSharedWall(togetherMin);
-    return [
-      buildSoloStep('Dog', dog),
-      buildSoloStep('Monkey', monkey),
-      {
-        text: `Together they paint ${rateSum} = ${sharedRate} tiles each minute.`,
-        shapes: appendEquation(buildSharedWall(1), {
-          id: 'shared-rate',
-          expression: rateSum,
-          result: sharedRate,
-          tone: 'purple',
-        }),
-      },
-      { text: 'They paint on until they meet.', shapes: paintedWall },
-      {
-        text: `Everything is done after ${expression} = ${markGreen(togetherMin)} minutes.`,
-        shapes: appendEquation(paintedWall, { expression, result: togetherMin }),
-      },
-    ];
-  },
+  buildHint: ({ dog }) => [buildSoloStep('Dog', dog), buildRateQuestionStep(dog)],
+  buildExplanation: ({ togetherMin, dog, monkey }) => [
+    buildSoloStep('Dog', dog),
+    buildSoloStep('Monkey', monkey),
+    ...buildSharedSteps(dog, monkey, togetherMin),
+  ],
   listMistakes: ({ dog, monkey }) => [
     {
       answer: dog.durationMin + monkey.durationMin,
