@@ -1,42 +1,15 @@
 import { range } from 'es-toolkit';
 
-import { buildCard } from '../../../diagrams/card';
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
-import { arrangeRow } from '../../../diagrams/token-row';
 import { getItem } from '../../../domain/lists';
-import { createGroup, markBlue, markGreen, markPink, translateShapes } from '../../../scene';
-import type { Shape, Step, Tone } from '../../../scene';
+import { markBlue, markGreen, markPink, type Step, type Tone } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { formatCount } from '../../text';
+import { buildBatchRows, buildRunStep, buildSampleStep, buildTimeCards } from './batch-steps';
 import { buildBatch, buildTimers, TIMED_STORIES, type Batch } from './timed-items';
 
 const BATCH_TONES: Tone[] = ['blue', 'pink'];
-
-function buildTimeCards(batches: readonly Batch[], durationMin: number | string): Shape[] {
-  const cards = batches.map(({ id, tone }) =>
-    buildCard({ id: `${id}-time`, text: `${durationMin} min`, tone, height: 40, width: 96 }),
-  );
-  return translateShapes(arrangeRow(cards), { y: 40 });
-}
-
-/** The timers run, the items are done, and the last of timeCards enters. */
-function buildRunStep(text: string, batch: Batch, timeCards: readonly Shape[]): Step {
-  const fixedShapes = [...buildBatch(batch), ...timeCards.slice(0, -1)];
-  const elapsedTimers = buildTimers(batch, true);
-  return {
-    text,
-    frames: [
-      [...fixedShapes, ...buildTimers(batch)],
-      [...fixedShapes, ...elapsedTimers],
-    ],
-    shapes: [...buildBatch(batch, true), ...timeCards, ...elapsedTimers],
-  };
-}
-
-function buildSampleStep(sample: Batch, durationMin: number, conclusion: string): Step {
-  const text = `The ${sample.story.noun} start together and finish together. ${conclusion}`;
-  return buildRunStep(text, sample, buildTimeCards([sample], durationMin));
-}
 
 export const allAtOnce = defineTemplate({
   id: 'simulation-puzzles/all-at-once',
@@ -63,20 +36,17 @@ export const allAtOnce = defineTemplate({
   },
   satisfiesConstraint: ({ itemCount, durationMin }) => itemCount !== durationMin,
   computeAnswer: ({ totalMin }) => totalMin,
-  buildQuestion: ({ story: { noun, action }, sample, firstBatch, itemCount, durationMin, batchCount }) => {
+  buildQuestion: ({ story: { noun, action }, sample, batches, itemCount, durationMin, batchCount }) => {
     const request =
       batchCount === 1
-        ? `How many minutes do ${itemCount} of these ${noun} need to ${action} together?`
-        : `Pig lets ${itemCount} of these ${noun} ${action} together. Right after that, she does the same with ${itemCount} more. How many minutes does Pig need in all?`;
-    const sampleRow = [
-      createGroup({ id: 'sample', children: buildBatch(sample) }),
-      ...buildTimeCards([sample], durationMin),
-    ];
+        ? `How many minutes do ${itemCount} ${noun} like these need to ${action} together?`
+        : `Pig has ${2 * itemCount} ${noun} like these. First ${itemCount} of them ${action} together. Right after that, the other ${itemCount} ${action} together. How many minutes does Pig need in all?`;
+    const batchCaptions = batchCount === 1 ? ['? min'] : ['first', 'then'];
     return {
       text: `${sample.itemCount} ${noun} ${action} together in ${markBlue(durationMin)} minutes. ${request}`,
       picture: {
-        shapes: [...translateShapes(arrangeRow(sampleRow, 16), { y: -92 }), ...buildBatch(firstBatch)],
-        description: `${sample.itemCount} ${noun} with their time, above a row of ${itemCount} ${noun}.`,
+        shapes: buildBatchRows([sample, ...batches], [`${durationMin} min`, ...batchCaptions]),
+        description: `${sample.itemCount} ${noun} with their time, above ${formatCount(batchCount, 'row')} of ${itemCount} ${noun}.`,
       },
     };
   },

@@ -1,10 +1,9 @@
-import { chunk } from 'es-toolkit';
+import { chunk, meanBy } from 'es-toolkit';
 
 import { buildCard } from '../../../diagrams/card';
 import { buildCharacter } from '../../../diagrams/character';
-import { buildOutline } from '../../../diagrams/marks';
 import { getItem } from '../../../domain/lists';
-import { applyMotion, type Shape } from '../../../scene';
+import { applyMotion, createRect, TONES, type Shape } from '../../../scene';
 import { listBottleRounds, type BottleDeal, type BottleRound } from './bottle-rounds';
 import { getBottle } from './bottles';
 
@@ -13,7 +12,7 @@ const ROW_WIDTH = 280;
 const MAX_BOTTLE_PITCH = 38;
 const ROWS_HEIGHT = 192;
 /** The space that a bottle and its ring need at scale 1. */
-const BOTTLE_CELL = { width: 21, height: 46 };
+const BOTTLE_CELL = { width: 23, height: 46 };
 
 interface RoundShapes {
   beforeDrinking: Shape[];
@@ -58,12 +57,17 @@ function buildRound(deal: BottleDeal, rounds: readonly BottleRound[], roundIndex
       entrance: 'drop',
     })),
     afterDrinking: [...empties, drinkCard],
-    swapRings: groups.map((around, index) =>
-      buildOutline({
+    swapRings: groups.map((group, index) =>
+      createRect({
         id: `swap-${roundIndex}-${index}`,
-        around,
-        tone: 'blue',
-        padding: 2,
+        x: meanBy(group, ({ x }) => x),
+        y,
+        width: group.length * pitch - 3,
+        height: 41 * scale,
+        radius: 6,
+        fill: TONES.blue.tint,
+        stroke: TONES.blue.main,
+        strokeWidth: 1.5,
         sequenceIndex: index,
       }),
     ),

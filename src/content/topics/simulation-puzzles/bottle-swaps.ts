@@ -20,10 +20,14 @@ function formatEmpties({ emptyIds, fullIds }: BottleRound): string {
 
 function buildRoundSteps(deal: BottleDeal, rounds: readonly BottleRound[]): Step[] {
   return listBottleFrames(deal).map((frames, index) => {
-    const drinkCount = markTone('orange', getItem(rounds, index).fullIds.length);
+    const { emptyIds, fullIds } = getItem(rounds, index);
+    const drinkCount = markTone('orange', fullIds.length);
+    const swappedCount = markBlue(fullIds.length * deal.swapPrice);
+    const swapText =
+      emptyIds.length > 0 ? `He swaps ${swappedCount}, keeps ${emptyIds.length}` : 'He swaps them';
     const previous = rounds[index - 1];
     const text = previous
-      ? `Now he has ${formatEmpties(previous)}. He swaps, and drinks ${drinkCount} more.`
+      ? `Now he has ${formatEmpties(previous)}. ${swapText}, and drinks ${drinkCount} more.`
       : `Act it out. First Monkey drinks his ${drinkCount} full bottles.`;
     return playFrames(text, frames);
   });
@@ -48,7 +52,7 @@ export const bottleSwaps = defineTemplate({
   buildQuestion: ({ fullCount, emptyCount, swapPrice, deal }) => {
     const empties = emptyCount > 0 ? ` and ${formatCount(emptyCount, 'empty bottle')}` : '';
     return {
-      text: `Monkey has ${markTone('orange', fullCount)} full bottles of juice${empties}. The shop swaps any ${markBlue(swapPrice)} empty bottles for 1 full bottle. He cannot borrow bottles. How many bottles can he drink in all?`,
+      text: `Monkey has ${markTone('orange', fullCount)} full bottles of juice${empties}. The shop swaps any ${markBlue(swapPrice)} empty bottles for 1 full bottle. Monkey cannot borrow bottles. How many bottles can he drink in all?`,
       picture: {
         shapes: buildBottleDeal(deal),
         description: `A sign shows ${swapPrice} empty bottles for a full one. Monkey’s bottles stand below it.`,
@@ -88,6 +92,6 @@ export const bottleSwaps = defineTemplate({
     },
     { answer: drinkTotal - 1, feedback: 'That stops too soon. The new empty bottles can be swapped too.' },
     { answer: drinkTotal - fullCount, feedback: 'Count his first bottles too.' },
-    { answer: drinkTotal + 1, feedback: 'Check the last bottles. That is not enough to swap.' },
+    { answer: drinkTotal + 1, feedback: 'At the end, he has too few empty bottles to swap.' },
   ],
 });

@@ -1,27 +1,26 @@
 import { difference, range } from 'es-toolkit';
 
-import { buildArrow } from '../../../diagrams/arrow';
 import { buildBalance, type BalanceSide } from '../../../diagrams/balance';
-import { buildCard } from '../../../diagrams/card';
-import { buildBadge } from '../../../diagrams/marks';
+import { buildHighlight } from '../../../diagrams/marks';
 import { arrangeArray, arrangeRow } from '../../../diagrams/token-row';
 import {
   applyMotion,
   createCircle,
   createGroup,
   DIMMED_OPACITY,
+  scaleShapes,
   TONES,
   translateShapes,
 } from '../../../scene';
 import type { Shape } from '../../../scene';
 
 const COIN_PITCH = 22;
+const PILE_PITCH = 107;
+const PILE_Y = -26;
 const ASIDE_Y = 60;
-const CHAIN_Y = 96;
-const CHAIN_PITCH = 68;
 
 export interface Weighing {
-  suspectCount: number;
+  candidateCount: number;
   /** The number of coins on each pan. */
   panCount: number;
   asideCount: number;
@@ -29,13 +28,13 @@ export interface Weighing {
   remainingCount: number;
 }
 
-/** Splits the suspect coins into three near-equal piles until one coin remains. */
-export function listWeighings(suspectCount: number): Weighing[] {
-  if (suspectCount === 1) return [];
-  const panCount = Math.round(suspectCount / 3);
-  const asideCount = suspectCount - 2 * panCount;
+/** Splits the candidate coins into three near-equal piles until one coin remains. */
+export function listWeighings(candidateCount: number): Weighing[] {
+  if (candidateCount === 1) return [];
+  const panCount = Math.round(candidateCount / 3);
+  const asideCount = candidateCount - 2 * panCount;
   const remainingCount = Math.max(panCount, asideCount);
-  return [{ suspectCount, panCount, asideCount, remainingCount }, ...listWeighings(remainingCount)];
+  return [{ candidateCount, panCount, asideCount, remainingCount }, ...listWeighings(remainingCount)];
 }
 
 function createCoins(count: number): Shape[] {
@@ -54,68 +53,59 @@ function createCoins(count: number): Shape[] {
 }
 
 /** The coins in rows above the empty balance. */
-export function buildCoinPile(count: number): Shape[] {
+export function buildCoinPile(count: number, heavierSide?: BalanceSide): Shape[] {
   const coins = arrangeArray(createCoins(count), {
     columnCount: 14,
     pitch: COIN_PITCH,
     rowPitch: -COIN_PITCH,
   });
-  return [...buildBalance({ left: [], right: [] }), ...translateShapes(coins, { y: -26 })];
+  return [...buildBalance({ left: [], right: [], heavierSide }), ...translateShapes(coins, { y: PILE_Y })];
 }
 
-/** Two frames: the piles move into place, and then the outcome dims every pile but the largest. */
-export function listWeighingFrames({
-  suspectCount,
-  panCount,
-  asideCount,
-  remainingCount,
-}: Weighing): Shape[][] {
-  const isLevel = asideCount > panCount;
-  const coins = createCoins(suspectCount);
-  // The largest pile has the lowest coin indexes, so its coins keep their ids in the next weighing.
-  const judgedCoins = coins.map((coin, index) =>
-    index < remainingCount ? coin : { ...coin, opacity: DIMMED_OPACITY },
+/** The largest pile gets the lowest coin indexes, so its coins keep their ids in the next weighing. */
+function splitCoins(
+  coins: readonly Shape[],
+  { panCount, asideCount }: Weighing,
+): Record<BalanceSide | 'aside', Shape[]> {
+  const panCoins = asideCount > panCount ? coins.slice(asideCount) : coins.slice(0, 2 * panCount);
+  return {
+    left: panCoins.slice(0, panCount),
+    right: panCoins.slice(panCount),
+    aside: difference(coins, panCoins),
+  };
+}
+
+/** The three piles of a weighing, each on a panel above the empty balance. */
+export function buildThreePiles(weighing: Weighing): Shape[] {
+  const { left, right, aside } = splitCoins(createCoins(weighing.candidateCount), weighing);
+  const piles = [left, aside, right].map((coins, index) => {
+    const rows = arrangeArray(coins, { columnCount: 5, pitch: COIN_PITCH, rowPitch: -COIN_PITCH });
+    return translateShapes(scaleShapes(rows, 0.85), { x: (index - 1) * PILE_PITCH, y: PILE_Y });
+  });
+  const panels = piles.map((around, index) => buildHighlight({ id: `pile-${index}`, around, tone: 'blue' }));
+  return [
+    ...buildBalance({ left: [], right: [] }),
+    ...applyMotion([...panels, ...piles.flat()], { syncWord: 'make' }),
+  ];
+}
+
+/** Two frames: the piles move to their positions, and then the outcome dims every pile but the largest. */
+export function listWeighingFrames(weighing: Weighing): Shape[][] {
+  const isLevel = weighing.asideCount > weighing.panCount;
+  const coins = createCoins(weighing.candidateCount);
+  const outcomeCoins = coins.map((coin, index) =>
+    index < weighing.remainingCount ? coin : { ...coin, opacity: DIMMED_OPACITY },
   );
 
   function buildFrame(frameCoins: readonly Shape[], heavierSide?: BalanceSide): Shape[] {
-    const panCoins = isLevel ? frameCoins.slice(asideCount) : frameCoins.slice(0, 2 * panCount);
-    const asideCoins = arrangeRow(difference(frameCoins, panCoins), 1);
+    const { left, right, aside } = splitCoins(frameCoins, weighing);
     return [
-      ...buildBalance({ left: panCoins.slice(0, panCount), right: panCoins.slice(panCount), heavierSide }),
-      ...translateShapes(asideCoins, { y: ASIDE_Y }),
+      ...buildBalance({ left, right, heavierSide }),
+      ...translateShapes(arrangeRow(aside, 1), { y: ASIDE_Y }),
     ];
   }
   return [
     buildFrame(coins),
-    applyMotion(buildFrame(judgedCoins, isLevel ? undefined : 'right'), { syncWord: 'If' }),
+    applyMotion(buildFrame(outcomeCoins, isLevel ? undefined : 'right'), { syncWord: 'If' }),
   ];
-}
-
-/** Element n is the card of counts[n], with the numbered arrow of the weighing that leads to it. */
-export function listChainLinks(counts: readonly number[]): Shape[][] {
-  return counts.map((count, index) => {
-    const x = (index - (counts.length - 1) / 2) * CHAIN_PITCH;
-    const card = buildCard({
-      id: `suspects-${index}`,
-      text: count,
-      tone: 'yellow',
-      width: 34,
-      height: 34,
-      x,
-      y: CHAIN_Y,
-    });
-    if (index === 0) return [card];
-    const middleX = x - CHAIN_PITCH / 2;
-    const y = CHAIN_Y + 14;
-    return [
-      ...buildArrow({
-        id: `weighing-${index}`,
-        from: { x: middleX - 11, y },
-        to: { x: middleX + 11, y },
-        tone: 'green',
-      }),
-      buildBadge({ id: `weighing-badge-${index}`, text: index, tone: 'green', x: middleX, y: CHAIN_Y - 7 }),
-      card,
-    ];
-  });
 }

@@ -2,61 +2,15 @@ import { range } from 'es-toolkit';
 
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
-import { markBlue, markGreen, markPink, markTone, type Shape, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { formatCount } from '../../text';
-import {
-  buildChildren,
-  buildFamilyPanels,
-  buildSiblingBadges,
-  buildSpeakerHighlight,
-  buildSpeakers,
-  SIBLING_GROUPS,
-} from './mouse-family';
+import { buildClueSteps, buildCountedRow, formatSiblings } from './family-steps';
+import { buildChildren, buildFamilyPanels, buildSpeakerHighlight, buildSpeakers } from './mouse-family';
 import type { Gender, SiblingClue } from './mouse-family';
 
 function createClue(subject: Gender, actualCount: number, speakerIndex: number): SiblingClue {
   const speaker = speakerIndex === 0 ? 'boy' : 'girl';
   return { speaker, subject, actualCount, statedCount: speaker === subject ? actualCount - 1 : actualCount };
-}
-
-function formatSiblings({ subject, statedCount }: SiblingClue): string {
-  const { relation, tone } = SIBLING_GROUPS[subject];
-  return markTone(tone, formatCount(statedCount, relation));
-}
-
-/** Draws the children that a clue is about, and counts them. otherRow holds the shapes of the other gender. */
-function buildClueSteps(clue: SiblingClue, otherRow: readonly Shape[]): { drawStep: Step; countStep: Step } {
-  const { speaker, subject, statedCount, actualCount } = clue;
-  const { relation, tone } = SIBLING_GROUPS[subject];
-  const family = [
-    ...buildFamilyPanels(),
-    buildSpeakerHighlight(clue),
-    ...otherRow,
-    ...buildChildren(subject, actualCount),
-  ];
-  const reason =
-    speaker === subject
-      ? `That leaves out the ${speaker} who is talking!`
-      : `All the ${speaker}s share the same ${relation}s.`;
-  return {
-    drawStep: {
-      text: `This ${speaker} has ${formatSiblings(clue)}.`,
-      shapes: [...family, ...buildSiblingBadges(clue, statedCount)],
-    },
-    countStep: {
-      text: `${reason} So there are ${markTone(tone, actualCount)} ${subject}s.`,
-      shapes: appendNote([...family, ...buildSiblingBadges(clue, actualCount)], {
-        text: `${actualCount} ${subject}s`,
-        tone,
-        syncWord: 'So',
-      }),
-    },
-  };
-}
-
-function buildCountedRow(clue: SiblingClue): Shape[] {
-  return [...buildChildren(clue.subject, clue.actualCount), ...buildSiblingBadges(clue, clue.actualCount)];
 }
 
 export const familyCount = defineTemplate({

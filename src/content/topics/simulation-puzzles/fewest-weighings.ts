@@ -2,33 +2,11 @@ import { range } from 'es-toolkit';
 
 import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
-import { applyMotion, markBlue, markGreen, type Step } from '../../../scene';
+import { markBlue, markGreen } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { playFrames } from '../../play-frames';
-import { formatCount } from '../../text';
-import {
-  buildCoinPile,
-  listChainLinks,
-  listWeighingFrames,
-  listWeighings,
-  type Weighing,
-} from './coin-weighings';
-
-function buildOpeningStep(coinCount: number): Step {
-  return {
-    text: 'One weighing can choose between three piles. So make three piles, as equal as you can.',
-    shapes: buildCoinPile(coinCount),
-  };
-}
-
-function describeWeighing({ panCount, asideCount, remainingCount }: Weighing): string {
-  const outcome =
-    asideCount > panCount
-      ? 'If they balance, the third pile has the light coin.'
-      : 'If one side goes up, it has the light coin.';
-  const conclusion = remainingCount === 1 ? 'Found it!' : `At worst, ${remainingCount} coins are left.`;
-  return `Weigh ${panCount} against ${panCount}. ${outcome} ${conclusion}`;
-}
+import { buildCoinPile, listWeighingFrames, listWeighings } from './coin-weighings';
+import { buildLowerBoundStep, buildThreePilesStep, buildWeighingSteps } from './weighing-steps';
 
 export const fewestWeighings = defineTemplate({
   id: 'simulation-puzzles/fewest-weighings',
@@ -44,11 +22,11 @@ export const fewestWeighings = defineTemplate({
       description: `${coinCount} gold coins above an empty balance scale.`,
     },
   }),
-  buildHint: ({ coinCount, weighings }) => {
+  buildHint: ({ weighings }) => {
     const firstWeighing = getItem(weighings, 0);
     const frames = listWeighingFrames(firstWeighing);
     return [
-      buildOpeningStep(coinCount),
+      buildThreePilesStep(firstWeighing),
       playFrames(
         'Weigh two equal piles. If one side goes up, it has the light coin. If not, the third pile has it.',
         frames,
@@ -59,38 +37,15 @@ export const fewestWeighings = defineTemplate({
       },
     ];
   },
-  buildExplanation: ({ coinCount, weighings }) => {
-    const links = listChainLinks([coinCount, ...weighings.map(({ remainingCount }) => remainingCount)]);
-    const weighingSteps = weighings.map((weighing, index) =>
-      playFrames(
-        describeWeighing(weighing),
-        listWeighingFrames(weighing).map((frame, frameIndex) => [
-          ...frame,
-          ...applyMotion(links.slice(0, index + frameIndex + 1).flat(), { syncWord: 'light' }),
-        ]),
-      ),
-    );
+  buildExplanation: ({ weighings }) => {
+    const weighingSteps = buildWeighingSteps(weighings);
     const { shapes } = getItem(weighingSteps, -1);
-    const fewerCount = weighings.length - 1;
-    const fewerCapacity = 3 ** fewerCount;
-    const capacityText =
-      fewerCount === 1
-        ? '3'
-        : `${range(fewerCount)
-            .map(() => 3)
-            .join(' × ')} = ${fewerCapacity}`;
     return [
-      buildOpeningStep(coinCount),
+      buildThreePilesStep(getItem(weighings, 0)),
       ...weighingSteps,
+      buildLowerBoundStep(weighings.length - 1, shapes),
       {
-        text: `With only ${formatCount(fewerCount, 'weighing')}, you can be sure with at most ${capacityText} coins. You have more.`,
-        shapes: appendNote(shapes, {
-          text: `${formatCount(fewerCount, 'weighing')}: up to ${fewerCapacity} coins`,
-          syncWord: 'sure',
-        }),
-      },
-      {
-        text: `So you need ${markGreen(weighings.length)} weighings.`,
+        text: `You have more coins than that. So you need ${markGreen(weighings.length)} weighings.`,
         shapes: appendNote(shapes, { text: `${weighings.length} weighings`, tone: 'green' }),
       },
     ];

@@ -54,7 +54,7 @@ export function buildGapExplanation(model: ClosingGap): Step[] {
         tone: 'purple',
       }),
     },
-    playFrames('Let them hop until the gap is gone.', frames.slice(2)),
+    playFrames('Every hop does the same, until the gap is gone.', frames.slice(2)),
     {
       text: `That takes ${expression} = ${markGreen(hopCount)} hops.`,
       shapes: appendEquation([...buildGap(track, 0), ...getItem(frames, -1)], {

@@ -7,6 +7,7 @@ import { createLabel, createRect, TONES, type Shape } from '../../../scene';
 
 const TRACK_WIDTH = 252;
 const MIN_HOP_WIDTH = 12.5;
+const MIN_ARROW_WIDTH = 20;
 const HOPPER_SIZE = 36;
 const LANE_HEIGHT = 28;
 const HOPPER_TONES = { Frog: 'blue', Rabbit: 'pink' } as const;
@@ -54,28 +55,19 @@ function buildLanes({ left, right }: HopTrack): Shape[] {
   );
 }
 
-/** A labelled band behind the lanes that spans the gap after hopCount hops. Empty when the gap is 0. */
+/** A band behind the lanes and a labelled bar below them, as wide as the gap after hopCount hops. Empty for gap 0. */
 export function buildGap(track: HopTrack, hopCount: number): Shape[] {
   const gap = getPosition(track.right, hopCount) - getPosition(track.left, hopCount);
   if (gap === 0) return [];
   const width = (gap / track.length) * TRACK_WIDTH;
   const x = getHopperX(track, track.left, hopCount) + width / 2;
   const top = -HOPPER_SIZE;
-  const bottom = track.left.laneY + LANE_HEIGHT + 6;
+  const bottom = track.left.laneY + LANE_HEIGHT;
+  const span = { x, width, entrance: 'grow-right' } as const;
   return [
-    createRect({
-      id: 'gap',
-      x,
-      y: (top + bottom) / 2,
-      width,
-      height: bottom - top,
-      fill: TONES.orange.tint,
-      stroke: TONES.orange.bright,
-      strokeWidth: 2,
-      isDashed: true,
-      entrance: 'grow-right',
-    }),
-    createLabel({ id: 'gap-label', text: `${gap} m`, x, y: bottom + 12, color: TONES.orange.main }),
+    createRect({ id: 'gap', ...span, y: (top + bottom) / 2, height: bottom - top, fill: TONES.orange.tint }),
+    createRect({ id: 'gap-bar', ...span, y: bottom + 5, height: 5, radius: 2, fill: TONES.orange.bright }),
+    createLabel({ id: 'gap-label', text: `${gap} m`, x, y: bottom + 18, color: TONES.orange.main }),
   ];
 }
 
@@ -121,14 +113,15 @@ export function listHopFrames(track: HopTrack, lastHopCount: number): Shape[][] 
   ]);
 }
 
-/** The hoppers on one lane, each with an arrow that gives its direction and hop length. It is not to scale. */
+/** The hoppers on one lane, each with an arrow for its first hop. Both arrows have the same scale. */
 export function buildStartPicture({ left, right }: HopTrack): Shape[] {
-  const length = right.hopLength > 0 ? 1.5 * right.start : right.start;
+  const length = right.start + Math.max(0, right.hopLength);
   const sketch: HopTrack = { length, left: { ...left, laneY: 0 }, right };
+  const shortestHop = Math.min(Math.abs(left.hopLength), Math.abs(right.hopLength));
+  const meterWidth = Math.max(TRACK_WIDTH / length, MIN_ARROW_WIDTH / shortestHop);
   const arrows = [left, right].flatMap((hopper) => {
-    const direction = Math.sign(hopper.hopLength);
-    const from = { x: getHopperX(sketch, hopper, 0) + direction * 20, y: -44 };
-    const to = { ...from, x: from.x + direction * 48 };
+    const from = { x: getHopperX(sketch, hopper, 0), y: -58 };
+    const to = { ...from, x: from.x + hopper.hopLength * meterWidth };
     const label = `${Math.abs(hopper.hopLength)} m`;
     return buildArrow({
       id: `${hopper.name}-arrow`,

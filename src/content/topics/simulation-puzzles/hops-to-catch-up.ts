@@ -25,10 +25,10 @@ export const hopsToCatchUp = defineTemplate({
       firstHopText: 'They both hop. Rabbit comes closer, but Frog moves away.',
     };
   },
-  satisfiesConstraint: ({ gainPerHop, track }) => gainPerHop > 0 && doHopLabelsFit(track),
+  satisfiesConstraint: ({ rabbitHop, gap, track }) => gap > rabbitHop && doHopLabelsFit(track),
   computeAnswer: ({ hopCount }) => hopCount,
   buildQuestion: ({ rabbitHop, frogHop, gap, track }) => ({
-    text: `Frog is ${formatGap(gap)} ahead of Rabbit. They hop the same way, always at the same time. Frog’s hops are ${markBlue(`${frogHop} m`)} long, and Rabbit’s are ${markPink(`${rabbitHop} m`)}. How many hops does Rabbit need to catch up?`,
+    text: `Frog is ${formatGap(gap)} ahead of Rabbit. They both hop forwards, always at the same time. Frog’s hops are ${markBlue(`${frogHop} m`)} long, and Rabbit’s are ${markPink(`${rabbitHop} m`)}. How many hops does Rabbit need to catch up?`,
     picture: {
       shapes: buildStartPicture(track),
       description: 'Rabbit chases Frog, who starts further along the path.',

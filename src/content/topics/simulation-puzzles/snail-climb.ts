@@ -3,7 +3,8 @@ import { range } from 'es-toolkit';
 import { buildArrow } from '../../../diagrams/arrow';
 import { buildBadge } from '../../../diagrams/marks';
 import { getItem } from '../../../domain/lists';
-import { createLabel, createSprite, TONES, type Point, type Shape } from '../../../scene';
+import { createGroup, createLabel, createRect, createSprite, getWidth, TONES, WHITE } from '../../../scene';
+import type { Point, Shape, ShapeProps, Tone } from '../../../scene';
 import { buildSnail, buildWell, WELL_HEIGHT, type Climb } from './well';
 
 const TRAIL_LEFT = -114;
@@ -22,6 +23,14 @@ function listAltitudes(climb: Climb): number[] {
   });
 }
 
+/** The background keeps the label legible where it crosses the floor or the top line of the well. */
+function buildAltitudeLabel(altitude: number, tone: Tone, props: ShapeProps): Shape {
+  const label = createLabel({ id: 'text', text: altitude, fontSize: 17, color: TONES[tone].main });
+  const width = getWidth(label.localBounds) + 4;
+  const background = createRect({ id: 'background', width, height: 16, radius: 5, fill: WHITE });
+  return createGroup({ ...props, children: [background, label] });
+}
+
 /** An arrow for one half-day with the altitude at its tip, and the number of the day below a climb. */
 function buildTrailLeg(depth: number, altitudes: readonly number[], legIndex: number): Shape[] {
   function getTrailPoint(index: number): Point {
@@ -36,13 +45,10 @@ function buildTrailLeg(depth: number, altitudes: readonly number[], legIndex: nu
   const to = getTrailPoint(legIndex + 1);
   const leg = [
     ...buildArrow({ id: `leg-${legIndex}`, from, to, tone }),
-    createLabel({
+    buildAltitudeLabel(getItem(altitudes, legIndex + 1), tone, {
       id: `altitude-${legIndex}`,
-      text: getItem(altitudes, legIndex + 1),
       x: to.x,
-      y: to.y + (isDay ? -11 : 11),
-      fontSize: 17,
-      color: TONES[tone].main,
+      y: to.y + (isDay ? -10 : 10),
     }),
   ];
   if (!isDay) return leg;
@@ -64,7 +70,7 @@ export function listClimbFrames(climb: Climb): Shape[][] {
   const altitudes = listAltitudes(climb);
   const legs = range(altitudes.length - 1).map((legIndex) => buildTrailLeg(depth, altitudes, legIndex));
   const scenery = [
-    ...buildWell(depth),
+    ...buildWell(`${depth} m`),
     createLabel({ id: 'day-heading', text: 'day', x: -140, y: 17, fontSize: 17, color: TONES.green.main }),
   ];
   return altitudes.map((altitude, legCount) => {

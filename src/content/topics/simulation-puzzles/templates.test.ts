@@ -4,10 +4,10 @@ import { describeSolvers } from '../../../../test/describe-solvers';
 import { templates } from './templates';
 
 /** Minimax over every number of coins per pan. */
-const countWeighings = memoize((suspectCount) => {
-  if (suspectCount <= 1) return 0;
-  const worstCases = range(1, Math.floor(suspectCount / 2) + 1).map((panCount) =>
-    Math.max(countWeighings(panCount), countWeighings(suspectCount - 2 * panCount)),
+const countWeighings = memoize((candidateCount) => {
+  if (candidateCount <= 1) return 0;
+  const worstCases = range(1, Math.floor(candidateCount / 2) + 1).map((panCount) =>
+    Math.max(countWeighings(panCount), countWeighings(candidateCount - 2 * panCount)),
   );
   return 1 + Math.min(...worstCases);
 });
@@ -25,13 +25,16 @@ function matchesSiblingClue(family, [, speaker, count, relation]) {
 }
 
 describeSolvers(templates, {
-  'all-at-once': ({ numbers: [, durationMin, ...batchSizes] }) => {
-    let clock = 0;
-    for (const batchSize of batchSizes) {
-      let timers = Array(batchSize).fill(durationMin);
-      for (; timers.some((timer) => timer > 0); clock += 1) timers = timers.map((timer) => timer - 1);
+  'all-at-once': ({ numbers: [, durationMin, itemCount, batchSize = itemCount] }) => {
+    let remainingMins = Array(itemCount).fill(durationMin);
+    let elapsedMin = 0;
+    while (remainingMins.length > 0) {
+      remainingMins = remainingMins
+        .map((remainingMin, index) => (index < batchSize ? remainingMin - 1 : remainingMin))
+        .filter((remainingMin) => remainingMin > 0);
+      elapsedMin += 1;
     }
-    return [clock];
+    return [elapsedMin];
   },
 
   'family-count': ({ text }) => {

@@ -95,7 +95,7 @@ export function buildBatch({ id, story, itemCount }: Batch, isDone = false): Sha
   return [story.buildHolder(itemCount * ITEM_PITCH + 14), ...items];
 }
 
-/** A timer above each item. Its hand has made one full turn when isElapsed is set. */
+/** A timer above each item. With isElapsed, its dial is filled and its hand has made one full turn. */
 export function buildTimers({ id, itemCount, tone }: Batch, isElapsed = false): Shape[] {
   const hand = createPath({
     id,
@@ -110,7 +110,7 @@ export function buildTimers({ id, itemCount, tone }: Batch, isElapsed = false): 
     data: 'M0 -15a15 15 0 0 1 0 30a15 15 0 0 1 0 -30v-5m-4 0h8',
     origin: { x: 0, y: 0 },
     y: DIAL_Y,
-    fill: TONES[tone].tint,
+    fill: isElapsed ? TONES[tone].bright : TONES[tone].tint,
     stroke: TONES[tone].main,
   });
   return listItemXs(itemCount).flatMap((x, index) => [

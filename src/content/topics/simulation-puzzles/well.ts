@@ -20,7 +20,7 @@ export interface Climb {
 }
 
 /** A cross-section with its floor on y = 0 and a dashed line at its top. */
-export function buildWell(depth: number): Shape[] {
+export function buildWell(depthLabel: string): Shape[] {
   const walls = [-INNER_HALF_WIDTH - WALL_WIDTH, INNER_HALF_WIDTH].flatMap((left) =>
     range(WELL_HEIGHT / BRICK_HEIGHT).map((row) => {
       const jointOffset = ((1 + (row % 2)) * WALL_WIDTH) / 3;
@@ -52,7 +52,7 @@ export function buildWell(depth: number): Shape[] {
     createGroup({ id: 'well', children, entrance: 'fade' }),
     createLabel({
       id: 'depth',
-      text: `${depth} m`,
+      text: depthLabel,
       align: 'left',
       x: -INNER_HALF_WIDTH - WALL_WIDTH,
       y: -WELL_HEIGHT - 14,
@@ -78,25 +78,13 @@ export function buildSnail(depth: number, altitude: number): Shape {
 /** The well with the snail on its floor, and the rules for day and night. It is not to scale. */
 export function buildClimbRules({ depth, dayRise, nightSlip }: Climb): Shape[] {
   return [
-    ...buildWell(depth),
-    createSprite({ id: 'rule-sun', name: 'sun', size: 38, x: -88, y: -94 }),
-    ...buildArrow({
-      id: 'rule-rise',
-      from: { x: -100, y: -12 },
-      to: { x: -100, y: -68 },
-      label: `${dayRise} m`,
-      tone: 'blue',
-      fontSize: 22,
-    }),
-    createSprite({ id: 'rule-moon', name: 'crescent-moon', size: 34, x: 14, y: -94 }),
-    ...buildArrow({
-      id: 'rule-slip',
-      from: { x: 2, y: -68 },
-      to: { x: 2, y: -32 },
-      label: `${nightSlip} m`,
-      tone: 'pink',
-      fontSize: 22,
-    }),
+    ...buildWell(`${depth} m deep`),
+    createSprite({ id: 'rule-sun', name: 'sun', size: 38, x: -80, y: -98 }),
+    ...buildArrow({ id: 'rule-rise', from: { x: -104, y: -14 }, to: { x: -104, y: -70 }, tone: 'blue' }),
+    createLabel({ id: 'rise', text: `${dayRise} m`, x: -71, y: -42, fontSize: 22, color: TONES.blue.main }),
+    createSprite({ id: 'rule-moon', name: 'crescent-moon', size: 34, x: 24, y: -98 }),
+    ...buildArrow({ id: 'rule-slip', from: { x: 0, y: -60 }, to: { x: 0, y: -24 }, tone: 'pink' }),
+    createLabel({ id: 'slip', text: `${nightSlip} m`, x: 33, y: -42, fontSize: 22, color: TONES.pink.main }),
     buildSnail(depth, 0),
   ];
 }

@@ -1,0 +1,52 @@
+import { appendNote } from '../../../diagrams/note';
+import { applyMotion, type Shape, type Step } from '../../../scene';
+import { playFrames } from '../../play-frames';
+import { formatCount } from '../../text';
+import { buildCoinPile, buildThreePiles, listWeighingFrames, type Weighing } from './coin-weighings';
+import { listChainLinks } from './weighing-chain';
+
+export function buildThreePilesStep(weighing: Weighing): Step {
+  const { candidateCount } = weighing;
+  return {
+    text: 'A balance can tip left, tip right or stay level. So make three piles, as equal as you can.',
+    frames: [
+      buildCoinPile(candidateCount),
+      buildCoinPile(candidateCount, 'left'),
+      buildCoinPile(candidateCount, 'right'),
+    ],
+    shapes: buildThreePiles(weighing),
+  };
+}
+
+function describeWeighing({ panCount, asideCount, remainingCount }: Weighing): string {
+  const outcome =
+    asideCount > panCount
+      ? 'If they balance, the third pile has the light coin.'
+      : 'If one side goes up, it has the light coin.';
+  const conclusion = remainingCount === 1 ? 'Found it!' : `At worst, ${remainingCount} coins are left.`;
+  return `Weigh ${panCount} against ${panCount}. ${outcome} ${conclusion}`;
+}
+
+export function buildWeighingSteps(weighings: readonly Weighing[]): Step[] {
+  const links = listChainLinks([...weighings.map(({ candidateCount }) => candidateCount), 1]);
+  return weighings.map((weighing, index) =>
+    playFrames(
+      describeWeighing(weighing),
+      listWeighingFrames(weighing).map((frame, frameIndex) => [
+        ...frame,
+        ...applyMotion(links.slice(0, index + frameIndex + 1).flat(), { syncWord: 'light' }),
+      ]),
+    ),
+  );
+}
+
+/** States the largest number of coins for which weighingCount weighings are sufficient. */
+export function buildLowerBoundStep(weighingCount: number, shapes: readonly Shape[]): Step {
+  const maxCoinCount = 3 ** weighingCount;
+  const product = weighingCount === 1 ? '3' : `3${' × 3'.repeat(weighingCount - 1)} = ${maxCoinCount}`;
+  const weighingsText = formatCount(weighingCount, 'weighing');
+  return {
+    text: `A weighing can end only three ways. So ${weighingsText} can check at most ${product} coins.`,
+    shapes: appendNote(shapes, { text: `${weighingsText}: up to ${maxCoinCount} coins`, syncWord: 'check' }),
+  };
+}
