@@ -1,60 +1,32 @@
-import { intersection } from 'es-toolkit';
-
 import { getItem } from '../../../domain/lists';
-import { markGreen, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { CHOICE_COUNT, selectOptions } from './choices';
-import { applySign } from './expression';
-import { buildSideOptions, SIDE_SIGNS, type Side } from './side-options';
-import { buildSignRow, type SignRow } from './sign-row';
+import { buildContradictionSteps, buildSignSteps, createEquationRow } from './equal-sides-steps';
+import { evaluateSide, formatSide, type Side } from './side-lines';
+import { buildSignRow } from './sign-row';
 import { describeRow } from './target-pictures';
 
-type SignPair = Record<'leftSign' | 'rightSign', (typeof SIDE_SIGNS)[number]>;
+const SIDE_SIGNS = ['+', '−'] as const;
+const MIN_JUMP_DIFFERENCE = 2;
 
-const SIGN_PAIRS: SignPair[] = [
-  { leftSign: '+', rightSign: '−' },
-  { leftSign: '−', rightSign: '×' },
-  { leftSign: '×', rightSign: '+' },
-  { leftSign: '+', rightSign: '×' },
-  { leftSign: '−', rightSign: '+' },
-  { leftSign: '×', rightSign: '−' },
-];
-const INVERSE_SIGNS = { '+': '−', '−': '+', '×': '÷' } as const;
-const MAX_PRODUCT = 40;
+type Equation = Record<Side['name'], Side>;
 
-interface Model {
-  row: SignRow;
-  left: Side;
-  right: Side;
+function createSide(name: Side['name'], signIndex: number, jump: number, result: number): Side {
+  const sign = getItem(SIDE_SIGNS, signIndex);
+  return { name, start: sign === '+' ? result - jump : result + jump, sign, jump };
 }
 
-function listResults({ first, second }: Side): number[] {
-  return SIDE_SIGNS.map((sign) => applySign(first, sign, second));
+/** Lists the equation with every combination of SIDE_SIGNS. */
+function listOptions({ left, right }: Equation): Equation[] {
+  return SIDE_SIGNS.flatMap((leftSign) =>
+    SIDE_SIGNS.map((rightSign) => ({
+      left: { ...left, sign: leftSign },
+      right: { ...right, sign: rightSign },
+    })),
+  );
 }
 
-function isValidSide({ first, second }: Side): boolean {
-  return Number.isInteger(first) && first > second && first * second <= MAX_PRODUCT;
-}
-
-function formatEquation({ left, right }: Model, { leftSign, rightSign }: SignPair): string {
-  return `${left.first} ${leftSign} ${left.second} = ${right.first} ${rightSign} ${right.second}`;
-}
-
-function formatChoiceId({ leftSign, rightSign }: SignPair): string {
-  return `${leftSign}=${rightSign}`;
-}
-
-function buildListingSteps({ row, left, right }: Model): Step[] {
-  return [
-    {
-      text: 'Take one side at a time. The left side can make only these numbers.',
-      shapes: [...buildSignRow({ ...row, highlight: { from: 0, to: 1 } }), ...buildSideOptions(left)],
-    },
-    {
-      text: 'The right side must make one of those numbers too.',
-      shapes: [...buildSignRow({ ...row, highlight: { from: 2, to: 3 } }), ...buildSideOptions(left)],
-    },
-  ];
+function formatChoiceId({ left, right }: Equation): string {
+  return `${left.sign}=${right.sign}`;
 }
 
 export const equalSides = defineTemplate({
@@ -62,61 +34,39 @@ export const equalSides = defineTemplate({
   title: 'Signs that make two sides equal',
   kind: 'choice',
   params: {
-    result: { min: 4, max: 15 },
-    leftSecond: { min: 2, max: 4 },
-    rightSecond: { min: 1, max: 4 },
-    pairIndex: { min: 0, max: SIGN_PAIRS.length - 1 },
-    choiceOffset: { min: 0, max: CHOICE_COUNT - 1 },
+    result: { min: 12, max: 35 },
+    leftJump: { min: 3, max: 9 },
+    rightJump: { min: 3, max: 9 },
+    leftSignIndex: { min: 0, max: SIDE_SIGNS.length - 1 },
+    rightSignIndex: { min: 0, max: SIDE_SIGNS.length - 1 },
   },
-  deriveModel: ({ result, leftSecond, rightSecond, pairIndex, choiceOffset }) => {
-    const pair = getItem(SIGN_PAIRS, pairIndex);
-    const left: Side = {
-      name: 'left',
-      first: applySign(result, INVERSE_SIGNS[pair.leftSign], leftSecond),
-      second: leftSecond,
-    };
-    const right: Side = {
-      name: 'right',
-      first: applySign(result, INVERSE_SIGNS[pair.rightSign], rightSecond),
-      second: rightSecond,
-    };
-    const row: SignRow = {
-      numbers: [left.first, leftSecond, right.first, rightSecond],
-      signs: ['?', '=', '?'],
-    };
-    return { pair, left, right, row, options: selectOptions(SIGN_PAIRS, pairIndex, choiceOffset) };
+  deriveModel: ({ result, leftJump, rightJump, leftSignIndex, rightSignIndex }) => {
+    const left = createSide('left', leftSignIndex, leftJump, result);
+    const right = createSide('right', rightSignIndex, rightJump, result);
+    const [longSide, shortSide] = leftJump > rightJump ? [left, right] : [right, left];
+    return { left, right, longSide, shortSide };
   },
-  satisfiesConstraint: ({ left, right }) =>
-    isValidSide(left) &&
-    isValidSide(right) &&
-    intersection(listResults(left), listResults(right)).length === 1,
-  computeAnswer: ({ pair }) => formatChoiceId(pair),
+  satisfiesConstraint: ({ longSide, shortSide }) =>
+    longSide.jump - shortSide.jump >= MIN_JUMP_DIFFERENCE &&
+    [longSide, shortSide].every(({ start, jump }) => start > jump),
+  computeAnswer: (model) => formatChoiceId(model),
   buildChoices: (model) =>
-    model.options.map((pair) => ({ id: formatChoiceId(pair), label: formatEquation(model, pair) })),
-  buildQuestion: ({ row }) => ({
-    text: 'Each circle needs a plus, a minus or a times sign. Which signs make the two sides equal?',
-    picture: { shapes: buildSignRow(row), description: describeRow(row) },
-  }),
-  buildHint: (model) => buildListingSteps(model),
-  buildExplanation: (model) => {
-    const { row, left, right, pair, result } = model;
-    const matches = [...buildSideOptions(left, pair.leftSign), ...buildSideOptions(right, pair.rightSign)];
-    return [
-      ...buildListingSteps(model),
-      {
-        text: 'Here is what the right side can make.',
-        shapes: [...buildSignRow(row), ...buildSideOptions(left), ...buildSideOptions(right)],
-      },
-      { text: `Only ${markGreen(result)} is in both lists.`, shapes: [...buildSignRow(row), ...matches] },
-      {
-        text: `That gives the signs: ${formatEquation(model, pair)}.`,
-        shapes: [...buildSignRow({ ...row, signs: [pair.leftSign, '=', pair.rightSign] }), ...matches],
-      },
-    ];
+    listOptions(model).map((option) => ({
+      id: formatChoiceId(option),
+      label: `${formatSide(option.left)} = ${formatSide(option.right)}`,
+    })),
+  buildQuestion: (model) => {
+    const row = createEquationRow(model);
+    return {
+      text: 'Each circle needs a plus or a minus. Which signs make the two sides equal?',
+      picture: { shapes: buildSignRow(row), description: describeRow(row) },
+    };
   },
-  listMistakes: ({ options, left, right }) =>
-    options.map((pair) => ({
-      answer: formatChoiceId(pair),
-      feedback: `One side makes ${applySign(left.first, pair.leftSign, left.second)}, but the other side makes ${applySign(right.first, pair.rightSign, right.second)}.`,
+  buildHint: (model) => buildContradictionSteps(model),
+  buildExplanation: (model) => [...buildContradictionSteps(model), ...buildSignSteps(model)],
+  listMistakes: (model) =>
+    listOptions(model).map((option) => ({
+      answer: formatChoiceId(option),
+      feedback: `One side makes ${evaluateSide(option.left)}, but the other side makes ${evaluateSide(option.right)}.`,
     })),
 });

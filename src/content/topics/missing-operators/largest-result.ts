@@ -10,6 +10,8 @@ import { buildRowWithTray } from './sign-tray';
 import { describeRow } from './target-pictures';
 
 const TRAY_SIGNS: Sign[] = ['+', '−', '×'];
+const TIMES_NOTE = { text: 'Make a lot', tone: 'orange' } as const;
+const MINUS_NOTE = { text: 'Lose a little', tone: 'pink' } as const;
 /** Rank 0 is the smallest number. In every layout the two largest are neighbours and the smallest is not first. */
 const LAYOUTS: { ranks: number[]; signs: Sign[] }[] = [
   { ranks: [3, 2, 1, 0], signs: ['×', '+', '−'] },
@@ -35,13 +37,8 @@ export const largestResult = defineTemplate({
     const { ranks, signs } = getItem(LAYOUTS, layoutIndex);
     const numbers = ranks.map((rank) => getItem([smallest, small, large, largest], rank));
     const row: SignRow = { numbers, signs: ['?', '?', '?'] };
-    return {
-      numbers,
-      signs,
-      row,
-      tray: { signs: TRAY_SIGNS, solutionSigns: signs },
-      result: evaluateExpression({ numbers, signs }),
-    };
+    const tray = { signs: TRAY_SIGNS, solutionSigns: signs };
+    return { numbers, signs, row, tray, result: evaluateExpression({ numbers, signs }) };
   },
   satisfiesConstraint: ({ smallest, small, large, largest }) =>
     smallest < small && small < large && large < largest,
@@ -56,17 +53,11 @@ export const largestResult = defineTemplate({
   buildHint: ({ row, tray }) => [
     {
       text: 'Times makes the most. Which two neighbours should get it?',
-      shapes: appendNote(buildRowWithTray(row, { ...tray, dimmedSigns: ['+', '−'] }), {
-        text: 'Make a lot',
-        tone: 'orange',
-      }),
+      shapes: appendNote(buildRowWithTray(row, { ...tray, dimmedSigns: ['+', '−'] }), TIMES_NOTE),
     },
     {
       text: 'Then use the minus where it takes away the least.',
-      shapes: appendNote(buildRowWithTray(row, { ...tray, dimmedSigns: ['+', '×'] }), {
-        text: 'Lose a little',
-        tone: 'pink',
-      }),
+      shapes: appendNote(buildRowWithTray(row, { ...tray, dimmedSigns: ['+', '×'] }), MINUS_NOTE),
     },
   ],
   buildExplanation: ({ numbers, signs, tray, smallest, large, largest, result }) => {
@@ -91,9 +82,9 @@ export const largestResult = defineTemplate({
       },
       {
         text: `Minus should take away the least. Put it before the ${markPink(smallest)}.`,
-        shapes: buildRowWithTray(minusRow, tray),
+        shapes: appendNote(buildRowWithTray(minusRow, tray), MINUS_NOTE),
       },
-      { text: 'Plus goes in the last empty circle.', shapes: buildRowWithTray({ numbers, signs }, tray) },
+      { text: 'Plus goes in the only empty circle.', shapes: buildRowWithTray({ numbers, signs }, tray) },
       {
         text: `Do the times first: ${formatExpression({ numbers, signs })} = ${markGreen(result)}.`,
         shapes: buildReductionRows({ numbers, signs }, numbers.length),

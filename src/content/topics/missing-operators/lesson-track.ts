@@ -79,6 +79,13 @@ export function buildHop({ from, to, ...motion }: Motion & { from: number; to: n
   });
 }
 
+/** A straight arrow across the gap panel, from the last tile to the battery. */
+export function buildGapArrow(): Shape[] {
+  const from = { x: getTileX(LAST_VALUE) - 6, y: 46 };
+  const to = { x: getTileX(BATTERY_VALUE) + 6, y: 46 };
+  return buildArrow({ id: 'gap-arrow', from, to, tone: 'pink', syncWord: 'gap' });
+}
+
 /** A labelled panel below the track, from the battery to the last tile. List it before the hops. */
 export function buildGapPanel(): Shape {
   const width = getTileX(LAST_VALUE) - getTileX(BATTERY_VALUE);

@@ -7,7 +7,14 @@ import type { Sign } from './expression';
 import { flipOnePlus } from './flip-one-plus';
 import { largestResult } from './largest-result';
 import { ending, story } from './lesson-story';
-import { buildGapPanel, buildHop, buildRobot, buildTrack, STORY_NUMBERS } from './lesson-track';
+import {
+  buildGapArrow,
+  buildGapPanel,
+  buildHop,
+  buildRobot,
+  buildTrack,
+  STORY_NUMBERS,
+} from './lesson-track';
 import { buildSignRow } from './sign-row';
 
 const ROW_Y = -138;
@@ -21,6 +28,7 @@ const plusScene = [...buildRow(['+', '+']), buildRobot(11), ...track];
 const solvedRow = buildRow(['+', '−']);
 const wrongRow = buildRow(['−', '+']);
 const gapPanel = buildGapPanel();
+const markedGap = [gapPanel, ...buildGapArrow()];
 const firstHop = buildHop({ from: 11, to: 9, syncWord: 'back' });
 const secondHop = buildHop({ from: 9, to: 7, syncWord: 'back' });
 const solvedScene = [...attachVerdict(solvedRow, true), buildRobot(7), ...track, ...firstHop, ...secondHop];
@@ -30,11 +38,11 @@ const idea: NarratedSection = {
   steps: [
     {
       text: `A miss is a clue. The gap from ${markBlue(11)} to ${markGreen(7)} is ${markPink(4)}.`,
-      shapes: [...plusScene, gapPanel],
+      shapes: [...plusScene, ...markedGap],
     },
     {
       text: 'Change the last plus to a minus, and watch.',
-      shapes: [gapPanel, ...solvedRow, buildRobot(11, { emphasis: 'hop', syncWord: 'watch' }), ...track],
+      shapes: [...markedGap, ...solvedRow, buildRobot(11, { emphasis: 'hop', syncWord: 'watch' }), ...track],
     },
     {
       text: 'The 2 is not added any more. That is one jump back.',
@@ -64,7 +72,7 @@ const mistake: NarratedSection = {
     {
       text: 'The gap is 4, so Mouse wants to give the 4 the minus.',
       frames: [plusScene],
-      shapes: [...wrongRow, buildRobot(11), ...track, gapPanel],
+      shapes: [...wrongRow, buildRobot(11), ...track, ...markedGap],
     },
     {
       text: 'Oops! That makes two jumps of 4. The robot goes back 8, right past the battery.',
@@ -83,7 +91,10 @@ const mistake: NarratedSection = {
 const recap: NarratedSection = {
   kind: 'recap',
   steps: [
-    { text: 'To hit a target, start with plus signs and find the gap.', shapes: [...plusScene, gapPanel] },
+    {
+      text: 'To hit a target, start with plus signs and find the gap.',
+      shapes: [...plusScene, ...markedGap],
+    },
     {
       text: 'A minus jumps back two times. So look for half of the gap.',
       shapes: [gapPanel, ...solvedScene],

@@ -46,7 +46,7 @@ function buildSteps({ row, rightSide, first, second, sign, result }: Model): Ste
       shapes: appendNote(narrowedRow, { text: isIncrease ? 'Bigger' : 'Smaller' }),
     },
     {
-      text: `The gap is ${markPink(gap)}. That is ${gap === second ? 'exactly' : 'more than'} one jump of ${second}.`,
+      text: `The gap is ${markPink(gap)}. ${isIncrease ? 'Plus' : 'Minus'} would jump ${gap === second ? 'exactly' : 'only'} ${second}.`,
       shapes: appendGapLine(narrowedRow, { start: first, target: result }),
     },
     {

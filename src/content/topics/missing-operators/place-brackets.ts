@@ -1,72 +1,42 @@
-import { range } from 'es-toolkit';
+import { range, sum } from 'es-toolkit';
 
-import { buildCard } from '../../../diagrams/card';
 import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, markGreen, markPink, getShape, type Shape, type Step } from '../../../scene';
+import { getItem, getPermutation } from '../../../domain/lists';
+import { markBlue, markGreen, markPink, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { evaluateExpression, formatExpression, type Expression, type Span } from './expression';
+import { formatCount } from '../../text';
+import { buildRowWithCopies } from './copy-cards';
+import { evaluateExpression, formatExpression, type Expression } from './expression';
 import { appendGapLine, buildTargetPicture, buildTargetRow } from './target-pictures';
 
-const COPY_SIZE = { width: 34, height: 28, fontSize: 20 };
-const FIRST_COPY_Y = 44;
-const COPY_PITCH = 35;
-const BRACKET_OPTIONS: Span[] = [
-  { from: 1, to: 2 },
-  { from: 1, to: 3 },
-  { from: 1, to: 4 },
-  { from: 2, to: 3 },
-];
+const ADDEND_COUNT = 5;
+/** Ordered selections of ADDEND_COUNT digits from 1 to 6. */
+const SELECTION_COUNT = 6 * 5 * 4 * 3 * 2;
+/** The indexes of the numbers that the closing bracket can follow. */
+const LAST_INDEXES = [2, 3, 4, 5];
 
-interface Model {
+function addBrackets(plain: Expression, lastIndex: number): Expression {
+  return { ...plain, brackets: { from: 1, to: lastIndex } };
+}
+
+function buildGapSteps({
+  plain,
+  factor,
+  target,
+}: {
   plain: Expression;
   factor: number;
   target: number;
-}
-
-function formatChoiceId({ from, to }: Span): string {
-  return `brackets-${from}-${to}`;
-}
-
-/** The row with the numbers up to lastIndex multiplied, and the additional copies of each below it. */
-function buildCopies({ plain, factor, target }: Model, lastIndex: number): Shape[] {
-  const row = buildTargetRow(
-    { ...plain, brackets: lastIndex > 1 ? { from: 1, to: lastIndex } : undefined },
-    target,
-  );
-  const copies = plain.numbers.slice(1, lastIndex + 1).flatMap((text, index) =>
-    range(factor - 1).map((copyIndex) => {
-      const position = {
-        x: getShape(row, `row-number-${index + 1}`).x,
-        y: FIRST_COPY_Y + copyIndex * COPY_PITCH,
-      };
-      const tone = index === 0 ? undefined : 'pink';
-      return buildCard({
-        id: `copy-${index}-${copyIndex}`,
-        text,
-        tone,
-        ...position,
-        ...COPY_SIZE,
-        entrance: 'drop',
-      });
-    }),
-  );
-  return [...row, ...copies];
-}
-
-function buildOpeningSteps(model: Model): Step[] {
-  const { plain, factor, target } = model;
+}): Step[] {
   const start = evaluateExpression(plain);
+  const equation = { expression: formatExpression(plain), result: start, tone: 'blue' } as const;
   return [
     {
       text: `With no brackets, only one number counts ${factor} times. The line makes ${markBlue(start)}.`,
-      shapes: appendEquation(buildCopies(model, 1), {
-        expression: formatExpression(plain),
-        result: start,
-        tone: 'blue',
-      }),
+      shapes: appendEquation(buildRowWithCopies(plain, target, 1), equation),
     },
     {
-      text: `We need ${markPink(target - start)} more. Brackets after the times sign make more numbers count ${factor} times.`,
+      text: `We need ${markPink(target - start)} more. Each new number that goes in the brackets gets ${formatCount(factor - 1, 'extra copy', 'extra copies')}.`,
       shapes: appendGapLine(buildTargetRow(plain, target), { start, target }),
     },
   ];
@@ -78,55 +48,54 @@ export const placeBrackets = defineTemplate({
   kind: 'choice',
   params: {
     factor: { min: 2, max: 3 },
-    first: { min: 1, max: 6 },
-    second: { min: 1, max: 6 },
-    third: { min: 1, max: 6 },
-    fourth: { min: 1, max: 6 },
-    lastIndex: { min: 2, max: 4 },
+    selectionIndex: { min: 0, max: SELECTION_COUNT - 1 },
+    lastIndex: { min: 2, max: ADDEND_COUNT },
   },
-  deriveModel: ({ factor, first, second, third, fourth, lastIndex }) => {
-    const plain: Expression = {
-      numbers: [factor, first, second, third, fourth],
-      signs: ['×', '+', '+', '+'],
-    };
-    const brackets = { from: 1, to: lastIndex };
-    return { plain, brackets, target: evaluateExpression({ ...plain, brackets }) };
+  deriveModel: ({ factor, selectionIndex, lastIndex }) => {
+    const addends = getPermutation(range(1, 7), selectionIndex).slice(0, ADDEND_COUNT);
+    const plain: Expression = { numbers: [factor, ...addends], signs: ['×', '+', '+', '+', '+'] };
+    return { plain, target: evaluateExpression(addBrackets(plain, lastIndex)) };
   },
-  satisfiesConstraint: ({ first, second, third, fourth }) => first + second + third + fourth <= 15,
-  computeAnswer: ({ brackets }) => formatChoiceId(brackets),
+  computeAnswer: ({ lastIndex }) => `brackets-to-${lastIndex}`,
   buildChoices: ({ plain }) =>
-    BRACKET_OPTIONS.map((brackets) => ({
-      id: formatChoiceId(brackets),
-      label: formatExpression({ ...plain, brackets }),
+    LAST_INDEXES.map((index) => ({
+      id: `brackets-to-${index}`,
+      label: formatExpression(addBrackets(plain, index)),
     })),
   buildQuestion: ({ plain, target }) => ({
     text: `This line has lost its brackets. Which brackets make it ${markGreen(target)}?`,
     picture: buildTargetPicture(plain, target),
   }),
-  buildHint: (model) => buildOpeningSteps(model),
+  buildHint: (model) => buildGapSteps(model),
   buildExplanation: (model) => {
-    const { plain, brackets, lastIndex, target } = model;
-    const expression = formatExpression({ ...plain, brackets });
-    const solvedShapes = buildCopies(model, lastIndex);
+    const { plain, factor, lastIndex, target } = model;
+    const newNumbers = plain.numbers.slice(2, lastIndex + 1);
+    const newTotal = markPink(sum(newNumbers));
+    const reason = newNumbers.length > 1 ? `${newNumbers.join(' + ')} =` : 'The first new number is';
+    const labels = range(factor - 1).map(() => `copy of ${newTotal}`);
+    const gap = { start: evaluateExpression(plain), target, jumpCount: factor - 1, labels };
+    const expression = formatExpression(addBrackets(plain, lastIndex));
+    const solvedShapes = buildRowWithCopies(plain, target, lastIndex);
     return [
-      ...buildOpeningSteps(model),
+      ...buildGapSteps(model),
       {
-        text: `Stretch the brackets until the new copies add up to ${markPink(target - evaluateExpression(plain))}.`,
-        frames: range(1, lastIndex).map((index) => buildCopies(model, index)),
+        text: `So the new numbers must add up to ${factor === 2 ? 'the whole' : 'half of the'} gap, ${newTotal}.`,
+        shapes: appendGapLine(buildTargetRow(plain, target), gap),
+      },
+      {
+        text: `${reason} ${newTotal}. So the brackets close after the ${getItem(newNumbers, -1)}.`,
+        frames: range(1, lastIndex).map((index) => buildRowWithCopies(plain, target, index)),
         shapes: solvedShapes,
       },
       {
-        text: `${expression} = ${markGreen(target)}. We hit the target!`,
+        text: `Now the line makes ${markGreen(target)}. We hit the target!`,
         shapes: appendEquation(solvedShapes, { expression, result: target }),
       },
     ];
   },
-  listMistakes: ({ plain, target }) =>
-    BRACKET_OPTIONS.map((brackets) => {
-      const result = evaluateExpression({ ...plain, brackets });
-      return {
-        answer: formatChoiceId(brackets),
-        feedback: `That makes ${result}. The times sign works on too ${result < target ? 'few' : 'many'} numbers.`,
-      };
-    }),
+  listMistakes: ({ plain, lastIndex }) =>
+    LAST_INDEXES.map((index) => ({
+      answer: `brackets-to-${index}`,
+      feedback: `That makes ${evaluateExpression(addBrackets(plain, index))}. The times sign works on too ${index < lastIndex ? 'few' : 'many'} numbers.`,
+    })),
 });

@@ -1,15 +1,15 @@
-import { sum, uniq } from 'es-toolkit';
+import { range, sum, uniq } from 'es-toolkit';
 
 import { appendEquation } from '../../../diagrams/equation';
-import { getItem } from '../../../domain/lists';
+import { getCyclicItem, getItem } from '../../../domain/lists';
 import { markGreen, markPink } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatList } from '../../text';
-import { CHOICE_COUNT, selectOptions } from './choices';
 import { evaluateExpression, formatExpression, type Sign } from './expression';
 import { buildAllPlusStep, buildDoubleDropStep, buildHalfGapStep } from './gap-steps';
 import { appendGapLine, buildTargetPicture, buildTargetRow } from './target-pictures';
 
+const CHOICE_COUNT = 4;
 const SIGN_PATTERNS: Sign[][] = [
   ['−', '+', '+'],
   ['−', '−', '+'],
@@ -34,12 +34,11 @@ export const plusOrMinus = defineTemplate({
   deriveModel: ({ first, second, third, fourth, patternIndex, choiceOffset }) => {
     const numbers = [first, second, third, fourth];
     const signs = getItem(SIGN_PATTERNS, patternIndex);
-    return {
-      numbers,
-      signs,
-      target: evaluateExpression({ numbers, signs }),
-      options: selectOptions(SIGN_PATTERNS, patternIndex, choiceOffset),
-    };
+    const firstOptionIndex = patternIndex - choiceOffset;
+    const options = range(CHOICE_COUNT).map((index) =>
+      getCyclicItem(SIGN_PATTERNS, firstOptionIndex + index),
+    );
+    return { numbers, signs, options, target: evaluateExpression({ numbers, signs }) };
   },
   satisfiesConstraint: ({ first, second, third, fourth }) => {
     const subtractedTotals = [second, third, fourth, second + third, second + fourth, third + fourth];

@@ -1,6 +1,7 @@
 import { runInThisContext } from 'node:vm';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { sampleParams } from '../../../../tools/content/sample-params';
 import { listPermutations } from '../../../domain/lists';
 import { templates } from './templates';
 
@@ -54,4 +55,14 @@ describeSolvers(templates, {
 
   'join-digits': ({ question, numbers: [target] }) =>
     listRepairedLines(question.picture.description, '', target).map((line) => line.match(/\d\d/)[0]),
+});
+
+describe.each(templates.filter(({ kind }) => kind === 'choice'))('$id', (template) => {
+  it('offers only choices that are the answer for some params', () => {
+    const questions = sampleParams(template, 60, 1).map((params) => template.createQuestion(params));
+
+    const choiceIds = new Set(questions.flatMap(({ choices }) => choices.map(({ id }) => id)));
+
+    expect(new Set(questions.map(({ answer }) => answer))).toEqual(choiceIds);
+  });
 });

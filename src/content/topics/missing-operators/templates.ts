@@ -12,8 +12,8 @@ import { plusOrMinus } from './plus-or-minus';
 export const templates: Template[] = [
   bracketsFirst,
   oneMissingSign,
-  plusOrMinus,
   equalSides,
+  plusOrMinus,
   placeBrackets,
   largestResult,
   flipOnePlus,
