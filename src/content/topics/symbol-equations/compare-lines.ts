@@ -64,9 +64,9 @@ export const compareLines = defineTemplate({
     const { longLine, shortLine, square, circle, extraCount, pairTotal, longTotal } = model;
     const hasOneExtra = extraCount === 1;
     const extraTotal = extraCount * square;
-    const litLine = { ...longLine, highlight: { from: 0, to: extraCount - 1 } };
-    const squareLines = [{ ...litLine, values: { square } }, shortLine];
-    const extraBoard = buildBoardWithBar(hasOneExtra ? squareLines : [litLine, shortLine], [
+    const markedLine = { ...longLine, highlight: { from: 0, to: extraCount - 1 } };
+    const squareLines = [{ ...markedLine, values: { square } }, shortLine];
+    const extraBoard = buildBoardWithBar(hasOneExtra ? squareLines : [markedLine, shortLine], [
       { id: 'extra', value: extraTotal, label: extraTotal, tone: 'orange', syncWord: '=' },
       { id: 'pair', value: pairTotal, label: pairTotal, tone: 'grey' },
     ]);

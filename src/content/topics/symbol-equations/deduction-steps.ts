@@ -7,7 +7,7 @@ import { markTone, stackVertically, type Shape, type Step, type Tone } from '../
 import { buildBoard, type EquationLine } from './equation-board';
 import { markSymbol, SYMBOL_TONES, type SymbolName } from './symbols';
 
-const BAR_WIDTH = 280;
+const BAR_LAYOUT = { width: 280, rowPitch: 44 };
 /** A taller board leaves no room for a bar. */
 const MAX_LINE_COUNT_WITH_BAR = 2;
 
@@ -19,13 +19,21 @@ interface Deduction {
   isAnswer?: boolean;
 }
 
-/** The board, and below it a bar of `segments` with a bracket that shows their total. */
-export function buildBoardWithBar(lines: readonly EquationLine[], segments: readonly BarSegment[]): Shape[] {
+/** The board, and below it a bar of `segments` with a bracket that shows their total. equalSegments form a second bar. */
+export function buildBoardWithBar(
+  lines: readonly EquationLine[],
+  segments: readonly BarSegment[],
+  equalSegments: readonly BarSegment[] = [],
+): Shape[] {
   if (lines.length > MAX_LINE_COUNT_WITH_BAR) return buildBoard(lines);
   const total = sumBy(segments, (segment) => segment.value);
-  const bar = buildBarModel({ bars: [{ segments }], maxValue: total, width: BAR_WIDTH });
-  const bracket = buildBracket({ id: 'total', around: bar, side: 'above', label: total, tone: 'grey' });
-  return stackVertically([buildBoard(lines), [...bar, ...bracket]]);
+  const bars = buildBarModel({
+    bars: [{ segments }, { segments: equalSegments }],
+    maxValue: total,
+    ...BAR_LAYOUT,
+  });
+  const bracket = buildBracket({ id: 'total', around: bars, side: 'above', label: total, tone: 'grey' });
+  return stackVertically([buildBoard(lines), [...bars, ...bracket]]);
 }
 
 export function listShareSegments(

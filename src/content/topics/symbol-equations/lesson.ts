@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
-import { attachVerdict } from '../../../diagrams/choice-review';
 import { appendEquation } from '../../../diagrams/equation';
+import { buildVerdict } from '../../../diagrams/marks';
 import { appendNote } from '../../../diagrams/note';
 import { arrangeArray, createSpriteTokens } from '../../../diagrams/token-row';
 import { applyMotion, getShape, markBlue, markPink, translateShapes, type Shape } from '../../../scene';
@@ -16,6 +16,8 @@ import { twoLineChain } from './two-line-chain';
 
 const APPLES_Y = 100;
 const CIRCLE_COUNT = 3;
+/** Below the total of a one-line board. */
+const VERDICT_PROPS = { id: 'verdict', x: 108, y: 56, scaleX: 1.6, scaleY: 1.6, sequenceIndex: 4 };
 
 const easiestLines: EquationLine[] = [mixedLine, { ...circlesLine, highlight: 'line' }];
 const solvedCirclesLine: EquationLine = { ...circlesLine, values: { circle: 4 } };
@@ -35,7 +37,7 @@ const piledApples = translateShapes(arrangeArray(apples, { columnCount: 6, pitch
 const sharedApples = apples.map((apple, index) => {
   const roundIndex = Math.floor(index / CIRCLE_COUNT);
   const circle = getShape(easiestBoard, `circle-${1 + (index % CIRCLE_COUNT)}`);
-  return { ...apple, x: circle.x, y: APPLES_Y - 4 + roundIndex * 25, sequenceIndex: 2 * roundIndex };
+  return { ...apple, x: circle.x, y: APPLES_Y - 4 + roundIndex * 31, sequenceIndex: 2 * roundIndex };
 });
 
 const idea: NarratedSection = {
@@ -71,12 +73,14 @@ const idea: NarratedSection = {
 
 const wrongBoard = buildBoard([{ ...circlesLine, values: { circle: 12 }, highlight: 'line' }]);
 const correctBoard = buildBoard([{ ...solvedCirclesLine, highlight: 'line' }]);
+const cross = buildVerdict({ ...VERDICT_PROPS, isCorrect: false });
+const tick = buildVerdict({ ...VERDICT_PROPS, isCorrect: true });
 
 /** A pile of appleCount apples below each circle of wrongBoard or correctBoard. */
 function buildPiles(appleCount: number): Shape[] {
   return range(CIRCLE_COUNT).flatMap((index) => {
     const pile = createSpriteTokens({ id: `pile-${index}`, name: 'red-apple', count: appleCount, size: 24 });
-    const rows = arrangeArray(pile, { columnCount: 2, pitch: 24, rowPitch: 20 });
+    const rows = arrangeArray(pile, { columnCount: 2, pitch: 25 });
     return applyMotion(translateShapes(rows, { x: getShape(wrongBoard, `circle-${index}`).x, y: 42 }), {
       sequenceIndex: index,
     });
@@ -92,7 +96,7 @@ const mistake: NarratedSection = {
     },
     {
       text: '12 + 12 + 12 = 36. That is far too many!',
-      shapes: appendEquation([...attachVerdict(wrongBoard, false), ...buildPiles(12)], {
+      shapes: appendEquation([...wrongBoard, cross, ...buildPiles(12)], {
         expression: '12 + 12 + 12',
         result: 36,
         tone: 'red',
@@ -100,7 +104,7 @@ const mistake: NarratedSection = {
     },
     {
       text: 'The total belongs to the whole line. The shapes must share it.',
-      shapes: appendEquation([...attachVerdict(correctBoard, true), ...buildPiles(4)], {
+      shapes: appendEquation([...correctBoard, tick, ...buildPiles(4)], {
         expression: '4 + 4 + 4',
         result: 12,
       }),

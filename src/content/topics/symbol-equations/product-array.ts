@@ -14,17 +14,24 @@ interface ProductArrayProps {
   columnCount: number;
   /** The column count of the solution, which is the widest array of the clip. */
   solutionColumnCount: number;
+  isProductHidden?: boolean;
 }
 
 /** An array whose side lengths add up to `total`, with their sum and product beside it. */
-export function buildProductArray({ total, columnCount, solutionColumnCount }: ProductArrayProps): Shape[] {
-  const { left, top } = ARRAY_BOX;
+export function buildProductArray({
+  total,
+  columnCount,
+  solutionColumnCount,
+  isProductHidden,
+}: ProductArrayProps): Shape[] {
   const rowCount = total - columnCount;
   const cellSize = Math.floor(
     Math.min(MAX_CELL_SIZE, ARRAY_BOX.width / solutionColumnCount, ARRAY_BOX.height / (total / 2)),
   );
   const width = columnCount * cellSize;
   const height = rowCount * cellSize;
+  const { top } = ARRAY_BOX;
+  const left = ARRAY_BOX.left + (ARRAY_BOX.width - width) / 2;
   const data = [
     `M${left} ${top}h${width}v${height}H${left}Z`,
     ...range(1, columnCount).map((index) => `M${left + index * cellSize} ${top}v${height}`),
@@ -32,7 +39,9 @@ export function buildProductArray({ total, columnCount, solutionColumnCount }: P
   ].join('');
   const terms = [markSymbol('circle', columnCount), markSymbol('heart', rowCount)];
   const product = markTone(columnCount === solutionColumnCount ? 'green' : 'red', columnCount * rowCount);
-  const labels = [`${terms.join(' + ')} = ${total}`, `${terms.join(' × ')} = ${product}`].map((text, index) =>
+  const sumText = `${terms.join(' + ')} = ${total}`;
+  const texts = isProductHidden ? [sumText] : [sumText, `${terms.join(' × ')} = ${product}`];
+  const labels = texts.map((text, index) =>
     createLabel({
       id: `array-label-${index}`,
       text,

@@ -17,7 +17,7 @@ function buildRemovalSteps({ line, triangle, triangleCount, extra }: Model): Ste
   const extraSegment = { id: 'extra', value: extra, label: extra, tone: 'grey', syncWord: 'and' } as const;
   const trianglesTotal = triangleCount * triangle;
   const expression = `${trianglesTotal + extra} − ${extra}`;
-  const litLine = { ...line, highlight: { from: 0, to: triangleCount - 1 } };
+  const markedLine = { ...line, highlight: { from: 0, to: triangleCount - 1 } };
   return [
     {
       text: `The ${markSymbol('triangle', 'triangles')} and the ${extra} together make ${trianglesTotal + extra}.`,
@@ -25,11 +25,14 @@ function buildRemovalSteps({ line, triangle, triangleCount, extra }: Model): Ste
     },
     {
       text: `Take away the ${extra}. The ${markSymbol('triangle', 'triangles')} alone make ${expression} = ${trianglesTotal}.`,
-      shapes: appendEquation(buildBoardWithBar([litLine], [...shares, { ...extraSegment, isDashed: true }]), {
-        expression,
-        result: trianglesTotal,
-        tone: 'grey',
-      }),
+      shapes: appendEquation(
+        buildBoardWithBar([markedLine], [...shares, { ...extraSegment, isDashed: true }]),
+        {
+          expression,
+          result: trianglesTotal,
+          tone: 'grey',
+        },
+      ),
     },
   ];
 }
@@ -43,6 +46,7 @@ export const repeatedShape = defineTemplate({
     const total = triangleCount * triangle + extra;
     return { total, line: { text: `${formatRepeatedSum('triangle', triangleCount)} + ${extra} = ${total}` } };
   },
+  satisfiesConstraint: ({ triangle, extra }) => triangle !== extra,
   computeAnswer: ({ triangle }) => triangle,
   buildQuestion: ({ line }) => ({
     text: `${SAME_SHAPE_RULE} What number is one ${markSymbol('triangle')}?`,

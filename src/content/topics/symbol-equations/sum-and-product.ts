@@ -28,17 +28,22 @@ function buildPairShapes({ sumLine, productLine, circle, total }: Model, larger:
 
 function buildMiddleSteps(model: Model): Step[] {
   const { sumLine, productLine, circle, total, middle } = model;
-  const partner = total - middle;
+  const smaller = total - middle;
   return [
     {
-      text: `The two numbers add up to ${total}. Start in the middle, with ${middle} and ${partner}.`,
+      text: `The two numbers add up to ${total}. Start in the middle, with ${middle} and ${smaller}.`,
       shapes: [
         ...buildBoard([{ ...sumLine, highlight: 'line' }, productLine]),
-        ...buildProductArray({ total, columnCount: middle, solutionColumnCount: circle }),
+        ...buildProductArray({
+          total,
+          columnCount: middle,
+          solutionColumnCount: circle,
+          isProductHidden: true,
+        }),
       ],
     },
     {
-      text: `${middle} × ${partner} = ${middle * partner}. That is too big. Numbers that are further apart make less.`,
+      text: `${middle} × ${smaller} = ${middle * smaller}. That is too big. Numbers that are further apart make less.`,
       shapes: buildPairShapes(model, middle),
     },
   ];
@@ -70,7 +75,7 @@ export const sumAndProduct = defineTemplate({
   satisfiesConstraint: ({ circle }) => circle <= MAX_CIRCLE,
   computeAnswer: ({ answer }) => answer,
   buildQuestion: ({ sumLine, productLine, askedName }) => ({
-    text: `${SAME_SHAPE_RULE} The ${markSymbol('circle')} is more than the ${markSymbol('heart')}. What number is the ${markSymbol(askedName)}?`,
+    text: `${SAME_SHAPE_RULE} The ${markSymbol('circle')} is a bigger number than the ${markSymbol('heart')}. What number is the ${markSymbol(askedName)}?`,
     picture: buildBoardPicture([sumLine, productLine]),
   }),
   buildHint: (model) => buildMiddleSteps(model),
@@ -96,7 +101,10 @@ export const sumAndProduct = defineTemplate({
     ];
   },
   listMistakes: ({ total, answer }) => [
-    { answer: total - answer, feedback: 'That is the other shape. The circle is more than the heart.' },
+    {
+      answer: total - answer,
+      feedback: 'That is the other shape. The circle is a bigger number than the heart.',
+    },
     { answer: total, feedback: 'That is the circle and the heart together.' },
   ],
 });

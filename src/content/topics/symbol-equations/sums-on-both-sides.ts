@@ -1,7 +1,8 @@
-import { appendNote } from '../../../diagrams/note';
-import type { Step } from '../../../scene';
+import type { BarSegment } from '../../../diagrams/bar-model';
+import { appendEquation } from '../../../diagrams/equation';
+import { markGreen, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildBoardWithBar, buildMissingPartStep } from './deduction-steps';
+import { buildBoardWithBar } from './deduction-steps';
 import { buildBoardPicture, type EquationLine } from './equation-board';
 import { markSymbol } from './symbols';
 
@@ -16,28 +17,39 @@ interface Model {
   square: number;
 }
 
-function buildSideSteps({ line, first, second, knownPart, square }: Model): Step[] {
-  const rightSideShapes = buildBoardWithBar(
-    [{ ...line, highlight: RIGHT_SIDE }],
-    [
-      { id: 'known-part', value: knownPart, label: knownPart, tone: 'grey' },
-      { id: 'missing-part', value: square, label: '?', tone: 'orange', isDashed: true, sequenceIndex: 1 },
-    ],
-  );
+function listLeftSegments({ first, second }: Model): BarSegment[] {
+  return [
+    { id: 'first', value: first, label: first, tone: 'blue' },
+    { id: 'second', value: second, label: second, tone: 'pink', sequenceIndex: 1 },
+  ];
+}
+
+/** The board with one bar for each side. The square shows its value when isSolved is true. */
+function buildBothSides(model: Model, isSolved: boolean): Shape[] {
+  const { line, knownPart, square } = model;
+  const lines = [{ ...line, values: isSolved ? { square } : {}, highlight: RIGHT_SIDE }];
+  return buildBoardWithBar(lines, listLeftSegments(model), [
+    {
+      id: 'missing-part',
+      value: square,
+      label: isSolved ? square : '?',
+      tone: 'orange',
+      isDashed: !isSolved,
+    },
+    { id: 'known-part', value: knownPart, label: knownPart, tone: 'grey', sequenceIndex: 1 },
+  ]);
+}
+
+function buildSideSteps(model: Model): Step[] {
+  const { line, first, second } = model;
   return [
     {
       text: `Start with the side that you can add: ${first} + ${second} = ${first + second}.`,
-      shapes: buildBoardWithBar(
-        [{ ...line, highlight: LEFT_SIDE }],
-        [
-          { id: 'first', value: first, label: first, tone: 'blue' },
-          { id: 'second', value: second, label: second, tone: 'pink', sequenceIndex: 1 },
-        ],
-      ),
+      shapes: buildBoardWithBar([{ ...line, highlight: LEFT_SIDE }], listLeftSegments(model)),
     },
     {
       text: `The two sides are equal, so the other side must make ${first + second} too.`,
-      shapes: appendNote(rightSideShapes, { text: 'Same total on both sides', syncWord: 'so' }),
+      shapes: buildBothSides(model, false),
     },
   ];
 }
@@ -51,7 +63,8 @@ export const sumsOnBothSides = defineTemplate({
     line: { text: `${first} + ${second} = square + ${knownPart}` },
     square: first + second - knownPart,
   }),
-  satisfiesConstraint: ({ first, second, square }) => square >= 3 && square !== first && square !== second,
+  satisfiesConstraint: ({ first, second, knownPart, square }) =>
+    square >= 3 && ![first, second, knownPart].includes(square),
   computeAnswer: ({ square }) => square,
   buildQuestion: ({ line }) => ({
     text: `The ${markSymbol('square')} stands for a secret number. What number is it?`,
@@ -59,18 +72,14 @@ export const sumsOnBothSides = defineTemplate({
   }),
   buildHint: (model) => buildSideSteps(model),
   buildExplanation: (model) => {
-    const { line, knownPart, square } = model;
-    const lines = [{ ...line, values: { square }, highlight: RIGHT_SIDE }];
+    const { first, second, knownPart, square } = model;
+    const expression = `${first + second} − ${knownPart}`;
     return [
       ...buildSideSteps(model),
-      buildMissingPartStep({
-        lines,
-        name: 'square',
-        value: square,
-        knownPart,
-        knownTone: 'grey',
-        isAnswer: true,
-      }),
+      {
+        text: `The ${markSymbol('square')} is the rest: ${expression} = ${markGreen(square)}.`,
+        shapes: appendEquation(buildBothSides(model, true), { expression, result: square }),
+      },
     ];
   },
   listMistakes: ({ first, second, knownPart }) => [

@@ -40,7 +40,7 @@ function listSolutions({ picture }: Question) {
 
 function solveEquations({ question, text }) {
   const [, askedName] = text.match(/(\w+)\?$/);
-  const [, largerName, smallerName] = text.match(/The (\w+) is more than the (\w+)/) ?? [];
+  const [, largerName, smallerName] = text.match(/The (\w+) is a bigger number than the (\w+)/) ?? [];
   return listSolutions(question)
     .filter((values) => !largerName || values[largerName] > values[smallerName])
     .map((values) => values[askedName]);

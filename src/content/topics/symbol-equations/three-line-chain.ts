@@ -1,5 +1,3 @@
-import { uniq } from 'es-toolkit';
-
 import { appendEquation } from '../../../diagrams/equation';
 import { getPermutation } from '../../../domain/lists';
 import { markGreen, type Step } from '../../../scene';
@@ -68,7 +66,8 @@ export const threeLineChain = defineTemplate({
       { text: `heart − circle = ${difference}` },
     ],
   }),
-  satisfiesConstraint: ({ triangle, circle, heart }) => uniq([triangle, circle, heart]).length === 3,
+  satisfiesConstraint: ({ triangle, circle, heart, difference }) =>
+    ![circle, heart, difference].includes(triangle),
   computeAnswer: ({ heart }) => heart,
   buildQuestion: ({ lines, lineOrderIndex }) => ({
     text: `${SAME_SHAPE_RULE} What number is the ${markSymbol('heart')}?`,
