@@ -16,10 +16,10 @@ describe('buildColumnSum', () => {
     expect(getCenter(getBounds(buildColumnSum(addition))).x).toBeCloseTo(0);
   });
 
-  it('highlights the columns in litColumnIndexes', () => {
-    const shapes = buildColumnSum({ ...addition, litColumnIndexes: [1] });
+  it('highlights the columns in highlightedColumnIndexes', () => {
+    const shapes = buildColumnSum({ ...addition, highlightedColumnIndexes: [1] });
 
-    expect(getShape(shapes, 'lit-column-0').x).toBe(getShape(shapes, 'cell-0-1').x);
+    expect(getShape(shapes, 'column-highlight-0').x).toBe(getShape(shapes, 'cell-0-1').x);
   });
 
   it('draws a pending carry in the result row', () => {

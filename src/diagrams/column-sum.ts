@@ -36,7 +36,7 @@ export interface ColumnSum {
   rows: readonly string[];
   /** Keyed by character. A character that is neither a key nor a digit is drawn in a dashed blank. */
   symbols?: Readonly<Record<string, ColumnSymbol>>;
-  litColumnIndexes?: readonly number[];
+  highlightedColumnIndexes?: readonly number[];
   carries?: readonly Transfer[];
   borrows?: readonly Transfer[];
 }
@@ -103,13 +103,13 @@ function buildBorrow(sum: ColumnSum, { columnIndex, isPending, ...motion }: Tran
 
 /** A column addition or subtraction centred on x = 0, with its first row on y = 0. */
 export function buildColumnSum(sum: ColumnSum): Shape[] {
-  const { operator, rows, symbols = {}, litColumnIndexes = [], carries = [], borrows = [] } = sum;
+  const { operator, rows, symbols = {}, highlightedColumnIndexes = [], carries = [], borrows = [] } = sum;
   const width = OPERATOR_WIDTH + countColumns(sum) * COLUMN_PITCH;
   const lastOperandY = getRowY(sum, rows.length - 2);
   const resultY = getRowY(sum, rows.length - 1);
-  const highlights = litColumnIndexes.map((columnIndex, index) =>
+  const highlights = highlightedColumnIndexes.map((columnIndex, index) =>
     createRect({
-      id: `lit-column-${index}`,
+      id: `column-highlight-${index}`,
       x: getColumnX(sum, columnIndex),
       y: resultY / 2 + 1,
       width: COLUMN_PITCH - 2,

@@ -2,6 +2,7 @@ import { sum } from 'es-toolkit';
 
 import { buildColumnSum } from '../../../diagrams/column-sum';
 import { appendEquation } from '../../../diagrams/equation';
+import { appendNote } from '../../../diagrams/note';
 import { getItem, getPermutation } from '../../../domain/lists';
 import { markGreen, markTone, type Tone } from '../../../scene';
 import { defineTemplate } from '../../define-template';
@@ -53,7 +54,11 @@ export const digitInEachColumn = defineTemplate({
       ...ones.steps,
       {
         text: 'Now do the tens, and then the hundreds. Count every carry.',
-        shapes: buildColumnWork(ones.nextPuzzle, TENS, [{ count: 1, tone: 'orange', syncWord: 'carry' }]),
+        shapes: appendNote(buildColumnWork(ones.nextPuzzle, TENS), {
+          text: 'Count every carry',
+          tone: 'orange',
+          syncWord: 'Count',
+        }),
       },
     ];
   },

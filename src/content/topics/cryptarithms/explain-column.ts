@@ -83,11 +83,12 @@ export function explainColumn(puzzle: Puzzle, columnIndex: number): { steps: Ste
   const equation = isResultHidden
     ? { expression: formatVisibleSum(column), result: total, tone }
     : { expression: `${total} − ${visibleTotal}`, result: digit, tone };
-  const reason = isResultHidden ? 'So' : `${equation.expression} = ${markTone(tone, digit)}, so`;
+  const resultReason = total < 10 ? 'So' : `${total} ends in ${digit}, so`;
+  const reason = isResultHidden ? resultReason : `${equation.expression} = ${markTone(tone, digit)}, so`;
   const steps = [
     {
       text: describeTotal(column, getItem(COLUMN_NAMES, columnIndex)),
-      shapes: buildColumnWork(addCarry(true), columnIndex, listDotGroups(true)),
+      shapes: buildColumnWork(isResultHidden ? puzzle : addCarry(true), columnIndex, listDotGroups(true)),
     },
     {
       text: `${reason} the ${name} hides ${markTone(tone, digit)}.${total < 10 ? '' : ` Carry the ${CARRY_TEXT}.`}`,

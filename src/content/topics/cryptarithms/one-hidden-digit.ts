@@ -7,17 +7,14 @@ import { COLUMN_NAMES, getDigit, hasCarry, maskDigit, ONES, TENS } from './digit
 import { explainColumn } from './explain-column';
 import { buildColumnWork, buildSumPicture } from './sum-pictures';
 
-function buildFirstStep({
-  puzzle,
-  top,
-  bottom,
-  columnIndex,
-}: {
+interface Model {
   puzzle: Puzzle;
   top: number;
   bottom: number;
   columnIndex: number;
-}): Step {
+}
+
+function buildFirstStep({ puzzle, top, bottom, columnIndex }: Model): Step {
   if (columnIndex === ONES) {
     return {
       text: 'The duck sits in the ones column. Look at that column only.',

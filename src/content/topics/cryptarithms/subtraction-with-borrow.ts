@@ -21,10 +21,11 @@ function explainOnes({ puzzle, minuend, subtrahend, difference }: Model): {
   const topOnes = getDigit(minuend, ONES);
   const resultOnes = getDigit(difference, ONES);
   const snailDigit = getDigit(subtrahend, ONES);
-  const pendingPuzzle = { ...puzzle, borrows: [{ columnIndex: ONES, isPending: true, syncWord: 'borrow' }] };
+  const pendingPuzzle = { ...puzzle, borrows: [{ columnIndex: ONES, isPending: true }] };
   const borrowedPuzzle = { ...puzzle, borrows: [{ columnIndex: ONES }] };
   const nextPuzzle = revealDigits(borrowedPuzzle, { s: snailDigit }, 'hides');
   const expression = `${topOnes + 10} − ${resultOnes}`;
+  const topDots: DotGroup = { count: topOnes, tone: 'grey' };
   const splitWork = buildColumnWork(nextPuzzle, ONES, [
     { count: resultOnes, tone: 'grey' },
     { count: snailDigit, tone: 'blue' },
@@ -32,14 +33,15 @@ function explainOnes({ puzzle, minuend, subtrahend, difference }: Model): {
   const steps = [
     {
       text: `In the ones, we cannot start with ${topOnes} and have ${resultOnes} left. We must borrow.`,
-      shapes: buildColumnWork(pendingPuzzle, ONES, [{ count: topOnes, tone: 'grey' }]),
+      shapes: buildColumnWork(puzzle, ONES, [topDots]),
     },
     {
       text: `The beetle’s digit lends a ten. Now the ones start with ${topOnes + 10}.`,
-      shapes: buildColumnWork(borrowedPuzzle, ONES, [{ count: topOnes + 10, tone: 'grey' }]),
+      frames: [buildColumnWork(pendingPuzzle, ONES, [topDots])],
+      shapes: buildColumnWork(borrowedPuzzle, ONES, [topDots, { count: 10, tone: 'orange' }]),
     },
     {
-      text: `${expression} = ${markBlue(snailDigit)}, so the snail hides ${markBlue(snailDigit)}.`,
+      text: `${resultOnes} must be left. ${expression} = ${markBlue(snailDigit)}, so the snail hides ${markBlue(snailDigit)}.`,
       shapes: appendEquation(splitWork, { expression, result: snailDigit, tone: 'blue' }),
     },
   ];

@@ -24,7 +24,7 @@ export function buildColumnWork(
   columnIndex: number,
   groups: readonly DotGroup[] = [],
 ): Shape[] {
-  const centeredSum = buildColumnSum({ ...puzzle, litColumnIndexes: [columnIndex] });
+  const centeredSum = buildColumnSum({ ...puzzle, highlightedColumnIndexes: [columnIndex] });
   if (groups.length === 0) return centeredSum;
   const sum = translateShapes(centeredSum, { x: SUM_X });
   const framesCenter = { x: getBounds([getShape(sum, 'rule')]).right + FRAMES_OFFSET.x, y: FRAMES_OFFSET.y };

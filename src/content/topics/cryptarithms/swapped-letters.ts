@@ -1,40 +1,23 @@
-import { range } from 'es-toolkit';
-
 import { buildColumnSum } from '../../../diagrams/column-sum';
-import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
-import { markBlue, markGreen, markPink, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { revealDigits, type Puzzle } from './covers';
+import type { Puzzle } from './covers';
 import { ONES } from './digits';
 import { buildSumPicture } from './sum-pictures';
+import {
+  buildColumnsStep,
+  buildLetterTotalSteps,
+  buildSplitSteps,
+  LETTER_A,
+  LETTER_B,
+  LETTER_SUM,
+} from './swapped-letter-steps';
 
 const GOALS = ['biggest', 'smallest'] as const;
-const LETTER_A = markBlue('A');
-const LETTER_B = markPink('B');
-const LETTER_SUM = `${LETTER_A} + ${LETTER_B}`;
 
 function substituteDigits(word: string, digitA: number, digitB: number): number {
   return Number([...word].map((letter) => (letter === 'A' ? digitA : digitB)).join(''));
-}
-
-/** Names the bound that stops A from being larger (or smaller), and the digits that follow from it. */
-function describeBound(goal: (typeof GOALS)[number], digitA: number, digitB: number): string {
-  const valueOfA = `${LETTER_A} is ${markBlue(digitA)}`;
-  const valueOfB = `${LETTER_B} is ${markPink(digitB)}`;
-  const [largerValue, smallerValue] = goal === 'biggest' ? [valueOfA, valueOfB] : [valueOfB, valueOfA];
-  return Math.max(digitA, digitB) === 9
-    ? `No digit is more than 9. So ${largerValue}, and ${smallerValue}.`
-    : `No number starts with 0. So ${smallerValue}, and ${largerValue}.`;
-}
-
-function buildColumnsStep({ puzzle, digitCount }: { puzzle: Puzzle; digitCount: number }): Step {
-  const shapes = buildColumnSum({ ...puzzle, litColumnIndexes: range(digitCount) });
-  return {
-    text: `Each column adds the same two digits, ${LETTER_A} and ${LETTER_B}.`,
-    shapes: appendEquation(shapes, { expression: LETTER_SUM, result: '?', tone: 'purple' }),
-  };
 }
 
 export const swappedLetters = defineTemplate({
@@ -63,58 +46,23 @@ export const swappedLetters = defineTemplate({
   },
   computeAnswer: ({ answer }) => answer,
   buildQuestion: ({ puzzle, goal, word }) => ({
-    text: `${LETTER_A} and ${LETTER_B} are two different digits. No number starts with 0. What is the ${goal} number that ${word} can be?`,
+    text: `${LETTER_A} and ${LETTER_B} are two different digits. No number starts with 0. What is the ${goal} that the top number can be?`,
     picture: buildSumPicture(puzzle),
   }),
   buildHint: (model) => [
     buildColumnsStep(model),
     {
       text: `Use the ones to find ${LETTER_SUM}. Then pick the ${model.goal} first digit that you can.`,
-      shapes: appendNote(buildColumnSum({ ...model.puzzle, litColumnIndexes: [ONES] }), {
+      shapes: appendNote(buildColumnSum({ ...model.puzzle, highlightedColumnIndexes: [ONES] }), {
         text: `${LETTER_SUM} ends in ${model.letterTotal % 10}`,
       }),
     },
   ],
-  buildExplanation: (model) => {
-    const { puzzle, letterTotal, digitCount, goal, word, digitA, digitB, answer } = model;
-    const hasCarries = letterTotal >= 10;
-    const carries = range(hasCarries ? digitCount : 0).map((columnIndex) => ({
-      columnIndex,
-      sequenceIndex: columnIndex,
-    }));
-    const carriedPuzzle = { ...puzzle, carries };
-    const hoppingPuzzle: Puzzle = {
-      ...carriedPuzzle,
-      symbols: { ...puzzle.symbols, A: { tone: 'blue', emphasis: 'hop' } },
-    };
-    const solvedShapes = buildColumnSum(revealDigits(carriedPuzzle, { A: digitA, B: digitB }, 'So'));
-    const equation = { expression: LETTER_SUM, result: letterTotal, tone: 'purple' } as const;
-    return [
-      buildColumnsStep(model),
-      {
-        text: hasCarries
-          ? 'The answer has an extra digit, so they make a carry.'
-          : 'The answer has no extra digit, so they make no carry.',
-        shapes: appendEquation(buildColumnSum({ ...carriedPuzzle, litColumnIndexes: [digitCount - 1] }), {
-          ...equation,
-          result: '?',
-        }),
-      },
-      {
-        text: `The ones end in ${letterTotal % 10}, so ${LETTER_SUM} = ${letterTotal}.`,
-        shapes: appendEquation(buildColumnSum({ ...carriedPuzzle, litColumnIndexes: [ONES] }), equation),
-      },
-      {
-        text: `The ${goal} number needs the ${goal} first digit, ${LETTER_A}.`,
-        shapes: appendEquation(buildColumnSum(hoppingPuzzle), equation),
-      },
-      { text: describeBound(goal, digitA, digitB), shapes: appendEquation(solvedShapes, equation) },
-      {
-        text: `So the ${goal} number ${word} is ${markGreen(answer)}.`,
-        shapes: appendEquation(solvedShapes, { id: 'answer', expression: word, result: answer }),
-      },
-    ];
-  },
+  buildExplanation: (model) => [
+    buildColumnsStep(model),
+    ...buildLetterTotalSteps(model),
+    ...buildSplitSteps(model),
+  ],
   listMistakes: ({ word, letterTotal, swappedNumber }) => [
     { answer: swappedNumber, feedback: 'Those are the right digits, but they have swapped places.' },
     ...(letterTotal < 10

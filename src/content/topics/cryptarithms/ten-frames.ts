@@ -1,15 +1,44 @@
 import { range } from 'es-toolkit';
 
-import { createCircle, createRect, TONES, WHITE, type Motion, type Shape, type Tone } from '../../../scene';
+import {
+  createCircle,
+  createGroup,
+  createLineSegments,
+  createRect,
+  TONES,
+  WHITE,
+  type Motion,
+  type Shape,
+  type Tone,
+} from '../../../scene';
 
-const DOT_PITCH = { x: 20, y: 25 };
+const DOT_PITCH = { x: 22, y: 26 };
 const FRAME_PITCH = 50;
-const FRAME_SIZE = { width: 44, height: 132, radius: 12 };
+const FRAME_SIZE = { width: 2 * DOT_PITCH.x, height: 5 * DOT_PITCH.y, radius: 8 };
 
 export interface DotGroup extends Motion {
   count: number;
   tone: Tone;
   isHollow?: boolean;
+}
+
+/** An empty frame of 2 by 5 cells, centred on (0, 0). */
+function buildCells(tone: Tone): Shape[] {
+  const { tint, bright } = TONES[tone];
+  const columnDivider = { from: { x: 0, y: -FRAME_SIZE.height / 2 }, to: { x: 0, y: FRAME_SIZE.height / 2 } };
+  const rowDividers = range(1, 5).map((rowIndex) => {
+    const y = rowIndex * DOT_PITCH.y - FRAME_SIZE.height / 2;
+    return { from: { x: -DOT_PITCH.x, y }, to: { x: DOT_PITCH.x, y } };
+  });
+  return [
+    createRect({ id: 'outline', ...FRAME_SIZE, fill: tint, stroke: bright, strokeWidth: 2 }),
+    createLineSegments({
+      id: 'dividers',
+      segments: [columnDivider, ...rowDividers],
+      stroke: bright,
+      strokeWidth: 1,
+    }),
+  ];
 }
 
 /** Up to 20 dots in upright frames of ten, centred on (0, 0). A full frame has the colour of a carry. */
@@ -22,18 +51,19 @@ export function buildTenFrames(id: string, groups: readonly DotGroup[]): Shape[]
       ...motion,
     })),
   );
-  const frameCount = Math.ceil(dots.length / 10);
+  const frameCount = Math.max(1, Math.ceil(dots.length / 10));
 
   function getFrameX(frameIndex: number): number {
     return (frameIndex - (frameCount - 1) / 2) * FRAME_PITCH;
   }
 
-  const frames = range(frameCount).map((frameIndex) => {
-    const isFull = dots.length >= 10 * (frameIndex + 1);
-    const { tint, bright } = TONES[isFull ? 'orange' : 'grey'];
-    const style = { fill: tint, stroke: bright, strokeWidth: 2 };
-    return createRect({ id: `${id}-frame-${frameIndex}`, x: getFrameX(frameIndex), ...FRAME_SIZE, ...style });
-  });
+  const frames = range(frameCount).map((frameIndex) =>
+    createGroup({
+      id: `${id}-frame-${frameIndex}`,
+      x: getFrameX(frameIndex),
+      children: buildCells(dots.length >= 10 * (frameIndex + 1) ? 'orange' : 'grey'),
+    }),
+  );
   const dotShapes = dots.map((dot, index) =>
     createCircle({
       id: `${id}-dot-${index}`,

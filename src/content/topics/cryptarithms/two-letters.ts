@@ -26,6 +26,7 @@ function buildContradictionSteps({ puzzle, digitA, bottomTens, total }: Model): 
   ]);
   const note = { text: `${LETTER_A} is ${digitA + 1} or ${digitA}`, tone: 'grey' } as const;
   const pendingPuzzle = { ...puzzle, carries: [{ columnIndex: ONES, isPending: true, syncWord: 'so' }] };
+  const onesWork = buildColumnWork(pendingPuzzle, ONES, [{ count: digitA, tone: 'blue', isHollow: true }]);
   return [
     {
       text: `The tens make ${getDigit(total, TENS)}. So ${LETTER_A} is ${digitA + 1} with no carry, or ${digitA} with a carry.`,
@@ -33,10 +34,7 @@ function buildContradictionSteps({ puzzle, digitA, bottomTens, total }: Model): 
     },
     {
       text: `Look at the ones. Either way, ${LETTER_A} is already past ${getDigit(total, ONES)}, so the column must make ${getDigit(total, ONES) + 10}.`,
-      shapes: appendNote(
-        buildColumnWork(pendingPuzzle, ONES, [{ count: digitA, tone: 'blue', isHollow: true }]),
-        note,
-      ),
+      shapes: appendNote(onesWork, note),
     },
   ];
 }
@@ -53,13 +51,10 @@ export const twoLetters = defineTemplate({
   },
   deriveModel: ({ digitA, digitB, bottomTens, rowIndexOfB }) => {
     const total = 11 * digitA + 10 * bottomTens + digitB;
-    const tensCells = ['A', bottomTens === 0 ? '' : String(bottomTens)];
-    const addendRows = tensCells.map(
-      (tensCell, rowIndex) => tensCell + (rowIndex === rowIndexOfB ? 'B' : 'A'),
-    );
+    const [topOnes, bottomOnes] = rowIndexOfB === 0 ? ['B', 'A'] : ['A', 'B'];
     const puzzle: Puzzle = {
       operator: '+',
-      rows: [...addendRows, String(total)],
+      rows: [`A${topOnes}`, bottomTens === 0 ? bottomOnes : `${bottomTens}${bottomOnes}`, String(total)],
       symbols: { A: { tone: 'blue' }, B: { tone: 'green' } },
     };
     return { puzzle, total, onesTotal: digitA + digitB };
@@ -99,11 +94,7 @@ export const twoLetters = defineTemplate({
       ...buildContradictionSteps(model),
       {
         text: `Carry the ${CARRY_TEXT}. The tens do get a carry, so ${LETTER_A} is ${markBlue(digitA)}.`,
-        shapes: appendNote(tensWork, {
-          text: `A is ${digitA}`,
-          tone: 'blue',
-          syncWord: 'so',
-        }),
+        shapes: appendNote(tensWork, { text: `A is ${digitA}`, tone: 'blue', syncWord: 'so' }),
       },
       {
         text: `In the ones, ${expression} = ${markGreen(digitB)}, so ${LETTER_B} is ${markGreen(digitB)}.`,
