@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit';
 
 import { appendEquation } from '../../../diagrams/equation';
 import { getPermutation } from '../../../domain/lists';
-import { markGreen, type Step } from '../../../scene';
+import { markGreen } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildBoardWithBar } from './deduction-steps';
 import { buildBoard, buildBoardPicture } from './equation-board';
