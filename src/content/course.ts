@@ -381,7 +381,7 @@ export const COURSE: UnitOutline[] = [
         id: 'inclusion-exclusion',
         title: 'In Both Circles',
         subject: 'Overlapping groups',
-        tagline: 'Who was counted twice?',
+        tagline: 'Who was counted two times?',
         idea: 'Adding two groups counts everyone who is in both of them twice.',
         classicMistake: 'Children often add the two groups and forget to take away those who are in both.',
         tone: 'pink',

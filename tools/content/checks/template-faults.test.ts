@@ -39,6 +39,7 @@ describe('findTemplateFaults', () => {
     ['Take 2.5.', 'not an integer'],
     ['Take 10000.', 'above 9999'],
     ['Take 5%.', 'cannot be spoken'],
+    ['Take the largest.', 'a synonym'],
   ])('reports the question text "%s" as %s', (text, expectedFault) => {
     expect(findFaults({ buildQuestion: () => ({ text }) })).toContain(expectedFault);
   });

@@ -20,6 +20,10 @@ const FAULT_PATTERNS: Record<string, RegExp> = {
   ),
   'a verb that disagrees with its count': /\b[Tt]here (are 1|is (?!1 )\d+) [a-z]/,
   'a wrong article': /(\ba|^A) (8\d*|11|18|(?!one|u[ns][ie])[aeiou][a-z]+)\b(?<!^A (is|and|or|in|on|at))/,
+  'a synonym of "bigger" or "biggest"': /\b(larger|largest|greater|greatest)\b/i,
+  'a synonym of "two times"': /\btwice\b/i,
+  'a synonym of "in all"': /\b(altogether|in total)\b/i,
+  'a synonym of "take away"': /\bsubtract/i,
   'irregular spacing': / {2}|^ | $| [.,!]/,
 };
 

@@ -47,7 +47,7 @@ export const largestTotal = defineTemplate({
   satisfiesConstraint: ({ total }) => total < 40,
   computeAnswer: ({ total }) => total,
   buildQuestion: ({ bagSize, bagCount, dealing }) => ({
-    text: `Koala fills ${bagCount} bags with ${markBlue(bagSize)} nuts each. A leaf hides the leftover nuts. They are too few to fill another bag. What is the largest number of nuts Koala could have in all?`,
+    text: `Koala fills ${bagCount} bags with ${markBlue(bagSize)} nuts each. A leaf hides the leftover nuts. They are too few to fill another bag. What is the biggest number of nuts Koala could have in all?`,
     picture: {
       shapes: appendLeaf(buildBags(dealing)),
       description: `${bagCount} closed bags and a big leaf.`,
@@ -91,7 +91,7 @@ export const largestTotal = defineTemplate({
         shapes: largest,
       },
       {
-        text: `So the largest number is ${sum} = ${markGreen(total)} nuts.`,
+        text: `So the biggest number is ${sum} = ${markGreen(total)} nuts.`,
         shapes: appendEquation(largest, { expression: sum, result: total }),
       },
     ];

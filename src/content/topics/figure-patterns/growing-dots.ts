@@ -19,7 +19,7 @@ import { buildDotFigure, countArms, DOT_FIGURES, type DotFigure } from './dot-fi
 import { prependFeatureName } from './panel';
 
 const SHOWN_COUNT = 3;
-const REPEAT_WORDS = ['once', 'twice', 'three times'];
+const REPEAT_WORDS = ['once', 'two times', 'three times'];
 const PICTURE_PITCH = 118;
 
 function buildSequence(figure: DotFigure, isGrowthShown: boolean): Shape[] {

@@ -30,7 +30,7 @@ export const growingTotal = defineTemplate({
   satisfiesConstraint: ({ lastCount }) => lastCount <= MAX_DAILY_COUNT,
   computeAnswer: ({ total }) => total,
   buildQuestion: ({ firstCount, growth, dayCount, counts }) => ({
-    text: `Cat finds ${firstCount} pearls on the first day. Each day she finds ${markBlue(growth)} more than the day before. How many pearls does she find in ${dayCount} days altogether?`,
+    text: `Cat finds ${firstCount} pearls on the first day. Each day she finds ${markBlue(growth)} more than the day before. How many pearls does she find in ${dayCount} days in all?`,
     picture: {
       shapes: [
         ...buildPearlPiles({ counts, knownDayCount: 1 }),
@@ -56,7 +56,7 @@ export const growingTotal = defineTemplate({
         shapes: buildPearlPiles({ counts, jumps: listJumps(counts) }),
       },
       {
-        text: `Altogether means all the days. ${expression} = ${markGreen(total)} pearls.`,
+        text: `Now add up all the days. ${expression} = ${markGreen(total)} pearls.`,
         shapes: appendEquation(buildPearlPiles({ counts }), { expression, result: total }),
       },
     ];

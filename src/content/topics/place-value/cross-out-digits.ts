@@ -85,7 +85,7 @@ export const crossOutDigits = defineTemplate({
   satisfiesConstraint: ({ answer, naiveAnswer }) => answer !== naiveAnswer,
   computeAnswer: ({ answer }) => answer,
   buildQuestion: ({ digits }) => ({
-    text: 'Cat crosses out three cards. The other three stay in the same order. What is the largest number Cat can leave?',
+    text: 'Cat crosses out three cards. The other three stay in the same order. What is the biggest number Cat can leave?',
     picture: { shapes: buildRow(digits), description: `A row of cards: ${formatList(digits)}.` },
   }),
   buildHint: ({ digits }) => buildOpeningSteps(digits),
@@ -107,7 +107,7 @@ export const crossOutDigits = defineTemplate({
       text: `Cat leaves ${markGreen(answer)}.`,
       shapes: [
         ...buildRow(digits, keptDigits),
-        buildPill({ id: 'result', text: `The largest is ${answer}`, tone: 'green', fontSize: 24, y: 60 }),
+        buildPill({ id: 'result', text: `The biggest is ${answer}`, tone: 'green', fontSize: 24, y: 60 }),
       ],
     },
   ],

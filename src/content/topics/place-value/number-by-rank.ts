@@ -64,7 +64,7 @@ export const numberByRank = defineTemplate({
   satisfiesConstraint: ({ balloons, rank, answer }) => getItem(balloons, rank - 1).value !== answer,
   computeAnswer: ({ answer }) => answer,
   buildQuestion: ({ balloons, rank }) => ({
-    text: `Each balloon has a number. What is the ${formatOrdinal(rank)} largest number?`,
+    text: `Each balloon has a number. What is the ${formatOrdinal(rank)} biggest number?`,
     picture: {
       shapes: buildBalloons(balloons),
       description: `Balloons with the numbers ${formatList(balloons.map(({ value }) => value))}.`,
@@ -78,18 +78,18 @@ export const numberByRank = defineTemplate({
       shapes: buildBalloons(sortedBalloons, 1),
     },
     {
-      text: `Count from the largest. The ${formatOrdinal(rank)} largest is ${markGreen(answer)}.`,
+      text: `Count from the biggest. The ${formatOrdinal(rank)} biggest is ${markGreen(answer)}.`,
       shapes: buildRankedBalloons(sortedBalloons, rank),
     },
   ],
   listMistakes: ({ balloons, sortedBalloons, rank }) => [
     {
       answer: getItem(sortedBalloons, -rank).value,
-      feedback: 'That counts from the smallest. Start from the largest.',
+      feedback: 'That counts from the smallest. Start from the biggest.',
     },
     {
       answer: getItem(sortedBalloons, 0).value,
-      feedback: 'That is the very largest number. Keep counting from there.',
+      feedback: 'That is the very biggest number. Keep counting from there.',
     },
     { answer: getItem(balloons, rank - 1).value, feedback: 'Put the balloons in order before you count.' },
   ],

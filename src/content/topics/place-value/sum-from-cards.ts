@@ -17,7 +17,7 @@ import { defineTemplate } from '../../define-template';
 import { formatList } from '../../text';
 import { buildCardTable, joinDigits } from './digit-cards';
 
-const GOALS = ['largest', 'smallest'] as const;
+const GOALS = ['biggest', 'smallest'] as const;
 const TABLE_SCALE = 0.86;
 
 function buildTable(
@@ -47,7 +47,7 @@ export const sumFromCards = defineTemplate({
     const goal = getItem(GOALS, goalIndex);
     const digits = getPermutation(range(1, 10), digitsIndex).slice(0, 4);
     const sortedDigits = [...digits].sort((first, second) =>
-      goal === 'largest' ? second - first : first - second,
+      goal === 'biggest' ? second - first : first - second,
     );
     const tensDigits = sortedDigits.slice(0, 2);
     const onesDigits = sortedDigits.slice(2);

@@ -17,7 +17,7 @@ function sumBlocks({ question }) {
 }
 
 function selectExtreme(text, values) {
-  return [text.includes('largest') ? Math.max(...values) : Math.min(...values)];
+  return [text.includes('biggest') ? Math.max(...values) : Math.min(...values)];
 }
 
 function parseDigits(digits) {

@@ -83,7 +83,7 @@ export const punchedPaper = defineTemplate({
   satisfiesConstraint: ({ firstHoleIndex, secondHoleIndex }) => firstHoleIndex <= secondHoleIndex,
   computeAnswer: ({ paper }) => describeSheet(paper, {}),
   buildQuestion: ({ paper }) => ({
-    text: 'Rabbit folds some paper twice and uses a hole punch. What does the opened paper look like?',
+    text: 'Rabbit folds some paper two times and uses a hole punch. What does the opened paper look like?',
     picture: {
       shapes: buildFoldingStrip(paper),
       description: `Paper with four rows and four columns is folded into one quarter. Holes: ${describeCells(listSheetCells(paper.holes, paper.baseQuarter))}`,
