@@ -1,10 +1,11 @@
-import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 /**
- * Mounts children in an interruptible render after the first commit. Each SVG element is a native view, so
- * large drawings would otherwise delay the frame that answers a tap. The parent reserves their size.
+ * Mounts children in an interruptible render after its own commit, so that they do not delay the frame that answers
+ * a tap. Each nested Deferred adds a commit, which useDeferredValue would not. The parent reserves the children's size.
  */
 export function Deferred({ children }: PropsWithChildren): ReactNode {
-  const isMounted = useDeferredValue(true, false);
+  const [isMounted, setIsMounted] = useState(false);
+  useEffect(() => startTransition(() => setIsMounted(true)), []);
   return isMounted ? children : null;
 }

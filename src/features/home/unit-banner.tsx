@@ -6,7 +6,7 @@ import { BANNER_ASPECT_RATIO, getBackdropColors } from '../../art/backdrops';
 import { Icon } from '../../components/icon';
 import { formatStarCount } from '../../components/stars';
 import { Text } from '../../components/text';
-import { COLORS, CONTENT_COLUMN, RADII, SPACING } from '../../components/theme';
+import { COLORS, RADII, SPACING } from '../../components/theme';
 import type { Unit } from '../../content/content-schema';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnitStarCount } from '../../store/selectors/progress';
@@ -20,37 +20,35 @@ export function UnitBanner({ unit, maxStarCount }: UnitBannerProps): ReactElemen
   const starCount = useAppSelector((state) => selectUnitStarCount(state, unit.id));
   const { accentColor } = getBackdropColors(unit.backdropId);
   return (
-    <View style={CONTENT_COLUMN}>
-      <View style={[styles.banner, { backgroundColor: accentColor }]}>
-        <View aria-hidden style={styles.picture}>
-          <Image source={BANNER_IMAGES[unit.backdropId]} fadeDuration={0} style={styles.image} />
-        </View>
-        <View style={styles.titleRow}>
-          <View aria-hidden style={styles.orderBadge}>
-            <Text variant="label" color={accentColor}>
-              {unit.order}
-            </Text>
-          </View>
-          <Text
-            role="heading"
-            aria-label={`Unit ${unit.order}: ${unit.title}`}
-            variant="button"
-            color={COLORS.textOnPrimary}
-            style={styles.title}
-          >
-            {unit.title}
+    <View style={[styles.banner, { backgroundColor: accentColor }]}>
+      <View aria-hidden style={styles.picture}>
+        <Image source={BANNER_IMAGES[unit.backdropId]} fadeDuration={0} style={styles.image} />
+      </View>
+      <View style={styles.titleRow}>
+        <View aria-hidden style={styles.orderBadge}>
+          <Text variant="label" color={accentColor}>
+            {unit.order}
           </Text>
-          <View
-            accessible
-            role="img"
-            aria-label={formatStarCount(starCount, maxStarCount)}
-            style={styles.starCount}
-          >
-            <Icon name="star-fill" size={20} color={COLORS.gold} />
-            <Text variant="label" color={COLORS.textOnPrimary}>
-              {starCount} / {maxStarCount}
-            </Text>
-          </View>
+        </View>
+        <Text
+          role="heading"
+          aria-label={`Unit ${unit.order}: ${unit.title}`}
+          variant="button"
+          color={COLORS.textOnPrimary}
+          style={styles.title}
+        >
+          {unit.title}
+        </Text>
+        <View
+          accessible
+          role="img"
+          aria-label={formatStarCount(starCount, maxStarCount)}
+          style={styles.starCount}
+        >
+          <Icon name="star-fill" size={20} color={COLORS.gold} />
+          <Text variant="label" color={COLORS.textOnPrimary}>
+            {starCount} / {maxStarCount}
+          </Text>
         </View>
       </View>
     </View>

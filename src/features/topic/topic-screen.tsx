@@ -4,14 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { CoinBalance } from '../../components/coin-balance';
 import { HeroScreen, useIsHeroCompact } from '../../components/hero-screen';
+import { MediaFailure } from '../../components/media-failure';
 import { NotFoundScreen } from '../../components/not-found-screen';
 import { Stars } from '../../components/stars';
 import { Text } from '../../components/text';
 import { COLORS, SPACING } from '../../components/theme';
+import { useFocusedSelector } from '../../components/use-focused-selector';
 import { useNavigate } from '../../components/use-navigate';
 import { findLesson, findTopic, findUnit } from '../../content/catalog';
 import type { Topic, Unit } from '../../content/content-schema';
-import { useAppSelector } from '../../store/hooks';
 import { selectUnfinishedSet } from '../../store/selectors/practice';
 import { selectCoinBalance } from '../../store/selectors/profile';
 import { selectTopicProgress } from '../../store/selectors/progress';
@@ -29,15 +30,16 @@ export function TopicScreen(): ReactElement {
 
 function TopicDetails({ topic, unit }: { topic: Topic; unit: Unit }): ReactElement {
   const navigate = useNavigate();
-  const coinBalance = useAppSelector(selectCoinBalance);
-  const progress = useAppSelector((state) => selectTopicProgress(state, topic.id));
-  const unfinishedSet = useAppSelector((state) =>
+  const coinBalance = useFocusedSelector(selectCoinBalance);
+  const progress = useFocusedSelector((state) => selectTopicProgress(state, topic.id));
+  const unfinishedSet = useFocusedSelector((state) =>
     selectUnfinishedSet(state, { kind: 'topic', topicId: topic.id }),
   );
   const isCompact = useIsHeroCompact();
   const bodyVariant = isCompact ? 'caption' : 'body';
   const lesson = findLesson(topic.lessonId);
   const guidance = getGuidance(progress, unfinishedSet !== undefined);
+  const openLesson = (): void => navigate.push(`/lesson/${topic.id}`);
 
   return (
     <HeroScreen
@@ -67,13 +69,15 @@ function TopicDetails({ topic, unit }: { topic: Topic; unit: Unit }): ReactEleme
           {topic.tagline}
         </Text>
       </View>
-      {lesson && (
+      {lesson ? (
         <LessonTile
           topic={topic}
           lesson={lesson}
           isHighlighted={guidance.nextAction === 'lesson'}
-          onPress={() => navigate.push(`/lesson/${topic.id}`)}
+          onPress={openLesson}
         />
+      ) : (
+        <MediaFailure layout="inline" onRetry={openLesson} />
       )}
       <MasteryCard templateIds={topic.templateIds} masteredCount={progress.masteredCount} />
     </HeroScreen>
