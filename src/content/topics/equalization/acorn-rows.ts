@@ -12,8 +12,8 @@ const ROW_LEFT = -ROW_WIDTH / 2;
 const ROW_GAP = 5;
 const HEAD_WIDTH = 44;
 export const SACK_WIDTH = 48;
-const SINGLE_ROW = { height: 54, maxPitch: 32 };
-const STACKED_ROW = { height: 68, maxPitch: 19 };
+const SINGLE_ROW = { height: 54, maxColumnHeight: 32 };
+const STACKED_ROW = { height: 68, maxColumnHeight: 56 };
 
 interface AcornRow {
   name: CharacterName;
@@ -44,10 +44,10 @@ interface Layout {
 }
 
 export function getLayout({ rows, columnCount, stackHeight = 1 }: AcornRows): Layout {
-  const { height, maxPitch } = stackHeight > 1 ? STACKED_ROW : SINGLE_ROW;
+  const { height, maxColumnHeight } = stackHeight > 1 ? STACKED_ROW : SINGLE_ROW;
   const hasSacks = rows.some(({ sackLabel }) => sackLabel !== undefined);
   const left = ROW_LEFT + HEAD_WIDTH + (hasSacks ? SACK_WIDTH : 0);
-  const pitch = Math.min(maxPitch, (ROW_WIDTH / 2 - 4 - left) / columnCount);
+  const pitch = Math.min(maxColumnHeight / stackHeight, (ROW_WIDTH / 2 - 4 - left) / columnCount);
   return {
     pitch,
     rowHeight: height,

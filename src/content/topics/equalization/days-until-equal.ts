@@ -19,34 +19,29 @@ interface DailyGift {
   dayCount: number;
 }
 
-/** The rows after elapsedDayCount days. Each column is the gift of one day. */
-function buildDay({ mouseCount, dailyCount, dayCount }: DailyGift, elapsedDayCount: number): Shape[] {
+/** The rows at the end of day dayNumber, or at the start for 0. Each column is the gift of one day. */
+function buildDay({ mouseCount, dailyCount, dayCount }: DailyGift, dayNumber: number): Shape[] {
+  const columnCount = 2 * dayCount;
   const model: AcornRows = {
     rows: [
-      {
-        name: 'Lion',
-        sackLabel: mouseCount,
-        startCount: 2 * dayCount,
-        endCount: 2 * dayCount - elapsedDayCount,
-      },
-      { name: 'Mouse', sackLabel: mouseCount, startCount: 0, endCount: elapsedDayCount },
+      { name: 'Lion', sackLabel: mouseCount, startCount: columnCount, endCount: columnCount - dayNumber },
+      { name: 'Mouse', sackLabel: mouseCount, startCount: 0, endCount: dayNumber },
     ],
-    columnCount: 2 * dayCount,
+    columnCount,
     stackHeight: dailyCount,
   };
-  const rows = buildAcornRows(model, elapsedDayCount, { sequenceIndex: 0 });
-  const count = 2 * (dayCount - elapsedDayCount);
-  const gapSpan = { startIndex: elapsedDayCount, count, label: `gap ${count * dailyCount}` };
-  const dayLabel = {
-    id: 'day',
-    text: `Day ${elapsedDayCount}`,
-    x: DAY_LABEL_X,
-    y: getShape(rows, 'Mouse-band').y,
+  const rows = buildAcornRows(model, dayNumber, { sequenceIndex: 0 });
+  const gapColumnCount = columnCount - 2 * dayNumber;
+  const gapSpan = {
+    startIndex: dayNumber,
+    count: gapColumnCount,
+    label: `gap ${gapColumnCount * dailyCount}`,
   };
+  const dayLabel = { id: 'day', text: `Day ${dayNumber}`, x: DAY_LABEL_X, y: getShape(rows, 'Mouse-band').y };
   return [
     ...rows,
-    ...(count > 0 ? buildGapBracket(model, gapSpan) : []),
-    ...(elapsedDayCount > 0 ? [buildPill({ ...dayLabel, tone: 'yellow' })] : []),
+    ...(gapColumnCount > 0 ? buildGapBracket(model, gapSpan) : []),
+    ...(dayNumber > 0 ? [buildPill({ ...dayLabel, tone: 'yellow' })] : []),
   ];
 }
 
@@ -78,7 +73,7 @@ export const daysUntilEqual = defineTemplate({
   },
   computeAnswer: ({ dayCount }) => dayCount,
   buildQuestion: ({ lionCount, mouseCount, dailyCount }) => ({
-    text: `Lion has ${markBlue(lionCount)} acorns and Mouse has ${markPink(mouseCount)}. Each day, Lion gives Mouse ${markChange(dailyCount)} acorns. How many days does it take until both have the same number?`,
+    text: `Lion has ${markBlue(lionCount)} acorns and Mouse has ${markPink(mouseCount)}. Each day, Lion gives Mouse ${markChange(dailyCount)} acorns. How many days pass until both have the same number?`,
     picture: buildGiftPicture({
       giver: { name: 'Lion', sackLabel: lionCount },
       receiver: { name: 'Mouse', sackLabel: mouseCount },
@@ -95,10 +90,10 @@ export const daysUntilEqual = defineTemplate({
       ...buildOpeningSteps(model),
       {
         text: 'Day by day, the gap shrinks until it is gone.',
-        frames: range(2, dayCount).map((elapsedDayCount) => buildDay(model, elapsedDayCount)),
+        frames: range(2, dayCount).map((dayNumber) => buildDay(model, dayNumber)),
         shapes: lastDay,
       },
-      { text: `That takes ${days.text} days.`, shapes: appendEquation(lastDay, days) },
+      { text: `Closing the whole gap takes ${days.text} days.`, shapes: appendEquation(lastDay, days) },
     ];
   },
   listMistakes: ({ gap, dayCount }) => [

@@ -1,5 +1,7 @@
+import { createCalculation, markChange } from '../../../diagrams/calculation';
 import type { CharacterName } from '../../../diagrams/character';
-import type { Shape } from '../../../scene';
+import { appendEquation } from '../../../diagrams/equation';
+import { markBlue, markGreen, markPink, type Shape, type Step } from '../../../scene';
 import { buildAcornRows, type AcornRows } from './acorn-rows';
 import { buildSpanBracket } from './row-spans';
 
@@ -8,6 +10,10 @@ export interface EqualizingGift {
   giver: CharacterName;
   receiver: CharacterName;
   giftCount: number;
+  /** What each of them has after the gift. */
+  equalCount: number;
+  /** 1 if the question asks for the giver's starting amount, 0 for the receiver's. */
+  isGiverAsked: number;
 }
 
 interface RowLabels {
@@ -46,4 +52,19 @@ export function buildRowsBeforeGift(gift: EqualizingGift, labels: RowLabels): Sh
 /** The gift is in the receiver's row, so the rows are equally long. A bracket labels the total of each row. */
 export function buildRowsAfterGift(gift: EqualizingGift, labels: RowLabels): Shape[] {
   return buildLabelledRows(gift, gift.giftCount, labels);
+}
+
+/** Undoes the gift, and calculates the starting amount that the question asks for. */
+export function buildUndoStep(gift: EqualizingGift): Step {
+  const { equalCount, giftCount, isGiverAsked } = gift;
+  const askedRole = isGiverAsked ? 'giver' : 'receiver';
+  const startCounts = { giver: equalCount + giftCount, receiver: equalCount - giftCount };
+  const start = isGiverAsked
+    ? createCalculation(`${markBlue(equalCount)} + ${markChange(giftCount)}`, startCounts.giver)
+    : createCalculation(`${markPink(equalCount)} − ${markChange(giftCount)}`, startCounts.receiver);
+  const labels = { ...startCounts, [askedRole]: markGreen(start.result) };
+  return {
+    text: `Send the gift back. At first, ${gift[askedRole]} had ${start.text}.`,
+    shapes: appendEquation(buildRowsBeforeGift(gift, labels), start),
+  };
 }

@@ -7,6 +7,9 @@ import { buildAcornRows, type AcornRows } from './acorn-rows';
 import { buildGiftPicture } from './gift-scene';
 import { buildGapBracket, buildSpanBox } from './row-spans';
 
+const UNFAIR_NOTE = { text: 'Not fair', tone: 'red', syncWord: 'too' } as const;
+const SHARE_NOTE = { text: 'Share the extra', syncWord: 'share' };
+
 interface Amounts {
   pandaCount: number;
   pigCount: number;
@@ -58,11 +61,12 @@ export const fairGift = defineTemplate({
   buildHint: (model) => [
     buildGapStep(model),
     {
-      text: 'If Panda gives them all, Pig has too many. Share the extra acorns fairly.',
-      shapes: appendNote(buildExtraAcorns(createRows(model, 0)), {
-        text: 'Share the extra',
-        syncWord: 'Share',
-      }),
+      text: 'If Panda gives them all, Pig has too many.',
+      shapes: appendNote(buildExtraAcorns(createRows(model, model.gap), model.gap), UNFAIR_NOTE),
+    },
+    {
+      text: 'Send them back, and share the extra acorns fairly.',
+      shapes: appendNote(buildExtraAcorns(createRows(model, model.gap)), SHARE_NOTE),
     },
   ],
   buildExplanation: (model) => {

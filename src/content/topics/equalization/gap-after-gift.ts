@@ -9,8 +9,8 @@ import { buildGapBracket, buildSpanBox, buildSpanBracket } from './row-spans';
 function createRows(gap: number, giftCount: number): AcornRows {
   return {
     rows: [
-      { name: 'Cat', sackLabel: '?', startCount: gap, endCount: gap - giftCount },
-      { name: 'Dog', sackLabel: '?', startCount: 0, endCount: giftCount },
+      { name: 'Cat', sackLabel: '', startCount: gap, endCount: gap - giftCount },
+      { name: 'Dog', sackLabel: '', startCount: 0, endCount: giftCount },
     ],
     columnCount: gap,
   };
@@ -39,8 +39,8 @@ export const gapAfterGift = defineTemplate({
   buildQuestion: ({ gap, giftCount, hasCatMore }) => ({
     text: `Cat has ${markGap(`${gap} more`)} acorns than Dog. Then Cat gives Dog ${markChange(giftCount)} acorns. How many more does ${hasCatMore ? 'Cat have than Dog' : 'Dog have than Cat'} now?`,
     picture: buildGiftPicture({
-      giver: { name: 'Cat', sackLabel: '?' },
-      receiver: { name: 'Dog', sackLabel: '?' },
+      giver: { name: 'Cat', sackLabel: '' },
+      receiver: { name: 'Dog', sackLabel: '' },
       giftLabel: giftCount,
       note: `At first: Cat has ${gap} more`,
     }),
@@ -85,7 +85,7 @@ export const gapAfterGift = defineTemplate({
       },
       { text: `But Dog’s row has grown by ${markChange(giftCount)} too!`, shapes: countedRows },
       {
-        text: `So now ${hasCatMore ? 'Cat' : 'Dog'} has ${difference.text} more.`,
+        text: `The sacks are equal, so now ${hasCatMore ? 'Cat' : 'Dog'} has ${difference.text} more.`,
         shapes: appendEquation([...countedRows, gapBox], difference),
       },
     ];

@@ -27,7 +27,7 @@ function createRows({ equalCount, giftCount }: Gift): AcornRows {
 function buildEqualRowsStep(gift: Gift): Step {
   const { equalCount, giftCount } = gift;
   return {
-    text: `Now each has ${equalCount}. Take ${markChange(giftCount)} out of each sack. The golden ones were the gift.`,
+    text: `Now each has ${equalCount}. Line up ${markChange(giftCount)} from each sack. Frog’s golden ones were the gift.`,
     shapes: appendNote(buildAcornRows(createRows(gift)), { text: `Now: ${equalCount} each`, tone: 'yellow' }),
   };
 }
@@ -39,10 +39,10 @@ export const gapBeforeGift = defineTemplate({
   params: { equalCount: { min: 13, max: 45 }, giftCount: { min: 2, max: 6 } },
   computeAnswer: ({ giftCount }) => 2 * giftCount,
   buildQuestion: ({ equalCount, giftCount }) => ({
-    text: `Rabbit gives Frog ${markChange(giftCount)} acorns. Now they each have ${equalCount}. How many more acorns than Frog did Rabbit have at first?`,
+    text: `Rabbit gives Frog ${markChange(giftCount)} acorns. Now they each have ${equalCount}. How many more acorns did Rabbit have than Frog at first?`,
     picture: buildGiftPicture({
-      giver: { name: 'Rabbit', sackLabel: '?' },
-      receiver: { name: 'Frog', sackLabel: '?' },
+      giver: { name: 'Rabbit', sackLabel: '' },
+      receiver: { name: 'Frog', sackLabel: '' },
       giftLabel: giftCount,
       note: `After the gift: ${equalCount} each`,
     }),

@@ -33,7 +33,7 @@ function buildPiles(giftCount: number, syncWord?: string): Shape[] {
   const mousePositions = listPilePositions(MOUSE_PILE_X).slice(0, mouseCount);
   const giftPositions = mousePositions.slice(MOUSE_COUNT).reverse();
   const acornProps = { size: ACORN_SIZE, entrance: 'drop', arcHeight: 70, syncWord } as const;
-  const cardProps = { y: -122, width: 52, height: 46, syncWord, sequenceIndex: 3 };
+  const cardProps = { y: -116, width: 52, height: 44, syncWord, sequenceIndex: 3 };
   return [
     ...range(MOUSE_COUNT).map((index) =>
       buildAcorn({ id: `Mouse-acorn-${index}`, ...getItem(mousePositions, index), ...acornProps }),
@@ -67,7 +67,7 @@ export const story: NarratedSection = {
         bear,
         mouse,
         ...buildPiles(6, 'gives'),
-        buildSpeechBubble({ speaker: bear, text: 'I have 6 more.\nHere, take 6!', fontSize: 26 }),
+        buildSpeechBubble({ speaker: bear, text: 'Let us be fair.\nHere, take 6!', fontSize: 26 }),
       ],
     },
     {
@@ -76,11 +76,11 @@ export const story: NarratedSection = {
         { ...bear, emphasis: 'shake' },
         mouse,
         ...buildPiles(0, 'gives'),
+        // The x offset keeps the tail away from the owl in the backdrop.
         buildSpeechBubble({
-          speaker: { ...mouse, y: -40 },
-          text: 'Now I have 6 more.\nHere, take 6!',
-          fontSize: 24,
-          maxWidth: 260,
+          speaker: { ...mouse, x: mouse.x - 18 },
+          text: 'Too many!\nTake 6 back!',
+          fontSize: 26,
         }),
       ],
     },

@@ -1,15 +1,18 @@
 import { createCalculation, markChange } from '../../../diagrams/calculation';
 import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, markGreen, markPink, type Step } from '../../../scene';
+import { markBlue, markPink, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildRowsAfterGift, buildRowsBeforeGift, type EqualizingGift } from './equalizing-gift';
+import {
+  buildRowsAfterGift,
+  buildRowsBeforeGift,
+  buildUndoStep,
+  type EqualizingGift,
+} from './equalizing-gift';
 import { buildGiftPicture } from './gift-scene';
 
 interface Exchange extends EqualizingGift {
-  equalCount: number;
   giverCount: number;
   receiverCount: number;
-  isGiverAsked: number;
 }
 
 function buildOpeningSteps(exchange: Exchange): Step[] {
@@ -65,22 +68,14 @@ export const startFromOther = defineTemplate({
   },
   buildHint: (model) => buildOpeningSteps(model),
   buildExplanation: (model) => {
-    const { giverCount, receiverCount, equalCount, giftCount, isGiverAsked } = model;
-    const askedRole = isGiverAsked ? 'giver' : 'receiver';
-    const start = isGiverAsked
-      ? createCalculation(`${markBlue(equalCount)} + ${markChange(giftCount)}`, giverCount)
-      : createCalculation(`${markPink(equalCount)} − ${markChange(giftCount)}`, receiverCount);
-    const startLabels = { giver: giverCount, receiver: receiverCount, [askedRole]: markGreen(start.result) };
+    const { giver, receiver, equalCount, isGiverAsked } = model;
     return [
       ...buildOpeningSteps(model),
       {
-        text: `So ${model[askedRole]} now has ${equalCount} as well.`,
+        text: `So ${isGiverAsked ? giver : receiver} now has ${equalCount} as well.`,
         shapes: buildRowsAfterGift(model, { giver: equalCount, receiver: equalCount }),
       },
-      {
-        text: `Send the gift back. At first, ${model[askedRole]} had ${start.text}.`,
-        shapes: appendEquation(buildRowsBeforeGift(model, startLabels), start),
-      },
+      buildUndoStep(model),
     ];
   },
   listMistakes: ({ equalCount, giverCount, receiverCount, isGiverAsked }) => [

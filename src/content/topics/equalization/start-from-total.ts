@@ -1,9 +1,14 @@
 import { createCalculation, markChange } from '../../../diagrams/calculation';
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
-import { markGreen, type Step } from '../../../scene';
+import type { Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildRowsAfterGift, buildRowsBeforeGift, type EqualizingGift } from './equalizing-gift';
+import {
+  buildRowsAfterGift,
+  buildRowsBeforeGift,
+  buildUndoStep,
+  type EqualizingGift,
+} from './equalizing-gift';
 import { buildGiftPicture } from './gift-scene';
 
 function buildOpeningSteps(gift: EqualizingGift, total: number): Step[] {
@@ -41,31 +46,23 @@ export const startFromTotal = defineTemplate({
   buildQuestion: ({ giver, receiver, total, giftCount, isGiverAsked }) => ({
     text: `Tiger and Rabbit have ${total} acorns together. Tiger gives Rabbit ${markChange(giftCount)} acorns. Now both have the same number. How many did ${isGiverAsked ? giver : receiver} have at first?`,
     picture: buildGiftPicture({
-      giver: { name: giver, sackLabel: '?' },
-      receiver: { name: receiver, sackLabel: '?' },
+      giver: { name: giver, sackLabel: isGiverAsked ? '?' : '' },
+      receiver: { name: receiver, sackLabel: isGiverAsked ? '' : '?' },
       giftLabel: giftCount,
       note: `${total} together`,
     }),
   }),
   buildHint: (model) => buildOpeningSteps(model, model.total),
   buildExplanation: (model) => {
-    const { total, equalCount, giftCount, giverCount, receiverCount, isGiverAsked } = model;
-    const askedRole = isGiverAsked ? 'giver' : 'receiver';
+    const { total, equalCount } = model;
     const half = createCalculation(`${total} ÷ 2`, equalCount, 'grey');
-    const start = isGiverAsked
-      ? createCalculation(`${equalCount} + ${markChange(giftCount)}`, giverCount)
-      : createCalculation(`${equalCount} − ${markChange(giftCount)}`, receiverCount);
-    const startLabels = { giver: giverCount, receiver: receiverCount, [askedRole]: markGreen(start.result) };
     return [
       ...buildOpeningSteps(model, total),
       {
         text: `So each row now has ${half.text}.`,
         shapes: appendEquation(buildRowsAfterGift(model, { giver: equalCount, receiver: equalCount }), half),
       },
-      {
-        text: `Send the gift back. At first, ${model[askedRole]} had ${start.text}.`,
-        shapes: appendEquation(buildRowsBeforeGift(model, startLabels), start),
-      },
+      buildUndoStep(model),
     ];
   },
   listMistakes: ({ equalCount, giverCount, receiverCount }) => [

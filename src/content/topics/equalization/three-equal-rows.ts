@@ -90,7 +90,10 @@ export const threeEqualRows = defineTemplate({
   },
   listMistakes: ({ counts, equalCount, movedCount }) => [
     { answer: equalCount, feedback: 'That is one fair share, not how many acorns move.' },
-    { answer: 2 * movedCount, feedback: 'That counts each acorn twice: when it leaves and when it lands.' },
+    {
+      answer: 2 * movedCount,
+      feedback: 'That counts each acorn two times: when it leaves and when it lands.',
+    },
     {
       answer: Math.max(...counts) - Math.min(...counts),
       feedback: 'That is the whole gap between the longest row and the shortest row.',
