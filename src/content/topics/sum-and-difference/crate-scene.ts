@@ -18,6 +18,8 @@ const ITEM_POSES = [
 interface CrateScene {
   leftName: CharacterName;
   rightName: CharacterName;
+  /** The side whose crate has the question mark. */
+  askedSide: 'left' | 'right';
   item: SpriteName;
   /** The label of a bracket above both crates. */
   total?: number;
@@ -25,18 +27,29 @@ interface CrateScene {
   note: string;
 }
 
-function buildCrate(item: SpriteName, tone: Tone, x: number): Shape {
+function buildCrate(item: SpriteName, tone: Tone, x: number, isAsked: boolean): Shape {
+  const questionMark = createLabel({ id: 'label', text: '?', y: -2, fontSize: 28, color: TONES[tone].main });
   const children = [
     ...ITEM_POSES.map((pose, index) => createSprite({ id: `item-${index}`, name: item, size: 34, ...pose })),
     ...buildPlankBody({ tone }, CRATE_SIZE),
-    createLabel({ id: 'label', text: '?', y: -2, fontSize: 28, color: TONES[tone].main }),
+    ...(isAsked ? [questionMark] : []),
   ];
   return createGroup({ id: `${tone}-crate`, x, y: -CRATE_SIZE.height / 2, origin: { x: 0, y: 0 }, children });
 }
 
 /** The picture of a question: two characters whose crates hide how many items they hold. */
-export function buildCratePicture({ leftName, rightName, item, total, note }: CrateScene): Picture {
-  const crates = [buildCrate(item, 'blue', -CRATE_X), buildCrate(item, 'pink', CRATE_X)];
+export function buildCratePicture({
+  leftName,
+  rightName,
+  askedSide,
+  item,
+  total,
+  note,
+}: CrateScene): Picture {
+  const crates = [
+    buildCrate(item, 'blue', -CRATE_X, askedSide === 'left'),
+    buildCrate(item, 'pink', CRATE_X, askedSide === 'right'),
+  ];
   const totalProps = { id: 'crate-total', around: crates, side: 'above', tone: 'grey' } as const;
   return {
     shapes: [
@@ -46,6 +59,6 @@ export function buildCratePicture({ leftName, rightName, item, total, note }: Cr
       ...(total === undefined ? [] : buildBracket({ ...totalProps, label: `${total} together` })),
       buildPill({ id: 'crate-note', text: note, tone: 'yellow', y: 27 }),
     ],
-    description: `${leftName} and ${rightName} each have a full crate with a question mark on it.`,
+    description: `${leftName} and ${rightName} each have a full crate. The ${askedSide} one has a question mark on it.`,
   };
 }

@@ -62,10 +62,11 @@ export const gapAndMultiple = defineTemplate({
   satisfiesConstraint: ({ tigerCount }) => tigerCount <= 70,
   computeAnswer: ({ tigerCount }) => tigerCount,
   buildQuestion: ({ multiplier, gap }) => ({
-    text: `Tiger has ${markBlue(multiplier)} times as many logs as Koala. Tiger has ${markGap(`${gap} more`)} logs than Koala. How many logs does Tiger have?`,
+    text: `Tiger has ${markBlue(multiplier)} times as many logs as Koala. That is ${markGap(`${gap} more`)} logs than Koala has. How many logs does Tiger have?`,
     picture: buildCratePicture({
       leftName: 'Tiger',
       rightName: 'Koala',
+      askedSide: 'left',
       item: 'wood',
       note: `Tiger has ${gap} more`,
     }),
@@ -78,8 +79,11 @@ export const gapAndMultiple = defineTemplate({
     const shapes = buildGapParts(model, koalaCount);
     return [
       ...buildOpeningSteps(model),
-      { text: `Each one is ${share.text}.`, shapes: appendCalculations(shapes, [share]) },
-      { text: `So Tiger has ${product.text} logs.`, shapes: appendCalculations(shapes, [share, product]) },
+      { text: `Each part is ${share.text}.`, shapes: appendCalculations(shapes, [share]) },
+      {
+        text: `Tiger has ${markBlue(multiplier)} parts. That is ${product.text} logs.`,
+        shapes: appendCalculations(shapes, [share, product]),
+      },
     ];
   },
   listMistakes: ({ koalaCount, multiplier, gap }) => [
@@ -87,7 +91,7 @@ export const gapAndMultiple = defineTemplate({
     { answer: gap, feedback: 'That is only the gap. Tiger has one more part.' },
     {
       answer: gap * multiplier,
-      feedback: 'That takes the gap for one part. The gap is made of several parts.',
+      feedback: 'That makes each part as big as the gap. The gap is several parts together.',
     },
   ],
 });

@@ -42,7 +42,7 @@ function buildBars(
 
 function buildDrawingStep(amounts: Amounts): Step {
   return {
-    text: `Dog’s bar is ${markGap(amounts.gap)} shorter. We want the long bar, so let us fill the gap.`,
+    text: `Draw their mushrooms as two bars. Dog’s bar is ${markGap(amounts.gap)} shorter than Cat’s.`,
     shapes: buildBars(amounts),
   };
 }
@@ -59,6 +59,7 @@ export const largerFromShortfall = defineTemplate({
     picture: buildCratePicture({
       leftName: 'Cat',
       rightName: 'Dog',
+      askedSide: 'left',
       item: 'mushroom',
       total,
       note: `Dog needs ${gap} more`,

@@ -9,7 +9,8 @@ import { ending, GAP, SHORT_LENGTH, story } from './lesson-story';
 import { appendCalculations, buildPlanks, createParts } from './planks';
 import { sumAndMultiple } from './sum-and-multiple';
 import { threePlanks } from './three-planks';
-import { buildPuzzle, buildTrimSteps, listCalculations, listSawFrames, type TrimPuzzle } from './trim-steps';
+import { buildPuzzle, listSawFrames, type TrimPuzzle } from './trim-puzzle';
+import { buildSolution, buildTrimSteps } from './trim-steps';
 
 const puzzle: TrimPuzzle = {
   amounts: [
@@ -18,26 +19,19 @@ const puzzle: TrimPuzzle = {
   ],
   partSize: SHORT_LENGTH,
 };
-const longLength = createCalculation(
-  `${markPink(SHORT_LENGTH)} + ${markGap(GAP)}`,
-  SHORT_LENGTH + GAP,
-  'blue',
-);
+const longLength = createCalculation(`${markBlue(SHORT_LENGTH)} + ${markGap(GAP)}`, SHORT_LENGTH + GAP);
 
 const idea: NarratedSection = {
   kind: 'idea',
   steps: [
     {
-      text: `Line the planks up. They make 50 together, and they match except for one ${markGap('extra piece')}.`,
+      text: `Line the planks up. They make 50 together. They match, except for one ${markGap('extra piece')}.`,
       shapes: buildPuzzle(puzzle),
     },
-    ...buildTrimSteps(puzzle, 'pink'),
+    ...buildTrimSteps(puzzle, 'blue'),
     {
       text: `Glue the piece back on. The long plank is ${longLength.text}.`,
-      shapes: appendCalculations(buildPuzzle(puzzle, { isSolved: true }), [
-        ...listCalculations(puzzle, 'pink'),
-        longLength,
-      ]),
+      shapes: buildSolution(puzzle, longLength),
     },
   ],
 };
@@ -51,6 +45,7 @@ const halves = buildPlanks(
 );
 const wrongPlanks = buildPuzzle({ ...puzzle, partSize: 25 }, { isSolved: true });
 const wrongTotal = createCalculation(`${markBlue(35)} + ${markPink(25)}`, 60, 'red');
+const rightTotal = createCalculation(`${markBlue(30)} + ${markPink(20)}`, 50);
 
 const mistake: NarratedSection = {
   kind: 'mistake',
@@ -66,6 +61,10 @@ const mistake: NarratedSection = {
         tone: 'red',
         syncWord: 'Oops',
       }),
+    },
+    {
+      text: 'Saw the piece off before you split. Then the total is right.',
+      shapes: appendCalculations(buildPuzzle(puzzle, { isSolved: true }), [rightTotal]),
     },
   ],
 };

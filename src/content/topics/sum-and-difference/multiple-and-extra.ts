@@ -3,14 +3,8 @@ import { markBlue, markGreen, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { keepEnterableMistakes } from '../../enterable-mistakes';
 import { buildCratePicture } from './crate-scene';
-import { appendCalculations } from './planks';
-import {
-  buildPuzzle,
-  buildTrimHintStep,
-  buildTrimSteps,
-  listCalculations,
-  type TrimPuzzle,
-} from './trim-steps';
+import { buildPuzzle, type TrimPuzzle } from './trim-puzzle';
+import { buildSolution, buildTrimHintStep, buildTrimSteps } from './trim-steps';
 
 interface Amounts {
   frogCount: number;
@@ -35,7 +29,7 @@ function createPuzzle({ frogCount, multiplier, extraCount }: Amounts): TrimPuzzl
 
 function buildDrawingStep(amounts: Amounts): Step {
   return {
-    text: `Draw one part for Frog. Rabbit gets ${markBlue(amounts.multiplier)} parts and ${markGap(amounts.extraCount)} extra.`,
+    text: `Draw one part for Frog. Rabbit has ${markBlue(amounts.multiplier)} parts just like it, and ${markGap(amounts.extraCount)} extra leaves.`,
     shapes: buildPuzzle(createPuzzle(amounts)),
   };
 }
@@ -56,9 +50,10 @@ export const multipleAndExtra = defineTemplate({
     picture: buildCratePicture({
       leftName: 'Rabbit',
       rightName: 'Frog',
+      askedSide: 'right',
       item: 'maple-leaf',
       total,
-      note: `after Rabbit finds ${extraCount} more`,
+      note: `After Rabbit finds ${extraCount} more`,
     }),
   }),
   buildHint: (model) => [buildDrawingStep(model), buildTrimHintStep(model.puzzle)],
@@ -69,10 +64,7 @@ export const multipleAndExtra = defineTemplate({
       ...buildTrimSteps(puzzle, 'pink'),
       {
         text: `Frog has one part, so Frog has ${markGreen(frogCount)} leaves.`,
-        shapes: appendCalculations(
-          buildPuzzle(puzzle, { isSolved: true }),
-          listCalculations(puzzle, 'green'),
-        ),
+        shapes: buildSolution(puzzle),
       },
     ];
   },

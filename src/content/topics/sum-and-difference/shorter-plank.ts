@@ -3,14 +3,8 @@ import { appendNote } from '../../../diagrams/note';
 import { markGreen, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { listHalfTotalMistakes } from './half-total-mistakes';
-import { appendCalculations, buildPlanks, type Plank } from './planks';
-import {
-  buildPuzzle,
-  buildTrimHintStep,
-  buildTrimSteps,
-  listCalculations,
-  type TrimPuzzle,
-} from './trim-steps';
+import { buildPuzzle, buildWholePlanks, type TrimPuzzle } from './trim-puzzle';
+import { buildSolution, buildTrimHintStep, buildTrimSteps } from './trim-steps';
 
 function createPuzzle(shortLength: number, gap: number): TrimPuzzle {
   return {
@@ -40,29 +34,23 @@ export const shorterPlank = defineTemplate({
   }),
   satisfiesConstraint: ({ shortLength, gap }) => shortLength !== gap,
   computeAnswer: ({ shortLength }) => shortLength,
-  buildQuestion: ({ shortLength, gap, total }) => {
-    const planks: Plank[] = [
-      { name: 'Bear', segments: [{ id: 'Bear-plank', value: shortLength + gap, tone: 'blue' }] },
-      { name: 'Rabbit', segments: [{ id: 'Rabbit-part-0', value: shortLength, label: '?', tone: 'pink' }] },
-    ];
-    return {
-      text: `Two planks are ${total} cm long together. Bear’s plank is ${markGap(`${gap} cm longer`)} than Rabbit’s. How many cm long is Rabbit’s plank?`,
-      picture: {
-        shapes: appendNote(buildPlanks(planks, { total }), {
-          text: `Bear’s is ${gap} cm longer`,
-          tone: 'orange',
-        }),
-        description: `Bear’s long plank and Rabbit’s short plank measure ${total} cm together.`,
-      },
-    };
-  },
+  buildQuestion: ({ puzzle, gap, total }) => ({
+    text: `Two planks are ${total} cm long together. Bear’s plank is ${markGap(`${gap} cm longer`)} than Rabbit’s. How many centimetres long is Rabbit’s plank?`,
+    picture: {
+      shapes: appendNote(buildWholePlanks(puzzle, 'Rabbit'), {
+        text: `${total} cm together`,
+        tone: 'yellow',
+      }),
+      description: `Bear’s long plank and Rabbit’s short plank measure ${total} cm together.`,
+    },
+  }),
   buildHint: ({ puzzle, gap }) => [buildDrawingStep(puzzle, gap), buildTrimHintStep(puzzle)],
   buildExplanation: ({ puzzle, gap, shortLength }) => [
     buildDrawingStep(puzzle, gap),
     ...buildTrimSteps(puzzle, 'pink'),
     {
       text: `Rabbit’s plank is one part, so it is ${markGreen(shortLength)} cm long.`,
-      shapes: appendCalculations(buildPuzzle(puzzle, { isSolved: true }), listCalculations(puzzle, 'green')),
+      shapes: buildSolution(puzzle),
     },
   ],
   listMistakes: ({ shortLength, gap, total }) => [

@@ -3,14 +3,8 @@ import { markBlue, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildCratePicture } from './crate-scene';
 import { listHalfTotalMistakes } from './half-total-mistakes';
-import { appendCalculations } from './planks';
-import {
-  buildPuzzle,
-  buildTrimHintStep,
-  buildTrimSteps,
-  listCalculations,
-  type TrimPuzzle,
-} from './trim-steps';
+import { buildPuzzle, type TrimPuzzle } from './trim-puzzle';
+import { buildSolution, buildTrimHintStep, buildTrimSteps } from './trim-steps';
 
 interface Amounts {
   eatenCount: number;
@@ -56,6 +50,7 @@ export const startFromLeftovers = defineTemplate({
     picture: buildCratePicture({
       leftName: 'Pig',
       rightName: 'Frog',
+      askedSide: 'left',
       item: 'strawberry',
       total,
       note: 'Both eat the same number',
@@ -64,13 +59,12 @@ export const startFromLeftovers = defineTemplate({
   buildHint: ({ puzzle }) => [buildDrawingStep(puzzle), buildTrimHintStep(puzzle)],
   buildExplanation: ({ puzzle, eatenCount, pigLeftoverCount, pigCount }) => {
     const start = createCalculation(`${markBlue(eatenCount)} + ${markGap(pigLeftoverCount)}`, pigCount);
-    const calculations = [...listCalculations(puzzle, 'blue'), start];
     return [
       buildDrawingStep(puzzle),
       ...buildTrimSteps(puzzle, 'blue'),
       {
         text: `Add what Pig ate and what Pig has left. At first, Pig had ${start.text}.`,
-        shapes: appendCalculations(buildPuzzle(puzzle, { isSolved: true }), calculations),
+        shapes: buildSolution(puzzle, start),
       },
     ];
   },

@@ -49,10 +49,10 @@ export const sumAndMultiple = defineTemplate({
       { name: 'Mouse', segments: createParts('Mouse', 1, { value: shortLength, tone: 'pink' }) },
     ];
     return {
-      text: `Two planks are ${total} cm long together. Lion’s plank is ${markBlue(multiplier)} times as long as Mouse’s. How many cm long is Lion’s plank?`,
+      text: `Two planks are ${total} cm long together. Lion’s plank is ${markBlue(multiplier)} times as long as Mouse’s. How many centimetres long is Lion’s plank?`,
       picture: {
         shapes: appendNote(buildPlanks(planks, { total }), {
-          text: `Lion’s is ${multiplier} times as long`,
+          text: `One is ${multiplier} times as long`,
           tone: 'blue',
         }),
         description: `Lion’s long plank and Mouse’s short plank measure ${total} cm together.`,
@@ -67,7 +67,7 @@ export const sumAndMultiple = defineTemplate({
     const shapes = buildPlanks(createPlanks(model, shortLength), { total });
     return [
       ...buildOpeningSteps(model),
-      { text: `Each one is ${share.text}.`, shapes: appendCalculations(shapes, [share]) },
+      { text: `Each part is ${share.text}.`, shapes: appendCalculations(shapes, [share]) },
       {
         text: `So Lion’s plank is ${product.text} cm long.`,
         shapes: appendCalculations(shapes, [share, product]),

@@ -2,14 +2,8 @@ import { markChange, markGap } from '../../../diagrams/calculation';
 import { markGreen, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { keepEnterableMistakes } from '../../enterable-mistakes';
-import { appendCalculations, buildPlanks, createParts, type Plank } from './planks';
-import {
-  buildPuzzle,
-  buildTrimHintStep,
-  buildTrimSteps,
-  listCalculations,
-  type TrimPuzzle,
-} from './trim-steps';
+import { buildPuzzle, buildWholePlanks, type TrimPuzzle } from './trim-puzzle';
+import { buildSolution, buildTrimHintStep, buildTrimSteps } from './trim-steps';
 
 interface Lengths {
   shortLength: number;
@@ -55,28 +49,21 @@ export const threePlanks = defineTemplate({
     const middleLength = lengths.shortLength + lengths.firstGap;
     const longLength = middleLength + lengths.secondGap;
     return {
-      middleLength,
       longLength,
       total: lengths.shortLength + middleLength + longLength,
       puzzle: createPuzzle(lengths),
     };
   },
-  satisfiesConstraint: ({ firstGap, secondGap }) => firstGap !== secondGap,
+  satisfiesConstraint: ({ shortLength, firstGap, secondGap }) =>
+    firstGap !== secondGap && shortLength !== firstGap && shortLength !== secondGap,
   computeAnswer: ({ shortLength }) => shortLength,
-  buildQuestion: ({ shortLength, middleLength, longLength, firstGap, secondGap, total }) => {
-    const planks: Plank[] = [
-      { name: 'Mouse', segments: createParts('Mouse', 1, { value: shortLength, label: '?', tone: 'blue' }) },
-      { name: 'Cat', segments: [{ id: 'Cat-plank', value: middleLength, tone: 'pink' }] },
-      { name: 'Bear', segments: [{ id: 'Bear-plank', value: longLength, tone: 'yellow' }] },
-    ];
-    return {
-      text: `Three planks are ${total} cm long together. Cat’s is ${markGap(`${firstGap} cm longer`)} than Mouse’s. Bear’s is ${markChange(`${secondGap} cm longer`)} than Cat’s. How many cm long is Mouse’s plank?`,
-      picture: {
-        shapes: buildPlanks(planks, { total }),
-        description: `The planks of Mouse, Cat and Bear measure ${total} cm together.`,
-      },
-    };
-  },
+  buildQuestion: ({ puzzle, firstGap, secondGap, total }) => ({
+    text: `Three planks are ${total} cm long together. Cat’s plank is ${markGap(`${firstGap} cm longer`)} than Mouse’s. Bear’s is ${markChange(`${secondGap} cm longer`)} than Cat’s. How many centimetres long is Mouse’s plank?`,
+    picture: {
+      shapes: buildWholePlanks(puzzle, 'Mouse'),
+      description: `The planks of Mouse, Cat and Bear measure ${total} cm together.`,
+    },
+  }),
   buildHint: (model) => [...buildDrawingSteps(model), buildTrimHintStep(model.puzzle)],
   buildExplanation: (model) => {
     const { puzzle, shortLength } = model;
@@ -85,10 +72,7 @@ export const threePlanks = defineTemplate({
       ...buildTrimSteps(puzzle, 'blue'),
       {
         text: `Mouse’s plank is one part, so it is ${markGreen(shortLength)} cm long.`,
-        shapes: appendCalculations(
-          buildPuzzle(puzzle, { isSolved: true }),
-          listCalculations(puzzle, 'green'),
-        ),
+        shapes: buildSolution(puzzle),
       },
     ];
   },
