@@ -1,5 +1,5 @@
 import { createCalculation, markChange, markGap, type Calculation } from '../../../diagrams/calculation';
-import type { Step } from '../../../scene';
+import { markGreen, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { keepEnterableMistakes } from '../../enterable-mistakes';
 import type { Candle } from './candle';
@@ -55,13 +55,14 @@ export const ageFromFutureTotal = defineTemplate({
     const expression = `${futureTotal} − ${markChange(yearCount)} − ${markChange(yearCount)}`;
     return { futureTotal, totalNow: createCalculation(expression, 2 * dogAge + gap, 'grey') };
   },
-  satisfiesConstraint: ({ dogAge, gap, yearCount }) => dogAge !== gap && dogAge !== yearCount,
+  satisfiesConstraint: ({ dogAge, gap, yearCount }) =>
+    dogAge !== gap && dogAge !== yearCount && gap !== yearCount,
   computeAnswer: ({ dogAge }) => dogAge,
   buildQuestion: ({ gap, yearCount, futureTotal }) => ({
     text: `Monkey is ${markGap(`${gap} years older`)} than Dog. In ${markChange(yearCount)} years, their ages will add up to ${futureTotal}. What age is Dog now?`,
     picture: buildPartyPicture(
       [
-        { name: 'Monkey', age: '?' },
+        { name: 'Monkey', age: '' },
         { name: 'Dog', age: '?' },
       ],
       `Total in ${yearCount} years: ${futureTotal}`,
@@ -72,8 +73,9 @@ export const ageFromFutureTotal = defineTemplate({
     const { dogAge, gap, totalNow } = model;
     const trimmedTotal = createCalculation(`${totalNow.result} − ${markGap(gap)}`, 2 * dogAge, 'grey');
     const half = createCalculation(`${trimmedTotal.result} ÷ 2`, dogAge);
+    const calculations = [totalNow, trimmedTotal, half];
     const trimmedChart = { ...createChart(model, { isGapDashed: true }), total: trimmedTotal.result };
-    const solvedChart = createChart(model, { unknowns: [] });
+    const halvedChart = createChart(model, { isGapDashed: true, unknowns: ['age'] });
     return [
       ...buildOpeningSteps(model),
       {
@@ -81,8 +83,12 @@ export const ageFromFutureTotal = defineTemplate({
         shapes: buildCandleChart({ ...trimmedChart, calculations: [totalNow, trimmedTotal] }),
       },
       {
-        text: `Two equal parts are left. So Dog is ${half.text}.`,
-        shapes: buildCandleChart({ ...solvedChart, calculations: [totalNow, trimmedTotal, half] }),
+        text: `Two equal parts are left. Each one is ${half.text}.`,
+        shapes: buildCandleChart({ ...halvedChart, total: trimmedTotal.result, calculations }),
+      },
+      {
+        text: `Dog’s candle is one part, so Dog is ${markGreen(dogAge)} years old.`,
+        shapes: buildCandleChart({ ...createChart(model, { unknowns: [] }), calculations }),
       },
     ];
   },

@@ -1,6 +1,7 @@
 import { createCalculation, markGap, type Calculation } from '../../../diagrams/calculation';
 import { markBlue, markPink, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { keepEnterableMistakes } from '../../enterable-mistakes';
 import type { Candle } from './candle';
 import { buildCandleChart } from './candle-chart';
 import { buildPartyPicture } from './party';
@@ -90,12 +91,13 @@ export const ageWhenOtherReaches = defineTemplate({
       { text: `So ${askedName} will be ${solution.text}.`, shapes: buildChart(model, yearCount, solution) },
     ];
   },
-  listMistakes: ({ gap, yearCount, known, askedAge }) => [
-    { answer: gap, feedback: 'That is only the gap between their ages.' },
-    { answer: yearCount, feedback: 'That is how many years go by, not an age.' },
-    {
-      answer: Math.abs(2 * known.futureAge - askedAge),
-      feedback: 'That mixes up who is older. Bear is always the older one.',
-    },
-  ],
+  listMistakes: ({ gap, yearCount, known, isBearAsked }) =>
+    keepEnterableMistakes([
+      { answer: gap, feedback: 'That is only the gap between their ages.' },
+      { answer: yearCount, feedback: 'That is how many years go by, not an age.' },
+      {
+        answer: isBearAsked ? known.futureAge - gap : known.futureAge + gap,
+        feedback: 'That mixes up who is older. Bear is always the older one.',
+      },
+    ]),
 });

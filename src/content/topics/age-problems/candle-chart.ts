@@ -5,6 +5,8 @@ import {
   createGroup,
   createLabel,
   createRect,
+  getHeight,
+  stackVertically,
   TONES,
   translateShapes,
   WHITE,
@@ -18,10 +20,10 @@ const CAKE_X = -75;
 const CANDLE_PITCH = 53;
 const MIN_CAKE_WIDTH = 130;
 const MAX_CANDLE_HEIGHT = 128;
-export const PANEL = { x: 84, calendarY: -142, totalY: -90, calculationsY: -48 };
+export const PANEL_POSITION = { x: 84, y: -168 };
 
 export interface CandleChart {
-  /** One to three. */
+  /** Two or three. */
   candles: readonly Candle[];
   /** The age that spans the full height. Keep it the same in every step of a clip. */
   maxAge: number;
@@ -39,22 +41,42 @@ export function formatTime(yearOffset: number): string {
   return yearOffset > 0 ? `In ${duration}` : `${duration} ago`;
 }
 
+/** A calendar page that is as tall as `time` needs, with the centre of its top edge at (0, 0). */
 function buildCalendar(time: string): Shape {
-  const color = TONES.red.bright;
+  const label = createLabel({ id: 'time', text: time, fontSize: 19 });
+  const pageHeight = getHeight(label.localBounds) + 14;
+  const coverHeight = pageHeight + 17;
+  const pageY = 14 + pageHeight / 2;
   const rings = [-36, 36].map((x) =>
-    createRect({ id: `ring${x}`, x, y: -24, width: 6, height: 13, radius: 3, fill: TONES.grey.main }),
+    createRect({ id: `ring${x}`, x, y: 2, width: 6, height: 13, radius: 3, fill: TONES.grey.main }),
   );
+  const coverStyle = { radius: 10, fill: TONES.red.bright };
   const children = [
-    createRect({ id: 'cover', width: 132, height: 52, radius: 10, fill: color }),
-    createRect({ id: 'page', y: 5.5, width: 126, height: 35, radius: 7, fill: WHITE }),
+    createRect({ id: 'cover', y: coverHeight / 2, width: 132, height: coverHeight, ...coverStyle }),
+    createRect({ id: 'page', y: pageY, width: 126, height: pageHeight, radius: 7, fill: WHITE }),
     ...rings,
-    createLabel({ id: 'time', text: time, y: 6, fontSize: 19 }),
+    { ...label, y: pageY },
   ];
-  return createGroup({ id: 'calendar', y: PANEL.calendarY, children });
+  return createGroup({ id: 'calendar', children });
+}
+
+/** The calendar, the total and the calculations, from top to bottom. */
+function buildPanel({ time, total, calculations = [] }: CandleChart): Shape[] {
+  const blocks = [
+    [buildCalendar(time)],
+    total === undefined ? [] : [buildPill({ id: 'total', text: `Total: ${total}`, tone: 'yellow' })],
+    buildCalculationList(calculations, { fontSize: 19, lineGap: 12 }),
+  ];
+  const panel = stackVertically(
+    blocks.filter((block) => block.length > 0),
+    12,
+  );
+  return translateShapes(panel, PANEL_POSITION);
 }
 
 /** Candles on a cake that shows whose they are. To its right are the time and the calculations so far. */
-export function buildCandleChart({ candles, maxAge, time, total, calculations = [] }: CandleChart): Shape[] {
+export function buildCandleChart(chart: CandleChart): Shape[] {
+  const { candles, maxAge } = chart;
   const cakeWidth = Math.max(MIN_CAKE_WIDTH, candles.length * CANDLE_PITCH);
   const cake = createGroup({ id: 'cake', x: CAKE_X, children: buildCakeParts(cakeWidth, '#8A5B4B') });
   const candleShapes = candles.flatMap((candle, index) => {
@@ -70,17 +92,5 @@ export function buildCandleChart({ candles, maxAge, time, total, calculations = 
       }),
     ];
   });
-  const calculationLines = buildCalculationList(calculations, { fontSize: 19, lineGap: 12 });
-  const totalPills =
-    total === undefined
-      ? []
-      : [buildPill({ id: 'total', text: `Total: ${total}`, tone: 'yellow', y: PANEL.totalY })];
-  const panel = [
-    buildCalendar(time),
-    ...totalPills,
-    ...translateShapes(calculationLines, {
-      y: total === undefined ? PANEL.totalY + 12 : PANEL.calculationsY,
-    }),
-  ];
-  return [cake, ...candleShapes, ...translateShapes(panel, { x: PANEL.x })];
+  return [cake, ...candleShapes, ...buildPanel(chart)];
 }

@@ -1,5 +1,5 @@
 import { createCalculation, markChange, type Calculation } from '../../../diagrams/calculation';
-import { markBlue, markPink, type Step } from '../../../scene';
+import { markBlue, markPink, markTone, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import type { Candle } from './candle';
 import { buildCandleChart, formatTime } from './candle-chart';
@@ -8,30 +8,65 @@ import { buildPartyPicture } from './party';
 const TIGER = { name: 'Tiger', tone: 'blue' } as const;
 const KOALA = { name: 'Koala', tone: 'pink' } as const;
 
-interface Clues {
+type DatedCandle = Candle & { yearOffset: number };
+
+interface Ages {
+  tigerAge: number;
+  koalaAge: number;
   tigerPastAge: number;
   koalaFutureAge: number;
   yearsAgo: number;
-  maxAge: number;
-  tigerNow: Calculation;
+  yearsAhead: number;
 }
 
-function buildOpeningSteps({ tigerPastAge, koalaFutureAge, yearsAgo, maxAge, tigerNow }: Clues): Step[] {
-  const tiger: Candle = { ...TIGER, baseAge: tigerPastAge };
-  const koala: Candle = { ...KOALA, baseAge: koalaFutureAge };
-  const chart = { maxAge, time: 'Mixed years' };
+function buildSteps({
+  tigerAge,
+  koalaAge,
+  tigerPastAge,
+  koalaFutureAge,
+  yearsAgo,
+  yearsAhead,
+}: Ages): Step[] {
+  const tigerNow = createCalculation(`${markBlue(tigerPastAge)} + ${markChange(yearsAgo)}`, tigerAge, 'blue');
+  const koalaExpression = `${markPink(koalaFutureAge)} − ${markChange(yearsAhead)}`;
+  const koalaNow = createCalculation(koalaExpression, koalaAge, 'pink');
+  const gap = createCalculation(`${markBlue(tigerAge)} − ${markPink(koalaAge)}`, tigerAge - koalaAge);
+  const pastTiger = { ...TIGER, baseAge: tigerPastAge, yearOffset: -yearsAgo };
+  const futureKoala = { ...KOALA, baseAge: koalaFutureAge, yearOffset: yearsAhead };
+  const tiger = { ...TIGER, baseAge: tigerAge, yearOffset: 0 };
+  const koala = { ...KOALA, baseAge: koalaAge, yearOffset: 0 };
+
+  function buildChart(candles: DatedCandle[], calculations: Calculation[]): Shape[] {
+    const times = candles.map(({ tone, yearOffset }) => markTone(tone, formatTime(yearOffset)));
+    const time = candles.every(({ yearOffset }) => yearOffset === 0) ? 'Now' : times.join('\n');
+    return buildCandleChart({ candles, maxAge: Math.max(tigerAge, koalaFutureAge), time, calculations });
+  }
+
   return [
     {
       text: 'These ages are from different years. Find both ages now, and then compare.',
-      shapes: buildCandleChart({ ...chart, candles: [tiger, koala] }),
+      shapes: buildChart([pastTiger, futureKoala], []),
     },
     {
-      text: `Tiger’s clue is from the past. Now Tiger is ${tigerNow.text}.`,
-      shapes: buildCandleChart({
-        ...chart,
-        candles: [{ ...tiger, addedYears: yearsAgo }, koala],
-        calculations: [tigerNow],
-      }),
+      text: `Tiger has had ${markChange(yearsAgo)} birthdays since then. Now Tiger is ${tigerNow.text}.`,
+      shapes: buildChart(
+        [{ ...tiger, baseAge: tigerPastAge, addedYears: yearsAgo }, futureKoala],
+        [tigerNow],
+      ),
+    },
+    {
+      text: `Koala still has ${markChange(yearsAhead)} birthdays to go. Now Koala is ${koalaNow.text}.`,
+      frames: [
+        buildChart([tiger, { ...futureKoala, baseAge: koalaAge, addedYears: yearsAhead }], [tigerNow]),
+      ],
+      shapes: buildChart([tiger, koala], [tigerNow, koalaNow]),
+    },
+    {
+      text: `So Tiger is ${gap.text} years older.`,
+      shapes: buildChart(
+        [{ ...tiger, baseAge: koalaAge, gap: gap.result }, koala],
+        [tigerNow, koalaNow, gap],
+      ),
     },
   ];
 }
@@ -46,74 +81,32 @@ export const gapAcrossYears = defineTemplate({
     yearsAgo: { min: 2, max: 5 },
     yearsAhead: { min: 2, max: 5 },
   },
-  deriveModel: ({ koalaAge, gap, yearsAgo, yearsAhead }) => {
-    const tigerAge = koalaAge + gap;
-    const tigerPastAge = tigerAge - yearsAgo;
-    const koalaFutureAge = koalaAge + yearsAhead;
-    const tigerNow = createCalculation(
-      `${markBlue(tigerPastAge)} + ${markChange(yearsAgo)}`,
-      tigerAge,
-      'blue',
-    );
-    return { tigerAge, tigerPastAge, koalaFutureAge, tigerNow, maxAge: Math.max(tigerAge, koalaFutureAge) };
-  },
+  deriveModel: ({ koalaAge, gap, yearsAgo, yearsAhead }) => ({
+    tigerAge: koalaAge + gap,
+    tigerPastAge: koalaAge + gap - yearsAgo,
+    koalaFutureAge: koalaAge + yearsAhead,
+  }),
   satisfiesConstraint: ({ tigerPastAge, koalaFutureAge, gap }) =>
     tigerPastAge >= 3 && Math.abs(tigerPastAge - koalaFutureAge) !== gap,
   computeAnswer: ({ gap }) => gap,
   buildQuestion: ({ tigerPastAge, koalaFutureAge, yearsAgo, yearsAhead }) => ({
-    text: `${markChange(yearsAgo)} years ago, Tiger was ${markBlue(tigerPastAge)} years old. ${markChange(yearsAhead)} years from now, Koala will be ${markPink(koalaFutureAge)}. How many years older than Koala is Tiger?`,
+    text: `${markChange(yearsAgo)} years ago, Tiger was ${markBlue(tigerPastAge)} years old. In ${markChange(yearsAhead)} years, Koala will be ${markPink(koalaFutureAge)}. How many years older is Tiger than Koala?`,
     picture: buildPartyPicture([
       { name: 'Tiger', age: tigerPastAge, note: formatTime(-yearsAgo) },
       { name: 'Koala', age: koalaFutureAge, note: formatTime(yearsAhead) },
     ]),
   }),
-  buildHint: (model) => buildOpeningSteps(model),
-  buildExplanation: (model) => {
-    const { tigerAge, koalaAge, koalaFutureAge, gap, yearsAhead, maxAge, tigerNow } = model;
-    const koalaNow = createCalculation(
-      `${markPink(koalaFutureAge)} − ${markChange(yearsAhead)}`,
-      koalaAge,
-      'pink',
-    );
-    const difference = createCalculation(`${markBlue(tigerAge)} − ${markPink(koalaAge)}`, gap);
-    const tiger: Candle = { ...TIGER, baseAge: tigerAge };
-    const koala: Candle = { ...KOALA, baseAge: koalaAge };
-    const chart = { candles: [tiger, koala], maxAge, time: 'Now', calculations: [tigerNow, koalaNow] };
-    const futureKoala = { ...koala, addedYears: yearsAhead };
-    const comparedCandles = [{ ...tiger, baseAge: koalaAge, gap }, koala];
-    return [
-      ...buildOpeningSteps(model),
-      {
-        text: `Koala’s clue is from the future. Now Koala is ${koalaNow.text}.`,
-        frames: [
-          buildCandleChart({
-            candles: [tiger, futureKoala],
-            maxAge,
-            time: 'Mixed years',
-            calculations: [tigerNow],
-          }),
-        ],
-        shapes: buildCandleChart(chart),
-      },
-      {
-        text: `So Tiger is ${difference.text} years older.`,
-        shapes: buildCandleChart({
-          ...chart,
-          candles: comparedCandles,
-          calculations: [tigerNow, koalaNow, difference],
-        }),
-      },
-    ];
-  },
+  buildHint: (model) => buildSteps(model).slice(0, 2),
+  buildExplanation: (model) => buildSteps(model),
   listMistakes: ({ tigerAge, koalaAge, tigerPastAge, koalaFutureAge }) => [
     { answer: Math.abs(tigerPastAge - koalaFutureAge), feedback: 'That compares ages from different years.' },
     {
       answer: Math.abs(tigerAge - koalaFutureAge),
-      feedback: 'That uses Koala’s future age, not Koala’s age now.',
+      feedback: 'That uses Koala’s age from the future.',
     },
     {
       answer: Math.abs(tigerPastAge - koalaAge),
-      feedback: 'That uses Tiger’s past age, not Tiger’s age now.',
+      feedback: 'That uses Tiger’s age from the past.',
     },
   ],
 });

@@ -13,12 +13,12 @@ const [lion, lionHat] = buildGuest(lionProps);
 const [cat, catHat] = buildGuest(catProps);
 const [cheeringLion] = buildGuest({ ...lionProps, isCheering: true });
 const [cheeringCat] = buildGuest({ ...catProps, isCheering: true });
-const balloons = [-44, 6, 54].map((x, index) =>
+const balloons = [-128, -64, 0, 64].map((x, index) =>
   createSprite({
     id: `balloon-${index}`,
     name: 'balloon',
     x,
-    y: -128 - (index % 2) * 22,
+    y: -268 - (index % 2) * 14,
     size: 64,
     sequenceIndex: index,
   }),
@@ -81,7 +81,7 @@ export const story: NarratedSection = {
       ],
     },
     {
-      text: 'But now Lion is 10! Can Cat ever catch up? Let us find out.',
+      text: 'But now Lion is 10! What went wrong with Cat’s plan?',
       shapes: [
         cheeringLion,
         lionHat,

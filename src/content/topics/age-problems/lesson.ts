@@ -7,20 +7,33 @@ import { markBlue, markPink, type Shape, type Tone } from '../../../scene';
 import { buildExample } from '../../build-example';
 import type { LessonScript, NarratedSection } from '../../lesson-script';
 import { ageWhenOtherReaches } from './age-when-other-reaches';
-import { buildCandleChart, formatTime, PANEL, type CandleChart } from './candle-chart';
+import { buildCandleChart, formatTime, PANEL_POSITION, type CandleChart } from './candle-chart';
 import { AGE_GAP, CAT_AGE, ending, story } from './lesson-story';
 import { yearsToMultiple } from './years-to-multiple';
 import { yearsUntilTotal } from './years-until-total';
 
-function createChart(lionYears: number, catYears = lionYears): CandleChart {
+const LION = { name: 'Lion', tone: 'blue' } as const;
+const CAT = { name: 'Cat', tone: 'pink' } as const;
+
+/** The candles after yearCount years, with the gap as a segment of its own. */
+function createChart(yearCount: number): CandleChart {
   return {
     candles: [
-      { name: 'Lion', tone: 'blue', baseAge: CAT_AGE, addedYears: lionYears, gap: AGE_GAP },
-      { name: 'Cat', tone: 'pink', baseAge: CAT_AGE, addedYears: catYears },
+      { ...LION, baseAge: CAT_AGE, addedYears: yearCount, gap: AGE_GAP },
+      { ...CAT, baseAge: CAT_AGE, addedYears: yearCount },
     ],
     maxAge: 8,
-    time: formatTime(lionYears),
+    time: formatTime(yearCount),
   };
+}
+
+/** The candles with each present age as one segment. */
+function createChartWithoutGap(lionYears: number, catYears = lionYears): CandleChart {
+  const candles = [
+    { ...LION, baseAge: CAT_AGE + AGE_GAP, addedYears: lionYears },
+    { ...CAT, baseAge: CAT_AGE, addedYears: catYears },
+  ];
+  return { ...createChart(lionYears), candles };
 }
 
 function createGapCalculation(yearCount: number): Calculation {
@@ -39,13 +52,7 @@ const idea: NarratedSection = {
   steps: [
     {
       text: 'Draw each age as a candle. The flame shows the whole age.',
-      shapes: buildCandleChart({
-        ...createChart(0),
-        candles: [
-          { name: 'Lion', tone: 'blue', baseAge: CAT_AGE + AGE_GAP },
-          { name: 'Cat', tone: 'pink', baseAge: CAT_AGE },
-        ],
-      }),
+      shapes: buildCandleChart(createChartWithoutGap(0)),
     },
     {
       text: `Lion’s candle has an extra piece. That is the ${markGap('age gap')}.`,
@@ -68,26 +75,26 @@ const idea: NarratedSection = {
 
 const wrongTotal = createCalculation(`11 + ${markChange(3)}`, 14, 'red');
 const rightTotal = createCalculation(`11 + ${markChange(3)} + ${markChange(3)}`, 17);
-const verdictProps = { id: 'verdict', x: PANEL.x, y: 0, syncWord: '=' };
+const verdictProps = { id: 'verdict', x: PANEL_POSITION.x, y: 0, syncWord: '=' };
 
 const mistake: NarratedSection = {
   kind: 'mistake',
   steps: [
     {
       text: 'At 7 and 4, their ages add up to 11. What about in 3 years?',
-      shapes: buildCandleChart({ ...createChart(0), total: 11 }),
+      shapes: buildCandleChart({ ...createChartWithoutGap(0), total: 11 }),
     },
     {
       text: `Lion says ${wrongTotal.text}. Oops! He forgot Cat’s birthdays.`,
       shapes: [
-        ...buildCandleChart({ ...createChart(3, 0), total: '?', calculations: [wrongTotal] }),
+        ...buildCandleChart({ ...createChartWithoutGap(3, 0), total: '?', calculations: [wrongTotal] }),
         buildVerdict({ ...verdictProps, isCorrect: false }),
       ],
     },
     {
       text: `Add the years to everyone. ${rightTotal.text}.`,
       shapes: [
-        ...buildCandleChart({ ...createChart(3), total: 17, calculations: [rightTotal] }),
+        ...buildCandleChart({ ...createChartWithoutGap(3), total: 17, calculations: [rightTotal] }),
         buildVerdict({ ...verdictProps, isCorrect: true, syncWord: 11 }),
       ],
     },
@@ -95,7 +102,7 @@ const mistake: NarratedSection = {
 };
 
 function buildRule(text: string, tone: Tone, y: number): Shape {
-  return buildPill({ id: `rule-${tone}`, text, tone, x: PANEL.x, y, fontSize: 20 });
+  return buildPill({ id: `rule-${tone}`, text, tone, x: PANEL_POSITION.x, y, fontSize: 20 });
 }
 
 const growthRule = buildRule('Everyone\ngrows', 'purple', -68);

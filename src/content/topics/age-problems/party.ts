@@ -1,14 +1,22 @@
+import { buildBracket } from '../../../diagrams/bracket';
 import { buildPill } from '../../../diagrams/card';
 import { buildCharacter, type CharacterName } from '../../../diagrams/character';
 import { getItem } from '../../../domain/lists';
 import type { Picture } from '../../../domain/template';
-import { createCircle, createGroup, createPolygon, SCENE_WIDTH, TONES } from '../../../scene';
+import { createCircle, createGroup, createPolygon, TONES } from '../../../scene';
 import type { Shape, ShapeProps, Tone } from '../../../scene';
 import { formatList } from '../../text';
 import { buildAgeCake } from './cake';
 
 export const GUEST_TONES = ['blue', 'pink', 'yellow'] as const;
-const MAX_GUEST_WIDTH = 158;
+const GUEST_SIZE = 66;
+const GUEST_X = 116;
+const CAKE_X = 44;
+const GROUP_PITCH = 92;
+const NOTE_STYLE = { tone: 'yellow', y: 27 } as const;
+/** The height of a hat's brim as a multiple of the character's size. Tall ears put the top of the head lower. */
+const DEFAULT_BRIM_RATIO = 1.26;
+const BRIM_RATIOS: Partial<Record<CharacterName, number>> = { Cat: 1.15, Mouse: 1.1, Rabbit: 1.1 };
 
 /** A pointed hat with the centre of its brim at (x, y). */
 export function buildPartyHat({
@@ -39,9 +47,10 @@ export function buildGuest(props: {
 }): [character: Shape, hat: Shape] {
   const { name, tone, x, size } = props;
   const hatSize = { width: 0.36 * size, height: 0.42 * size };
+  const brimY = -(BRIM_RATIOS[name] ?? DEFAULT_BRIM_RATIO) * size;
   return [
     buildCharacter({ id: name, ...props }),
-    buildPartyHat({ id: `${name}-hat`, tone, x, y: -1.26 * size, ...hatSize }),
+    buildPartyHat({ id: `${name}-hat`, tone, x, y: brimY, ...hatSize }),
   ];
 }
 
@@ -52,24 +61,34 @@ interface Guest {
   note?: string;
 }
 
-/** The picture of a question: two or three guests, each beside a cake. `note` is shown below all of them. */
-export function buildPartyPicture(guests: readonly Guest[], note?: string): Picture {
-  const guestWidth = Math.min(MAX_GUEST_WIDTH, SCENE_WIDTH / guests.length);
-  const size = 0.42 * guestWidth;
-  const noteStyle = { tone: 'yellow', y: 27 } as const;
+/** The picture of a question: two guests, each beside a cake. `note` is shown below both. */
+export function buildPartyPicture(guests: readonly [Guest, Guest], note?: string): Picture {
   const guestShapes = guests.flatMap((guest, index) => {
     const { name, age } = guest;
     const tone = getItem(GUEST_TONES, index);
-    const x = (index - (guests.length - 1) / 2) * guestWidth;
-    const cakeSide = guests.length === 2 && index === 1 ? -1 : 1;
+    const side = index === 0 ? -1 : 1;
+    const noteX = (side * (GUEST_X + CAKE_X)) / 2;
     return [
-      ...buildGuest({ name, tone, x: x - cakeSide * 0.54 * size, size }),
-      buildAgeCake({ id: `${name}-cake`, age, tone, x: x + cakeSide * 0.5 * size, size }),
-      ...(guest.note ? [buildPill({ id: `${name}-note`, text: guest.note, x, ...noteStyle })] : []),
+      ...buildGuest({ name, tone, x: side * GUEST_X, size: GUEST_SIZE }),
+      buildAgeCake({ id: `${name}-cake`, age, tone, x: side * CAKE_X, size: GUEST_SIZE }),
+      ...(guest.note ? [buildPill({ id: `${name}-note`, text: guest.note, x: noteX, ...NOTE_STYLE })] : []),
     ];
   });
   return {
-    shapes: note ? [...guestShapes, buildPill({ id: 'party-note', text: note, ...noteStyle })] : guestShapes,
+    shapes: note ? [...guestShapes, buildPill({ id: 'party-note', text: note, ...NOTE_STYLE })] : guestShapes,
     description: `${formatList(guests.map(({ name }) => name))} wear party hats, and each has a birthday cake.`,
+  };
+}
+
+/** The picture of a question that gives only the total of the guests' ages. */
+export function buildGroupPicture(names: readonly CharacterName[], total: number): Picture {
+  const guests = names.flatMap((name, index) => {
+    const x = (index - (names.length - 1) / 2) * GROUP_PITCH;
+    return buildGuest({ name, tone: getItem(GUEST_TONES, index), x, size: GUEST_SIZE, isCheering: true });
+  });
+  const label = `Total now: ${total} years`;
+  return {
+    shapes: [...guests, ...buildBracket({ id: 'group', around: guests, side: 'below', label, tone: 'grey' })],
+    description: `${formatList(names)} wear party hats. Their ages add up to ${total}.`,
   };
 }

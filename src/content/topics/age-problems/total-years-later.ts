@@ -4,7 +4,7 @@ import type { Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatList } from '../../text';
 import { buildCandleChart, formatTime, type CandleChart } from './candle-chart';
-import { buildPartyPicture, GUEST_TONES } from './party';
+import { buildGroupPicture, GUEST_TONES } from './party';
 
 const NAMES = ['Dog', 'Monkey', 'Frog'] as const;
 /** The question gives no single age. The candles differ from the mean age by these years. */
@@ -56,11 +56,8 @@ export const totalYearsLater = defineTemplate({
   }),
   computeAnswer: ({ futureTotal }) => futureTotal,
   buildQuestion: ({ names, total, yearCount }) => ({
-    text: `The ages of ${formatList(names)} add up to ${total}. What will their ages add up to in ${markChange(yearCount)} years?`,
-    picture: buildPartyPicture(
-      names.map((name) => ({ name, age: '?' })),
-      `Total now: ${total}`,
-    ),
+    text: `The ages of ${formatList(names)} add up to ${total}. What will the total of their ages be in ${markChange(yearCount)} years?`,
+    picture: buildGroupPicture(names, total),
   }),
   buildHint: (model) => buildOpeningSteps(model),
   buildExplanation: (model) => {

@@ -1,77 +1,25 @@
-import { buildBracket } from '../../../diagrams/bracket';
-import { createCalculation, markGap, type Calculation } from '../../../diagrams/calculation';
-import { markBlue, markPink, type Shape, type Step } from '../../../scene';
+import { createCalculation, markGap } from '../../../diagrams/calculation';
+import { markBlue, markPink, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { keepEnterableMistakes } from '../../enterable-mistakes';
-import { formatCount } from '../../text';
-import type { Candle } from './candle';
-import { buildCandleChart, formatTime, type CandleChart } from './candle-chart';
+import { formatTime } from './candle-chart';
+import { buildCurrentYear, buildMeasuredYear, buildTargetYear, type MultipleAges } from './multiple-chart';
 import { buildPartyPicture } from './party';
 
-interface Ages {
-  mouseAge: number;
-  /** Mouse's age in the year in which Bear is multiplier times as old. */
-  mouseTargetAge: number;
-  multiplier: number;
-  gap: number;
-  gapNow: Calculation;
-}
-
-/** `overrides` apply to both candles. */
-function createChart(
-  { mouseAge, mouseTargetAge, gap, gapNow }: Ages,
-  overrides: Partial<Candle> = {},
-): CandleChart {
-  return {
-    candles: [
-      { name: 'Bear', tone: 'blue', baseAge: mouseAge, gap, ...overrides },
-      { name: 'Mouse', tone: 'pink', baseAge: mouseAge, ...overrides },
-    ],
-    maxAge: Math.max(mouseAge, mouseTargetAge) + gap,
-    time: 'Now',
-    calculations: [gapNow],
-  };
-}
-
-/** The target year. Without laterCalculations, the size of a part is unknown. */
-function buildTargetYear(
-  ages: Ages,
-  laterCalculations?: readonly Calculation[],
-  time = 'That year',
-): Shape[] {
-  const unknowns = laterCalculations ? [] : (['age', 'baseAge', 'gap'] as const);
-  const chart = createChart(ages, {
-    baseAge: ages.mouseTargetAge,
-    gapPartCount: ages.multiplier - 1,
-    unknowns,
-  });
-  const calculations = [ages.gapNow, ...(laterCalculations ?? [])];
-  const shapes = buildCandleChart({ ...chart, time, calculations });
-  const around = shapes.filter(({ id }) => id.startsWith('Bear-gap'));
-  return [
-    ...shapes,
-    ...buildBracket({
-      id: 'gap',
-      around,
-      side: 'left',
-      label: ages.gap,
-      tone: 'orange',
-      fontSize: 17,
-      offset: -2,
-    }),
-  ];
-}
-
-function buildOpeningSteps(ages: Ages): Step[] {
-  const { multiplier, gapNow } = ages;
+function buildOpeningSteps(ages: MultipleAges): Step[] {
+  const { multiplier, gap, gapNow } = ages;
   return [
     {
       text: `The gap between their ages is ${gapNow.text}. It never changes.`,
-      shapes: buildCandleChart(createChart(ages)),
+      shapes: buildCurrentYear(ages),
     },
     {
-      text: `In that year, Mouse is 1 part and Bear is ${multiplier} parts. So the gap is ${formatCount(multiplier - 1, 'part')}.`,
+      text: `${multiplier} times as old means ${multiplier} equal parts for Bear, and one for Mouse.`,
       shapes: buildTargetYear(ages),
+    },
+    {
+      text: `The gap of ${markGap(gap)} fills ${multiplier - 1} of those parts.`,
+      shapes: buildMeasuredYear(ages),
     },
   ];
 }
@@ -124,11 +72,15 @@ export const yearsToMultiple = defineTemplate({
       ...buildOpeningSteps(model),
       {
         text: `One part is ${needsDivision ? part.text : markPink(mouseTargetAge)}. That is Mouse’s age then.`,
-        shapes: buildTargetYear(model, partCalculations),
+        shapes: buildMeasuredYear(model, { isSolved: true, calculations: partCalculations }),
       },
       {
         text: `Mouse is ${markPink(mouseAge)} now, so that is ${years.text} years ${isPast ? 'ago' : 'from now'}.`,
-        shapes: buildTargetYear(model, [...partCalculations, years], formatTime(yearOffset)),
+        shapes: buildMeasuredYear(model, {
+          isSolved: true,
+          calculations: [...partCalculations, years],
+          time: formatTime(yearOffset),
+        }),
       },
     ];
   },

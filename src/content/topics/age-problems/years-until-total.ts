@@ -76,7 +76,7 @@ export const yearsUntilTotal = defineTemplate({
         shapes: buildCandleChart({ ...createUnsolvedChart(model), calculations: [totalNow, growth] }),
       },
       {
-        text: `Both candles grow by the same piece. So it takes ${half.text} years.`,
+        text: `Each year adds 2, one for each friend. So it takes ${half.text} years.`,
         shapes: buildCandleChart({
           ...createChart(model, yearCount),
           calculations: [totalNow, growth, half],
