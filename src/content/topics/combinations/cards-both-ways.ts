@@ -14,7 +14,7 @@ function buildOpeningSteps(mail: Mail): Step[] {
   return [
     { text: 'Panda sends Frog a card, and Frog sends one back. Both cards count.', shapes: buildCardSwap() },
     {
-      text: `Panda sends cards to ${friendCount - 1} friends.${homeSentence}`,
+      text: `Panda sends one card to each of the ${friendCount - 1} others.${homeSentence}`,
       frames: [buildPandaCards(mail, false)],
       shapes: buildPandaCards(mail, true),
     },

@@ -1,13 +1,15 @@
 import { buildCharacter, buildCharacterHead } from '../../../diagrams/character';
 import { getItem } from '../../../domain/lists';
-import { createCircle, createEllipse, createGroup, createRect, TONES, WHITE } from '../../../scene';
+import { createCircle, createEllipse, createGroup, createRect, TONES } from '../../../scene';
 import type { PathStyle, Shape, ShapeProps, Tone } from '../../../scene';
+import { buildEmblem, SWATCHES, type Swatch } from './swatches';
 
 /** The parts are drawn at this size and scaled as a group. */
 const DRAWING_SIZE = 40;
 
-export const HAT_TONES: Tone[] = ['red', 'blue', 'green', 'yellow', 'purple', 'orange'];
-export const SCARF_TONES: Tone[] = ['yellow', 'green', 'purple', 'red', 'blue', 'orange'];
+const { red, blue, green, yellow, purple, orange } = SWATCHES;
+export const HAT_SWATCHES: Swatch[] = [red, blue, green, yellow, purple, orange];
+export const SCARF_SWATCHES: Swatch[] = [yellow, green, purple, red, blue, orange];
 
 type SizedProps = ShapeProps & { size: number };
 
@@ -25,19 +27,21 @@ function createSizedGroup({ size, ...props }: SizedProps, children: Shape[]): Sh
 }
 
 export function buildHat(hatIndex: number, props: SizedProps): Shape {
-  const tone = getItem(HAT_TONES, hatIndex);
+  const swatch = getItem(HAT_SWATCHES, hatIndex);
+  const { tone } = swatch;
   const style = getWoolStyle(tone);
   return createSizedGroup(props, [
-    createRect({ id: 'crown', ...style, y: 3, width: 31, height: 28, radius: 14 }),
-    createRect({ id: 'brim', ...style, y: 12, width: 37, height: 11, radius: 4, fill: TONES[tone].main }),
-    createCircle({ id: 'pompom', ...style, y: -13, radius: 5, fill: WHITE }),
+    createRect({ id: 'crown', ...style, y: 2, width: 33, height: 32, radius: 15 }),
+    createRect({ id: 'brim', ...style, y: 14.5, width: 37, height: 8, radius: 4, fill: TONES[tone].main }),
+    createCircle({ id: 'pompom', ...style, y: -16, radius: 4, fill: TONES[tone].main }),
+    buildEmblem(swatch, { id: 'emblem', y: 0, size: 17 }),
   ]);
 }
 
 function buildScarfTails(tone: Tone): Shape[] {
   const children = [
     createRect({ id: 'wool', ...getWoolStyle(tone), width: 11, height: 25, radius: 2 }),
-    ...[2, 7].map((y) => createRect({ id: `stripe-${y}`, y, width: 9.5, height: 2.5, fill: WHITE })),
+    createRect({ id: 'stripe', y: 8, width: 9.5, height: 2.5, fill: TONES[tone].main }),
   ];
   return [-1, 1].map((side) =>
     createGroup({ id: `tail${side}`, x: side * 7, y: 6, rotation: side * -24, children }),
@@ -45,11 +49,13 @@ function buildScarfTails(tone: Tone): Shape[] {
 }
 
 export function buildScarf(scarfIndex: number, props: SizedProps): Shape {
-  const tone = getItem(SCARF_TONES, scarfIndex);
+  const swatch = getItem(SCARF_SWATCHES, scarfIndex);
+  const { tone } = swatch;
   return createSizedGroup(props, [
     ...buildScarfTails(tone),
     createEllipse({ id: 'loop', ...getWoolStyle(tone), y: -10, radiusX: 18, radiusY: 9 }),
     createEllipse({ id: 'opening', y: -13, radiusX: 11, radiusY: 3.2, fill: TONES[tone].main }),
+    buildEmblem(swatch, { id: 'emblem', y: 1, size: 18 }),
   ]);
 }
 

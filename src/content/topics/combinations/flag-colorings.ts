@@ -4,7 +4,7 @@ import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
 import { markBlue, markGreen, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildFlag, buildOptionCards, buildOptionDots, listAllowedTones, type Flag } from './flag';
+import { buildFlag, buildOptionCards, buildOptionFigures, listAllowedPaints, type Flag } from './flag';
 import { multiplyCounts } from './multiply-counts';
 
 const MAX_FLAG_COUNT = 64;
@@ -20,9 +20,9 @@ function describeTurn({ colorCount, stripeCount, paintOrder }: Flag, turnIndex: 
 
 function buildTurnSteps(flag: Flag): Step[] {
   const cards = buildOptionCards(flag);
-  return buildOptionDots(flag).map((dots, turnIndex) => ({
+  return buildOptionFigures(flag).map((figures, turnIndex) => ({
     text: describeTurn(flag, turnIndex),
-    shapes: [...buildFlag(flag, turnIndex), ...dots, ...cards.slice(0, turnIndex + 1)],
+    shapes: [...buildFlag(flag, turnIndex), ...figures, ...cards.slice(0, turnIndex + 1)],
   }));
 }
 
@@ -38,21 +38,24 @@ export const flagColorings = defineTemplate({
   },
   deriveModel: ({ stripeCount, colorCount, paintedRank }) => {
     const paintOrder = [...range(paintedRank, stripeCount), ...range(paintedRank - 2, -1, -1)];
-    const optionCounts = listAllowedTones({ stripeCount, colorCount, paintOrder }).map(
-      (tones) => tones.length,
+    const optionCounts = listAllowedPaints({ stripeCount, colorCount, paintOrder }).map(
+      (paints) => paints.length,
     );
     return { paintOrder, optionCounts, flagCount: multiplyCounts(optionCounts) };
   },
   satisfiesConstraint: ({ stripeCount, paintedRank, paintOrder, flagCount }) =>
     paintedRank <= stripeCount && paintOrder.length >= 2 && flagCount <= MAX_FLAG_COUNT,
   computeAnswer: ({ flagCount }) => flagCount,
-  buildQuestion: (flag) => ({
-    text: `Tiger paints each white stripe with one of these ${flag.colorCount} colours. Stripes that touch must have different colours. Other stripes may match. How many different flags can Tiger make?`,
-    picture: {
-      shapes: buildFlag(flag, 0),
-      description: `A flag with ${flag.stripeCount} stripes, of which ${flag.paintOrder.length} are white.`,
-    },
-  }),
+  buildQuestion: (flag) => {
+    const reuseSentence = flag.stripeCount > 2 ? ' Stripes that do not touch may match.' : '';
+    return {
+      text: `Tiger paints each white stripe with one of these ${flag.colorCount} colours. Stripes that touch must have different colours.${reuseSentence} How many different flags can Tiger make?`,
+      picture: {
+        shapes: buildFlag(flag, 0),
+        description: `A flag with ${flag.stripeCount} stripes, of which ${flag.paintOrder.length} are white.`,
+      },
+    };
+  },
   buildHint: (flag) => [
     getItem(buildTurnSteps(flag), 0),
     {

@@ -1,23 +1,16 @@
 import { range, zip } from 'es-toolkit';
 
 import { buildCard } from '../../../diagrams/card';
+import { buildFigure } from '../../../diagrams/figure';
 import { arrangeRow } from '../../../diagrams/token-row';
 import { getCyclicItem } from '../../../domain/lists';
-import {
-  createCircle,
-  createEllipse,
-  createGroup,
-  createRect,
-  INK,
-  TONES,
-  translateShapes,
-  WHITE,
-} from '../../../scene';
-import type { Shape, Tone } from '../../../scene';
+import { createEllipse, createGroup, createRect, INK, TONES, translateShapes, WHITE } from '../../../scene';
+import type { Shape } from '../../../scene';
+import { buildEmblem, SWATCHES, type Swatch } from './swatches';
 
 const FLAG_SIZE = { width: 230, height: 92 };
 
-const PAINT_TONES: Tone[] = ['red', 'yellow', 'blue', 'green', 'purple'];
+const PAINTS: Swatch[] = [SWATCHES.red, SWATCHES.yellow, SWATCHES.blue, SWATCHES.green, SWATCHES.purple];
 
 export interface Flag {
   stripeCount: number;
@@ -30,56 +23,45 @@ function getStripeX({ stripeCount }: Flag, stripeIndex: number): number {
   return ((stripeIndex + 0.5) / stripeCount - 0.5) * FLAG_SIZE.width;
 }
 
-/** The tone of each stripe after turnCount turns of one valid colouring. A white stripe has null. */
-function listStripeTones(flag: Flag, turnCount: number): (Tone | null)[] {
+/** The paint of each stripe after turnCount turns of one valid colouring. A white stripe has null. */
+function listStripePaints(flag: Flag, turnCount: number): (Swatch | null)[] {
   const whiteStripes = flag.paintOrder.slice(turnCount);
-  const tones = PAINT_TONES.slice(0, flag.colorCount);
+  const paints = PAINTS.slice(0, flag.colorCount);
   return range(flag.stripeCount).map((index) =>
-    whiteStripes.includes(index) ? null : getCyclicItem(tones, index),
+    whiteStripes.includes(index) ? null : getCyclicItem(paints, index),
   );
 }
 
-/** For each turn, the tones that differ from the painted neighbours of its stripe. */
-export function listAllowedTones(flag: Flag): Tone[][] {
+/** For each turn, the paints that differ from the painted neighbours of its stripe. */
+export function listAllowedPaints(flag: Flag): Swatch[][] {
   return flag.paintOrder.map((stripeIndex, turnIndex) => {
-    const stripeTones = listStripeTones(flag, turnIndex);
-    const neighborTones = [stripeTones[stripeIndex - 1], stripeTones[stripeIndex + 1]];
-    return PAINT_TONES.slice(0, flag.colorCount).filter((tone) => !neighborTones.includes(tone));
+    const stripePaints = listStripePaints(flag, turnIndex);
+    const neighborPaints = [stripePaints[stripeIndex - 1], stripePaints[stripeIndex + 1]];
+    return PAINTS.slice(0, flag.colorCount).filter((paint) => !neighborPaints.includes(paint));
   });
 }
 
-function buildPaintPot(tone: Tone): Shape {
-  const { bright, main } = TONES[tone];
+function buildPaintPot(paint: Swatch): Shape {
+  const style = { fill: TONES[paint.tone].bright, stroke: TONES[paint.tone].main, strokeWidth: 2 };
   const children = [
-    createRect({ id: 'pot', width: 32, height: 26, radius: 6, fill: bright, stroke: main, strokeWidth: 2 }),
-    createEllipse({
-      id: 'paint',
-      y: -11,
-      radiusX: 17,
-      radiusY: 5,
-      fill: bright,
-      stroke: main,
-      strokeWidth: 2,
-    }),
+    createRect({ id: 'pot', ...style, width: 32, height: 30, radius: 6 }),
+    createEllipse({ id: 'paint', ...style, y: -13, radiusX: 17, radiusY: 4 }),
+    buildEmblem(paint, { id: 'emblem', y: 3, size: 16 }),
   ];
-  return createGroup({ id: `pot-${tone}`, children });
+  return createGroup({ id: `pot-${paint.tone}`, children });
 }
 
 /** The paint pots and the flag after turnCount turns. */
 export function buildFlag(flag: Flag, turnCount: number): Shape[] {
-  const size = { width: FLAG_SIZE.width / flag.stripeCount, height: FLAG_SIZE.height };
-  const stripes = listStripeTones(flag, turnCount).map((tone, index) =>
-    createRect({
-      id: `stripe-${index}`,
-      x: getStripeX(flag, index),
-      ...size,
-      fill: tone ? TONES[tone].bright : WHITE,
-      stroke: INK,
-      strokeWidth: 2,
-    }),
-  );
+  const outline = { width: FLAG_SIZE.width / flag.stripeCount, height: FLAG_SIZE.height, stroke: INK };
+  const stripes = listStripePaints(flag, turnCount).flatMap((paint, index) => {
+    const x = getStripeX(flag, index);
+    const fill = paint ? TONES[paint.tone].bright : WHITE;
+    const stripe = createRect({ id: `stripe-${index}`, ...outline, strokeWidth: 2, x, fill });
+    return paint ? [stripe, buildEmblem(paint, { id: `emblem-${index}`, x, size: 26 })] : [stripe];
+  });
   return [
-    ...translateShapes(arrangeRow(PAINT_TONES.slice(0, flag.colorCount).map(buildPaintPot), 12), { y: -72 }),
+    ...translateShapes(arrangeRow(PAINTS.slice(0, flag.colorCount).map(buildPaintPot), 12), { y: -72 }),
     ...stripes,
     createRect({
       id: 'pole',
@@ -93,29 +75,30 @@ export function buildFlag(flag: Flag, turnCount: number): Shape[] {
   ];
 }
 
-/** For each turn, a dot of each allowed tone on its stripe. */
-export function buildOptionDots(flag: Flag): Shape[][] {
-  return zip(flag.paintOrder, listAllowedTones(flag)).map(([stripeIndex, tones]) => {
-    const pitch = Math.min(28, (FLAG_SIZE.height - 4) / tones.length);
-    return tones.map((tone, index) =>
-      createCircle({
-        id: `dot-${stripeIndex}-${tone}`,
+/** For each turn, the figure of each allowed paint on its stripe. */
+export function buildOptionFigures(flag: Flag): Shape[][] {
+  return zip(flag.paintOrder, listAllowedPaints(flag)).map(([stripeIndex, paints]) => {
+    const pitch = Math.min(28, (FLAG_SIZE.height - 4) / paints.length);
+    return paints.map(({ tone, figureName }, index) =>
+      buildFigure({
+        id: `option-${stripeIndex}-${tone}`,
         x: getStripeX(flag, stripeIndex),
-        y: (index - (tones.length - 1) / 2) * pitch,
-        radius: pitch * 0.44,
-        fill: TONES[tone].bright,
+        y: (index - (paints.length - 1) / 2) * pitch,
+        name: figureName,
+        tone,
+        size: pitch * 0.85,
         sequenceIndex: index,
       }),
     );
   });
 }
 
-/** For each turn, the number of allowed tones below its stripe. */
+/** For each turn, the number of allowed paints below its stripe. */
 export function buildOptionCards(flag: Flag): Shape[] {
-  return zip(flag.paintOrder, listAllowedTones(flag)).map(([stripeIndex, tones]) =>
+  return zip(flag.paintOrder, listAllowedPaints(flag)).map(([stripeIndex, paints]) =>
     buildCard({
       id: `options-${stripeIndex}`,
-      text: tones.length,
+      text: paints.length,
       tone: 'blue',
       height: 32,
       x: getStripeX(flag, stripeIndex),

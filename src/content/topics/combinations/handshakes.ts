@@ -37,7 +37,7 @@ export const handshakes = defineTemplate({
     const prompt =
       doneCount === 0
         ? 'How many handshakes are there?'
-        : `${formatCount(doneCount, 'handshake is', 'handshakes are')} already done. How many handshakes are still to come?`;
+        : `So far, ${formatCount(doneCount, 'handshake is', 'handshakes are')} done. How many handshakes are still to come?`;
     return {
       text: `${friendCount} friends meet on the mountain. Each friend shakes hands once with each of the others. ${prompt}`,
       picture: { shapes: buildFriendRow(friendCount), description: 'The friends stand side by side.' },
@@ -79,7 +79,7 @@ export const handshakes = defineTemplate({
   listMistakes: ({ total, doneCount }) => [
     {
       answer: 2 * total - doneCount,
-      feedback: 'That counts each handshake twice. Two friends share one handshake.',
+      feedback: 'That counts each handshake two times. Two friends share one handshake.',
     },
     { answer: total, feedback: 'That is all the handshakes. Take away what is already done.' },
   ],

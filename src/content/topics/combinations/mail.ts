@@ -3,7 +3,14 @@ import { range } from 'es-toolkit';
 import { buildArrow } from '../../../diagrams/arrow';
 import { buildBracket } from '../../../diagrams/bracket';
 import { getItem } from '../../../domain/lists';
-import { createGroup, createRect, createSprite, interpolatePoint, TONES } from '../../../scene';
+import {
+  createGroup,
+  createPolyline,
+  createRect,
+  createSprite,
+  interpolatePoint,
+  TONES,
+} from '../../../scene';
 import type { Point, Shape } from '../../../scene';
 import { buildFriendRing } from './friend-ring';
 
@@ -64,7 +71,16 @@ export function buildPandaCards({ friendCount, homeCardCount }: Mail, isDelivere
       isDelivered ? index : 0,
     ),
   );
-  return [...friends, ...house, ...letters];
+  const routes = friends.slice(1).map((friend, sequenceIndex) =>
+    createPolyline({
+      id: `${friend.id}-route`,
+      points: [panda, getItem(destinations, sequenceIndex)],
+      stroke: TONES.blue.bright,
+      entrance: 'draw',
+      sequenceIndex,
+    }),
+  );
+  return [...(isDelivered ? routes : []), ...friends, ...house, ...letters];
 }
 
 /** One row for each friend, with every card that the friend sends. */

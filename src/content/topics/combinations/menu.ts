@@ -4,12 +4,25 @@ import { getTreeNodeId, type ChoiceTree } from '../../../diagrams/choice-tree';
 import { buildHighlight } from '../../../diagrams/marks';
 import { arrangeRow } from '../../../diagrams/token-row';
 import { getItem } from '../../../domain/lists';
-import { createGroup, createRect, createSprite, getShape, stackVertically, TONES } from '../../../scene';
+import {
+  createGroup,
+  createLabel,
+  createRect,
+  createSprite,
+  getShape,
+  stackVertically,
+  TONES,
+  translateShapes,
+} from '../../../scene';
 import type { Shape, SpriteName, Tone } from '../../../scene';
 
 const DISHES: SpriteName[] = ['pizza', 'hamburger', 'taco', 'hot-dog', 'sandwich'];
 const DRINKS: SpriteName[] = ['beverage-box', 'hot-beverage', 'cup-with-straw', 'tropical-drink'];
-const FRUITS: SpriteName[] = ['red-apple', 'pear', 'tangerine', 'strawberry'];
+const FRUITS: SpriteName[] = ['red-apple', 'melon', 'tangerine', 'strawberry'];
+const DISH_SIZE = 38;
+const DRINK_ROW_WIDTH = 290;
+const LEVEL_PITCH = 56;
+const MAX_FRUIT_COLUMN_HEIGHT = 92;
 
 export interface Menu {
   dishCount: number;
@@ -17,29 +30,32 @@ export interface Menu {
   fruitCount: number;
 }
 
-function buildMenuRow(names: SpriteName[], tone: Tone): Shape[] {
-  const tray = createRect({ id: `tray-${tone}`, width: 300, height: 48, radius: 14, fill: TONES[tone].tint });
+function buildMenuRow(heading: string, names: SpriteName[], tone: Tone): Shape[] {
+  const items = names.map((name) => createSprite({ id: name, name, size: 42 }));
   return [
-    tray,
-    ...arrangeRow(
-      names.map((name) => createSprite({ id: name, name, size: 42 })),
-      14,
-    ),
+    createRect({ id: `tray-${tone}`, width: 316, height: 48, radius: 14, fill: TONES[tone].tint }),
+    createLabel({ id: heading, text: heading, fontSize: 18, color: TONES[tone].main, x: -120 }),
+    ...translateShapes(arrangeRow(items, 5), { x: 34 }),
   ];
+}
+
+function getDrinkSize({ dishCount, drinkCount }: Menu): number {
+  return Math.min(DISH_SIZE, DRINK_ROW_WIDTH / (dishCount * drinkCount));
 }
 
 export function buildMenu({ dishCount, drinkCount, fruitCount }: Menu): Shape[] {
   return stackVertically(
     [
-      buildMenuRow(DISHES.slice(0, dishCount), 'blue'),
-      buildMenuRow(DRINKS.slice(0, drinkCount), 'pink'),
-      buildMenuRow(FRUITS.slice(0, fruitCount), 'orange'),
+      buildMenuRow('dishes', DISHES.slice(0, dishCount), 'blue'),
+      buildMenuRow('drinks', DRINKS.slice(0, drinkCount), 'pink'),
+      buildMenuRow('fruits', FRUITS.slice(0, fruitCount), 'orange'),
     ],
     5,
   );
 }
 
-export function createTree({ dishCount, drinkCount }: Menu): ChoiceTree {
+export function createTree(menu: Menu): ChoiceTree {
+  const { dishCount, drinkCount } = menu;
   return {
     paths: range(dishCount).flatMap((dishIndex) =>
       range(drinkCount).map((drinkIndex) => [dishIndex, drinkIndex]),
@@ -49,17 +65,20 @@ export function createTree({ dishCount, drinkCount }: Menu): ChoiceTree {
       return createSprite({
         id,
         name: getItem(isDish ? DISHES : DRINKS, getItem(prefix, -1)),
-        size: isDish ? 38 : 29,
+        size: isDish ? DISH_SIZE : getDrinkSize(menu),
       });
     },
-    levelPitch: 54,
+    levelPitch: LEVEL_PITCH,
   };
 }
 
 /** A column of every fruit below each leaf of the tree. */
 export function buildFruitColumns(menu: Menu, treeShapes: Shape[]): Shape[] {
+  const drinkSize = getDrinkSize(menu);
+  const size = Math.min(drinkSize - 5, MAX_FRUIT_COLUMN_HEIGHT / menu.fruitCount);
+  const top = LEVEL_PITCH + drinkSize / 2 + 4;
   const fruits = FRUITS.slice(0, menu.fruitCount).map((name, index) =>
-    createSprite({ id: name, name, size: 24, y: 85 + index * 24 }),
+    createSprite({ id: name, name, size, y: top + (index + 0.5) * size }),
   );
   const children = [buildHighlight({ id: 'tray', around: fruits, tone: 'orange', padding: 2 }), ...fruits];
   return createTree(menu).paths.map((path, index) =>

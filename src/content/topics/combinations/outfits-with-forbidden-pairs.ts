@@ -1,22 +1,23 @@
 import { range } from 'es-toolkit';
 
 import { appendEquation } from '../../../diagrams/equation';
+import { FIGURE_NAMES } from '../../../diagrams/figure';
 import { buildVerdict } from '../../../diagrams/marks';
 import { getItem } from '../../../domain/lists';
 import { dimShapes, getShape, markBlue, markGreen, markPink, markTone } from '../../../scene';
 import type { Shape, Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { HAT_TONES, SCARF_TONES, type Outfit } from './clothes';
-import { buildClothes, buildWardrobe, getLineId, type Wardrobe } from './wardrobe';
+import { HAT_SWATCHES, SCARF_SWATCHES, type Outfit } from './clothes';
+import { buildWardrobe, buildWardrobePicture, getLineId, type Wardrobe } from './wardrobe';
 
 interface RestrictedWardrobe extends Wardrobe {
   forbiddenOutfits: Outfit[];
 }
 
 function describeForbiddenOutfit({ hatIndex, scarfIndex }: Outfit): string {
-  const hatTone = getItem(HAT_TONES, hatIndex);
-  const scarfTone = getItem(SCARF_TONES, scarfIndex);
-  return `Lion never wears the ${markTone(hatTone, hatTone)} hat with the ${markTone(scarfTone, scarfTone)} scarf.`;
+  const hat = getItem(HAT_SWATCHES, hatIndex);
+  const scarf = getItem(SCARF_SWATCHES, scarfIndex);
+  return `Lion never wears the ${markTone(hat.tone, hat.figureName)} hat with the ${markTone(scarf.tone, scarf.figureName)} scarf.`;
 }
 
 function buildOpeningSteps(model: RestrictedWardrobe): Step[] {
@@ -66,7 +67,7 @@ export const outfitsWithForbiddenPairs = defineTemplate({
     firstHatIndex: { min: 0, max: 3 },
     firstScarfIndex: { min: 0, max: 3 },
   },
-  variableWords: HAT_TONES,
+  variableWords: FIGURE_NAMES,
   deriveModel: ({ hatCount, scarfCount, forbiddenCount, firstHatIndex, firstScarfIndex }) => ({
     forbiddenOutfits: range(forbiddenCount).map((offset) => ({
       hatIndex: firstHatIndex + offset,
@@ -80,10 +81,7 @@ export const outfitsWithForbiddenPairs = defineTemplate({
   buildQuestion: (model) => ({
     text: `Lion has ${markBlue(model.hatCount)} hats and ${markPink(model.scarfCount)} scarves. An outfit is one hat and one scarf. How many different outfits can Lion wear?`,
     clues: model.forbiddenOutfits.map(describeForbiddenOutfit),
-    picture: {
-      shapes: buildClothes(model),
-      description: 'A row of different hats and a row of different scarves.',
-    },
+    picture: buildWardrobePicture(model, 'Lion'),
   }),
   buildHint: (model) => buildOpeningSteps(model),
   buildExplanation: (model) => {

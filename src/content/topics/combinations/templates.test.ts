@@ -3,6 +3,7 @@ import { range, uniq } from 'es-toolkit';
 import { describeSolvers } from '../../../../test/describe-solvers';
 import { listPermutations } from '../../../domain/lists';
 import { TONES, WHITE } from '../../../scene';
+import { SWATCHES } from './swatches';
 import { templates } from './templates';
 
 /** Lists every way to take one item from each list. */
@@ -19,6 +20,11 @@ function listShapes(question, idPrefix) {
 
 function getFill({ drawing }) {
   return drawing.kind === 'group' ? getFill(drawing.children[0]) : drawing.fill;
+}
+
+function getFillByFigureName(name) {
+  const [{ tone }] = Object.values(SWATCHES).filter(({ figureName }) => figureName === name);
+  return TONES[tone].bright;
 }
 
 function listFills(question, idPrefix) {
@@ -45,7 +51,7 @@ describeSolvers(templates, {
 
   'outfits-with-forbidden-pairs': ({ text, question }) => {
     const forbiddenOutfits = [...text.matchAll(/(\w+) hat with the (\w+) scarf/g)].map(([, hat, scarf]) =>
-      [TONES[hat].bright, TONES[scarf].bright].join(),
+      [hat, scarf].map(getFillByFigureName).join(),
     );
     return [listOutfits(question).filter((outfit) => !forbiddenOutfits.includes(outfit.join())).length];
   },

@@ -1,21 +1,20 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
-import { markBlue, markGreen, markPink, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildClothes, buildWardrobe, type Wardrobe } from './wardrobe';
+import { buildWardrobe, buildWardrobePicture, type Wardrobe } from './wardrobe';
 
-function buildOpeningSteps(wardrobe: Wardrobe): Step[] {
+/** The first joinedCount hats are joined to every scarf. */
+function buildJoinedHats(wardrobe: Wardrobe, joinedCount: number): Shape[] {
   const { clothes, lines, badges } = buildWardrobe(wardrobe);
-  return [
-    {
-      text: `Join the red hat to every scarf. That makes ${markPink(wardrobe.scarfCount)} outfits.`,
-      shapes: [...clothes, ...getItem(lines, 0), getItem(badges, 0)],
-    },
-    {
-      text: `Each of the ${markBlue(wardrobe.hatCount)} hats makes ${markPink(wardrobe.scarfCount)} outfits.`,
-      shapes: [...clothes, ...lines.flat(), ...badges],
-    },
-  ];
+  return [...clothes, ...lines.slice(0, joinedCount).flat(), ...badges.slice(0, joinedCount)];
+}
+
+function buildFirstHatStep(wardrobe: Wardrobe): Step {
+  return {
+    text: `Join the first hat to every scarf. That makes ${markPink(wardrobe.scarfCount)} outfits.`,
+    shapes: buildJoinedHats(wardrobe, 1),
+  };
 }
 
 export const twoPartOutfits = defineTemplate({
@@ -28,20 +27,30 @@ export const twoPartOutfits = defineTemplate({
   computeAnswer: ({ outfitCount }) => outfitCount,
   buildQuestion: (model) => ({
     text: `Pig has ${markBlue(model.hatCount)} hats and ${markPink(model.scarfCount)} scarves. An outfit is one hat and one scarf. How many different outfits can Pig make?`,
-    picture: {
-      shapes: buildClothes(model),
-      description: 'A row of different hats and a row of different scarves.',
-    },
+    picture: buildWardrobePicture(model, 'Pig'),
   }),
-  buildHint: (model) => buildOpeningSteps(model),
+  buildHint: (model) => {
+    const { clothes, lines, badges } = buildWardrobe(model);
+    return [
+      buildFirstHatStep(model),
+      {
+        text: 'The next hat goes with every scarf too. How many outfits do all the hats make?',
+        shapes: [...clothes, ...getItem(lines, 1), getItem(badges, 0)],
+      },
+    ];
+  },
   buildExplanation: (model) => {
-    const openingSteps = buildOpeningSteps(model);
+    const outfits = buildJoinedHats(model, model.hatCount);
     const expression = `${markBlue(model.hatCount)} × ${markPink(model.scarfCount)}`;
     return [
-      ...openingSteps,
+      buildFirstHatStep(model),
+      {
+        text: `Each of the ${markBlue(model.hatCount)} hats makes ${markPink(model.scarfCount)} outfits.`,
+        shapes: outfits,
+      },
       {
         text: `Every line is one outfit. There are ${expression} = ${markGreen(model.outfitCount)} outfits.`,
-        shapes: appendEquation(getItem(openingSteps, -1).shapes, { expression, result: model.outfitCount }),
+        shapes: appendEquation(outfits, { expression, result: model.outfitCount }),
       },
     ];
   },

@@ -1,10 +1,19 @@
 import { range } from 'es-toolkit';
 
+import { buildCharacter, type CharacterName } from '../../../diagrams/character';
 import { buildBadge } from '../../../diagrams/marks';
 import { arrangeArray } from '../../../diagrams/token-row';
 import { getItem } from '../../../domain/lists';
-import { createPolyline, TONES, translateShapes, type Shape } from '../../../scene';
-import { buildHat, buildScarf, HAT_TONES, type Outfit } from './clothes';
+import type { Picture } from '../../../domain/template';
+import {
+  createPolyline,
+  fitShapes,
+  stackHorizontally,
+  TONES,
+  translateShapes,
+  type Shape,
+} from '../../../scene';
+import { buildHat, buildScarf, HAT_SWATCHES, type Outfit } from './clothes';
 
 const ITEM_SIZE = 44;
 const ROW_WIDTH = 316;
@@ -24,18 +33,31 @@ interface WardrobeShapes {
   badges: Shape[];
 }
 
-function arrangeClothes(items: Shape[], y: number): Shape[] {
-  const pitch = Math.min(MAX_PITCH, ROW_WIDTH / items.length);
+function arrangeClothes(items: Shape[], y: number, maxPitch: number): Shape[] {
+  const pitch = Math.min(maxPitch, ROW_WIDTH / items.length);
   return translateShapes(arrangeArray(items, { columnCount: items.length, pitch }), { y });
 }
 
 /** A row of hats, then a row of scarves. */
-export function buildClothes({ hatCount, scarfCount }: Wardrobe, scarfRowY = 66): Shape[] {
+export function buildClothes(
+  { hatCount, scarfCount }: Wardrobe,
+  scarfRowY: number,
+  maxPitch = MAX_PITCH,
+): Shape[] {
   const hats = range(hatCount).map((index) => buildHat(index, { id: `hat-${index}`, size: ITEM_SIZE }));
   const scarves = range(scarfCount).map((index) =>
     buildScarf(index, { id: `scarf-${index}`, size: ITEM_SIZE }),
   );
-  return [...arrangeClothes(hats, 0), ...arrangeClothes(scarves, scarfRowY)];
+  return [...arrangeClothes(hats, 0, maxPitch), ...arrangeClothes(scarves, scarfRowY, maxPitch)];
+}
+
+export function buildWardrobePicture(wardrobe: Wardrobe, ownerName: CharacterName): Picture {
+  const owner = buildCharacter({ id: ownerName, name: ownerName, size: 58 });
+  const clothes = fitShapes(buildClothes(wardrobe, 52, ITEM_SIZE + 3), { width: 252, height: 124 });
+  return {
+    shapes: stackHorizontally([[owner], clothes], 8),
+    description: `${ownerName} stands beside a row of different hats and a row of different scarves.`,
+  };
 }
 
 export function getLineId({ hatIndex, scarfIndex }: Outfit): string {
@@ -56,7 +78,7 @@ export function buildWardrobe(wardrobe: Wardrobe, omittedOutfits: readonly Outfi
             { x: hat.x, y: ITEM_SIZE / 2 },
             { x: scarf.x, y: SCARF_ROW_Y - ITEM_SIZE / 2 },
           ],
-          stroke: TONES[getItem(HAT_TONES, hatIndex)].bright,
+          stroke: TONES[getItem(HAT_SWATCHES, hatIndex).tone].bright,
           strokeWidth: 2.5,
           entrance: 'draw',
           sequenceIndex: hatIndex === 0 ? scarfIndex : 2 * hatIndex,
@@ -70,7 +92,7 @@ export function buildWardrobe(wardrobe: Wardrobe, omittedOutfits: readonly Outfi
       text: getItem(lines, hatIndex).length,
       tone: 'pink',
       x,
-      y: -36,
+      y: -37,
       sequenceIndex: 2 * hatIndex,
     }),
   );
