@@ -2,12 +2,16 @@ import { buildBracket } from '../../../diagrams/bracket';
 import { buildCard } from '../../../diagrams/card';
 import { arrangeArray } from '../../../diagrams/token-row';
 import {
+  createGroup,
   createLabel,
   createPolyline,
+  createRect,
   markBlue,
   markPink,
   sequenceShapes,
+  TONES,
   translateShapes,
+  WHITE,
 } from '../../../scene';
 import type { Point, Shape } from '../../../scene';
 
@@ -15,6 +19,20 @@ const CABLE_SLOPE = -1 / 12;
 
 function getPointBelowCable(x: number, distance = 0): Point {
   return { x, y: x * CABLE_SLOPE + distance };
+}
+
+function buildCar(carNumber: number, position: Point): Shape {
+  const windows = [-12, 12].map((x) =>
+    createRect({ id: `window${x}`, x, y: -16, width: 19, height: 19, radius: 5, fill: TONES.blue.tint }),
+  );
+  const children = [
+    createRect({ id: 'roof', y: -33, width: 30, height: 8, radius: 4, fill: TONES.grey.main }),
+    createRect({ id: 'cabin', width: 56, height: 64, radius: 14, fill: TONES.red.bright }),
+    ...windows,
+    createRect({ id: 'plate', y: 13, width: 42, height: 27, radius: 8, fill: WHITE }),
+    createLabel({ id: 'number', text: carNumber, y: 13, fontSize: 24 }),
+  ];
+  return createGroup({ id: `car-${carNumber}`, ...position, children });
 }
 
 export function buildCableCars(lastNumber: number): Shape[] {
@@ -25,7 +43,7 @@ export function buildCableCars(lastNumber: number): Shape[] {
     { text: lastNumber, x: 126 },
   ].flatMap(({ text, x }) => [
     createPolyline({ id: `hanger-${text}`, points: [getPointBelowCable(x), getPointBelowCable(x, 24)] }),
-    buildCard({ id: `car-${text}`, text, tone: 'red', width: 52, height: 48, ...getPointBelowCable(x, 44) }),
+    buildCar(text, getPointBelowCable(x, 50)),
   ]);
   const cable = createPolyline({ id: 'cable', points: [getPointBelowCable(-156), getPointBelowCable(156)] });
   return [cable, ...cars, createLabel({ id: 'ellipsis', text: '…', fontSize: 30, x: 63, y: 34 })];

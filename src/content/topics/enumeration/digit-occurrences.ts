@@ -67,7 +67,7 @@ export const digitOccurrences = defineTemplate({
       .filter(({ id }) => id.endsWith(`-${11 * digit}`))
       .map((card) => buildOutline({ id: `${card.id}-outline`, around: [card], tone: 'orange', padding: 1 }));
     const doubleStep = {
-      text: `The number ${11 * digit} has the digit twice, so it belongs in both lists.`,
+      text: `The number ${11 * digit} has the digit two times, so it belongs in both lists.`,
       shapes: [...groups, ...outlines],
     };
     const expression = `${markBlue(onesNumbers.length)} + ${markPink(tensNumbers.length)}`;
@@ -94,7 +94,7 @@ export const digitOccurrences = defineTemplate({
       feedback: 'That counts only the tens digits. Look at the ones digits too.',
     },
     ...(hasDouble
-      ? [{ answer: total - 1, feedback: `One is missing. The number ${11 * digit} has the digit twice.` }]
+      ? [{ answer: total - 1, feedback: `One is missing. The number ${11 * digit} has the digit two times.` }]
       : []),
   ],
 });

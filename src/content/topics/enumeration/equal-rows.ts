@@ -8,7 +8,7 @@ import { getItem } from '../../../domain/lists';
 import { markBlue, markGreen, markPink, markTone, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildCardNumbers } from './numbered-list';
-import { buildLayoutCards, buildTreeRows, type RowLayout } from './tree-rows';
+import { buildLayoutColumn, buildTallField, buildWideField, type RowLayout } from './tree-rows';
 
 interface Planting {
   treeCount: number;
@@ -18,7 +18,7 @@ interface Planting {
 
 function buildTrial({ treeCount, wideLayouts }: Planting, rowCount: number): Shape[] {
   const foundLayouts = wideLayouts.filter((layout) => layout.rowCount <= rowCount);
-  return [...buildTreeRows(treeCount, rowCount), ...buildLayoutCards(foundLayouts, -1)];
+  return buildWideField(treeCount, rowCount, foundLayouts);
 }
 
 function buildFirstStep(planting: Planting): Step {
@@ -41,7 +41,8 @@ export const equalRows = defineTemplate({
       .map((rowCount) => ({ rowCount, rowSize: treeCount / rowCount }));
     const tallLayouts = wideLayouts
       .filter(({ rowCount, rowSize }) => rowCount !== rowSize)
-      .map(({ rowCount, rowSize }) => ({ rowCount: rowSize, rowSize: rowCount }));
+      .map(({ rowCount, rowSize }) => ({ rowCount: rowSize, rowSize: rowCount }))
+      .reverse();
     const shortRowLayoutCount = tallLayouts.filter(({ rowSize }) => rowSize < minRowSize).length;
     const layoutCount = wideLayouts.length + tallLayouts.length - shortRowLayoutCount;
     return { maxRowCount, wideLayouts, tallLayouts, shortRowLayoutCount, layoutCount };
@@ -71,20 +72,18 @@ export const equalRows = defineTemplate({
     },
   ],
   buildExplanation: (model) => {
-    const { treeCount, minRowSize, maxRowCount, wideLayouts, tallLayouts, shortRowLayoutCount, layoutCount } =
-      model;
-    const wideCards = buildLayoutCards(wideLayouts, -1);
-    const tallCards = buildLayoutCards(tallLayouts, 1);
-    const turnedLayout = getItem(tallLayouts, -1);
-    const fullList = [...buildTreeRows(treeCount, turnedLayout.rowCount), ...wideCards, ...tallCards];
-    const strikes = tallCards
-      .slice(0, shortRowLayoutCount)
+    const { treeCount, minRowSize, maxRowCount, wideLayouts, tallLayouts, layoutCount } = model;
+    const cards = buildLayoutColumn([...wideLayouts, ...tallLayouts]);
+    const turnedLayout = getItem(tallLayouts, 0);
+    const fullList = [...buildTallField(treeCount, turnedLayout.rowCount), ...cards];
+    const strikes = cards
+      .slice(layoutCount)
       .map((card) => buildStrike({ id: `${card.id}-strike`, over: [card] }));
     const strikeStep = {
       text: `Cross out any way with fewer than ${markPink(minRowSize)} trees in a row.`,
       shapes: [...fullList, ...strikes],
     };
-    const badges = buildCardNumbers([...wideCards, ...tallCards.slice(shortRowLayoutCount)]);
+    const badges = buildCardNumbers(cards.slice(0, layoutCount));
     return [
       buildFirstStep(model),
       {
@@ -94,7 +93,7 @@ export const equalRows = defineTemplate({
       },
       {
         text: 'With even more rows, the same pairs of numbers come back, turned round.',
-        frames: [[...buildTreeRows(treeCount, turnedLayout.rowSize), ...wideCards]],
+        frames: [buildWideField(treeCount, turnedLayout.rowSize, wideLayouts)],
         shapes: fullList,
       },
       ...(strikes.length > 0 ? [strikeStep] : []),

@@ -48,7 +48,7 @@ const idea: NarratedSection = {
       shapes: [...tree, ...sequenceShapes(codes)],
     },
     {
-      text: `There are just ${markGreen(6)} codes. None is missed, and none comes twice.`,
+      text: `There are just ${markGreen(6)} codes. None is missed, and none comes two times.`,
       shapes: [...tree, ...sequenceShapes(codes, { emphasis: 'hop' })],
     },
   ],
@@ -105,7 +105,7 @@ const recap: NarratedSection = {
       shapes: appendNote([...buildPlates([2, 5]), ...correctedCards], { text: 'Is a swap a new way?' }),
     },
     {
-      text: 'Then list from smallest to largest, and you will miss nothing. Now it is your turn!',
+      text: 'Then list from smallest to biggest, and you will miss nothing. Now it is your turn!',
       shapes: [...tree, ...sequenceShapes(codes, { syncWord: 'smallest' })],
     },
   ],

@@ -30,7 +30,7 @@ function buildOpeningSteps({ rowDigits }: CardNumbers, frames: Shape[][]): Step[
       shapes: getItem(frames, 0),
     },
     {
-      text: `List the numbers that start with ${markBlue(getItem(rowDigits, 0))}, from smallest to largest.`,
+      text: `List the numbers that start with ${markBlue(getItem(rowDigits, 0))}, from smallest to biggest.`,
       shapes: getItem(frames, 1),
     },
   ];

@@ -66,7 +66,7 @@ export const oddOrEvenNumbers = defineTemplate({
       answer: cardCount * (cardCount - 1),
       feedback: 'That counts the odd numbers and the even numbers. Look at the last digit.',
     },
-    { answer: rows.length * cardCount, feedback: 'That uses the same card twice in one number.' },
+    { answer: rows.length * cardCount, feedback: 'That uses the same card two times in one number.' },
     {
       answer: rows.length,
       feedback: 'That counts only the last cards. Each one can have different cards in front.',

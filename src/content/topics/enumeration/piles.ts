@@ -14,8 +14,8 @@ export function getPileX(pileIndex: number, pileCount: number): number {
   return ((pileIndex + 0.5) / pileCount - 0.5) * SCENE_WIDTH;
 }
 
-export function formatSplit(sizes: readonly number[]): string {
-  return sizes.join(', ');
+export function formatSplit(sizes: readonly number[], separator = ', '): string {
+  return sizes.join(separator);
 }
 
 /** Items on plates that stand on y = 0. The items move between the plates when `sizes` changes. */

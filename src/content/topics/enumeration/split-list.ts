@@ -10,6 +10,8 @@ import { formatSplit } from './piles';
 const LIST_HEIGHT = 166;
 /** A longer list moves up and replaces the piles, to make space for its total. */
 const MAX_ROW_COUNT_WITH_PILES = 2;
+/** A longer row omits the spaces within its entries, which allows a larger font. */
+const MAX_SPACED_ROW_LENGTH = 5;
 
 interface SplitList {
   /** Every split in order, as pile sizes, grouped into the rows of the list. */
@@ -20,17 +22,22 @@ interface SplitList {
 
 type Animation = Omit<Step, 'text'>;
 
-interface SplitAnimations {
+export interface SplitAnimations {
   firstSplit: Animation;
+  /** The piles of the second split, before it is added to the list. */
+  secondSplit: Animation;
   firstRow: Animation;
   otherRows: Animation;
+  /** Every entry, with space below for an equation. */
+  fullList: Shape[];
   totalStep: Step;
 }
 
 /** The piles change from split to split while the list below them fills up. */
 export function animateSplitList({ rows, buildSplit }: SplitList): SplitAnimations {
+  const separator = getItem(rows, 0).length > MAX_SPACED_ROW_LENGTH ? ',' : ', ';
   const listRows = buildListRows(
-    rows.map((row) => row.map(formatSplit)),
+    rows.map((row) => row.map((sizes) => formatSplit(sizes, separator))),
     LIST_HEIGHT,
   );
   const firstRowShapes = applyMotion(getItem(listRows, 0), { sequenceIndex: 1 });
@@ -46,12 +53,15 @@ export function animateSplitList({ rows, buildSplit }: SplitList): SplitAnimatio
     .slice(0, -1)
     .map((sizes, index) => buildFrame(sizes, firstRowShapes.slice(0, index + 1)));
   const rowFrames = range(rows.length).map(buildRowFrame);
-  const list = translateShapes(applyMotion(listRows.flat(), { sequenceIndex: 0 }), { y: -66 });
+  const raisedList = translateShapes(applyMotion(listRows.flat(), { sequenceIndex: 0 }), { y: -66 });
+  const fullList = rows.length <= MAX_ROW_COUNT_WITH_PILES ? getItem(rowFrames, -1) : raisedList;
   return {
     firstSplit: { shapes: getItem(splitFrames, 0) },
+    secondSplit: { shapes: buildFrame(getItem(rows.flat(), 1), firstRowShapes.slice(0, 1)) },
     firstRow: { frames: splitFrames.slice(1), shapes: getItem(rowFrames, 0) },
     otherRows: { frames: rowFrames.slice(1, -1), shapes: getItem(rowFrames, -1) },
-    totalStep: buildTotalStep(rows, rows.length <= MAX_ROW_COUNT_WITH_PILES ? getItem(rowFrames, -1) : list),
+    fullList,
+    totalStep: buildTotalStep(rows, fullList),
   };
 }
 

@@ -1,53 +1,83 @@
+import { range } from 'es-toolkit';
+
 import { buildCard } from '../../../diagrams/card';
 import { buildHighlight } from '../../../diagrams/marks';
-import { createSpriteTokens } from '../../../diagrams/token-row';
-import { centerShapes, markBlue, markPink, scaleShapes, type Shape } from '../../../scene';
+import { arrangeArray, createSpriteTokens } from '../../../diagrams/token-row';
+import { createRect, fitShapes, markBlue, markPink, TONES, translateShapes } from '../../../scene';
+import type { Shape } from '../../../scene';
 
-const TREE_PITCH = 32;
-const FIELD_SIZE = { width: 310, height: 104 };
+const TREE_SIZE = 32;
+/** Less than TREE_SIZE, because the sprite is narrower than its bounds. */
+const COLUMN_PITCH = 23;
+const ROW_PITCH = 34;
+const WIDE_FIELD_SIZE = { width: 316, height: 156 };
+const TALL_FIELD_SIZE = { width: 150, height: 232 };
 
 export interface RowLayout {
   rowCount: number;
   rowSize: number;
 }
 
-/** Trees dealt into rowCount rows, centred on (0, 0). A last column that is not full lies on a red panel. */
-export function buildTreeRows(treeCount: number, rowCount: number): Shape[] {
-  const trees = createSpriteTokens({
+/** Trees in rowCount rows, each on a strip. A last column that is not full lies on a red panel. */
+function buildTreeRows(treeCount: number, rowCount: number): Shape[] {
+  const fullColumnCount = Math.floor(treeCount / rowCount);
+  const strips = range(rowCount).map((rowIndex) =>
+    createRect({
+      id: `strip-${rowIndex}`,
+      x: ((fullColumnCount - 1) * COLUMN_PITCH) / 2,
+      y: rowIndex * ROW_PITCH + 8,
+      width: fullColumnCount * COLUMN_PITCH + 8,
+      height: 16,
+      radius: 8,
+      fill: TONES.yellow.tint,
+      entrance: 'fade',
+    }),
+  );
+  const tokens = createSpriteTokens({
     id: 'tree',
     name: 'evergreen-tree',
     count: treeCount,
-    size: TREE_PITCH,
-  }).map((tree, index) => ({
+    size: TREE_SIZE,
+  });
+  const trees = tokens.map((tree, index) => ({
     ...tree,
-    x: Math.floor(index / rowCount) * TREE_PITCH,
-    y: (index % rowCount) * TREE_PITCH,
+    x: Math.floor(index / rowCount) * COLUMN_PITCH,
+    y: (index % rowCount) * ROW_PITCH,
   }));
-  const spareTrees = trees.slice(treeCount - (treeCount % rowCount));
-  const panel =
-    spareTrees.length > 0
-      ? [buildHighlight({ id: 'spare-trees', around: spareTrees, tone: 'red', padding: 0 })]
-      : [];
-  const pitch = Math.min(
-    TREE_PITCH,
-    FIELD_SIZE.height / rowCount,
-    FIELD_SIZE.width / Math.ceil(treeCount / rowCount),
-  );
-  return centerShapes(scaleShapes([...panel, ...trees], pitch / TREE_PITCH));
+  const alignedTrees = trees.slice(0, fullColumnCount * rowCount);
+  const spareTrees = translateShapes(trees.slice(alignedTrees.length), { x: 12 });
+  if (spareTrees.length === 0) return [...strips, ...trees];
+  const panel = buildHighlight({ id: 'spare-trees', around: spareTrees, tone: 'red', padding: 0 });
+  return [...strips, panel, ...alignedTrees, ...spareTrees];
 }
 
-/** A column of cards below the trees, on the left for side -1 and on the right for side 1. */
-export function buildLayoutCards(layouts: readonly RowLayout[], side: -1 | 1): Shape[] {
-  return layouts.map(({ rowCount, rowSize }, index) =>
-    buildCard({
-      id: `layout-${rowCount}`,
-      text: `${markBlue(rowCount)} rows of ${markPink(rowSize)}`,
-      width: 138,
-      height: 25,
-      fontSize: 17,
-      x: side * 79,
-      y: 78 + index * 33,
-      sequenceIndex: side === 1 ? index : 1,
-    }),
-  );
+function buildLayoutCard({ rowCount, rowSize }: RowLayout): Shape {
+  const text = `${markBlue(rowCount)} rows of ${markPink(rowSize)}`;
+  return buildCard({
+    id: `layout-${rowCount}`,
+    text,
+    width: 140,
+    height: 25,
+    fontSize: 18,
+    sequenceIndex: 1,
+  });
+}
+
+/** Trees in rowCount long rows, above the cards of up to 4 layouts. */
+export function buildWideField(treeCount: number, rowCount: number, layouts: readonly RowLayout[]): Shape[] {
+  const field = fitShapes(buildTreeRows(treeCount, rowCount), WIDE_FIELD_SIZE);
+  const cards = arrangeArray(layouts.map(buildLayoutCard), { columnCount: 2, pitch: 152, rowPitch: 34 });
+  return [...translateShapes(field, { y: -38 }), ...translateShapes(cards, { y: 66 })];
+}
+
+/** Trees in rowCount short rows, in the left half of the scene. */
+export function buildTallField(treeCount: number, rowCount: number): Shape[] {
+  return translateShapes(fitShapes(buildTreeRows(treeCount, rowCount), TALL_FIELD_SIZE), { x: -82 });
+}
+
+/** The cards of up to 7 layouts, in the right half of the scene. */
+export function buildLayoutColumn(layouts: readonly RowLayout[]): Shape[] {
+  const pitch = Math.min(44, TALL_FIELD_SIZE.height / layouts.length);
+  const cards = arrangeArray(layouts.map(buildLayoutCard), { columnCount: 1, pitch });
+  return translateShapes(cards, { x: 86, y: (-(layouts.length - 1) * pitch) / 2 });
 }

@@ -1,17 +1,10 @@
 import { range } from 'es-toolkit';
 
 import { buildCharacter } from '../../../diagrams/character';
-import { buildVerdict } from '../../../diagrams/marks';
+import { buildStrike } from '../../../diagrams/marks';
 import { getItem } from '../../../domain/lists';
-import {
-  markBlue,
-  markGreen,
-  markPink,
-  stackHorizontally,
-  translateShapes,
-  type Shape,
-  type Step,
-} from '../../../scene';
+import { markBlue, markGreen, markPink, stackHorizontally, translateShapes } from '../../../scene';
+import type { Shape, Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
 import { buildCardNumbers, buildListCards } from './numbered-list';
@@ -26,14 +19,11 @@ interface NutSplits {
   smallSizes: number[];
 }
 
+/** A card for each split, then one for the first split that repeats an earlier one. */
 function buildSplitCards({ total, smallSizes }: NutSplits): Shape[] {
-  return translateShapes(
-    buildListCards(
-      smallSizes.map((size) => formatSplit([size, total - size])),
-      4,
-    ),
-    { y: 46 },
-  );
+  const leftSizes = [...smallSizes, getItem(smallSizes, -1) + 1];
+  const entries = leftSizes.map((size) => formatSplit([size, total - size]));
+  return translateShapes(buildListCards(entries, 4), { y: 46 });
 }
 
 /** The piles with leftSize nuts on the left, above the list of the splits so far. */
@@ -84,6 +74,8 @@ export const twoPiles = defineTemplate({
     const cards = buildSplitCards(model);
     const lastSize = getItem(smallSizes, -1);
     const lastSplit = buildSplit(model, cards, lastSize);
+    const repeatedCard = getItem(cards, -1);
+    const strike = buildStrike({ id: 'repeat', over: [repeatedCard] });
     return [
       buildFirstStep(model, cards),
       {
@@ -93,14 +85,11 @@ export const twoPiles = defineTemplate({
       },
       {
         text: `Next comes ${lastSize + 1} and ${total - lastSize - 1}. That is an old way, just swapped. So stop.`,
-        shapes: [
-          ...buildSplit(model, cards, lastSize + 1),
-          buildVerdict({ id: 'repeat', isCorrect: false, x: 0, y: -48, syncWord: 'old' }),
-        ],
+        shapes: [...buildSplit(model, cards, lastSize + 1), { ...strike, syncWord: 'old' }],
       },
       {
         text: `The list has ${markGreen(splitCount)} ways.`,
-        shapes: [...lastSplit, ...buildCardNumbers(cards)],
+        shapes: [...lastSplit, repeatedCard, strike, ...buildCardNumbers(cards.slice(0, -1))],
       },
     ];
   },
