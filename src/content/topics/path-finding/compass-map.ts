@@ -50,6 +50,17 @@ export function listMoves({ stops }: CompassMap): Move[] {
   return stops.slice(1).map((stop, index) => getMove(getItem(stops, index), stop));
 }
 
+function isBetween(value: number, first: number, second: number): boolean {
+  return value >= Math.min(first, second) && value <= Math.max(first, second);
+}
+
+export function isCellOnWalk(stops: readonly Cell[], { row, column }: Cell): boolean {
+  return stops.slice(1).some((to, index) => {
+    const from = getItem(stops, index);
+    return isBetween(row, from.row, to.row) && isBetween(column, from.column, to.column);
+  });
+}
+
 export function formatMove({ distance, direction }: Move): string {
   return markBlue(`${distance} ${direction}`);
 }
@@ -102,15 +113,16 @@ export function buildMoveStep(map: CompassMap, moveIndex: number): Step {
   };
 }
 
-/** The whole walk, with the walker on its first cell and a ring around the item of its last cell. */
+/** The whole walk above its moves, with the walker beside the ringed item of its last cell. */
 export function buildFinishedWalk(map: CompassMap, sprite: SpriteName): Shape[] {
   const center = getCellCenter(STEP_LAYOUT, getItem(map.stops, -1));
-  const start = getCellCenter(STEP_LAYOUT, getItem(map.stops, 0));
   const walk = buildWalk(map, STEP_LAYOUT, map.stops.length - 1);
+  const text = listMoves(map).map(formatMove).join(', ');
   return [
     ...walk.slice(0, -1),
-    { ...getItem(walk, -1), id: 'start', ...start },
     createCircle({ id: 'goal', ...center, radius: 21, fill: TONES.green.tint, stroke: TONES.green.main }),
     createSprite({ id: 'goal-item', ...center, name: sprite, size: 34 }),
+    { ...getItem(walk, -1), x: center.x - 15, y: center.y + 15, scaleX: 0.65, scaleY: 0.65 },
+    buildPill({ id: 'moves', text, tone: 'blue', y: 110 }),
   ];
 }

@@ -13,6 +13,7 @@ import {
   buildMoveStep,
   buildQuestionMap,
   formatMove,
+  isCellOnWalk,
   listMoves,
   MAP_SIZE,
   type CompassMap,
@@ -65,7 +66,9 @@ export const compassWalk = defineTemplate({
     const choiceCells = [end.row, getAdjacentIndex(rows, end.row)].flatMap((row) =>
       [end.column, getAdjacentIndex(columns, end.column)].map((column) => ({ row, column })),
     );
-    const freeCells = subtractCells(listCells(MAP_SIZE), [...stops, ...choiceCells]);
+    const freeCells = subtractCells(listCells(MAP_SIZE), choiceCells).filter(
+      (cell) => !isCellOnWalk(stops, cell),
+    );
     const itemCells = [...choiceCells, ...shuffleItems(freeCells, random)];
     const snacks = shuffleItems(SNACKS, random);
     const items = snacks.map((sprite, index) => ({ ...getItem(itemCells, index), sprite }));
@@ -95,6 +98,6 @@ export const compassWalk = defineTemplate({
   listMistakes: ({ choiceSnacks }) =>
     choiceSnacks.map((answer) => ({
       answer,
-      feedback: 'That is close. Count the hops, not the square where they start.',
+      feedback: 'That is close. Count a hop each time Frog lands on a new square.',
     })),
 });

@@ -5,7 +5,7 @@ import type { NarratedSection } from '../../lesson-script';
 import { buildJunctionMap, type SledPose } from './lesson-map';
 
 const MAP_OFFSET = { y: -228 };
-const BEAR = { id: 'Bear', name: 'Bear', x: 112, y: 20, size: 68 } as const;
+const BEAR = { id: 'Bear', name: 'Bear', x: 112, y: 22, size: 62 } as const;
 const PANDA = { id: 'Panda', name: 'Panda', x: -90, y: 2, size: 76 } as const;
 
 const bear = buildCharacter(BEAR);

@@ -29,10 +29,10 @@ const turnedMittens = mittenStep.shapes.map((shape): Shape =>
 const idea: NarratedSection = {
   kind: 'idea',
   steps: [
-    { ...mittenStep, text: `From above, we see Panda’s back. ${mittenStep.text}` },
+    mittenStep,
     { text: 'When Panda faces down the map, the mittens swap sides!', shapes: turnedMittens },
     {
-      text: 'So take a map one corner at a time. Stop, and look.',
+      text: 'So go one corner at a time. Stop, and look.',
       frames: [buildSledTrack(TRACK, 0)],
       shapes: buildTurnStep(TRACK, 1).shapes,
     },

@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit';
 
 import { buildCard } from '../../../diagrams/card';
-import { buildCells, buildGrid, getCellCenter, listCells, type Cell } from '../../../diagrams/grid';
+import { buildCells, buildGrid, getCellCenter, listCells } from '../../../diagrams/grid';
+import type { Cell, CellContent } from '../../../diagrams/grid';
 import { getItem } from '../../../domain/lists';
 import { createLabel, markBlue, markPink, TONES, type Point, type Shape, type Step } from '../../../scene';
 
@@ -30,19 +31,29 @@ export function listCodes(cipher: GridCipher): string[] {
   return range(cipher.word.length).map((letterIndex) => formatCode(getLetterCell(cipher, letterIndex)));
 }
 
-/** With a target, its column and its row light up from the headings to that cell. */
-export function buildLetterGrid({ letters }: GridCipher, target?: Cell): Shape[] {
-  const { row: targetRow, column: targetColumn } = target ?? { row: 0, column: 0 };
-  const columnFills = range(targetRow).map((row) => ({ row, column: targetColumn, fill: TONES.blue.tint }));
-  const rowFills = range(targetColumn).map((column) => ({ row: targetRow, column, fill: TONES.pink.tint }));
-  const targetFills = target ? [{ ...target, fill: TONES.yellow.bright }] : [];
+/** Highlights the target's column and row, from the headings to the target. */
+function listLookupFills(target: Cell): CellContent[] {
+  return [
+    ...range(target.row).map((row) => ({ ...target, row, fill: TONES.blue.tint })),
+    ...range(target.column).map((column) => ({ ...target, column, fill: TONES.pink.tint })),
+    { ...target, fill: TONES.yellow.bright },
+  ];
+}
+
+export function listWordFills({ letters, word }: GridCipher): CellContent[] {
+  return listCells(LAYOUT)
+    .filter((_, index) => word.includes(getItem(letters, index)))
+    .map((cell) => ({ ...cell, fill: TONES.yellow.bright }));
+}
+
+export function buildLetterGrid({ letters }: GridCipher, fills: CellContent[] = []): Shape[] {
   const headings = [
     ...COLUMN_NAMES.map((name, column) => ({ row: HEADING_INDEX, column, text: markBlue(name) })),
     ...range(LAYOUT.rowCount).map((row) => ({ row, column: HEADING_INDEX, text: markPink(row + 1) })),
   ];
   const letterCells = listCells(LAYOUT).map((cell, index) => ({ ...cell, text: getItem(letters, index) }));
   return [
-    ...buildGrid({ id: 'grid', layout: LAYOUT, cells: [...columnFills, ...rowFills, ...targetFills] }),
+    ...buildGrid({ id: 'grid', layout: LAYOUT, cells: fills }),
     ...buildCells({ id: 'letter', layout: LAYOUT, cells: [...headings, ...letterCells] }),
   ];
 }
@@ -81,7 +92,7 @@ export function buildWordSlots(cipher: GridCipher, decodedCount: number): Shape[
 /** Finds one letter in the grid and moves it to its slot. */
 export function buildDecodingStep(cipher: GridCipher, letterIndex: number): Step {
   const cell = getLetterCell(cipher, letterIndex);
-  const grid = buildLetterGrid(cipher, cell);
+  const grid = buildLetterGrid(cipher, listLookupFills(cell));
   const card = { ...buildLetterCard(cipher, letterIndex, getCellCenter(LAYOUT, cell)), sequenceIndex: 4 };
   const gridWithoutLetter = grid.filter(({ id }) => id !== `letter-${cell.row}-${cell.column}-text`);
   return {

@@ -6,6 +6,9 @@ import { defineTemplate } from '../../define-template';
 import { generateMaze, type Maze } from './maze';
 import { buildGates, buildMaze, buildWalker, createEscapeTrace, GATE_NAMES } from './maze-picture';
 
+/** A shorter branch leaves its gate in an enclosure that is small enough to rule out without a search. */
+const MIN_BRANCH_LENGTH = 4;
+
 function buildUnsolvedMaze(maze: Maze, fillDepth: number): Shape[] {
   return [...buildMaze(maze, fillDepth), ...buildGates(), buildWalker()];
 }
@@ -30,6 +33,7 @@ export const mazeExit = defineTemplate({
     maze: generateMaze(createRandom(layoutSeed), gateIndex),
     gateName: getItem(GATE_NAMES, gateIndex),
   }),
+  satisfiesConstraint: ({ maze }) => maze.minBranchLength >= MIN_BRANCH_LENGTH,
   computeAnswer: ({ gateName }) => gateName,
   buildChoices: () => GATE_NAMES.map((name) => ({ id: name, label: `Gate ${name}` })),
   buildQuestion: ({ maze }) => ({

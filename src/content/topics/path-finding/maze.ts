@@ -24,6 +24,8 @@ export interface Maze {
   /** The path from the start to each reachable cell. */
   reachablePaths: number[][];
   solutionPath: number[];
+  /** The fewest cells on a branch from solutionPath to an unreachable exit. */
+  minBranchLength: number;
 }
 
 export function getMazeCell(cellIndex: number): Cell {
@@ -62,13 +64,15 @@ function generateSpanningTree(random: Random): number[][] {
 export function generateMaze(random: Random, gateIndex: number): Maze {
   const paths = generateSpanningTree(random);
   const solutionPath = getItem(paths, getItem(EXIT_INDICES, gateIndex));
-  const cutIndices = EXIT_INDICES.map((exitIndex) => difference(getItem(paths, exitIndex), solutionPath))
-    .filter((branch) => branch.length > 0)
-    .map((branch) => getItem(branch, Math.floor(branch.length / 3)));
+  const branches = EXIT_INDICES.map((exitIndex) =>
+    difference(getItem(paths, exitIndex), solutionPath),
+  ).filter((branch) => branch.length > 0);
+  const cutIndices = branches.map((branch) => getItem(branch, Math.floor(branch.length / 3)));
   const passages = paths
     .filter((path) => path.length > 1)
     .map((path) => ({ from: getItem(path, -2), to: getItem(path, -1) }))
     .filter(({ to }) => !cutIndices.includes(to));
   const reachablePaths = paths.filter((path) => !cutIndices.some((cutIndex) => path.includes(cutIndex)));
-  return { passages, reachablePaths, solutionPath };
+  const minBranchLength = Math.min(...branches.map((branch) => branch.length));
+  return { passages, reachablePaths, solutionPath, minBranchLength };
 }

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range, sortBy } from 'es-toolkit';
 
 import { buildCharacterHead } from '../../../diagrams/character';
 import { buildBadge } from '../../../diagrams/marks';
@@ -67,15 +67,11 @@ export function buildParallelRoads(
   ];
 }
 
-/** Numbers the roads of one leg. */
+/** Numbers the roads of one leg from top to bottom. */
 export function buildRoadBadges(counts: RoadCounts, leg: Leg): Shape[] {
-  const badges = range(counts[leg]).map((index) =>
-    buildBadge({
-      id: `badge-${leg}-${index}`,
-      text: index + 1,
-      tone: LEG_TONES[leg],
-      ...getRoadMiddle(counts, leg, index),
-    }),
+  const midpoints = range(counts[leg]).map((index) => getRoadMiddle(counts, leg, index));
+  const badges = sortBy(midpoints, ['y']).map((midpoint, index) =>
+    buildBadge({ id: `badge-${leg}-${index}`, text: index + 1, tone: LEG_TONES[leg], ...midpoint }),
   );
   return sequenceShapes(badges);
 }

@@ -1,64 +1,16 @@
 import { range, uniqBy } from 'es-toolkit';
 
 import { buildPill } from '../../../diagrams/card';
-import { buildVerdict } from '../../../diagrams/marks';
 import { getItem } from '../../../domain/lists';
-import { createLabel, markBlue, markGreen, markPink, type Step } from '../../../scene';
+import { markGreen } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import {
-  buildRoadMap,
-  getDurationMin,
-  getQuickestRoute,
-  GOAL_INDEX,
-  listArrivalRoutes,
-  type Road,
-} from './road-map';
+import { buildRoadMap, getDurationMin, getQuickestRoute, GOAL_INDEX, listArrivalRoutes } from './road-map';
+import { buildComparisonStep, buildOpeningSteps } from './road-steps';
 
 const SHORT_ROAD_RANGE = { min: 2, max: 6 };
 const LONG_ROAD_RANGE = { min: 4, max: 12 };
 /** The junctions with two roads into them. */
 const MERGE_INDICES = [2, 3, 4];
-
-function formatArrival(route: readonly Road[]): string {
-  return `${getDurationMin(route.slice(0, -1))} + ${getItem(route, -1).durationMin} = ${getDurationMin(route)}`;
-}
-
-function buildFirstStep(roads: readonly Road[]): Step {
-  return {
-    text: 'At each corner, write the quickest time to get there.',
-    shapes: buildRoadMap(roads, { solvedCount: 2 }),
-  };
-}
-
-function buildComparisonStep(roads: readonly Road[], junctionIndex: number): Step {
-  const routes = listArrivalRoutes(roads, junctionIndex);
-  const quickRoute = getItem(routes, 0);
-  const slowRoute = getItem(routes, 1);
-  const quickSum = markBlue(formatArrival(quickRoute));
-  const slowSum = markPink(formatArrival(slowRoute));
-  const map = buildRoadMap(roads, {
-    solvedCount: junctionIndex + 1,
-    highlights: [
-      { roads: quickRoute.slice(-1), tone: 'blue' },
-      { roads: slowRoute.slice(-1), tone: 'pink' },
-    ],
-  });
-  return {
-    text: `Here, ${quickSum} beats ${slowSum}.`,
-    shapes: [
-      ...map,
-      createLabel({ id: `quick-sum-${junctionIndex}`, text: quickSum, fontSize: 24, y: 90 }),
-      createLabel({
-        id: `slow-sum-${junctionIndex}`,
-        text: slowSum,
-        fontSize: 24,
-        y: 120,
-        syncWord: 'beats',
-      }),
-      buildVerdict({ id: `verdict-${junctionIndex}`, isCorrect: true, x: 86, y: 90, syncWord: 'beats' }),
-    ],
-  };
-}
 
 export const quickestTrip = defineTemplate({
   id: 'path-finding/quickest-trip',
@@ -106,9 +58,9 @@ export const quickestTrip = defineTemplate({
       description: 'Seven roads with signs join Bear, three corners and a pot of honey.',
     },
   }),
-  buildHint: ({ roads }) => [buildFirstStep(roads), buildComparisonStep(roads, 2)],
+  buildHint: ({ roads }) => [...buildOpeningSteps(roads), buildComparisonStep(roads, 2)],
   buildExplanation: ({ roads, tripMin }) => [
-    buildFirstStep(roads),
+    ...buildOpeningSteps(roads),
     ...MERGE_INDICES.map((index) => buildComparisonStep(roads, index)),
     {
       text: `So the quickest trip takes ${markGreen(tripMin)} minutes.`,

@@ -57,7 +57,7 @@ export const routesViaStop = defineTemplate({
   }),
   computeAnswer: ({ viaCount, directCount }) => viaCount + directCount,
   buildQuestion: ({ counts }) => ({
-    text: 'Lion walks to the castle and never goes back. Lion may visit the tent or skip it. How many different ways can Lion go?',
+    text: 'Lion follows the roads to the castle and never turns back. Lion may visit the tent or skip it. How many different ways can Lion go?',
     picture: {
       shapes: buildParallelRoads(counts),
       description: `Roads from Lion to the tent: ${counts.first}. From the tent to the castle: ${counts.second}. From Lion straight to the castle: ${counts.direct}.`,

@@ -77,7 +77,7 @@ export function animateSled(track: readonly Point[], fromIndex: number, toIndex:
 /** A large sled heading up, with a label beside each mitten. */
 export function buildMittenStep(): Step {
   return {
-    text: `Panda’s ${markPink('right')} mitten is pink. The ${markBlue('left')} one is blue.`,
+    text: `We see Panda’s back. The ${markPink('right')} mitten is pink. The ${markBlue('left')} one is blue.`,
     shapes: [
       buildSled({ id: 'sled', scale: 3 }),
       buildPill({

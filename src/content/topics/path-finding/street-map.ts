@@ -5,9 +5,10 @@ import { getItem } from '../../../domain/lists';
 import {
   createCircle,
   createGroup,
-  createPath,
+  createLabel,
+  createLineSegments,
   createSprite,
-  formatPoint,
+  INK,
   interpolatePoint,
   TONES,
   WHITE,
@@ -17,19 +18,18 @@ import { TRACK_COLOR } from './sled-track';
 import type { Junction } from './street-grid';
 
 const COUNT_RADIUS = 14;
+const COUNT_FONT_SIZE = 17;
 const SPRITE_OFFSET_X = 32;
 
 /** The streets, with the walker beside the start and a house beside the goal. */
 export function buildStreets(junctions: readonly Junction[]): Shape[] {
-  const data = junctions
-    .flatMap(({ point, sources }) =>
-      sources.map((source) => `M${formatPoint(source.point)}L${formatPoint(point)}`),
-    )
-    .join('');
+  const segments = junctions.flatMap(({ point, sources }) =>
+    sources.map((source) => ({ from: source.point, to: point })),
+  );
   const start = getItem(junctions, 0).point;
   const goal = getItem(junctions, -1).point;
   return [
-    createPath({ id: 'streets', data, stroke: TRACK_COLOR, strokeWidth: 13, entrance: 'fade' }),
+    createLineSegments({ id: 'streets', segments, stroke: TRACK_COLOR, strokeWidth: 13, entrance: 'fade' }),
     createCircle({ id: 'start', ...start, radius: 9, fill: TONES.purple.main }),
     createCircle({ id: 'goal', ...goal, radius: 9, fill: TONES.green.main }),
     buildCharacterHead({ id: 'Pig', name: 'Pig', size: 40, x: start.x - SPRITE_OFFSET_X, y: start.y }),
@@ -63,10 +63,10 @@ export function buildStreetArrow(from: Junction, to: Junction, tone: Tone): Shap
   });
 }
 
-/** The streets, with arrows that show the two allowed directions. */
+/** The streets, with an arrow for each allowed first move. */
 export function buildStreetMap(junctions: readonly Junction[]): Shape[] {
   const start = getItem(junctions, 0);
-  const successors = junctions.filter(({ sources }) => sources.includes(start));
+  const successors = junctions.filter(({ sources, isBlocked }) => sources.includes(start) && !isBlocked);
   return [
     ...buildStreets(junctions),
     ...buildObstacles(junctions, false),
@@ -75,11 +75,11 @@ export function buildStreetMap(junctions: readonly Junction[]): Shape[] {
 }
 
 export function buildRouteCount({ row, column, point, routeCount }: Junction, tone?: Tone): Shape {
-  return buildGraphNode({
-    id: `count-${row}-${column}`,
-    ...point,
-    text: routeCount,
-    radius: COUNT_RADIUS,
-    tone: tone ?? (routeCount === 0 ? 'red' : undefined),
-  });
+  const discTone = tone ?? (routeCount === 0 ? 'red' : undefined);
+  const color = discTone ? TONES[discTone].main : INK;
+  const children = [
+    buildGraphNode({ id: 'disc', x: 0, y: 0, radius: COUNT_RADIUS, tone: discTone }),
+    createLabel({ id: 'text', text: routeCount, fontSize: COUNT_FONT_SIZE, color }),
+  ];
+  return createGroup({ id: `count-${row}-${column}`, ...point, children });
 }

@@ -1,35 +1,12 @@
-import { range, uniqBy, xor } from 'es-toolkit';
+import { range, xor } from 'es-toolkit';
 
 import { appendNote } from '../../../diagrams/note';
-import { simplifyRoute } from '../../../diagrams/route-trace';
 import { getItem } from '../../../domain/lists';
-import {
-  createCircle,
-  formatPoint,
-  markGreen,
-  markTone,
-  sequenceShapes,
-  TONES,
-  type Point,
-} from '../../../scene';
+import { createCircle, markGreen, markTone, sequenceShapes, TONES } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { animateSled, buildMittenStep, buildSledTrack, buildTurnStep, listTurnIndices } from './sled-track';
 import { SIDE_TONES, type Side } from './sled';
-
-const RUN_COUNT = 4;
-const RUN_LENGTH = 66;
-/** The last run is shortened, so that the flag stays clear of the start. */
-const FINISH_X = -102;
-const LANE_YS = [19, 45, 71];
-const LANE_CODE_RANGE = { min: 0, max: LANE_YS.length ** RUN_COUNT - 1 };
-
-/** Half of a track, from left to right. Each base-3 digit of laneCode selects the lane of one horizontal run. */
-function listRunPoints(laneCode: number, ySign: number): Point[] {
-  return range(RUN_COUNT).flatMap((runIndex) => {
-    const y = ySign * getItem(LANE_YS, Math.floor(laneCode / LANE_YS.length ** runIndex) % LANE_YS.length);
-    return [runIndex, runIndex + 1].map((index) => ({ x: (index - RUN_COUNT / 2) * RUN_LENGTH, y }));
-  });
-}
+import { decodeTrack, LANE_CODE_RANGE } from './track-layout';
 
 export const turnCount = defineTemplate({
   id: 'path-finding/turn-count',
@@ -42,13 +19,7 @@ export const turnCount = defineTemplate({
     countsRightTurns: { min: 0, max: 1 },
   },
   deriveModel: ({ outboundLaneCode, returnLaneCode, isClockwise, countsRightTurns }) => {
-    const ySign = isClockwise ? -1 : 1;
-    const points = [
-      ...listRunPoints(outboundLaneCode, ySign),
-      ...listRunPoints(returnLaneCode, -ySign).reverse(),
-    ];
-    const finish = { ...getItem(points, -1), x: FINISH_X };
-    const track = simplifyRoute(uniqBy([...points.slice(0, -1), finish], formatPoint));
+    const track = decodeTrack(outboundLaneCode, returnLaneCode, isClockwise === 1);
     const side: Side = countsRightTurns ? 'right' : 'left';
     // The corners that the sled reaches while moving down the screen.
     const downwardIndices = range(1, track.length).filter(

@@ -11,6 +11,7 @@ import {
   COLUMN_NAMES,
   GRID_LETTER_COUNT,
   listCodes,
+  listWordFills,
 } from './letter-grid';
 
 /** Within a group, each letter of a word is at the same index in another word, so no single code decides. */
@@ -63,7 +64,7 @@ export const wordFromCodes = defineTemplate({
     {
       text: `Now read the word: ${markGreen(cipher.word)}.`,
       shapes: [
-        ...buildLetterGrid(cipher),
+        ...buildLetterGrid(cipher, listWordFills(cipher)),
         ...sequenceShapes(buildWordSlots(cipher, cipher.word.length), { emphasis: 'hop' }),
       ],
     },
