@@ -18,6 +18,12 @@ function separatesEnds(line, edge) {
   return getSide(edge.from) * getSide(edge.to) < 0;
 }
 
+function hasCrossing({ edges }) {
+  return listCombinations(edges, 2).some(
+    ([first, second]) => separatesEnds(first, second) && separatesEnds(second, first),
+  );
+}
+
 describe('createGraph', () => {
   it.each(ODD_COUNTS)('gives %i odd vertices to each variant listed under that count', (oddCount) => {
     expect(
@@ -39,11 +45,13 @@ describe('createGraph', () => {
   });
 
   it('has no crossing edges', () => {
-    const hasCrossing = ({ edges }) =>
-      listCombinations(edges, 2).some(
-        ([first, second]) => separatesEnds(first, second) && separatesEnds(second, first),
-      );
-
     expect(listMatchingVariants(ODD_COUNTS, hasCrossing)).toEqual([]);
   });
+
+  it.each(PICTURE_PATTERNS.filter(({ spokes }) => spokes))(
+    'has no crossing spokes in the $name',
+    ({ spokes = [], ...pattern }) => {
+      expect(hasCrossing(createGraph({ pattern, addedTrails: spokes.join(' ') }))).toBe(false);
+    },
+  );
 });

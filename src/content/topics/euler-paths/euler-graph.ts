@@ -24,7 +24,7 @@ export interface Graph {
   name: string;
   vertices: Vertex[];
   edges: Edge[];
-  /** The fewest trails that cover each edge once. */
+  /** Trails that cover each edge once. Their number is minimal for the entries of Pattern.variants. */
   trails: Vertex[][];
 }
 

@@ -36,7 +36,7 @@ export const fewestStrokes = defineTemplate({
   },
   computeAnswer: ({ strokeCount }) => strokeCount,
   buildQuestion: ({ graph }) => ({
-    text: 'A stroke ends when the pencil lifts. No line may be drawn twice. What is the smallest number of strokes for this picture?',
+    text: 'A stroke ends when the pencil lifts. No line may be drawn two times. What is the smallest number of strokes for this picture?',
     picture: { shapes: [buildGraphFigure(graph)], description: describeGraph(graph) },
   }),
   buildHint: ({ graph }) => [buildCountStep(graph), buildUnpairedStep(graph)],

@@ -22,6 +22,7 @@ const CHOICE_SCALE = 0.46;
 const THUMBNAIL_SCALE = 0.24;
 const THUMBNAIL_PITCH = 80;
 const THUMBNAIL_Y = -124;
+const VERDICT_POSE = { x: 28, y: -21, scaleX: 0.75, scaleY: 0.75 };
 
 export function getChoiceId({ name, vertices }: Graph): string {
   return `${name}-${vertices.map(({ degree }) => degree).join('')}`;
@@ -66,7 +67,7 @@ function addThumbnails(
       ...scaleShapes(lines, THUMBNAIL_SCALE),
     ];
     if (isCorrect || rejectedGraphs.includes(graph)) {
-      shapes.push(buildVerdict({ id: `verdict-${index}`, isCorrect, x: 23, y: -18, sequenceIndex: 9 }));
+      shapes.push(buildVerdict({ id: `verdict-${index}`, isCorrect, ...VERDICT_POSE, sequenceIndex: 9 }));
     }
     return translateShapes(shapes, {
       x: (index - (graphs.length - 1) / 2) * THUMBNAIL_PITCH,

@@ -1,5 +1,3 @@
-import { sortBy } from 'es-toolkit';
-
 import { buildGraphNode } from '../../../diagrams/graph';
 import { buildBadge } from '../../../diagrams/marks';
 import { buildPen, type RouteTrace } from '../../../diagrams/route-trace';
@@ -8,16 +6,13 @@ import {
   applyMotion,
   createCircle,
   createGroup,
-  createPath,
-  createPolyline,
-  formatPoint,
+  createLineSegments,
   INK,
-  interpolatePoint,
   TONES,
   WHITE,
 } from '../../../scene';
 import type { Point, Shape, Tone } from '../../../scene';
-import { isOdd, listNeighbors, type Graph, type Vertex } from './euler-graph';
+import { isOdd, type Graph, type Vertex } from './euler-graph';
 
 export const CHOICE_LETTERS = ['A', 'B', 'C', 'D'];
 /** Tells strokes, or pairs of edges, apart. Pink is reserved for odd vertices. */
@@ -43,10 +38,9 @@ export function buildGraphFigure(
   { vertices, edges }: Pick<Graph, 'vertices' | 'edges'>,
   { isFaint = false } = {},
 ): Shape {
-  const lineData = edges.map(({ from, to }) => `M${formatPoint(from)}L${formatPoint(to)}`).join('');
-  const lines = createPath({
+  const lines = createLineSegments({
     id: 'lines',
-    data: lineData,
+    segments: edges,
     stroke: isFaint ? TONES.grey.bright : TONES.purple.main,
     strokeWidth: 5,
   });
@@ -91,49 +85,13 @@ export function buildOddRings(vertices: readonly Vertex[]): Shape[] {
   );
 }
 
-/** The half of each edge that touches `vertex`, in clockwise order. getTone receives the index in that order. */
-export function buildHalfEdges(graph: Graph, vertex: Vertex, getTone: (index: number) => Tone): Shape[] {
-  return listEdgeMidpoints(graph, vertex).map((midpoint, index) =>
-    createPolyline({
-      id: `half-edge-${vertex.name}-${index}`,
-      points: [vertex, midpoint],
-      stroke: TONES[getTone(index)].bright,
-      strokeWidth: 10,
-      entrance: 'draw',
-      sequenceIndex: index,
-    }),
-  );
-}
-
-function listEdgeMidpoints(graph: Graph, vertex: Vertex): Point[] {
-  const neighbors = sortBy(listNeighbors(graph, vertex), [
-    ({ x, y }) => Math.atan2(y - vertex.y, x - vertex.x),
-  ]);
-  return neighbors.map((neighbor) => interpolatePoint(vertex, neighbor, 0.5));
-}
-
-/** Lights up and numbers the edges at `vertex`. */
-export function buildEdgeCount(graph: Graph, vertex: Vertex): Shape[] {
-  const badges = listEdgeMidpoints(graph, vertex).map((midpoint, index) =>
-    buildBadge({ id: `edge-count-${index}`, ...midpoint, text: index + 1, sequenceIndex: index }),
-  );
-  return [...buildHalfEdges(graph, vertex, () => 'blue'), ...badges];
-}
-
-/** Colours the edges at `vertex` two by two. The unpaired edge of an odd vertex is pink. */
-export function buildEdgePairs(graph: Graph, vertex: Vertex): Shape[] {
-  return buildHalfEdges(graph, vertex, (index) =>
-    isOdd(vertex) && index === vertex.degree - 1 ? 'pink' : getItem(STROKE_TONES, Math.floor(index / 2)),
-  );
-}
-
 /** The big pink dot that a question refers to. */
 export function buildTarget({ x, y }: Vertex): Shape {
   return createCircle({
     id: 'target',
     x,
     y,
-    radius: 11,
+    radius: 15,
     fill: TONES.pink.main,
     stroke: WHITE,
     strokeWidth: 2,

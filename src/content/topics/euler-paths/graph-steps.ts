@@ -1,9 +1,10 @@
 import { getItem } from '../../../domain/lists';
 import { markPink, type Shape, type Step } from '../../../scene';
 import { isOdd, type Graph, type Vertex } from './euler-graph';
-import { buildDegreeBadges, buildEdgePairs, buildGraphFigure, buildOddRings } from './graph-picture';
+import { buildDegreeBadges, buildGraphFigure, buildOddRings } from './graph-picture';
+import { buildEdgePairs } from './half-edges';
 
-export const STROKE_RULE = 'In one stroke, the pencil never lifts and never draws a line twice.';
+export const STROKE_RULE = 'In one stroke, the pencil never lifts and never draws a line two times.';
 export const PAIRING_TEXT = 'Passing through a dot uses 2 lines: one in, one out.';
 export const UNPAIRED_TEXT = `An ${markPink('odd')} dot has a line left over. A stroke must start or end there.`;
 

@@ -78,7 +78,7 @@ export const story: NarratedSection = {
       ],
     },
     {
-      text: 'Mouse wants this star house, with no line painted twice.',
+      text: 'Mouse wants this star house, with no line painted two times.',
       shapes: [cat, mouse, plannedLines, ...sequenceShapes(stars), parkedRocket],
     },
     { text: 'Easy, says Cat, and starts at the very top. Zoom!', ...animateRouteTrace(failedFlight) },

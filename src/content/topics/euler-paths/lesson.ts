@@ -42,7 +42,7 @@ const idea: NarratedSection = {
       }),
     },
     {
-      text: 'If every dot is even, the pencil ends right where it began.',
+      text: 'If every dot is even, nothing is left over. The pencil ends where it began.',
       ...animateRouteTrace(createPenTrace(bowTie)),
     },
   ],
@@ -61,7 +61,7 @@ const mistake: NarratedSection = {
   kind: 'mistake',
   steps: [
     {
-      text: 'Cat started at an even dot. But one stroke cannot end at both odd dots!',
+      text: 'Cat started at an even dot. But the pencil cannot end at both odd dots!',
       shapes: appendNote(
         [
           buildGraphFigure(house, { isFaint: true }),

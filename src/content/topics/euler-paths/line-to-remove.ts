@@ -1,102 +1,25 @@
-import { partition, without } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 
-import { buildCard } from '../../../diagrams/card';
 import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
 import { createRandom, shuffleItems } from '../../../domain/random';
-import {
-  createPolyline,
-  interpolatePoint,
-  markGreen,
-  markPink,
-  sequenceShapes,
-  TONES,
-  type Point,
-  type Shape,
-  type Step,
-  type Tone,
-} from '../../../scene';
+import { markGreen, markPink, sequenceShapes } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { generatePicture, isOdd, type Edge, type Graph } from './euler-graph';
+import { generatePicture, isOdd, type Edge } from './euler-graph';
 import { buildGraphFigure, CHOICE_LETTERS } from './graph-picture';
-import { buildRingedFigure, buildUnpairedStep, formatOddCount, STROKE_RULE } from './graph-steps';
+import {
+  buildPairedFigure,
+  buildRingedFigure,
+  buildUnpairedStep,
+  formatOddCount,
+  STROKE_RULE,
+} from './graph-steps';
+import { buildLetters, buildRemoval, buildTag, hasLetterClearance } from './lettered-edges';
 
-/** The distance that a letter keeps from the midpoint of every other edge, so that it labels one edge only. */
-const MIN_LETTER_CLEARANCE = 29;
-const HIGHLIGHT_INSET = 13;
-
-function getMidpoint({ from, to }: Edge): Point {
-  return interpolatePoint(from, to, 0.5);
-}
-
-function hasRoomForLetter({ edges }: Graph, edge: Edge): boolean {
-  const midpoint = getMidpoint(edge);
-  return without(edges, edge)
-    .map(getMidpoint)
-    .every(({ x, y }) => Math.hypot(x - midpoint.x, y - midpoint.y) >= MIN_LETTER_CLEARANCE);
-}
+const REMOVAL_TEXT = 'Rubbing out a line changes both its dots. Two odd dots must turn even.';
 
 function joinsOddVertices({ from, to }: Edge): boolean {
   return isOdd(from) && isOdd(to);
-}
-
-/** A square tag, which cannot be mistaken for a vertex. */
-function buildTag(letter: string, edge: Edge, tone: Tone): Shape {
-  return buildCard({
-    id: `letter-${letter}`,
-    text: letter,
-    tone,
-    width: 19,
-    height: 18,
-    fontSize: 15,
-    ...getMidpoint(edge),
-  });
-}
-
-/** Highlights an edge between its vertices, and tags it. */
-function buildLetteredEdge(letter: string, edge: Edge, tone: Tone): Shape[] {
-  const { from, to } = edge;
-  const inset = HIGHLIGHT_INSET / Math.hypot(to.x - from.x, to.y - from.y);
-  const points = [inset, 1 - inset].map((fraction) => interpolatePoint(from, to, fraction));
-  return [
-    createPolyline({ id: `edge-${letter}`, points, stroke: TONES[tone].bright, strokeWidth: 7 }),
-    buildTag(letter, edge, tone),
-  ];
-}
-
-function buildLetters(edges: readonly Edge[]): Shape[] {
-  return edges.flatMap((edge, index) => buildLetteredEdge(getItem(CHOICE_LETTERS, index), edge, 'orange'));
-}
-
-/** The graph without `edge`, which remains as a dashed line, and with the degrees that result. */
-function buildRemoval(graph: Graph, edge: Edge): Shape[] {
-  const ends = [edge.from, edge.to];
-  const vertices = graph.vertices.map((vertex) =>
-    ends.includes(vertex) ? { ...vertex, degree: vertex.degree - 1 } : vertex,
-  );
-  return [
-    createPolyline({
-      id: 'removed-edge',
-      points: ends,
-      stroke: TONES.grey.bright,
-      isDashed: true,
-      entrance: 'fade',
-    }),
-    ...buildRingedFigure({ vertices, edges: without(graph.edges, edge) }),
-  ];
-}
-
-function buildHintSteps(graph: Graph, letteredEdges: readonly Edge[]): Step[] {
-  return [
-    {
-      text: `There are ${formatOddCount(graph)}. A stroke has only 2 ends.`,
-      shapes: buildRingedFigure(graph),
-    },
-    {
-      text: 'Rubbing out a line changes both its dots. Two odd dots must turn even.',
-      shapes: [...buildRingedFigure(graph), ...sequenceShapes(buildLetters(letteredEdges))],
-    },
-  ];
 }
 
 export const lineToRemove = defineTemplate({
@@ -114,7 +37,7 @@ export const lineToRemove = defineTemplate({
   },
   satisfiesConstraint: ({ graph, letteredEdges }) =>
     letteredEdges.length === CHOICE_LETTERS.length &&
-    letteredEdges.every((edge) => hasRoomForLetter(graph, edge)),
+    letteredEdges.every((edge) => hasLetterClearance(graph, edge)),
   computeAnswer: ({ answerIndex }) => getItem(CHOICE_LETTERS, answerIndex),
   buildChoices: () => CHOICE_LETTERS.map((letter) => ({ id: letter, label: `Line ${letter}` })),
   buildQuestion: ({ graph, letteredEdges }) => ({
@@ -124,16 +47,30 @@ export const lineToRemove = defineTemplate({
       description: `A ${graph.name}. Lines at the two ends of A to D: ${letteredEdges.map(({ from, to }) => `${from.degree} and ${to.degree}`).join(', ')}.`,
     },
   }),
-  buildHint: ({ graph, letteredEdges }) => buildHintSteps(graph, letteredEdges),
+  buildHint: ({ graph, letteredEdges }) => {
+    const oddVertex = getItem(graph.vertices.filter(isOdd), 0);
+    return [
+      {
+        text: `This dot is ${markPink('odd')}. Find the other odd dots. One stroke allows only 2.`,
+        shapes: buildPairedFigure(graph, oddVertex, [oddVertex]),
+      },
+      {
+        text: REMOVAL_TEXT,
+        shapes: [buildGraphFigure(graph), ...sequenceShapes(buildLetters(letteredEdges))],
+      },
+    ];
+  },
   buildExplanation: ({ graph, letteredEdges, answerIndex }) => {
     const edge = getItem(letteredEdges, answerIndex);
     const letter = getItem(CHOICE_LETTERS, answerIndex);
+    const figure = buildRingedFigure(graph);
     return [
       buildUnpairedStep(graph),
-      ...buildHintSteps(graph, letteredEdges),
+      { text: `There are ${formatOddCount(graph)}. A stroke has only 2 ends.`, shapes: figure },
+      { text: REMOVAL_TEXT, shapes: [...figure, ...sequenceShapes(buildLetters(letteredEdges))] },
       {
         text: `Of the orange lines, only line ${markGreen(letter)} joins two odd dots.`,
-        shapes: [...buildRingedFigure(graph), ...buildLetteredEdge(letter, edge, 'green')],
+        shapes: [...figure, ...buildLetters(letteredEdges, edge)],
       },
       {
         text: `Rub out line ${markGreen(letter)}. Just ${markPink(2)} odd dots are left, so one stroke is enough.`,

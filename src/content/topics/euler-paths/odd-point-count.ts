@@ -5,8 +5,9 @@ import { createRandom } from '../../../domain/random';
 import { markGreen, markPink, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { generatePicture, isOdd, type Graph, type Vertex } from './euler-graph';
-import { buildDegreeBadges, buildGraphFigure, buildHalfEdges, describeGraph } from './graph-picture';
+import { buildDegreeBadges, buildGraphFigure, describeGraph } from './graph-picture';
 import { buildCountStep, buildRingedFigure } from './graph-steps';
+import { buildHalfEdges } from './half-edges';
 import { WEIGHTED_ODD_COUNTS } from './patterns';
 
 function buildVertexStep(graph: Graph, vertex: Vertex): Step {
@@ -34,7 +35,7 @@ export const oddPointCount = defineTemplate({
   satisfiesConstraint: ({ evenCount }) => evenCount > 0,
   computeAnswer: ({ oddCount }) => oddCount,
   buildQuestion: ({ graph }) => ({
-    text: `Each line goes from one dot to the next dot. At an ${markPink('odd dot')}, an odd number of lines meet. How many odd dots are there?`,
+    text: `Each line goes from one dot to the next dot. A dot is ${markPink('odd')} if an odd number of lines meet there. How many odd dots are there?`,
     picture: { shapes: [buildGraphFigure(graph)], description: describeGraph(graph) },
   }),
   buildHint: ({ graph, sampleVertices }) => sampleVertices.map((vertex) => buildVertexStep(graph, vertex)),

@@ -5,6 +5,8 @@ export interface Pattern {
   coordinates: string;
   /** A closed trail that every variant includes. */
   outline: string;
+  /** Edges from the last vertex to the outline, of which no two cross. */
+  spokes?: string[];
   /**
    * By number of odd vertices, the trails that each variant adds to the outline.
    * A variant with 2n odd vertices has exactly n open trails.
@@ -17,6 +19,7 @@ export const PICTURE_PATTERNS: Pattern[] = [
     name: 'house',
     coordinates: '0,8 0,4 3,0 9,0 12,4 12,8 6,8 6,4',
     outline: 'ABCDEFGA',
+    spokes: ['HA', 'HB', 'HC', 'HD', 'HE', 'HF', 'HG'],
     variants: {
       0: ['BHGB CHEC', 'BHEGB'],
       2: ['BHEGB CHG', 'CHBGHE', 'CHEGHB'],
@@ -29,6 +32,7 @@ export const PICTURE_PATTERNS: Pattern[] = [
     name: 'rocket',
     coordinates: '12,4 9,1.4 4,1.4 0,0 1.5,4 0,8 4,6.6 9,6.6 6.5,4',
     outline: 'ABCDEFGHA',
+    spokes: ['IA', 'IB', 'IC', 'IE', 'IG', 'IH'],
     variants: {
       0: ['CEGC BIHB', 'BHICGIB', 'CEGIC'],
       2: ['CEGC BH', 'BIHB CG', 'BIHB CEG', 'BIHB CEGI', 'CEGC BHIC'],
@@ -40,6 +44,7 @@ export const PICTURE_PATTERNS: Pattern[] = [
     name: 'fish',
     coordinates: '0,4 2.2,0.5 6.8,0.5 9.2,4 12,1 12,7 6.8,7.5 2.2,7.5 4.5,4',
     outline: 'ABCDEFDGHA',
+    spokes: ['IA', 'IB', 'IC', 'ID', 'IG', 'IH'],
     variants: {
       0: ['BHICGIB', 'BIHB'],
       2: ['BIHB CG', 'CIHBIG', 'BHIGC', 'BIHB CID'],
@@ -51,6 +56,7 @@ export const PICTURE_PATTERNS: Pattern[] = [
     name: 'boat',
     coordinates: '0,4 3,8 6,8 9,8 12,4 9,4 6,0 3,4 6,4',
     outline: 'ABCDEFGHA',
+    spokes: ['IB', 'IC', 'ID', 'IF', 'IG', 'IH'],
     variants: {
       0: ['HIFCH', 'BHIB DFID'],
       2: ['HIFCH GIC', 'BHIFD', 'GIHCFI', 'BHIFCI', 'GIHCFD'],
@@ -84,6 +90,7 @@ export const PICTURE_PATTERNS: Pattern[] = [
     name: 'cat',
     coordinates: '0.5,0 4.2,1.8 7.8,1.8 11.5,0 11.5,4.8 6,8 0.5,4.8 6,4.8',
     outline: 'ABCDEFGA',
+    spokes: ['HB', 'HC', 'HE', 'HF', 'HG'],
     variants: {
       0: ['GBHG CEHC'],
       2: ['BGHEC', 'GBHCE', 'GBHG CE', 'CEHBGHF'],
@@ -95,6 +102,7 @@ export const PICTURE_PATTERNS: Pattern[] = [
     name: 'wheel',
     coordinates: '3.8,0 8.2,0 11,2.4 11,5.6 8.2,8 3.8,8 1,5.6 1,2.4 6,4',
     outline: 'ABCDEFGHA',
+    spokes: ['IA', 'IB', 'IC', 'ID', 'IE', 'IF', 'IG', 'IH'],
     variants: {
       0: ['AFIBEIA'],
       2: ['AFIBE', 'AFIA CID'],
@@ -123,8 +131,33 @@ export const PARK_PATTERN: Pattern = {
   coordinates: '0,0 6,0 12,0 12,4 12,8 6,8 0,8 0,4 6,4',
   outline: 'ABCDEFGHA',
   variants: {
-    0: ['BDFHB', 'BIHB DIFD', 'BDIHB', 'BDFIB', 'BDFIHB', 'BIHB'],
-    2: ['BDFHB HID', 'BDFHB BIF', 'HBDF', 'BIHB DF', 'HBIFD', 'BHIDF', 'BDIHB IF', 'BIHB IE'],
-    4: ['BIF HID', 'BH DF', 'AIE CIG', 'HBD GIE'],
+    0: [
+      'BDFHB',
+      'BIHB DIFD',
+      'BDIHB',
+      'BDFIB',
+      'BDFIHB',
+      'BIHB',
+      'AFCIA',
+      'AFIA BDIB',
+      'AFIA BEIB',
+      'ADFA',
+      'AFDIA',
+    ],
+    2: [
+      'BDFHB HID',
+      'BDFHB BIF',
+      'HBDF',
+      'BIHB DF',
+      'HBIFD',
+      'BHIDF',
+      'BDIHB IF',
+      'BIHB IE',
+      'AFCIA BIF',
+      'AFIA BD',
+      'AFIBE',
+      'AFDIB',
+    ],
+    4: ['BIF HID', 'BH DF', 'AIE CIG', 'HBD GIE', 'AFC BIF', 'AF BE'],
   },
 };
