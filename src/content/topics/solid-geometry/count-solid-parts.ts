@@ -1,37 +1,11 @@
 import { buildCharacter } from '../../../diagrams/character';
 import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
-import {
-  markBlue,
-  markGreen,
-  markTone,
-  stackHorizontally,
-  translateShapes,
-  type Shape,
-  type Step,
-} from '../../../scene';
+import { markBlue, markGreen, markTone, stackHorizontally } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { formatCount } from '../../text';
-import {
-  buildCountedGroup,
-  buildLitPart,
-  buildSolid,
-  GROUP_TONES,
-  listFaceFrames,
-  SOLID_OFFSET,
-} from './solid-pictures';
-import { listPartGroups, PART_NAMES, SOLIDS, type Part, type PartName } from './solids';
-
-const DEFINITIONS: Record<PartName, string> = {
-  corner: 'A corner is a point where edges meet.',
-  edge: 'An edge is a line where two faces meet.',
-  face: 'A face is a flat part of the outside.',
-};
-
-function buildDefinitionStep(solid: Shape, partName: PartName, parts: readonly Part[]): Step {
-  const sample = buildLitPart(getItem(parts, 0), 'blue', { id: 'sample', syncWord: 'is' });
-  return { text: DEFINITIONS[partName], shapes: [solid, sample] };
-}
+import { buildSolid, GROUP_TONES } from './solid-pictures';
+import { buildDefinitionStep, buildGroupSteps, DEFINITIONS } from './solid-steps';
+import { countVisibleParts, listPartGroups, PART_NAMES, SOLIDS, type Part, type PartName } from './solids';
 
 export const countSolidParts = defineTemplate({
   id: 'solid-geometry/count-solid-parts',
@@ -67,23 +41,14 @@ export const countSolidParts = defineTemplate({
     return [
       buildDefinitionStep(solid, partName, parts[partName]),
       {
+        ...getItem(buildGroupSteps(solid, partName, groups.slice(0, 1)), 0),
         text: 'Start at the top and work down. Remember the back and the bottom.',
-        shapes: [...translateShapes([solid], SOLID_OFFSET), ...buildCountedGroup(getItem(groups, 0), 0)],
       },
     ];
   },
   buildExplanation: ({ parts, partName, groups }) => {
     const solid = buildSolid(parts.face, parts.edge);
-    const countedGroups = groups.map(buildCountedGroup);
-    const groupSteps = groups.map((group, index): Step => {
-      const background = [...translateShapes([solid], SOLID_OFFSET), ...countedGroups.slice(0, index).flat()];
-      const frames = partName === 'face' ? listFaceFrames(group, index) : [];
-      return {
-        text: `Count ${markTone(getItem(GROUP_TONES, index), formatCount(group.parts.length, partName))} ${group.location}.`,
-        frames: frames.map((frame) => [...background, ...frame]),
-        shapes: [...background, ...getItem(countedGroups, index)],
-      };
-    });
+    const groupSteps = buildGroupSteps(solid, partName, groups);
     const expression = groups
       .map((group, index) => markTone(getItem(GROUP_TONES, index), group.parts.length))
       .join(' + ');
@@ -93,16 +58,18 @@ export const countSolidParts = defineTemplate({
       ...groupSteps,
       {
         text: `That makes ${expression} = ${markGreen(total)} ${partName}s.`,
-        shapes: appendEquation([...translateShapes([solid], SOLID_OFFSET), ...countedGroups.flat()], {
-          expression,
-          result: total,
-        }),
+        shapes: appendEquation(getItem(groupSteps, -1).shapes, { expression, result: total }),
       },
     ];
   },
-  listMistakes: ({ parts, partName }) =>
-    PART_NAMES.map((name) => ({
+  listMistakes: ({ parts, partName }) => [
+    {
+      answer: countVisibleParts(parts[partName], parts.face),
+      feedback: 'That misses the hidden ones. Remember the back and the bottom.',
+    },
+    ...PART_NAMES.map((name) => ({
       answer: parts[name].length,
       feedback: `That is the number of ${name}s. ${DEFINITIONS[partName]}`,
     })),
+  ],
 });

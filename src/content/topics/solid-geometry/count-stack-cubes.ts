@@ -67,7 +67,7 @@ export const countStackCubes = defineTemplate({
     const expression = heights.map((row) => markBlue(sum(row))).join(' + ');
     return [
       {
-        text: 'Write the height of each tower on its top.',
+        text: 'Every tower goes down to the board. Write its height on top.',
         shapes: [...towers.stack, ...sequenceShapes(towers.badges, { syncWord: 'height' })],
       },
       {

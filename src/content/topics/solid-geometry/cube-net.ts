@@ -1,3 +1,5 @@
+import { range, sumBy } from 'es-toolkit';
+
 import type { Position } from '../../../diagrams/cube-layout';
 import type { Cell } from '../../../diagrams/grid';
 import { getItem } from '../../../domain/lists';
@@ -20,8 +22,8 @@ export const NET_PATTERNS = [
 /** One square of a partly folded net. The three axes are unit vectors. */
 export interface NetFace {
   cellIndex: number;
-  /** The number of hinges between this face and the floor. */
-  depth: number;
+  /** The cell indexes from the base, which is excluded, to this face. */
+  path: number[];
   center: Position;
   columnAxis: Position;
   rowAxis: Position;
@@ -44,7 +46,7 @@ export function movePosition(position: Position, direction: Position, distance: 
 function attachFace(parent: NetFace, cellIndex: number, offset: Cell, isFolded: boolean): NetFace {
   const axisName = offset.row === 0 ? 'columnAxis' : 'rowAxis';
   const sign = offset.row + offset.column;
-  const face = { ...parent, cellIndex, depth: parent.depth + 1 };
+  const face = { ...parent, cellIndex, path: [...parent.path, cellIndex] };
   if (!isFolded) return { ...face, center: movePosition(parent.center, parent[axisName], sign) };
   const hinge = movePosition(parent.center, parent[axisName], sign / 2);
   return {
@@ -55,8 +57,12 @@ function attachFace(parent: NetFace, cellIndex: number, offset: Cell, isFolded: 
   };
 }
 
-/** Keeps cells[floorIndex] on the floor and folds the hinge of every face whose depth is at most foldedDepth. */
-export function foldNet(cells: readonly Cell[], floorIndex: number, foldedDepth = Infinity): NetFace[] {
+/** Keeps cells[baseIndex] in its position, and folds each face in foldedIndexes at its hinge towards the base. */
+export function foldNet(
+  cells: readonly Cell[],
+  baseIndex: number,
+  foldedIndexes: readonly number[] = range(cells.length),
+): NetFace[] {
   const axes = {
     columnAxis: { ...ZERO, column: 1 },
     rowAxis: { ...ZERO, row: 1 },
@@ -68,17 +74,37 @@ export function foldNet(cells: readonly Cell[], floorIndex: number, foldedDepth 
     const descendants = cells.flatMap((cell, cellIndex) => {
       const offset = { row: cell.row - row, column: cell.column - column };
       if (cellIndex === parentIndex || Math.abs(offset.row) + Math.abs(offset.column) !== 1) return [];
-      return listSubtree(attachFace(face, cellIndex, offset, face.depth < foldedDepth), face.cellIndex);
+      const child = attachFace(face, cellIndex, offset, foldedIndexes.includes(cellIndex));
+      return listSubtree(child, face.cellIndex);
     });
     return [face, ...descendants];
   }
-  return listSubtree({ cellIndex: floorIndex, depth: 0, center: ZERO, ...axes }, null);
+  return listSubtree({ cellIndex: baseIndex, path: [], center: ZERO, ...axes }, null);
 }
 
-/** Returns the face opposite the floor in a fully folded net. */
-export function getLid(faces: readonly NetFace[]): NetFace {
+/** Returns the face opposite the base in a fully folded net. */
+export function getTopFace(faces: readonly NetFace[]): NetFace {
   return getItem(
     faces.filter((face) => face.center.level === 1),
     0,
   );
+}
+
+/** Rotates cells clockwise about (0, 0), and keeps their order. */
+export function rotateCells(cells: readonly Cell[], quarterTurnCount: number): readonly Cell[] {
+  if (quarterTurnCount === 0) return cells;
+  return rotateCells(cells, quarterTurnCount - 1).map(({ row, column }) => ({ row: column, column: -row }));
+}
+
+/** Returns the quarter turns that put the faces between the base and the top face furthest from the viewer. */
+export function findClearestRotation(cells: readonly Cell[], baseIndex: number): number {
+  function scoreOcclusion(quarterTurnCount: number): number {
+    const faces = foldNet(rotateCells(cells, quarterTurnCount), baseIndex);
+    const { path } = getTopFace(faces);
+    const pathFaces = faces.filter(({ cellIndex }) => path.includes(cellIndex));
+    // A front face occludes more of the base than a right face.
+    return sumBy(pathFaces, ({ center }) => 2 * center.row + center.column);
+  }
+  const scores = range(4).map(scoreOcclusion);
+  return scores.indexOf(Math.min(...scores));
 }

@@ -16,8 +16,9 @@ import {
   WHITE,
 } from '../../../scene';
 import type { Point, Shape, ShapeProps } from '../../../scene';
-import { getTowerHeight, measureStack } from './height-map';
+import { listVisibleSides, measureStack } from './height-map';
 
+export const DOTS_PER_DIE = 21;
 export const OPPOSITE_SUM = 7;
 export const LOW_FACES = [1, 2, 3];
 /** 6 orders of the three opposite pairs, times 8 choices of the visible face of each pair. */
@@ -45,12 +46,8 @@ export function decodeDice(heights: HeightMap, orientationCode: number): Die[] {
       side: getItem(CUBE_SIDES, index),
       dotCount: flips[index] === 1 ? OPPOSITE_SUM - lowFace : lowFace,
     }));
-    const isCovered: Record<CubeSide, boolean> = {
-      top: getTowerHeight(heights, cube) > cube.level + 1,
-      front: false,
-      right: getTowerHeight(heights, { row: 0, column: cube.column + 1 }) > cube.level,
-    };
-    return { cube, visibleFaces: faces.filter((face) => !isCovered[face.side]) };
+    const visibleSides = listVisibleSides(heights, cube);
+    return { cube, visibleFaces: faces.filter((face) => visibleSides.includes(face.side)) };
   });
 }
 

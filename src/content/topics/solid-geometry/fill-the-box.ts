@@ -1,37 +1,14 @@
 import { sum } from 'es-toolkit';
 
 import { buildCharacter } from '../../../diagrams/character';
-import { listCubes, type Cube, type HeightMap } from '../../../diagrams/cube-stack';
+import { listCubes, type Cube } from '../../../diagrams/cube-stack';
 import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
 import { markGreen, markPink, stackHorizontally, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
-import { BOX_SIZE, buildGlassBox, buildLayers, LAYER_NAMES } from './glass-box';
-import {
-  createBoxHeightMap,
-  decodeHeightMap,
-  describeHeightMap,
-  getTowerHeight,
-  isCubeHidden,
-  STACK_PARAMS,
-} from './height-map';
-
-/** Lists the stack's cubes, and a pink cube in each gap up to lastLevel. */
-function listFilledCubes(heights: HeightMap, lastLevel: number): Cube[] {
-  return listCubes(createBoxHeightMap(BOX_SIZE), 'yellow').flatMap((cube): Cube[] => {
-    if (cube.level < getTowerHeight(heights, cube)) return [cube];
-    if (cube.level > lastLevel) return [];
-    return [
-      {
-        ...cube,
-        tone: 'pink',
-        entrance: 'drop',
-        sequenceIndex: cube.row * BOX_SIZE.columnCount + cube.column,
-      },
-    ];
-  });
-}
+import { buildGlassBox, buildLayers, LAYER_NAMES, listFilledCubes } from './glass-box';
+import { decodeHeightMap, describeHeightMap, isCubeHidden, STACK_PARAMS } from './height-map';
 
 function buildSplitStep(cubes: readonly Cube[]): Step {
   return {
@@ -56,7 +33,7 @@ export const fillTheBox = defineTemplate({
   satisfiesConstraint: ({ gapTotal }) => gapTotal >= 4 && gapTotal <= 17,
   computeAnswer: ({ gapTotal }) => gapTotal,
   buildQuestion: ({ heights, cubes }) => ({
-    text: 'Bear’s glass box is 3 cubes long, 3 wide and 3 high. How many more cubes will fill it?',
+    text: 'Bear’s box is 3 cubes long, 3 wide and 3 high. No cube floats. How many more cubes will fill it?',
     picture: {
       shapes: stackHorizontally([
         [buildCharacter({ id: 'Bear', name: 'Bear', size: 62 })],

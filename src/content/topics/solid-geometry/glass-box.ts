@@ -1,10 +1,12 @@
 import { buildPill } from '../../../diagrams/card';
 import { CUBE_SIDES, layOutSlices, layOutStack, projectPosition } from '../../../diagrams/cube-layout';
 import type { StackLayout, StackSize } from '../../../diagrams/cube-layout';
-import { buildCube, buildCubeFace, buildCubes, type Cube } from '../../../diagrams/cube-stack';
+import { buildCube, buildCubeFace, buildCubes, listCubes } from '../../../diagrams/cube-stack';
+import type { Cube, HeightMap } from '../../../diagrams/cube-stack';
 import { listCells } from '../../../diagrams/grid';
 import { getItem } from '../../../domain/lists';
 import { createGroup, createLabel, TONES, type Shape } from '../../../scene';
+import { createBoxHeightMap, getTowerHeight } from './height-map';
 
 const EDGE_LENGTH = 3;
 const PANE_STYLE = { fill: TONES.blue.tint, stroke: TONES.blue.bright, strokeWidth: 1 };
@@ -15,6 +17,22 @@ export const BOX_SIZE: StackSize = {
   levelCount: EDGE_LENGTH,
 };
 export const LAYER_NAMES = ['bottom', 'middle', 'top'];
+
+/** Lists the stack's cubes, and a pink cube in each gap up to lastLevel. */
+export function listFilledCubes(heights: HeightMap, lastLevel: number): Cube[] {
+  return listCubes(createBoxHeightMap(BOX_SIZE), 'yellow').flatMap((cube): Cube[] => {
+    if (cube.level < getTowerHeight(heights, cube)) return [cube];
+    if (cube.level > lastLevel) return [];
+    return [
+      {
+        ...cube,
+        tone: 'pink',
+        entrance: 'drop',
+        sequenceIndex: cube.row * BOX_SIZE.columnCount + cube.column,
+      },
+    ];
+  });
+}
 
 /** The squares on which the cubes of one level stand. */
 function buildFloor(layout: StackLayout, level: number): Shape {

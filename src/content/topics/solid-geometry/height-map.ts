@@ -1,6 +1,6 @@
-import { chunk } from 'es-toolkit';
+import { chunk, clamp } from 'es-toolkit';
 
-import type { Position, StackSize } from '../../../diagrams/cube-layout';
+import { CUBE_SIDES, type CubeSide, type Position, type StackSize } from '../../../diagrams/cube-layout';
 import type { HeightMap } from '../../../diagrams/cube-stack';
 import type { Cell } from '../../../diagrams/grid';
 import { getDigits, getItem } from '../../../domain/lists';
@@ -10,6 +10,17 @@ const MAX_HEIGHT = 3;
 
 export const STACK_PARAMS = { backCode: { min: 0, max: 26 }, dropCode: { min: 0, max: 63 } };
 
+/** A tower exceeds its left neighbour by at most 1 cube, because a deeper gap is hard to read in the picture. */
+function createNextRow(rowBehind: readonly number[], drops: readonly number[]): number[] {
+  const heights: number[] = [];
+  for (const [column, heightBehind] of rowBehind.entries()) {
+    const maxHeight = Math.min(heightBehind, rowBehind[column - 1] ?? MAX_HEIGHT);
+    const leftHeight = heights[column - 1] ?? MAX_HEIGHT;
+    heights.push(clamp(maxHeight - getItem(drops, column), 0, leftHeight + 1));
+  }
+  return heights;
+}
+
 /**
  * Decodes a stack on a 3 x 3 board. The base-3 digits of backCode are the back row's heights minus 1. Each bit
  * of dropCode removes one cube from the tallest tower that leaves the tops behind it and to its left visible.
@@ -18,11 +29,7 @@ export const STACK_PARAMS = { backCode: { min: 0, max: 26 }, dropCode: { min: 0,
 export function decodeHeightMap({ backCode, dropCode }: { backCode: number; dropCode: number }): HeightMap {
   const rows = [getDigits(backCode, MAX_HEIGHT, COLUMN_COUNT).map((digit) => digit + 1)];
   for (const drops of chunk(getDigits(dropCode, 2, 2 * COLUMN_COUNT), COLUMN_COUNT)) {
-    const rowBehind = getItem(rows, -1);
-    const maxHeights = rowBehind.map((height, column) =>
-      Math.min(height, rowBehind[column - 1] ?? MAX_HEIGHT),
-    );
-    rows.push(maxHeights.map((maxHeight, column) => Math.max(0, maxHeight - getItem(drops, column))));
+    rows.push(createNextRow(getItem(rows, -1), drops));
   }
   return rows;
 }
@@ -48,13 +55,18 @@ export function hasCubeInEveryRow(heights: HeightMap): boolean {
   return heights.every((rowHeights) => rowHeights.some((height) => height > 0));
 }
 
-/** A cube is hidden when it has a neighbour above it, in front of it and to its right. */
-export function isCubeHidden(heights: HeightMap, { row, column, level }: Position): boolean {
-  return (
-    getTowerHeight(heights, { row, column }) > level + 1 &&
-    getTowerHeight(heights, { row: row + 1, column }) > level &&
-    getTowerHeight(heights, { row, column: column + 1 }) > level
-  );
+/** Lists the sides of a cube that face the viewer and have no neighbouring cube. */
+export function listVisibleSides(heights: HeightMap, { row, column, level }: Position): CubeSide[] {
+  const isCovered: Record<CubeSide, boolean> = {
+    top: getTowerHeight(heights, { row, column }) > level + 1,
+    front: getTowerHeight(heights, { row: row + 1, column }) > level,
+    right: getTowerHeight(heights, { row, column: column + 1 }) > level,
+  };
+  return CUBE_SIDES.filter((side) => !isCovered[side]);
+}
+
+export function isCubeHidden(heights: HeightMap, cube: Position): boolean {
+  return listVisibleSides(heights, cube).length === 0;
 }
 
 export function describeHeightMap(heights: HeightMap): string {

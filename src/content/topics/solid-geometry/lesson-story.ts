@@ -1,11 +1,11 @@
 import { buildCharacter } from '../../../diagrams/character';
 import { layOutStack, projectPosition, type StackLayout } from '../../../diagrams/cube-layout';
 import { buildCubes, listCubes, type Cube, type HeightMap } from '../../../diagrams/cube-stack';
-import { buildBadge } from '../../../diagrams/marks';
 import { buildSpeechBubble } from '../../../diagrams/story';
 import { applyMotion, createSprite, sequenceShapes, type Point, type Shape } from '../../../scene';
 import type { NarratedSection } from '../../lesson-script';
 import { isCubeHidden, measureStack } from './height-map';
+import { buildVisibleCubeBadges } from './tower-pictures';
 
 export const LOOKOUT: HeightMap = [
   [3, 2, 1],
@@ -24,12 +24,7 @@ const lionCubes = listCubes(LOOKOUT, 'blue');
 const lionLookout = buildCubes(lionCubes, lionLayout);
 const lion = buildCharacter({ id: 'Lion', name: 'Lion', size: 66, ...getSummit(lionLayout, 3) });
 const scene = [...lionLookout, lion];
-const countBadges = lionCubes
-  .filter((cube) => !isCubeHidden(LOOKOUT, cube))
-  .map(({ row, column, level }, index) => {
-    const center = projectPosition(lionLayout, { row: row + 1, column: column + 0.5, level: level + 0.5 });
-    return buildBadge({ id: `count-${index}`, text: index + 1, tone: 'purple', ...center });
-  });
+const countBadges = buildVisibleCubeBadges(LOOKOUT, lionLayout);
 
 const rabbitCubes = listCubes(LOOKOUT, 'purple').map((cube, index): Cube => {
   const id = `rabbit-cube-${index}`;

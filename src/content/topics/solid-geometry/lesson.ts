@@ -1,4 +1,5 @@
 import { buildPill } from '../../../diagrams/card';
+import { layOutStack } from '../../../diagrams/cube-layout';
 import { listCubes, type Cube, type HeightMap } from '../../../diagrams/cube-stack';
 import { appendEquation } from '../../../diagrams/equation';
 import { buildVerdict } from '../../../diagrams/marks';
@@ -16,10 +17,11 @@ import { buildExample } from '../../build-example';
 import type { LessonScript, NarratedSection } from '../../lesson-script';
 import { countStackCubes } from './count-stack-cubes';
 import { fillTheBox } from './fill-the-box';
-import { buildGlassBox, buildLayers } from './glass-box';
+import { buildGlassBox, buildLayers, listFilledCubes } from './glass-box';
+import { measureStack } from './height-map';
 import { ending, LOOKOUT, story } from './lesson-story';
 import { squaresFromMap } from './squares-from-map';
-import { buildTowerRows, buildTowers, listMarkedCubes } from './tower-pictures';
+import { buildTowerRows, buildTowers, buildVisibleCubeBadges, listMarkedCubes } from './tower-pictures';
 
 const cubes = listMarkedCubes(LOOKOUT, 'blue');
 const towers = buildTowers(LOOKOUT, cubes, 200);
@@ -67,8 +69,11 @@ const BLOCK: HeightMap = [
   [2, 2],
   [2, 2],
 ];
+const BLOCK_HEIGHT = 150;
 const blockCubes = listMarkedCubes(BLOCK, 'green');
-const block = buildTowers(BLOCK, blockCubes, 150);
+const block = buildTowers(BLOCK, blockCubes, BLOCK_HEIGHT);
+const blockLayout = layOutStack(measureStack(BLOCK), { height: BLOCK_HEIGHT });
+const visibleCubeBadges = sequenceShapes(buildVisibleCubeBadges(BLOCK, blockLayout), { syncWord: 'see' });
 const openedBlock = block.stack.map((shape): Shape =>
   shape.id === 'cube-0-0-0' ? { ...shape, x: -85, y: 0, syncWord: 'hides' } : { ...shape, x: shape.x + 40 },
 );
@@ -83,7 +88,7 @@ const mistake: NarratedSection = {
   steps: [
     {
       text: 'Never count only what you see. This block shows just 7 cubes.',
-      shapes: stackVertically([block.stack, wrongCount]),
+      shapes: stackVertically([[...block.stack, ...visibleCubeBadges], wrongCount]),
     },
     {
       text: `But ${markPink('one more')} hides in the back corner, at the bottom.`,
@@ -99,6 +104,8 @@ const mistake: NarratedSection = {
   ],
 };
 
+const boxCubes = listCubes(LOOKOUT, 'yellow');
+
 const recap: NarratedSection = {
   kind: 'recap',
   steps: [
@@ -108,8 +115,8 @@ const recap: NarratedSection = {
     },
     {
       text: 'To fill a box, count the gaps in each layer.',
-      frames: [buildGlassBox(cubes, 200)],
-      shapes: buildLayers(listCubes(LOOKOUT, 'blue'), [3, 6, 8]),
+      frames: [buildGlassBox(boxCubes, 200), buildLayers(boxCubes)],
+      shapes: buildLayers(listFilledCubes(LOOKOUT, 2), [3, 6, 8]),
     },
   ],
 };
@@ -118,8 +125,8 @@ export const lesson: LessonScript = [
   story,
   idea,
   mistake,
-  buildExample(countStackCubes, { backCode: 4, dropCode: 0b100_011 }),
-  buildExample(fillTheBox, { backCode: 17, dropCode: 0b101_110 }),
+  buildExample(countStackCubes, { backCode: 4, dropCode: 0b000_011 }),
+  buildExample(fillTheBox, { backCode: 17, dropCode: 0b100_110 }),
   buildExample(squaresFromMap, { heightCode: 0o030_305_063, sideIndex: 0 }),
   recap,
   ending,

@@ -61,7 +61,7 @@ export function buildSideBlock(size: StackSize, isSplit: boolean): Shape[] {
   return translateShapes(buildBlock(size, { width: 150, height: 132 }, isSplit ? LAYER_GAP : 0), { x: -80 });
 }
 
-/** One layer from above, with each cube's number of painted faces. The cubes with litFaceCount are green. */
+/** One layer from above, with each cube's number of painted faces. The cubes with litFaceCount are blue. */
 export function buildLayerMap(size: StackSize, layer: 'outer' | 'middle', litFaceCount?: number): Shape[] {
   const { level, heading, y } =
     layer === 'outer'
@@ -69,7 +69,7 @@ export function buildLayerMap(size: StackSize, layer: 'outer' | 'middle', litFac
       : { level: 1, heading: 'each middle layer', y: 57 };
   const cells = listCells(size).map((cell) => {
     const faceCount = countPaintedFaces(size, { ...cell, level });
-    const fill = faceCount === litFaceCount ? TONES.green.bright : undefined;
+    const fill = faceCount === litFaceCount ? TONES.blue.bright : undefined;
     return { ...cell, text: faceCount, fill, syncWord: faceCount };
   });
   const headingY = -(size.rowCount * MAP_CELL_SIZE) / 2 - 10;

@@ -20,11 +20,16 @@ function formatPaint(faceCount: number): string {
   return markBlue(faceCount === 0 ? 'no red faces' : `exactly ${formatCount(faceCount, 'red face')}`);
 }
 
+function describeOuterLayer(cubeCount: number, faceCount: number): string {
+  if (faceCount === 0) return 'Every cube there has paint.';
+  return `That layer has ${formatCount(cubeCount, 'cube')} with ${formatPaint(faceCount)}.`;
+}
+
 function buildOpeningSteps(size: StackSize, block: Shape[]): Step[] {
   const innerRule = size.rowCount > 2 ? ' The rest have 1.' : '';
   return [
     {
-      text: 'Lift the layers apart. Only the faces on the outside got paint.',
+      text: 'Pull off the top and bottom layers. Only the faces on the outside got paint.',
       frames: [centerShapes(buildSideBlock(size, false))],
       shapes: centerShapes(block),
     },
@@ -57,7 +62,7 @@ export const paintedCubes = defineTemplate({
     matches.length > 0 && (faceCount < 3 || levelCount === 3),
   computeAnswer: ({ matches }) => matches.length,
   buildQuestion: ({ size, faceCount }) => ({
-    text: `Monkey paints the outside of this block red, even the bottom. Then it falls apart into small cubes. How many cubes have ${formatPaint(faceCount)}?`,
+    text: `Monkey paints the outside of this block red, even the bottom. How many of its small cubes have ${formatPaint(faceCount)}?`,
     picture: {
       shapes: stackHorizontally([
         [buildCharacter({ id: 'Monkey', name: 'Monkey', size: 62 })],
@@ -76,7 +81,7 @@ export const paintedCubes = defineTemplate({
     return [
       ...buildOpeningSteps(size, block),
       {
-        text: `That layer has ${formatCount(getItem(layerCounts, 0), 'cube')} with ${formatPaint(faceCount)}. The bottom layer is the same.`,
+        text: `${describeOuterLayer(getItem(layerCounts, 0), faceCount)} The bottom layer is the same.`,
         shapes: outerPicture.map((shape) =>
           shape.id === 'bottom' ? { ...shape, emphasis: 'hop', syncWord: 'bottom' } : shape,
         ),

@@ -1,5 +1,3 @@
-import { sumBy } from 'es-toolkit';
-
 import { buildBadge } from '../../../diagrams/marks';
 import { getCyclicItem, getItem } from '../../../domain/lists';
 import {
@@ -13,7 +11,7 @@ import {
   WHITE,
 } from '../../../scene';
 import type { Shape, ShapeProps, Tone } from '../../../scene';
-import type { Part, PartGroup } from './solids';
+import { isFacingViewer, type Part, type PartGroup } from './solids';
 
 export const GROUP_TONES: Tone[] = ['blue', 'pink', 'orange', 'purple'];
 
@@ -22,11 +20,6 @@ const GLASS_FILLS = ['#E3F8F4', '#B5EBE4', '#CDF2EC', '#9FE2DC'];
 export const SOLID_OFFSET = { x: -66 };
 const TALLY_X = 44;
 const TALLY_PITCH = 44;
-
-function isFacingViewer(face: Part): boolean {
-  const sides = face.map((from, index) => ({ from, to: getCyclicItem(face, index + 1) }));
-  return sumBy(sides, ({ from, to }) => from.x * to.y - to.x * from.y) > 0;
-}
 
 /** A transparent solid. The outlines of the near faces cover all dashed edges except the far ones. */
 export function buildSolid(faces: readonly Part[], edges: readonly Part[]): Shape {

@@ -1,4 +1,4 @@
-import { range, uniq } from 'es-toolkit';
+import { range, sumBy, uniq } from 'es-toolkit';
 
 import { getCyclicItem, getItem } from '../../../domain/lists';
 import { getPointOnCircle, type Point } from '../../../scene';
@@ -74,12 +74,12 @@ function listRingVertices({ y, radius }: Ring, { sideCount, rotationDeg }: Solid
   });
 }
 
-function nameRing(ringIndex: number, ringCount: number): string {
+function describeRing(ringIndex: number, ringCount: number): string {
   if (ringIndex === 0) return 'at the top';
   return ringIndex === ringCount - 1 ? 'at the bottom' : 'round the middle';
 }
 
-function nameBand(bandIndex: number, ringCount: number): string {
+function describeBand(bandIndex: number, ringCount: number): string {
   if (ringCount === 2) return 'round the sides';
   return bandIndex === 0 ? 'on the upper half' : 'on the lower half';
 }
@@ -101,17 +101,32 @@ function listBandParts(upper: Point[], lower: Point[], partName: PartName): Part
   });
 }
 
+export function isFacingViewer(face: Part): boolean {
+  const sides = face.map((from, index) => ({ from, to: getCyclicItem(face, index + 1) }));
+  return sumBy(sides, ({ from, to }) => from.x * to.y - to.x * from.y) > 0;
+}
+
+function containsPart(face: Part, part: Part): boolean {
+  return part.every(({ x, y }) => face.some((vertex) => vertex.x === x && vertex.y === y));
+}
+
+/** Counts the parts that would be visible if the solid with these faces were opaque. */
+export function countVisibleParts(parts: readonly Part[], faces: readonly Part[]): number {
+  const nearFaces = faces.filter(isFacingViewer);
+  return parts.filter((part) => nearFaces.some((face) => containsPart(face, part))).length;
+}
+
 /** Groups the corners, edges or faces of a solid from top to bottom. */
 export function listPartGroups(solid: Solid, partName: PartName): PartGroup[] {
   const rings = solid.rings.map((ring) => listRingVertices(ring, solid));
   const groups = rings.flatMap((ring, index) => {
-    const location = nameRing(index, rings.length);
+    const location = describeRing(index, rings.length);
     if (index === rings.length - 1)
       return [{ location, parts: listRingParts([...ring].reverse(), partName, true) }];
     return [
       { location, parts: listRingParts(ring, partName, index === 0) },
       {
-        location: nameBand(index, rings.length),
+        location: describeBand(index, rings.length),
         parts: listBandParts(ring, getItem(rings, index + 1), partName),
       },
     ];

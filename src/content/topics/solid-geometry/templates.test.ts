@@ -76,8 +76,9 @@ describeSolvers(templates, {
 
   'squares-from-map': ({ question: { picture } }) => {
     const [koala] = findShapes(picture.shapes, /^Koala$/);
-    const crossAxis = koala.x === 0 ? 'x' : 'y';
-    const blockedRays = findShapes(picture.shapes, /-text$/).flatMap((label) =>
+    const labels = findShapes(picture.shapes, /-text$/);
+    const crossAxis = labels.every((label) => label.y < koala.y) ? 'x' : 'y';
+    const blockedRays = labels.flatMap((label) =>
       range(Number(label.drawing.runs[0].text)).map((level) => `${label[crossAxis]},${level}`),
     );
     return [uniq(blockedRays).length];
@@ -85,10 +86,10 @@ describeSolvers(templates, {
 
   'hidden-dice-dots': ({ question, numbers: faces }) => {
     const hiddenFaces = findShapes(question.picture.shapes, /^die-/).flatMap((die) => {
-      const seenFaces = ['top', 'front', 'right'].map(
+      const visibleFaces = ['top', 'front', 'right'].map(
         (side) => findShapes([die], new RegExp(`^dot-${side}`)).length,
       );
-      return faces.filter((face) => !seenFaces.includes(face));
+      return faces.filter((face) => !visibleFaces.includes(face));
     });
     return [sum(hiddenFaces)];
   },

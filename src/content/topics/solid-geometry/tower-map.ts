@@ -1,13 +1,26 @@
 import { buildArrow } from '../../../diagrams/arrow';
 import { buildCharacterHead } from '../../../diagrams/character';
+import { layOutStack } from '../../../diagrams/cube-layout';
+import { buildCubes, listCubes } from '../../../diagrams/cube-stack';
 import { buildGrid, listCells, type CellContent } from '../../../diagrams/grid';
+import { buildHighlight } from '../../../diagrams/marks';
 import { getItem } from '../../../domain/lists';
-import { TONES, type Point, type Shape } from '../../../scene';
+import { createLabel, stackHorizontally, TONES, type Point, type Shape } from '../../../scene';
 import { getTowerHeight, measureStack } from './height-map';
 import { countSquaresByColumn, getViewColumn, listViewSquares } from './stack-view';
 import { LINE_TONES, type ViewScene } from './view-pictures';
 
 const CELL_SIZE = 36;
+const LEGEND_TOWER_HEIGHT = 3;
+
+/** A sample number beside the tower that it stands for. */
+export function buildMapLegend(): Shape[] {
+  const heights = [[LEGEND_TOWER_HEIGHT]];
+  const label = createLabel({ id: 'legend-label', text: `${LEGEND_TOWER_HEIGHT} means`, fontSize: 15 });
+  const tower = buildCubes(listCubes(heights, 'purple'), layOutStack(measureStack(heights), { height: 76 }));
+  const content = stackHorizontally([[label], tower], 6);
+  return [buildHighlight({ id: 'legend', around: content, tone: 'grey', padding: 8 }), ...content];
+}
 
 /** The tower heights from above, with Koala on one side. The first lineCount lines of sight are coloured. */
 export function buildTowerMap({ heights, side }: Omit<ViewScene, 'layout'>, lineCount: number): Shape[] {

@@ -1,13 +1,14 @@
 import { sum } from 'es-toolkit';
 
 import { buildPill } from '../../../diagrams/card';
-import { layOutSlices, layOutStack, projectPosition, type StackLayout } from '../../../diagrams/cube-layout';
+import { getFacePosition, layOutSlices, layOutStack, projectPosition } from '../../../diagrams/cube-layout';
+import type { StackLayout } from '../../../diagrams/cube-layout';
 import { buildBoard, buildCubes, listCubes } from '../../../diagrams/cube-stack';
 import type { Cube, HeightMap } from '../../../diagrams/cube-stack';
 import { buildBadge } from '../../../diagrams/marks';
 import { getItem } from '../../../domain/lists';
-import { getBounds, getCenter, type Shape, type Tone } from '../../../scene';
-import { getTowerHeight, isCubeHidden, measureStack } from './height-map';
+import { getBounds, getCenter, translateShapes, type Shape, type Tone } from '../../../scene';
+import { getTowerHeight, isCubeHidden, listVisibleSides, measureStack } from './height-map';
 
 const STACK_HEIGHT = 180;
 const ROW_HEIGHT = 120;
@@ -39,6 +40,18 @@ function buildHeightBadges(heights: HeightMap, getRowLayout: (row: number) => St
     });
 }
 
+/** Numbers the visible cubes, on the front face where that is visible. */
+export function buildVisibleCubeBadges(heights: HeightMap, layout: StackLayout): Shape[] {
+  return listCubes(heights, 'blue')
+    .filter((cube) => !isCubeHidden(heights, cube))
+    .map((cube, index) => {
+      const sides = listVisibleSides(heights, cube);
+      const side = sides.includes('front') ? 'front' : getItem(sides, 0);
+      const center = projectPosition(layout, getFacePosition(cube, side, { x: 0.5, y: 0.5 }));
+      return buildBadge({ id: `count-${index}`, text: index + 1, tone: 'purple', ...center });
+    });
+}
+
 export function buildTowers(heights: HeightMap, cubes: readonly Cube[], height = STACK_HEIGHT): TowerPicture {
   const size = measureStack(heights);
   const layout = layOutStack(size, { height });
@@ -61,13 +74,16 @@ export function buildTowerRows(
       layout,
     ),
   );
+  const badges = buildHeightBadges(heights, (row) => getItem(layouts, row));
+  const totals = rows.map((rowShapes, row) => {
+    const { x } = getCenter(getBounds(rowShapes));
+    const text = sum(getItem(heights, row));
+    return buildPill({ id: `total-${row}`, text, tone: 'blue', x, y: ROW_TOTAL_Y, sequenceIndex: 2 * row });
+  });
+  const offset = { x: -getCenter(getBounds(rows.flat())).x };
   return {
-    stack: rows.flat(),
-    badges: buildHeightBadges(heights, (row) => getItem(layouts, row)),
-    totals: rows.map((rowShapes, row) => {
-      const { x } = getCenter(getBounds(rowShapes));
-      const text = sum(getItem(heights, row));
-      return buildPill({ id: `total-${row}`, text, tone: 'blue', x, y: ROW_TOTAL_Y, sequenceIndex: 2 * row });
-    }),
+    stack: translateShapes(rows.flat(), offset),
+    badges: translateShapes(badges, offset),
+    totals: translateShapes(totals, offset),
   };
 }
