@@ -1,6 +1,7 @@
 import { memoize, range, uniqBy } from 'es-toolkit';
 
-import { createPolyline, TONES, translateShapes, type Motion, type Shape, type Step } from '../scene';
+import { createPolyline, createRect, TONES, translateShapes } from '../scene';
+import type { Motion, Shape, Step } from '../scene';
 import { buildGrid, getCellCenter, getCellCorner, listCells, type Cell, type GridLayout } from './grid';
 import { buildVerdict } from './marks';
 
@@ -19,6 +20,8 @@ export interface TableDeduction {
   ticks?: readonly Cell[];
   /** The word of `text` at which the ticks appear. */
   tickWord?: string;
+  /** The row that holds the answer. */
+  outlinedRow?: number;
 }
 
 interface TableMark extends Cell, Motion {
@@ -92,10 +95,25 @@ export function buildLogicTable(
   return translateShapes(shapes, { x: table.cellSize / 2, y: table.cellSize / 2 });
 }
 
+/** Outlines one row of the table, including its heading. */
+function buildRowOutline(table: LogicTable, row: number): Shape {
+  const { columnHeadings, cellSize } = table;
+  const y = getCellCenter(getLayout(table), { row, column: 0 }).y + cellSize / 2;
+  const size = { width: (columnHeadings.length + 1) * cellSize, height: cellSize };
+  return createRect({
+    id: 'row-outline',
+    y,
+    ...size,
+    radius: 10,
+    stroke: TONES.green.main,
+    entrance: 'draw',
+  });
+}
+
 /** One step per deduction. Marks accumulate, and the crosses that a deduction names are highlighted. */
 export function animateLogicTable(table: LogicTable, deductions: readonly TableDeduction[]): Step[] {
   let marks: TableMark[] = [];
-  return deductions.map(({ text, crosses = [], ticks = [], tickWord: syncWord }) => {
+  return deductions.map(({ text, crosses = [], ticks = [], tickWord: syncWord, outlinedRow }) => {
     const crossMarks = crosses.map((cell, index) => ({ ...cell, isTick: false, sequenceIndex: index + 2 }));
     const tickMarks = ticks.flatMap((tick, index) => [
       { ...tick, isTick: true, syncWord, sequenceIndex: 5 * index },
@@ -107,6 +125,7 @@ export function animateLogicTable(table: LogicTable, deductions: readonly TableD
       })),
     ]);
     marks = uniqBy([...marks, ...crossMarks, ...tickMarks], getMarkId);
-    return { text, shapes: buildLogicTable(table, marks, crosses) };
+    const outlines = outlinedRow === undefined ? [] : [buildRowOutline(table, outlinedRow)];
+    return { text, shapes: [...buildLogicTable(table, marks, crosses), ...outlines] };
   });
 }

@@ -1,7 +1,7 @@
 import { buildCharacter, buildCharacterHead, type CharacterName } from '../../../diagrams/character';
 import { arrangeArray } from '../../../diagrams/token-row';
 import type { Choice } from '../../../domain/template';
-import { createSprite, type Shape, type SpriteName } from '../../../scene';
+import { createLabel, createSprite, type Shape, type SpriteName } from '../../../scene';
 
 /** Each sprite name is also the snack's name in text. */
 export const SNACKS: SpriteName[] = ['carrot', 'cookie', 'doughnut', 'pear'];
@@ -12,6 +12,18 @@ export const ORDER_OF_4 = { min: 0, max: 23 };
 
 export function buildNameChoices(names: readonly CharacterName[]): Choice[] {
   return names.map((name) => ({ id: name, label: name }));
+}
+
+/** Unlike text choices, four of these fit one row of a small screen. */
+export function buildHeadChoices(names: readonly CharacterName[]): Choice[] {
+  return names.map((name) => ({
+    id: name,
+    label: name,
+    shapes: [
+      buildCharacterHead({ id: 'head', name, size: 34 }),
+      createLabel({ id: 'name', text: name, fontSize: 14, y: 25 }),
+    ],
+  }));
 }
 
 export function buildHeads(names: readonly CharacterName[], size: number): Shape[] {

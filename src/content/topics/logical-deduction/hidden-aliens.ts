@@ -15,10 +15,23 @@ import { buildAlienBadges, buildAlienField } from './alien-pictures';
 
 const ROW_NAMES = ['top', 'middle', 'bottom'];
 
-function formatDeduction({ row, rocks, alienCount }: FieldClue, clueIndex: number): string {
+/** Names a clue by its number and row, and by its side when that row repeats the number. */
+function formatClueName(clues: readonly FieldClue[], { row, column, alienCount }: FieldClue): string {
+  const name = `${alienCount} in the ${getItem(ROW_NAMES, row)} row`;
+  const columns = clues
+    .filter((clue) => clue.row === row && clue.alienCount === alienCount)
+    .map((clue) => clue.column);
+  if (columns.length === 1) return `The ${name}`;
+  if (column === Math.min(...columns)) return `The left ${name}`;
+  return column === Math.max(...columns) ? `The right ${name}` : `The middle ${name}`;
+}
+
+function formatDeduction(clues: readonly FieldClue[], clueIndex: number): string {
+  const clue = getItem(clues, clueIndex);
+  const { rocks, alienCount } = clue;
   const [newRocks, knownRocks] = partition(rocks, (rock) => rock.clueIndex === clueIndex);
   const missingCount = countAliens(newRocks);
-  const subject = `The ${alienCount} in the ${getItem(ROW_NAMES, row)} row`;
+  const subject = formatClueName(clues, clue);
   if (alienCount === 0) return `${subject} touches no aliens. So every rock around it is empty.`;
   if (missingCount === 0) return `${subject} has enough aliens already. So no more hide around it.`;
   const shortage = formatCount(missingCount, countAliens(knownRocks) > 0 ? 'more alien' : 'alien');
@@ -28,7 +41,7 @@ function formatDeduction({ row, rocks, alienCount }: FieldClue, clueIndex: numbe
 
 function buildClueStep(field: AlienField, clueIndex: number): Step {
   return {
-    text: formatDeduction(getItem(field.clues, clueIndex), clueIndex),
+    text: formatDeduction(field.clues, clueIndex),
     frames: clueIndex === 0 ? [buildAlienField(field, -1)] : [],
     shapes: buildAlienField(field, clueIndex),
   };

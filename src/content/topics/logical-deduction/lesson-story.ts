@@ -1,4 +1,5 @@
-import { buildCharacter, type CharacterName } from '../../../diagrams/character';
+import { buildAstronaut } from '../../../diagrams/astronaut';
+import type { CharacterName } from '../../../diagrams/character';
 import { buildSpeechBubble } from '../../../diagrams/story';
 import { getItem } from '../../../domain/lists';
 import {
@@ -9,8 +10,6 @@ import {
   getShape,
   INK,
   sequenceShapes,
-  TONES,
-  WHITE,
 } from '../../../scene';
 import type { Shape, SpriteName } from '../../../scene';
 import type { NarratedSection } from '../../lesson-script';
@@ -35,8 +34,7 @@ const eyelids = [-1, 1].flatMap((side) => {
 function buildCrew(isCheering: boolean): Shape[] {
   return CREW.map((name, index) => {
     const children = [
-      createCircle({ id: 'helmet', y: -80, radius: 47, fill: TONES.blue.tint, stroke: WHITE }),
-      buildCharacter({ id: 'animal', name, size: 78, isCheering }),
+      buildAstronaut({ id: 'astronaut', name, size: 78, isCheering }),
       ...(name === 'Frog' && !isCheering ? eyelids : []),
     ];
     return createGroup({ id: name, children, origin: { x: 0, y: 0 }, x: (index - 1) * CREW_PITCH, y: 8 });

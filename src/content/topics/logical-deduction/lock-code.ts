@@ -16,7 +16,7 @@ function buildDeductionSteps({ guesses, deductions }: LockPuzzle, code: readonly
     const madeDeductions = deductions.slice(0, index + 1);
     const lock = buildLock(
       code,
-      madeDeductions.flatMap(({ placedDigit }) => placedDigit ?? []),
+      madeDeductions.flatMap(({ solvedDigit }) => solvedDigit ?? []),
     );
     const frames = index === 0 ? [[...buildGuesses(guesses), ...lock]] : [];
     return { text, frames, shapes: [...buildGuesses(guesses, madeDeductions, scores), ...lock] };

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from 'reselect';
+
 import { buildCard } from '../../../diagrams/card';
 import { buildStrike } from '../../../diagrams/marks';
 import { createLabel, createRect, createSprite, TONES, type Shape, type Tone } from '../../../scene';
@@ -10,17 +12,21 @@ const CARD_SIZE = { width: 30, height: 31, fontSize: 21 };
 const LOCK_Y = 4 * ROW_PITCH + 14;
 
 export const SCORE_TEXTS: Record<Score, string> = {
-  none: 'No digit is in the code.',
-  onePlaced: 'Just one is in the code,\nin the right place.',
+  none: 'None of these three\nis in the code.',
+  oneExact: 'Just one is in the code,\nin the right place.',
   oneMisplaced: 'Just one is in the code,\nbut in the wrong place.',
   twoMisplaced: 'Just two are in the code,\nboth in wrong places.',
 };
 const SCORE_TONES: Record<Score, Tone> = {
   none: 'grey',
-  onePlaced: 'blue',
+  oneExact: 'blue',
   oneMisplaced: 'orange',
   twoMisplaced: 'purple',
 };
+
+const getDigitCard = weakMapMemoize((digit: number, tone: Tone): Shape =>
+  buildCard({ id: 'digit', text: digit, tone, ...CARD_SIZE }),
+);
 
 function getDigitX(digitIndex: number): number {
   return FIRST_DIGIT_X + digitIndex * DIGIT_PITCH;
@@ -37,14 +43,12 @@ export function buildGuesses(
     const y = rowIndex * ROW_PITCH;
     const tone = SCORE_TONES[score];
     const cards = digits.flatMap((digit, index) => {
-      const card = buildCard({
+      const card = {
+        ...getDigitCard(digit, tone),
         id: `guess-${rowIndex}-${index}`,
-        text: digit,
-        tone,
-        ...CARD_SIZE,
         x: getDigitX(index),
         y: y - 1,
-      });
+      };
       if (!rejectedDigits.includes(digit)) return [card];
       const motion = { syncWord: 'Cross', sequenceIndex: rejectedDigits.indexOf(digit) };
       return [
@@ -75,11 +79,11 @@ export function buildGuesses(
   });
 }
 
-/** The lock below the guesses. Its slots are in line with their digits, and show the digits in placedDigits. */
-export function buildLock(code: readonly number[], placedDigits: readonly number[], isOpen = false): Shape[] {
+/** The lock below the guesses. Its slots are in line with their digits, and show the digits in solvedDigits. */
+export function buildLock(code: readonly number[], solvedDigits: readonly number[], isOpen = false): Shape[] {
   const slots = code.map((digit, index) => {
     const props = { id: `slot-${index}`, ...CARD_SIZE, height: 40, x: getDigitX(index), y: LOCK_Y };
-    return placedDigits.includes(digit)
+    return solvedDigits.includes(digit)
       ? buildCard({ ...props, text: digit, tone: 'green', syncWord: 'so' })
       : buildCard({ ...props, text: '?', tone: 'grey', isSlot: true });
   });

@@ -1,7 +1,7 @@
 /** a, b and c are the digits of the code, in that order. w, x, y and z are not in the code. */
 export type Digits = Record<'a' | 'b' | 'c' | 'w' | 'x' | 'y' | 'z', number>;
 
-export type Score = 'none' | 'onePlaced' | 'oneMisplaced' | 'twoMisplaced';
+export type Score = 'none' | 'oneExact' | 'oneMisplaced' | 'twoMisplaced';
 
 /** The guesses of a puzzle have different scores. */
 export interface Guess {
@@ -14,7 +14,7 @@ export interface LockDeduction {
   /** Identifies the guesses that the deduction uses. */
   scores: Score[];
   rejectedDigits?: number[];
-  placedDigit?: number;
+  solvedDigit?: number;
 }
 
 export interface LockPuzzle {
@@ -33,8 +33,8 @@ function rejectDigits(rejectedDigits: number[]): LockDeduction {
 function keepPosition(digit: number): LockDeduction {
   return {
     text: `Only ${digit} is left in the blue try. It is in the right place, so put it in the lock.`,
-    scores: ['onePlaced'],
-    placedDigit: digit,
+    scores: ['oneExact'],
+    solvedDigit: digit,
   };
 }
 
@@ -42,7 +42,7 @@ function changePosition(digit: number): LockDeduction {
   return {
     text: `Only ${digit} is left in the orange try. Its place is wrong, so it takes the other free place.`,
     scores: ['oneMisplaced'],
-    placedDigit: digit,
+    solvedDigit: digit,
   };
 }
 
@@ -50,7 +50,7 @@ function fillLastPosition(digit: number): LockDeduction {
   return {
     text: `The purple try shows that ${digit} is in the code too, so it takes the last free place.`,
     scores: ['twoMisplaced'],
-    placedDigit: digit,
+    solvedDigit: digit,
   };
 }
 
@@ -59,7 +59,7 @@ function createDirectPuzzle({ a, b, c, x, y, z }: Digits): LockPuzzle {
   return {
     guesses: [
       { digits: [x, y, z], score: 'none' },
-      { digits: [a, x, y], score: 'onePlaced' },
+      { digits: [a, x, y], score: 'oneExact' },
       { digits: [z, c, x], score: 'oneMisplaced' },
       { digits: [b, z, a], score: 'twoMisplaced' },
     ],
@@ -70,14 +70,14 @@ function createDirectPuzzle({ a, b, c, x, y, z }: Digits): LockPuzzle {
 /** w has the same position in two guesses whose scores contradict each other for it. */
 function createConflictPuzzle({ a, b, c, w, x, y, z }: Digits): LockPuzzle {
   const conflict: LockDeduction = {
-    text: `The ${w} has the same place in the blue and orange tries. That place cannot be right and wrong. Cross it out.`,
-    scores: ['onePlaced', 'oneMisplaced'],
+    text: `The ${w} has the same place in the blue and orange tries. It cannot be both right and wrong. Cross it out.`,
+    scores: ['oneExact', 'oneMisplaced'],
     rejectedDigits: [w],
   };
   return {
     guesses: [
       { digits: [x, y, z], score: 'none' },
-      { digits: [w, x, c], score: 'onePlaced' },
+      { digits: [w, x, c], score: 'oneExact' },
       { digits: [w, a, y], score: 'oneMisplaced' },
       { digits: [c, z, b], score: 'twoMisplaced' },
     ],
@@ -93,13 +93,13 @@ function createKnownDigitPuzzle({ a, b, c, w, x, y, z }: Digits): LockPuzzle {
   };
   const exclusion: LockDeduction = {
     text: `The blue try has just one code digit, and you know it is ${a}. Cross out the ${w}.`,
-    scores: ['onePlaced'],
+    scores: ['oneExact'],
     rejectedDigits: [w],
   };
   return {
     guesses: [
       { digits: [x, y, z], score: 'none' },
-      { digits: [a, w, y], score: 'onePlaced' },
+      { digits: [a, w, y], score: 'oneExact' },
       { digits: [z, c, w], score: 'oneMisplaced' },
       { digits: [b, a, x], score: 'twoMisplaced' },
     ],

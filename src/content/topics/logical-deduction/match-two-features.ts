@@ -1,11 +1,17 @@
 import { sortChoices } from '../../../diagrams/choice-review';
 import { animateLogicTable, buildLogicTable } from '../../../diagrams/logic-table';
 import { getItem, getPermutation } from '../../../domain/lists';
-import { getShape, markGreen, markTone, scaleShapes } from '../../../scene';
+import { markGreen, markTone, scaleShapes } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { ORDER_OF_3, ORDER_OF_4 } from './cast';
 import { listPilotDeductions, listRocketClues, listSnackClues, type Pilot } from './pilot-clues';
-import { buildRowOutline, CARGO_SNACKS, createRocketTable, PILOT_NAMES, ROCKET_COLORS } from './rocket-table';
+import {
+  buildRocketWithSnack,
+  CARGO_SNACKS,
+  createRocketTable,
+  PILOT_NAMES,
+  ROCKET_COLORS,
+} from './rocket-table';
 
 function formatChoiceId({ color, snack }: Omit<Pilot, 'name'>): string {
   return `${color}-${snack}`;
@@ -46,11 +52,12 @@ export const matchTwoFeatures = defineTemplate({
     sortChoices(
       options.map((option) => ({
         id: formatChoiceId(option),
-        label: `${option.color}, ${option.snack}`,
+        label: `${option.color} rocket and ${option.snack}`,
+        shapes: buildRocketWithSnack(option.color, option.snack),
       })),
     ),
   buildQuestion: ({ clues, clueOrderIndex, pilot }) => ({
-    text: `Each pilot has a different rocket and snack. Which colour and snack does ${markTone('purple', pilot.name)} have?`,
+    text: `Each pilot has a different rocket and snack. Which rocket and snack does ${markTone('purple', pilot.name)} have?`,
     clues: getPermutation(clues, clueOrderIndex).map(({ clue }) => clue),
     picture: {
       shapes: scaleShapes(buildLogicTable(createRocketTable()), 0.66),
@@ -64,16 +71,11 @@ export const matchTwoFeatures = defineTemplate({
       ...listPilotDeductions(clues.slice(0, 1)),
     ]),
   buildExplanation: ({ clues, pilot: { name, color, snack } }) => {
-    const table = createRocketTable();
     const conclusion = {
       text: `The table shows that ${name} has the ${markTone(color, `${color} rocket`)} and the ${markGreen(snack)}.`,
+      outlinedRow: PILOT_NAMES.indexOf(name),
     };
-    const steps = animateLogicTable(table, [...listPilotDeductions(clues), conclusion]);
-    const { text, shapes } = getItem(steps, -1);
-    return [
-      ...steps.slice(0, -1),
-      { text, shapes: [...shapes, buildRowOutline(table, getShape(shapes, name).y)] },
-    ];
+    return animateLogicTable(createRocketTable(), [...listPilotDeductions(clues), conclusion]);
   },
   listMistakes: ({ options, pilot }) =>
     options.map((option) => ({

@@ -1,9 +1,11 @@
+import { memoize } from 'es-toolkit';
+
 import { buildArrow } from '../../../diagrams/arrow';
+import { buildAstronaut } from '../../../diagrams/astronaut';
 import { buildPill } from '../../../diagrams/card';
 import type { CharacterName } from '../../../diagrams/character';
-import { createRect, TONES, type Shape } from '../../../scene';
+import { createEllipse, createGroup, createRect, TONES, type Shape } from '../../../scene';
 import { formatOrdinal } from '../../text';
-import { buildLineup } from './cast';
 
 export const JUMPERS: CharacterName[] = ['Frog', 'Pig', 'Rabbit', 'Tiger'];
 
@@ -11,9 +13,41 @@ const PITCH = 76;
 const MAX_JUMP_HEIGHT = 132;
 const HEIGHT_STEP = 35;
 const GROUND_HEIGHT = 34;
+const GROUND_Y = GROUND_HEIGHT / 2 - 6;
+const GROUND_COLOR = '#CFC8FA';
+const CRATERS = [
+  { x: -136, y: 15, radiusX: 9 },
+  { x: -76, y: 10, radiusX: 13 },
+  { x: -28, y: 19, radiusX: 8 },
+  { x: 2, y: 6, radiusX: 10 },
+  { x: 74, y: 16, radiusX: 14 },
+  { x: 134, y: 13, radiusX: 10 },
+];
+
+const getAstronaut = memoize((name: CharacterName): Shape => buildAstronaut({ id: name, name, size: 52 }));
 
 function getSlotX(slotIndex: number): number {
   return (slotIndex - (JUMPERS.length - 1) / 2) * PITCH;
+}
+
+function buildGround(): Shape {
+  const surface = createRect({
+    id: 'surface',
+    y: GROUND_Y,
+    width: 312,
+    height: GROUND_HEIGHT,
+    radius: 16,
+    fill: GROUND_COLOR,
+  });
+  const craters = CRATERS.map((crater, index) =>
+    createEllipse({
+      id: `crater-${index}`,
+      ...crater,
+      radiusY: crater.radiusX / 2.6,
+      fill: TONES.purple.bright,
+    }),
+  );
+  return createGroup({ id: 'ground', children: [surface, ...craters] });
 }
 
 /**
@@ -24,26 +58,24 @@ export function buildMoonJump(
   ranking: readonly CharacterName[],
   jumpingNames: readonly CharacterName[],
 ): Shape[] {
-  const ground = createRect({
-    id: 'ground',
-    y: GROUND_HEIGHT / 2 - 4,
-    width: 312,
-    height: GROUND_HEIGHT,
-    radius: 16,
-    fill: TONES.purple.bright,
-  });
   const standingNames = JUMPERS.filter((name) => !jumpingNames.includes(name));
   const slotNames = ranking.flatMap((name) =>
     jumpingNames.includes(name) ? [name] : standingNames.splice(0, 1),
   );
-  const jumpers = buildLineup(slotNames, 54, PITCH).flatMap((jumper, slotIndex): Shape[] => {
-    if (!jumpingNames.some((name) => name === jumper.id)) return [jumper];
-    const { id, x } = jumper;
+  const jumpers = slotNames.flatMap((name, slotIndex): Shape[] => {
+    const x = getSlotX(slotIndex);
+    const jumper = { ...getAstronaut(name), x };
+    if (!jumpingNames.includes(name)) return [jumper];
     const y = slotIndex * HEIGHT_STEP - MAX_JUMP_HEIGHT;
-    const trail = buildArrow({ id: `${id}-trail`, from: { x, y: -5 }, to: { x, y: y + 7 }, tone: 'orange' });
+    const trail = buildArrow({
+      id: `${name}-trail`,
+      from: { x, y: -5 },
+      to: { x, y: y + 7 },
+      tone: 'orange',
+    });
     return [...trail, { ...jumper, y }];
   });
-  return [ground, ...jumpers];
+  return [buildGround(), ...jumpers];
 }
 
 /** The ordinal of each slot, on the ground. */
@@ -51,7 +83,7 @@ export function buildRankLabels(litIndex: number): Shape[] {
   return JUMPERS.map((_, index) => {
     const scale = index === litIndex ? 1.25 : 1;
     const tone = index === litIndex ? 'green' : 'purple';
-    const pose = { x: getSlotX(index), y: GROUND_HEIGHT / 2 - 4, scaleX: scale, scaleY: scale };
+    const pose = { x: getSlotX(index), y: GROUND_Y, scaleX: scale, scaleY: scale };
     return buildPill({
       id: `rank-${index}`,
       text: formatOrdinal(index + 1),

@@ -22,7 +22,7 @@ function formatSpeakers(statements: readonly Statement[]): string {
 }
 
 function formatNegation({ speaker, subjects, isDenial }: Statement): string {
-  return `${speaker} is fibbing, so it was ${isDenial ? '' : 'not '}${formatList(subjects, 'or')}.`;
+  return `${speaker} is fibbing, so the opposite is true. It was ${isDenial ? '' : 'not '}${formatList(subjects, 'or')}.`;
 }
 
 function buildOppositesStep(statements: readonly Statement[]): Step {

@@ -1,64 +1,16 @@
-import type { CharacterName } from '../../../diagrams/character';
-import type { Cell } from '../../../diagrams/grid';
-import {
-  animateLogicTable,
-  buildLogicTable,
-  type LogicTable,
-  type TableDeduction,
-} from '../../../diagrams/logic-table';
+import { animateLogicTable, buildLogicTable } from '../../../diagrams/logic-table';
 import { getDigits, getItem, getPermutation } from '../../../domain/lists';
-import { markBlue, markGreen, scaleShapes, type SpriteName } from '../../../scene';
+import { markBlue, markGreen, scaleShapes } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatList } from '../../text';
-import { buildHeads, buildNameChoices, buildSnacks, ORDER_OF_3, ORDER_OF_4, SNACKS } from './cast';
-
-const NAMES: CharacterName[] = ['Bear', 'Cat', 'Frog', 'Pig'];
-
-interface Elimination {
-  clue: TableDeduction;
-  conclusion: TableDeduction;
-}
-
-function createTable(): LogicTable {
-  return { rowHeadings: buildHeads(NAMES, 40), columnHeadings: buildSnacks(SNACKS, 38), cellSize: 45 };
-}
-
-function getCell(name: CharacterName, snack: SpriteName): Cell {
-  return { row: NAMES.indexOf(name), column: SNACKS.indexOf(snack) };
-}
-
-/** Matches owners[0] to snacks[0], by excluding either the other owners or the other snacks. */
-function createElimination(
-  owners: CharacterName[],
-  snacks: SpriteName[],
-  excludesOwners: boolean,
-): Elimination {
-  const owner = getItem(owners, 0);
-  const snack = getItem(snacks, 0);
-  const ticks = [getCell(owner, snack)];
-  if (excludesOwners) {
-    const others = NAMES.filter((name) => owners.indexOf(name) > 0);
-    return {
-      clue: {
-        text: `The ${snack} is not for ${formatList(others, 'or')}.`,
-        crosses: others.map((name) => getCell(name, snack)),
-      },
-      conclusion: { text: `Only ${owner} is left for the ${snack}. Cross out the rest of that row.`, ticks },
-    };
-  }
-  const others = SNACKS.filter((other) => snacks.indexOf(other) > 0);
-  return {
-    clue: {
-      text: `${owner} gets no ${formatList(others, 'or')}.`,
-      crosses: others.map((other) => getCell(owner, other)),
-    },
-    conclusion: { text: `Only the ${snack} is left for ${owner}. Nobody else can have it.`, ticks },
-  };
-}
-
-function listDeductions(eliminations: readonly Elimination[]): TableDeduction[] {
-  return eliminations.flatMap(({ clue, conclusion }) => [clue, conclusion]);
-}
+import { buildHeadChoices, ORDER_OF_3, ORDER_OF_4, SNACKS } from './cast';
+import {
+  createElimination,
+  createSnackTable,
+  getOwnerCell,
+  listDeductions,
+  FRIEND_NAMES,
+} from './snack-table';
 
 export const ownerFromNotClues = defineTemplate({
   id: 'logical-deduction/owner-from-not-clues',
@@ -71,11 +23,11 @@ export const ownerFromNotClues = defineTemplate({
     clueOrderIndex: ORDER_OF_3,
     askedIndex: { min: 2, max: 3 },
   },
-  variableWords: [...NAMES, ...SNACKS],
+  variableWords: [...FRIEND_NAMES, ...SNACKS],
   deriveModel: ({ ownerOrderIndex, snackOrderIndex, clueFormBits, askedIndex }) => {
-    const owners = getPermutation(NAMES, ownerOrderIndex);
+    const owners = getPermutation(FRIEND_NAMES, ownerOrderIndex);
     const snacks = getPermutation(SNACKS, snackOrderIndex);
-    const eliminations = getDigits(clueFormBits, 2, NAMES.length - 1).map((bit, index) =>
+    const eliminations = getDigits(clueFormBits, 2, FRIEND_NAMES.length - 1).map((bit, index) =>
       createElimination(owners.slice(index), snacks.slice(index), bit === 1),
     );
     return {
@@ -87,26 +39,27 @@ export const ownerFromNotClues = defineTemplate({
     };
   },
   computeAnswer: ({ owner }) => owner,
-  buildChoices: () => buildNameChoices(NAMES),
+  buildChoices: () => buildHeadChoices(FRIEND_NAMES),
   buildQuestion: ({ eliminations, clueOrderIndex, snack }) => ({
     text: `Four friends each get a different snack. Which friend gets the ${markBlue(snack)}?`,
     clues: getPermutation(eliminations, clueOrderIndex).map(({ clue }) => clue.text),
     picture: {
-      shapes: scaleShapes(buildLogicTable(createTable()), 0.62),
-      description: `An empty table. Its rows are ${formatList(NAMES)}. Its columns are ${formatList(SNACKS)}.`,
+      shapes: scaleShapes(buildLogicTable(createSnackTable()), 0.62),
+      description: `An empty table. Its rows are ${formatList(FRIEND_NAMES)}. Its columns are ${formatList(SNACKS)}.`,
     },
   }),
   buildHint: ({ eliminations }) =>
-    animateLogicTable(createTable(), [
+    animateLogicTable(createSnackTable(), [
       { text: 'Start with the clue that crosses out the most.' },
       ...listDeductions(eliminations.slice(0, 1)),
     ]),
   buildExplanation: ({ eliminations, owners, snacks, owner, snack }) =>
-    animateLogicTable(createTable(), [
+    animateLogicTable(createSnackTable(), [
       ...listDeductions(eliminations),
       {
         text: `Tick the last box. The table shows that ${markGreen(owner)} gets the ${markBlue(snack)}.`,
-        ticks: [getCell(getItem(owners, -1), getItem(snacks, -1))],
+        ticks: [getOwnerCell(getItem(owners, -1), getItem(snacks, -1))],
+        outlinedRow: FRIEND_NAMES.indexOf(owner),
       },
     ]),
   listMistakes: ({ owners, snacks }) =>

@@ -11,7 +11,11 @@ export interface Pilot {
 }
 
 /** `text` is the conclusion that follows from `clue`. */
-type PilotClue = TableDeduction & { clue: string };
+interface PilotClue extends TableDeduction {
+  clue: string;
+  /** Ticks the only cell that the conclusion leaves in its block. */
+  lastMatch?: TableDeduction;
+}
 
 /** Two clues that determine the rockets in the order of `pilots`. */
 export function listRocketClues(pilots: readonly Pilot[]): PilotClue[] {
@@ -28,9 +32,13 @@ export function listRocketClues(pilots: readonly Pilot[]): PilotClue[] {
     },
     {
       clue: `${second.name}’s rocket is not ${third.color}.`,
-      text: `So only ${second.color} is left. The last rocket is for ${third.name}.`,
+      text: `So only ${second.color} is left.`,
       crosses: [getRocketCell(second.name, third.color)],
-      ticks: [second, third].map(({ name, color }) => getRocketCell(name, color)),
+      ticks: [getRocketCell(second.name, second.color)],
+      lastMatch: {
+        text: `The last rocket is for ${third.name}.`,
+        ticks: [getRocketCell(third.name, third.color)],
+      },
     },
   ];
 }
@@ -48,13 +56,20 @@ export function listSnackClues(pilots: readonly Pilot[]): PilotClue[] {
     },
     {
       clue: `The ${second.color} rocket has no ${third.snack}.`,
-      text: `So only the ${second.snack} is left for ${second.name}. The last snack is for ${third.name}.`,
+      text: `That is ${second.name}’s rocket. So only the ${second.snack} is left for ${second.name}.`,
       crosses: [getSnackCell(second.name, third.snack)],
-      ticks: [second, third].map(({ name, snack }) => getSnackCell(name, snack)),
+      ticks: [getSnackCell(second.name, second.snack)],
+      lastMatch: {
+        text: `The last snack is for ${third.name}.`,
+        ticks: [getSnackCell(third.name, third.snack)],
+      },
     },
   ];
 }
 
 export function listPilotDeductions(clues: readonly PilotClue[]): TableDeduction[] {
-  return clues.map(({ clue, text, ...marks }) => ({ ...marks, text: `${clue} ${text}`, tickWord: 'So' }));
+  return clues.flatMap(({ clue, text, lastMatch, ...marks }) => [
+    { ...marks, text: `${clue} ${text}`, tickWord: 'So' },
+    ...(lastMatch ? [lastMatch] : []),
+  ]);
 }

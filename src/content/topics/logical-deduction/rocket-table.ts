@@ -1,7 +1,7 @@
 import type { CharacterName } from '../../../diagrams/character';
 import type { Cell } from '../../../diagrams/grid';
 import type { LogicTable } from '../../../diagrams/logic-table';
-import { createCircle, createGroup, createPath, createRect, TONES, WHITE } from '../../../scene';
+import { createCircle, createGroup, createPath, stackHorizontally, TONES, WHITE } from '../../../scene';
 import type { Shape, SpriteName, Tone } from '../../../scene';
 import { buildHeads, buildSnacks } from './cast';
 
@@ -31,17 +31,9 @@ export function createRocketTable(): LogicTable {
   return { rowHeadings: buildHeads(PILOT_NAMES, 40), columnHeadings, cellSize: 44 };
 }
 
-/** Outlines the table row that is centred on y, including its heading. */
-export function buildRowOutline({ columnHeadings, cellSize }: LogicTable, y: number): Shape {
-  const size = { width: (columnHeadings.length + 1) * cellSize, height: cellSize };
-  return createRect({
-    id: 'row-outline',
-    y,
-    ...size,
-    radius: 10,
-    stroke: TONES.green.main,
-    entrance: 'draw',
-  });
+/** The two drawings overlap, so that four choices fit one row of a small screen. */
+export function buildRocketWithSnack(color: Tone, snack: SpriteName): Shape[] {
+  return stackHorizontally([[buildRocket(color)], buildSnacks([snack], 26)], -4);
 }
 
 export function getRocketCell(name: CharacterName, color: Tone): Cell {

@@ -5,7 +5,13 @@ import { markBlue, markGreen, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildNameChoices, ORDER_OF_3, ORDER_OF_4 } from './cast';
 import { listDecisiveClues, SEATS, type Passenger } from './seat-clues';
-import { buildPassengers, buildSeatCrosses, buildSpaceBus, PASSENGER_NAMES } from './space-bus';
+import {
+  buildPassengers,
+  buildSeatCrosses,
+  buildSeatQuestionMark,
+  buildSpaceBus,
+  PASSENGER_NAMES,
+} from './space-bus';
 
 /** The orders in which seats can be deduced with one clue each. The mirror image of each is possible too. */
 const SEAT_ORDERS = [
@@ -26,7 +32,7 @@ function buildClueSteps(passengers: readonly Passenger[], clues: readonly string
     const animals = buildPassengers(passengers.slice(0, index + 1));
     if (index === 0) {
       return {
-        text: `Start with the sure clue. ${clue}`,
+        text: `Start with the clue that has a number. ${clue}`,
         frames: [[...bus, ...buildPassengers([])]],
         shapes: [...bus, ...animals],
       };
@@ -70,7 +76,10 @@ export const seatFromNeighbours = defineTemplate({
   buildQuestion: ({ clues, clueOrderIndex, askedPassenger }) => ({
     text: `Dog, Koala, Lion and Panda ride the space bus. Which one sits in ${markBlue(`seat ${askedPassenger.seat}`)}?`,
     clues: getPermutation(clues, clueOrderIndex),
-    picture: { shapes: buildSpaceBus(), description: 'A space bus with seats 1, 2, 3 and 4 in a row.' },
+    picture: {
+      shapes: [...buildSpaceBus(), buildSeatQuestionMark(askedPassenger.seat)],
+      description: 'A space bus with seats 1, 2, 3 and 4 in a row.',
+    },
   }),
   buildHint: ({ passengers, clues }) => buildClueSteps(passengers, clues.slice(0, 2)),
   buildExplanation: ({ passengers, clues, askedPassenger: { name, seat } }) => [

@@ -2,6 +2,7 @@ import type { CharacterName } from '../../../diagrams/character';
 import { buildBadge, buildVerdict } from '../../../diagrams/marks';
 import {
   createGroup,
+  createLabel,
   createPolygon,
   createRect,
   TONES,
@@ -57,6 +58,17 @@ export function buildPassengers(seatedPassengers: readonly Passenger[]): Shape[]
   return translateShapes(buildLineup(PASSENGER_NAMES, 46, SEAT_PITCH), { y: WAITING_Y }).map((shape) => {
     const passenger = seatedPassengers.find(({ name }) => name === shape.id);
     return passenger ? { ...shape, x: getSeatX(passenger.seat), y: 31, syncWord: 'seat' } : shape;
+  });
+}
+
+export function buildSeatQuestionMark(seat: number): Shape {
+  return createLabel({
+    id: 'unknown',
+    text: '?',
+    fontSize: 40,
+    color: TONES.blue.main,
+    x: getSeatX(seat),
+    y: -2,
   });
 }
 

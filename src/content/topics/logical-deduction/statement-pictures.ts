@@ -67,9 +67,9 @@ export function buildSuspects(clearedNames: readonly CharacterName[] = []): Shap
   const remainingNames = SUSPECTS.filter((name) => !clearedNames.includes(name));
   const around = remainingNames.map((name) => getShape(lineup, name));
   const highlights =
-    around.length === 1 ? [buildHighlight({ id: 'culprit', around, tone: 'green', syncWord: 'so' })] : [];
+    around.length === 1 ? [buildHighlight({ id: 'culprit', around, tone: 'green', syncWord: 'was' })] : [];
   const strikes = clearedNames.map((name) =>
-    buildStrike({ id: `${name}-strike`, over: [getShape(lineup, name)], syncWord: 'so' }),
+    buildStrike({ id: `${name}-strike`, over: [getShape(lineup, name)], syncWord: 'was' }),
   );
   return [...highlights, ...lineup, ...strikes];
 }

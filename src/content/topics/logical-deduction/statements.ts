@@ -30,6 +30,18 @@ export const CLAIM_PATTERNS: Claim[][] = [
     { suspectIndexes: [1] },
     { suspectIndexes: [2, 3] },
   ],
+  [
+    { suspectIndexes: [1] },
+    { suspectIndexes: [1], isDenial: true },
+    { suspectIndexes: [2, 3] },
+    { suspectIndexes: [0], isDenial: true },
+  ],
+  [
+    { suspectIndexes: [0] },
+    { suspectIndexes: [0], isDenial: true },
+    { suspectIndexes: [1, 2] },
+    { suspectIndexes: [2, 3] },
+  ],
 ];
 
 export interface Statement {

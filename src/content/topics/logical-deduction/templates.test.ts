@@ -1,4 +1,4 @@
-import { range, sum } from 'es-toolkit';
+import { range, sum, uniq } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
 import { listCombinations, listPermutations } from '../../../domain/lists';
@@ -83,22 +83,27 @@ describeSolvers(templates, {
   },
 
   'row-from-counts': ({ question }) => {
-    const columnCounts = readNumbers(question, /^column-count/);
+    const columnLabels = findShapes(question, /^column-count/);
+    const rowLabels = findShapes(question, /^row-count/);
+    const crosses = findShapes(question, /^mark-/);
     const [arrow] = findShapes(question, /^asked-row$/);
-    const askedRow = findShapes(question, /^row-count/).findIndex(({ y }) => Math.abs(y - arrow.y) < 1);
-    const [tops, middles, bottoms] = readNumbers(question, /^row-count/).map((count) =>
-      listCombinations(range(4), count),
-    );
-    return tops
-      .flatMap((top) => middles.flatMap((middle) => bottoms.map((bottom) => [top, middle, bottom])))
-      .filter((rows) =>
-        columnCounts.every((count, column) => rows.filter((row) => row.includes(column)).length === count),
-      )
-      .map((rows) =>
-        range(4)
-          .map((column) => Number(rows[askedRow].includes(column)))
-          .join(''),
+    const askedRow = rowLabels.findIndex(({ y }) => Math.abs(y - arrow.y) < 1);
+    const [tops, middles, bottoms] = rowLabels.map((rowLabel) => {
+      const freeColumns = columnLabels.filter(
+        ({ x }) => !crosses.some((cross) => cross.x === x && cross.y === rowLabel.y),
       );
+      return listCombinations(freeColumns, Number(readText(rowLabel)));
+    });
+    const candidates = tops.flatMap((top) =>
+      middles.flatMap((middle) => bottoms.map((bottom) => [top, middle, bottom])),
+    );
+    const grids = filterByClues(candidates, columnLabels, (column) => {
+      const expectedCount = Number(readText(column));
+      return (rows) => rows.filter((row) => row.includes(column)).length === expectedCount;
+    });
+    return uniq(
+      grids.map((rows) => columnLabels.map((column) => Number(rows[askedRow].includes(column))).join('')),
+    );
   },
 
   'hidden-aliens': ({ question }) => {
@@ -130,13 +135,11 @@ describeSolvers(templates, {
       findShapes(question, /^score-/).map(readText),
       (clue, rowIndex) => {
         const guess = readNumbers(question, new RegExp(`^guess-${rowIndex}`));
-        const correctCount = ['No digit', 'Just one', 'Just two'].findIndex((start) =>
-          clue.startsWith(start),
-        );
-        const placedCount = clue.includes('right place') ? correctCount : 0;
+        const correctCount = ['None', 'Just one', 'Just two'].findIndex((start) => clue.startsWith(start));
+        const exactCount = clue.includes('right place') ? correctCount : 0;
         return (code) =>
           guess.filter((digit) => code.includes(digit)).length === correctCount &&
-          guess.filter((digit, index) => code[index] === digit).length === placedCount;
+          guess.filter((digit, index) => code[index] === digit).length === exactCount;
       },
     );
     return codes.map((code) => code.join(''));
