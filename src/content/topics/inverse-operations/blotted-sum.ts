@@ -1,29 +1,26 @@
-import { range } from 'es-toolkit';
-
-import { buildBaseTenBlock, PLACE_VALUE_TONES } from '../../../diagrams/base-ten-blocks';
-import { buildBracket } from '../../../diagrams/bracket';
 import { buildCard } from '../../../diagrams/card';
+import { buildColumnSum } from '../../../diagrams/column-sum';
 import {
   createCircle,
   createGroup,
   createLabel,
-  createPolyline,
   createRect,
-  dimShapes,
+  fitShapes,
   TONES,
   translateShapes,
 } from '../../../scene';
-import type { Shape, ShapeProps, Tone } from '../../../scene';
+import type { Shape, Tone } from '../../../scene';
 
 const BLOT_DISCS = [
-  { x: 0, y: 0, radius: 11 },
-  { x: -7, y: -7, radius: 6 },
-  { x: 8, y: -5, radius: 6 },
-  { x: 4, y: 9, radius: 6 },
-  { x: -12, y: 11, radius: 2.5 },
+  { x: 0, y: 0, radius: 12 },
+  { x: -8, y: -7, radius: 7 },
+  { x: 9, y: -5, radius: 7 },
+  { x: 5, y: 9, radius: 6 },
+  { x: -13, y: 11, radius: 3 },
 ];
-const BLOCK_PITCH = 19;
-const BLOCK_ROW_X = 62;
+const PAGE_STYLE = { y: -12, width: 126, height: 136, radius: 12, fill: '#FFF9EF', strokeWidth: 2 };
+const SUM_SIZE = { width: 116, height: 96 };
+const TOTAL_SLOT_STYLE = { x: 16, y: 105, width: 100, height: 38, fontSize: 32, isSlot: true };
 
 interface BlottedSum {
   id: string;
@@ -36,82 +33,31 @@ interface BlottedSum {
   tone: Tone;
 }
 
-function buildBlot(props: ShapeProps): Shape {
+function buildBlot(): Shape {
   const children = BLOT_DISCS.map((disc, index) =>
     createCircle({ id: `disc-${index}`, ...disc, fill: TONES.grey.main }),
   );
-  return createGroup({ ...props, children });
+  return createGroup({ id: 'blot', children });
 }
 
 /** A page with a column sum of two 2-digit addends. Ink hides one digit of each. */
 export function buildBlottedSum({ id, x, heading, tensDigit, onesDigit, total, tone }: BlottedSum): Shape[] {
-  const digitStyle = { width: 30, height: 32, fontSize: 24 };
-  const { main, bright } = TONES[tone];
+  const sum = buildColumnSum({
+    operator: '+',
+    rows: ['T#', '#O', total === '?' ? '' : String(total)],
+    symbols: {
+      T: { tone: 'blue', digit: tensDigit },
+      O: { tone: 'pink', digit: onesDigit },
+      '#': { tone: 'grey', cover: buildBlot() },
+    },
+  });
+  // One slot spans all columns, so that it does not reveal the number of digits.
+  const totalSlots =
+    total === '?' ? [buildCard({ id: 'total', text: total, tone, ...TOTAL_SLOT_STYLE })] : [];
   const shapes = [
-    createRect({
-      id: `${id}-page`,
-      y: 24,
-      width: 112,
-      height: 146,
-      radius: 12,
-      fill: '#FFF9EF',
-      stroke: bright,
-      strokeWidth: 2,
-    }),
-    createLabel({ id: `${id}-heading`, text: heading, y: -33, fontSize: 16, color: main }),
-    buildCard({ id: `${id}-tens`, text: tensDigit, tone: 'blue', x: -8, ...digitStyle }),
-    buildBlot({ id: `${id}-first-blot`, x: 27, y: 0 }),
-    createLabel({ id: `${id}-plus`, text: '+', x: -38, y: 37, fontSize: 24 }),
-    buildBlot({ id: `${id}-second-blot`, x: -8, y: 37 }),
-    buildCard({ id: `${id}-ones`, text: onesDigit, tone: 'pink', x: 27, y: 36, ...digitStyle }),
-    createPolyline({
-      id: `${id}-rule`,
-      points: [
-        { x: -44, y: 62 },
-        { x: 44, y: 62 },
-      ],
-      strokeWidth: 2.5,
-    }),
-    createLabel({ id: `${id}-total`, text: total, x: 10, y: 80, fontSize: 26, color: main }),
+    createRect({ id: 'page', ...PAGE_STYLE, stroke: TONES[tone].bright }),
+    createLabel({ id: 'heading', text: heading, y: -65, fontSize: 16, color: TONES[tone].main }),
+    ...fitShapes([...sum, ...totalSlots], SUM_SIZE),
   ];
-  return translateShapes(shapes, { x });
-}
-
-export interface DigitError {
-  placeValue: 10 | 1;
-  correctDigit: number;
-  copiedDigit: number;
-}
-
-/** The blocks of one digit, to the right of a page. Blocks that the page does not count are dimmed. */
-export function buildDigitBlocks(
-  { placeValue, correctDigit, copiedDigit }: DigitError,
-  isCorrected: boolean,
-): Shape[] {
-  const count = Math.max(correctDigit, copiedDigit);
-  const scale = placeValue === 10 ? { scaleX: 1.6, scaleY: 1.3 } : { scaleX: 1.6, scaleY: 1.6 };
-  const blocks = range(count).map((index) =>
-    buildBaseTenBlock({
-      id: `block-${placeValue}-${index}`,
-      placeValue,
-      x: BLOCK_ROW_X + (index - (count - 1) / 2) * BLOCK_PITCH,
-      y: 6,
-      ...scale,
-    }),
-  );
-  const differingBlocks = blocks.slice(Math.min(correctDigit, copiedDigit));
-  const difference = differingBlocks.length * placeValue;
-  const correctionSign = copiedDigit > correctDigit ? '−' : '+';
-  const shownDigit = isCorrected ? correctDigit : copiedDigit;
-  return [
-    ...blocks.slice(0, shownDigit),
-    ...dimShapes(blocks.slice(shownDigit)),
-    ...buildBracket({
-      id: `difference-${placeValue}`,
-      around: differingBlocks,
-      side: 'below',
-      label: isCorrected ? `${correctionSign} ${difference}` : difference,
-      tone: PLACE_VALUE_TONES[placeValue],
-    }),
-  ];
+  return translateShapes(shapes, { x }).map((shape) => ({ ...shape, id: `${id}-${shape.id}` }));
 }

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { buildPill } from '../../../diagrams/card';
 import { getItem } from '../../../domain/lists';
 import { markBlue, markPink, markTone, translateShapes } from '../../../scene';
 import type { Shape, Step } from '../../../scene';
@@ -8,10 +9,10 @@ import { applyOperation, formatOperation, invertOperation, listValues, type Oper
 import { buildGroupedPile, type PileGroup } from './pile';
 
 const PILE_Y = 124;
+const END_CAPTION_Y = 54;
 
-function buildChainPile({ start, operations, sprite }: Chain, groups: readonly PileGroup[]): Shape[] {
-  const maxCount = Math.max(...listValues(start, operations));
-  return translateShapes(buildGroupedPile({ sprite, maxCount, groups }), { y: PILE_Y });
+function buildChainPile({ sprite }: Chain, groups: readonly PileGroup[]): Shape[] {
+  return translateShapes(buildGroupedPile(sprite, groups), { y: PILE_Y });
 }
 
 /** Lists the groups that show an operation being applied to a pile of `count` tokens. */
@@ -50,6 +51,7 @@ export function buildEndScene(chain: Chain): Shape[] {
   return [
     ...buildChain(chain, { undoneCount: 0 }),
     ...buildChainPile(chain, [{ count: end, tone: 'purple' }]),
+    buildPill({ id: 'end-caption', text: `${end} at the end`, y: END_CAPTION_Y }),
   ];
 }
 

@@ -26,7 +26,7 @@ export const doublingPond = defineTemplate({
   deriveModel: ({ fullDay, halvingCount }) => ({ askedDay: fullDay - halvingCount }),
   computeAnswer: ({ askedDay }) => askedDay,
   buildQuestion: ({ fullDay, halvingCount }) => ({
-    text: `Every day, lily pads cover twice as much of a pond as the day before. On day ${markTone('purple', fullDay)} they fill it at last. Which day did they cover ${markBlue(getItem(COVERAGE_NAMES, halvingCount))} of the pond?`,
+    text: `The lily pads on a pond double every day. On day ${markTone('purple', fullDay)} they exactly fill the pond. Which day did they cover ${markBlue(getItem(COVERAGE_NAMES, halvingCount))} of the pond?`,
     picture: {
       shapes: [
         ...buildPondSnapshot({ halvingCount, day: '?', tone: 'green', x: -82, scale: 0.66 }),
@@ -35,11 +35,11 @@ export const doublingPond = defineTemplate({
       description: 'A pond partly covered by lily pads, and the same pond when it is full.',
     },
   }),
-  buildHint: () => [
+  buildHint: ({ fullDay }) => [
     buildGrowthStep(),
     {
-      text: 'Now go backwards from the full pond. Each day back takes half of the pads away.',
-      shapes: appendNote(buildPond(1), { text: 'One day back: half', tone: 'pink' }),
+      text: `Start at the end, on day ${markTone('purple', fullDay)}. What did the pond look like one day before?`,
+      shapes: stackVertically([buildPond(0), buildPondHistory(fullDay, 0, COVERAGE_NAMES.length)]),
     },
   ],
   buildExplanation: ({ fullDay, halvingCount, askedDay }) => {
@@ -49,14 +49,14 @@ export const doublingPond = defineTemplate({
     const backwardSteps = range(1, halvingCount + 1).map((dayOffset) => {
       const day = fullDay - dayOffset;
       return {
-        text: `Go back one day. The pads covered ${getItem(COVERAGE_NAMES, dayOffset)} of the pond on day ${day === askedDay ? markGreen(day) : day}.`,
+        text: `Go back one day, and halve the pads. They covered ${getItem(COVERAGE_NAMES, dayOffset)} of the pond on day ${day === askedDay ? markGreen(day) : day}.`,
         shapes: buildScene(dayOffset),
       };
     });
     return [
       buildGrowthStep(),
       {
-        text: `Start at the end, on day ${markTone('purple', fullDay)}. Each day back takes half of the pads away.`,
+        text: `Start at the end, on day ${markTone('purple', fullDay)}. Halving undoes doubling.`,
         shapes: buildScene(0),
       },
       ...backwardSteps,

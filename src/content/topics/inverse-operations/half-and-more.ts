@@ -51,7 +51,7 @@ export const halfAndMore = defineTemplate({
       { operator: '÷', operand: 2 },
       { operator: '−', operand },
     ]);
-    const chain: Chain = { start, operations, sprite: 'cookie' };
+    const chain: Chain = { start, operations, sprite: 'cookie', actors: ['Bear', 'Pig'] };
     return { start, middle, chain };
   },
   satisfiesConstraint: ({ start }) => start <= 40,

@@ -10,11 +10,13 @@ import {
   getHeight,
   getWidth,
   padBounds,
+  stackHorizontally,
   TONES,
 } from '../../../scene';
 import type { Bounds, Shape, ShapeProps, Tone } from '../../../scene';
 
 const TRAY: Bounds = { left: -92, top: 0, right: 156, bottom: 152 };
+const MIN_LARGE_WIDTH = 100;
 
 /** The part of the tray that remains after dayCount days. The cuts are vertical and horizontal in turn. */
 function getRemainingBounds(dayCount: number): Bounds {
@@ -29,18 +31,24 @@ function getEatenBounds(day: number): Bounds {
   return day % 2 === 1 ? { ...before, right: after.left } : { ...before, bottom: after.top };
 }
 
-function buildPiece({
-  bounds,
-  text,
-  tone,
-  ...props
-}: ShapeProps & { bounds: Bounds; text: string; tone: Tone }): Shape {
+interface PieceProps extends ShapeProps {
+  bounds: Bounds;
+  text: string;
+  tone: Tone;
+  /** Adds a nut before the text, if the piece has room for it. Default true. */
+  hasIcon?: boolean;
+}
+
+function buildPiece({ bounds, text, tone, hasIcon = true, ...props }: PieceProps): Shape {
   const face = padBounds(bounds, -2);
   const size = { width: getWidth(face), height: getHeight(face) };
   const { main, bright, tint } = TONES[tone];
+  const isLarge = size.width > MIN_LARGE_WIDTH;
+  const label = createLabel({ id: 'text', text, color: main, fontSize: isLarge ? 23 : 15 });
+  const icons = isLarge && hasIcon ? [createSprite({ id: 'icon', name: 'chestnut', size: 28 })] : [];
   const children = [
     createRect({ id: 'face', ...size, radius: 8, fill: tint, stroke: bright, strokeWidth: 2 }),
-    createLabel({ id: 'text', text, color: main, fontSize: size.width > 100 ? 26 : 15 }),
+    ...stackHorizontally([icons, [label]], 4),
   ];
   return createGroup({ ...props, ...getCenter(bounds), children });
 }
@@ -60,18 +68,17 @@ export function buildHalvingTray({ dayCount, remainingText, lastDayText, start }
     const piece = { id: `day-${day}`, bounds: getEatenBounds(day) };
     if (day === dayCount && lastDayText) return buildPiece({ ...piece, text: lastDayText, tone: 'pink' });
     const text = start === undefined ? `Day ${day}` : `${start / 2 ** day}`;
-    return buildPiece({ ...piece, text, tone: 'blue', sequenceIndex: day - 1 });
+    return buildPiece({ ...piece, text, tone: 'blue', hasIcon: start !== undefined, sequenceIndex: day - 1 });
   });
-  const remainingTone = dayCount === 0 ? 'green' : 'purple';
   return [
     buildCharacter({ id: 'Mouse', name: 'Mouse', size: 60, x: -128, y: 122 }),
-    createSprite({ id: 'nut', name: 'chestnut', size: 30, x: -128, y: 100 }),
+    createSprite({ id: 'nut', name: 'chestnut', size: 24, x: -108, y: 102 }),
     ...eatenPieces,
     buildPiece({
       id: 'remaining',
       bounds: getRemainingBounds(dayCount),
       text: remainingText,
-      tone: remainingTone,
+      tone: 'purple',
     }),
   ];
 }

@@ -64,8 +64,8 @@ function buildSpeakingMouse(x: number, text: string, isCheering = false): Shape[
   return [...mouse, buildSpeechBubble({ speaker: getShape(mouse, 'Mouse'), text, fontSize: 24 })];
 }
 
-const cloth = createRect({
-  id: 'cloth',
+const nutPanel = createRect({
+  id: 'nut-panel',
   y: -254,
   width: 268,
   height: 112,
@@ -117,13 +117,13 @@ export const story: NarratedSection = {
         ...scenery,
         ...owlNuts,
         ...buildMouse(END_X),
-        cloth,
+        nutPanel,
         ...sequenceShapes(remainingNuts, { syncWord: 'basket' }),
       ],
     },
     {
       text: 'How many did he pick? Let us go backwards!',
-      shapes: [...scenery, ...owlNuts, cloth, ...remainingNuts, ...buildSpeakingMouse(END_X, 'Hmm!')],
+      shapes: [...scenery, ...owlNuts, nutPanel, ...remainingNuts, ...buildSpeakingMouse(END_X, '? ?')],
     },
   ],
 };
@@ -133,10 +133,10 @@ export const storyEnding: NarratedSection = {
   steps: [
     {
       text: `Mouse walks backwards. Owl gives ${markPink(4)} nuts back.`,
-      frames: [[...scenery, cloth, ...remainingNuts, ...owlNuts, ...buildMouse(END_X)]],
+      frames: [[...scenery, nutPanel, ...remainingNuts, ...owlNuts, ...buildMouse(END_X)]],
       shapes: [
         ...scenery,
-        cloth,
+        nutPanel,
         ...remainingNuts,
         ...sequenceShapes(nuts.slice(6), { syncWord: 'gives' }),
         ...buildMouse(MIDDLE_X),
@@ -146,7 +146,7 @@ export const storyEnding: NarratedSection = {
       text: `The mushroom takes half, and leaves his ${markGreen(5)} nuts. Now it is your turn!`,
       shapes: [
         ...scenery,
-        cloth,
+        nutPanel,
         ...translateShapes(nuts.slice(0, 5), { y: 24 }),
         ...buildSpeakingMouse(START_X, `I picked ${markGreen(5)}!`, true),
       ],

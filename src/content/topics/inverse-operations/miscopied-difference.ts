@@ -1,12 +1,18 @@
 import { appendEquation } from '../../../diagrams/equation';
+import { appendNote } from '../../../diagrams/note';
 import { markBlue, markGreen, markPink, markTone, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildBars, buildSubtractionCards, type Subtraction } from './subtraction-pictures';
 
 function buildOpeningStep(subtraction: Subtraction): Step {
+  const subtrahend = markPink(subtraction.copiedSubtrahend);
+  const result = markTone('purple', subtraction.wrongResult);
   return {
-    text: `Draw what Cat did. She took ${markPink(subtraction.copiedSubtrahend)} away, and had ${markTone('purple', subtraction.wrongResult)} left.`,
-    shapes: buildBars(subtraction, '?'),
+    text: `Draw what Cat did. She took ${subtrahend} away, and had ${result} left.`,
+    shapes: appendNote(buildBars(subtraction, '?'), {
+      text: `Start − ${subtrahend} = ${result}`,
+      tone: 'grey',
+    }),
   };
 }
 
@@ -28,13 +34,13 @@ export const miscopiedDifference = defineTemplate({
     text: `Cat should take ${markBlue(model.subtrahend)} away from a number. By mistake she takes away ${markPink(model.copiedSubtrahend)} instead, and gets ${markTone('purple', model.wrongResult)}. What answer should she get?`,
     picture: {
       shapes: buildSubtractionCards(model),
-      description: 'The wrong subtraction above the right one. Both start from the same number.',
+      description: 'The wrong subtraction above the correct one. Both start from the same number.',
     },
   }),
   buildHint: (model) => [
     buildOpeningStep(model),
     {
-      text: `Put ${markPink(model.copiedSubtrahend)} back to find the start. Then take the right number away.`,
+      text: `Put ${markPink(model.copiedSubtrahend)} back to find the start. Then take ${markBlue(model.subtrahend)} away.`,
       shapes: buildBars(model, '?', '?'),
     },
   ],
@@ -54,7 +60,7 @@ export const miscopiedDifference = defineTemplate({
         }),
       },
       {
-        text: 'Now begin again from the same start, and take the right number away.',
+        text: `Now begin again from the same start, and take ${markBlue(subtrahend)} away.`,
         shapes: buildBars(model, minuend, '?'),
       },
       {
@@ -68,7 +74,7 @@ export const miscopiedDifference = defineTemplate({
   },
   listMistakes: ({ minuend, subtrahend, copiedSubtrahend, wrongResult }) =>
     [
-      { answer: minuend, feedback: 'That is the start. Now take the right number away.' },
+      { answer: minuend, feedback: `That is the start. Now take ${subtrahend} away.` },
       {
         answer: wrongResult + subtrahend - copiedSubtrahend,
         feedback: 'That goes the wrong way. The more you take away, the less is left.',

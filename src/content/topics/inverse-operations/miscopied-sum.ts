@@ -1,14 +1,13 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { markBlue, markGreen, markPink, markTone } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildDigitBlocks, type DigitError } from './blotted-sum';
+import { buildDigitBlocks, getCorrection, type DigitError } from './digit-error';
 import {
   buildBothPages,
   buildCopy,
   buildCorrectionStep,
   buildErrorStep,
   formatCorrection,
-  getCorrection,
 } from './miscopy-steps';
 
 export const miscopiedSum = defineTemplate({
@@ -33,10 +32,10 @@ export const miscopiedSum = defineTemplate({
     [tens, ones].every((error) => Math.abs(error.correctDigit - error.copiedDigit) >= 2),
   computeAnswer: ({ correctSum }) => correctSum,
   buildQuestion: ({ tens, ones, wrongSum }) => ({
-    text: `Panda copies a sum badly. In the tens he writes ${markBlue(tens.copiedDigit)} instead of ${markBlue(tens.correctDigit)}. In the ones he writes ${markPink(ones.copiedDigit)} instead of ${markPink(ones.correctDigit)}. His sum makes ${markTone('purple', wrongSum)}. What does the right sum make?`,
+    text: `Panda copies two digits wrongly. In the tens he writes ${markBlue(tens.copiedDigit)} instead of ${markBlue(tens.correctDigit)}. In the ones he writes ${markPink(ones.copiedDigit)} instead of ${markPink(ones.correctDigit)}. Then he adds and gets ${markTone('purple', wrongSum)}. What answer should he get?`,
     picture: {
       shapes: buildBothPages({ tens, ones, wrongSum }, '?'),
-      description: 'Panda’s sum beside the right sum. Ink hides the digits that he copied correctly.',
+      description: 'Panda’s sum beside the correct sum. Ink hides the digits that he copied correctly.',
     },
   }),
   buildHint: ({ tens, ones, wrongSum }) => {
@@ -62,7 +61,7 @@ export const miscopiedSum = defineTemplate({
         buildCopy(tens.correctDigit, ones.correctDigit, correctSum),
       ),
       {
-        text: `Both mistakes are undone. The right sum makes ${markGreen(correctSum)}.`,
+        text: `Both mistakes are undone. Panda should get ${markGreen(correctSum)}.`,
         shapes: appendEquation(buildBothPages({ tens, ones, wrongSum }, correctSum), {
           expression,
           result: correctSum,

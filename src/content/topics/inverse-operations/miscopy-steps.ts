@@ -1,16 +1,14 @@
 import { PLACE_VALUE_TONES } from '../../../diagrams/base-ten-blocks';
 import { buildCharacter } from '../../../diagrams/character';
+import { appendEquation } from '../../../diagrams/equation';
 import { markTone, type Shape, type Step } from '../../../scene';
-import { buildBlottedSum, buildDigitBlocks, type DigitError } from './blotted-sum';
+import { buildBlottedSum } from './blotted-sum';
+import { buildDigitBlocks, getCorrection, type DigitError } from './digit-error';
 
 interface Miscopy {
   tens: DigitError;
   ones: DigitError;
   wrongSum: number;
-}
-
-export function getCorrection({ placeValue, correctDigit, copiedDigit }: DigitError): number {
-  return (correctDigit - copiedDigit) * placeValue;
 }
 
 export function formatCorrection(error: DigitError): string {
@@ -37,8 +35,8 @@ export function buildBothPages({ tens, ones, wrongSum }: Miscopy, total: number 
   const digits = { tensDigit: tens.correctDigit, onesDigit: ones.correctDigit };
   return [
     ...buildCopy(tens.copiedDigit, ones.copiedDigit, wrongSum),
-    buildCharacter({ id: 'Panda', name: 'Panda', size: 66, y: 92 }),
-    ...buildBlottedSum({ id: 'original', x: 96, heading: 'Right sum', ...digits, total, tone: 'green' }),
+    buildCharacter({ id: 'Panda', name: 'Panda', size: 62, y: 52 }),
+    ...buildBlottedSum({ id: 'original', x: 96, heading: 'Correct sum', ...digits, total, tone: 'green' }),
   ];
 }
 
@@ -59,8 +57,16 @@ export function buildErrorStep(error: DigitError, copy: Shape[]): Step {
 
 export function buildCorrectionStep(error: DigitError, sum: number, correctedCopy: Shape[]): Step {
   const correction = getCorrection(error);
+  const equation = {
+    id: 'correction',
+    expression: `${sum} ${formatCorrection(error)}`,
+    result: sum + correction,
+  };
   return {
-    text: `${correction > 0 ? 'Put them back' : 'Take them away'}. ${sum} ${formatCorrection(error)} = ${sum + correction}.`,
-    shapes: [...correctedCopy, ...buildDigitBlocks(error, true)],
+    text: `${correction > 0 ? 'Put them back' : 'Take them away'}. ${equation.expression} = ${equation.result}.`,
+    shapes: appendEquation([...correctedCopy, ...buildDigitBlocks(error, true)], {
+      ...equation,
+      tone: 'purple',
+    }),
   };
 }

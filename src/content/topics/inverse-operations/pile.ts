@@ -1,16 +1,16 @@
-import { clamp, range, sumBy } from 'es-toolkit';
+import { range, sortBy, sumBy } from 'es-toolkit';
 
 import { buildHighlight } from '../../../diagrams/marks';
+import { getItem } from '../../../domain/lists';
 import { createSprite, dimShapes, stackHorizontally } from '../../../scene';
 import type { Shape, SpriteName, Tone } from '../../../scene';
 
-const COLUMN_COUNT = 8;
-/** Splitting a pile leaves up to this many columns partly empty. */
-const SPARE_COLUMN_COUNT = 2;
-const MAX_WIDTH = 264;
+const MAX_WIDTH = 260;
 const MAX_HEIGHT = 87;
-const MAX_PITCH = 40;
+const MAX_PITCH = 43;
 const GROUP_GAP = 7;
+/** In descending order, so that the fewest rows win a tie. */
+const ROW_COUNTS = [4, 3, 2, 1];
 
 export interface PileGroup {
   count: number;
@@ -18,19 +18,20 @@ export interface PileGroup {
   isRemoved?: boolean;
 }
 
-interface PileProps {
-  sprite: SpriteName;
-  /** Determines the size of the tokens. Keep it the same in every step of a clip. */
-  maxCount: number;
-  groups: readonly PileGroup[];
+/** Returns the layout in which the tokens are largest. */
+function selectLayout(groups: readonly PileGroup[]): { rowCount: number; pitch: number } {
+  const layouts = ROW_COUNTS.map((rowCount) => {
+    const columnCount = sumBy(groups, ({ count }) => Math.ceil(count / rowCount));
+    return { rowCount, pitch: Math.min(MAX_PITCH, MAX_HEIGHT / rowCount, MAX_WIDTH / columnCount) };
+  });
+  return getItem(sortBy(layouts, ['pitch']), -1);
 }
 
 /** Tokens on one tray per group, centred on (0, 0). Token ids run through the groups, so regrouping moves them. */
-export function buildGroupedPile({ sprite, maxCount, groups }: PileProps): Shape[] {
-  const rowCount = clamp(Math.ceil(maxCount / COLUMN_COUNT), 2, 4);
-  const columnCount = Math.ceil(maxCount / rowCount) + SPARE_COLUMN_COUNT;
-  const pitch = Math.min(MAX_PITCH, MAX_HEIGHT / rowCount, MAX_WIDTH / columnCount);
-  const token = createSprite({ id: 'token', name: sprite, size: pitch });
+export function buildGroupedPile(sprite: SpriteName, groups: readonly PileGroup[]): Shape[] {
+  const { rowCount, pitch } = selectLayout(groups);
+  const scale = pitch / MAX_PITCH;
+  const token = createSprite({ id: 'token', name: sprite, size: MAX_PITCH, scaleX: scale, scaleY: scale });
   const blocks = groups.map(({ count, tone, isRemoved }, groupIndex) => {
     const firstIndex = sumBy(groups.slice(0, groupIndex), (group) => group.count);
     const tokens = range(count).map((index) => ({

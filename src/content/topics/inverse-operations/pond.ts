@@ -9,16 +9,19 @@ import {
   createPolygon,
   createRect,
   createSprite,
+  SCENE_WIDTH,
   TONES,
 } from '../../../scene';
 import type { Shape, Tone } from '../../../scene';
 
 const FULL_PAD_COUNT = 8;
 const PAD_PITCH = 52;
-const SNAPSHOT_PITCH = 80;
+const POND_SIZE = { width: 220, height: 116 };
+const MAX_SNAPSHOT_PITCH = 100;
+const SNAPSHOT_GAP = 10;
 
 /** Indexed by the number of days before the pond is full. */
-const COVERAGE_LABELS = ['full', 'half', 'quarter', 'eighth'];
+const COVERAGE_LABELS = ['full', 'half', 'a quarter', 'an eighth'];
 
 const buildPadParts = once((): Shape[] => [
   createCircle({ id: 'leaf', radius: 24, fill: TONES.green.bright }),
@@ -48,8 +51,7 @@ export function buildPond(halvingCount: number): Shape[] {
   return [
     createRect({
       id: 'water',
-      width: 220,
-      height: 116,
+      ...POND_SIZE,
       radius: 32,
       fill: tint,
       stroke: bright,
@@ -83,15 +85,27 @@ export function buildPondSnapshot({ halvingCount, day, tone, x, scale }: PondSna
   ];
 }
 
-/** A snapshot of each day, from halvingCount days before fullDay. slotCount is the final length of the row. */
+/** A row of slotCount days that ends on fullDay. Days more than halvingCount before it are empty slots. */
 export function buildPondHistory(fullDay: number, halvingCount: number, slotCount: number): Shape[] {
-  return range(halvingCount + 1).flatMap((index) =>
-    buildPondSnapshot({
-      halvingCount: index,
-      day: fullDay - index,
-      tone: index === slotCount - 1 ? 'green' : 'purple',
-      x: ((slotCount - 1) / 2 - index) * SNAPSHOT_PITCH,
-      scale: 0.32,
-    }),
-  );
+  const pitch = Math.min(MAX_SNAPSHOT_PITCH, SCENE_WIDTH / slotCount);
+  const scale = (pitch - SNAPSHOT_GAP) / POND_SIZE.width;
+  return range(slotCount).flatMap((index) => {
+    const x = ((slotCount - 1) / 2 - index) * pitch;
+    if (index > halvingCount) {
+      const size = { width: POND_SIZE.width * scale, height: POND_SIZE.height * scale };
+      return [
+        buildCard({
+          id: `slot-${index}`,
+          text: '?',
+          tone: 'grey',
+          isSlot: true,
+          x,
+          y: -size.height / 2,
+          ...size,
+        }),
+      ];
+    }
+    const tone = index === slotCount - 1 ? 'green' : 'purple';
+    return buildPondSnapshot({ halvingCount: index, day: fullDay - index, tone, x, scale });
+  });
 }

@@ -14,11 +14,14 @@ function buildOpeningStep(dayCount: number, end: number): Step {
 
 function buildDoublingStep(day: number, half: number): Step {
   const halves = buildHalvingTray({ dayCount: day, remainingText: `${half}`, lastDayText: `${half}` });
+  const equation = {
+    id: `sum-${day}`,
+    expression: `${markPink(half)} + ${markTone('purple', half)}`,
+    result: 2 * half,
+  };
   return {
-    text: `Put back the half from day ${day}. ${markTone('purple', half)} + ${markPink(half)} = ${2 * half}.`,
-    // The repeated frame keeps both halves on screen until the sum is spoken.
-    frames: [halves, halves, halves],
-    shapes: buildHalvingTray({ dayCount: day - 1, remainingText: `${2 * half}` }),
+    text: `Put back the half from day ${day}. That makes ${equation.expression} = ${equation.result}.`,
+    shapes: appendEquation(halves, { ...equation, tone: 'purple' }),
   };
 }
 

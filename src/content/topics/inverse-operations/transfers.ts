@@ -10,13 +10,19 @@ export const MAX_APPLE_COUNT = 12;
 
 const OWNER_PITCH = 124;
 const ROW_PITCH = 56;
-const APPLE_PITCH = 19.5;
+const APPLE_ROW = { left: -111, width: 234 };
 
 /** `from` and `to` are indexes into OWNER_NAMES. */
 export interface Transfer {
   from: number;
   to: number;
   count: number;
+}
+
+export interface Exchange {
+  /** Each owner's count after all transfers. */
+  share: number;
+  transfers: readonly Transfer[];
 }
 
 function getOwnerX(ownerIndex: number): number {
@@ -38,22 +44,27 @@ export function buildTransferSketch(transfers: readonly Transfer[]): Shape[] {
   return [...owners, ...arrows];
 }
 
-/** Lists each owner's apple ids after reversing undoneTransfers, in array order, from equal shares. */
-function listAppleIds(share: number, undoneTransfers: readonly Transfer[]): string[][] {
+/** Lists each owner's apple ids after the last undoneCount transfers are reversed. */
+function listAppleIds({ share, transfers }: Exchange, undoneCount: number): string[][] {
   const idsByOwner = OWNER_NAMES.map((name) => range(share).map((index) => `${name}-apple-${index}`));
-  for (const { from, to, count } of undoneTransfers) {
+  for (const { from, to, count } of [...transfers].reverse().slice(0, undoneCount)) {
     getItem(idsByOwner, from).push(...getItem(idsByOwner, to).splice(-count));
   }
   return idsByOwner;
 }
 
+/** Returns the largest pitch at which every row fits throughout the exchange. */
+function getApplePitch(exchange: Exchange): number {
+  const rows = range(exchange.transfers.length + 1).flatMap((undoneCount) =>
+    listAppleIds(exchange, undoneCount),
+  );
+  return APPLE_ROW.width / Math.max(...rows.map((ids) => ids.length));
+}
+
 /** A row of apples per owner. An apple keeps its id when it changes rows. */
-export function buildAppleRows(
-  share: number,
-  undoneTransfers: readonly Transfer[],
-  answerIndex?: number,
-): Shape[] {
-  const idsByOwner = listAppleIds(share, undoneTransfers);
+export function buildAppleRows(exchange: Exchange, undoneCount: number, answerIndex?: number): Shape[] {
+  const idsByOwner = listAppleIds(exchange, undoneCount);
+  const pitch = getApplePitch(exchange);
   const bands = OWNER_NAMES.flatMap((name, ownerIndex) => {
     const y = ownerIndex * ROW_PITCH;
     const { main, tint } = TONES[ownerIndex === answerIndex ? 'green' : 'purple'];
@@ -75,8 +86,8 @@ export function buildAppleRows(
       createSprite({
         id,
         name: 'red-apple',
-        size: 19,
-        x: -101 + index * APPLE_PITCH,
+        size: pitch,
+        x: APPLE_ROW.left + (index + 0.5) * pitch,
         y: ownerIndex * ROW_PITCH,
         syncWord: 'back',
       }),

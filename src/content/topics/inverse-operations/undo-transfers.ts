@@ -1,8 +1,9 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
 import { getCyclicItem, getItem } from '../../../domain/lists';
-import { markBlue, markGreen, markTone, type Step } from '../../../scene';
+import { markBlue, markGreen, markTone } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { buildReturnStep, buildSharingStep } from './transfer-steps';
 import {
   buildAppleRows,
   buildTransferSketch,
@@ -10,34 +11,6 @@ import {
   OWNER_NAMES,
   type Transfer,
 } from './transfers';
-
-function buildSharingStep(share: number): Step {
-  const expression = `${markTone('purple', 3 * share)} ÷ 3`;
-  return {
-    text: `Start at the end. Each friend has ${expression} = ${share} apples.`,
-    shapes: appendEquation(buildAppleRows(share, []), {
-      id: 'share',
-      expression,
-      result: share,
-      tone: 'purple',
-    }),
-  };
-}
-
-/** Shows the last of undoneTransfers being reversed. */
-function buildReturnStep(share: number, undoneTransfers: readonly Transfer[]): Step {
-  const { from, to, count } = getItem(undoneTransfers, -1);
-  const giver = getItem(OWNER_NAMES, from);
-  const instruction =
-    undoneTransfers.length === 1 ? 'Undo the last gift first.' : 'Undo the gift before that.';
-  return {
-    text: `${instruction} ${getItem(OWNER_NAMES, to)} gives ${markBlue(count)} back to ${giver}.`,
-    shapes: appendNote(buildAppleRows(share, undoneTransfers), {
-      text: `${count} back to ${giver}`,
-      tone: 'blue',
-    }),
-  };
-}
 
 export const undoTransfers = defineTemplate({
   id: 'inverse-operations/undo-transfers',
@@ -77,26 +50,23 @@ export const undoTransfers = defineTemplate({
       description: 'Arrows lead from Koala to Dog, from Dog to Tiger and from Tiger to Koala.',
     },
   }),
-  buildHint: ({ share, transfers }) => [
-    buildSharingStep(share),
-    buildReturnStep(share, transfers.slice(-1)),
+  buildHint: (exchange) => [
+    buildSharingStep(exchange),
+    buildReturnStep(exchange, 1),
     {
       text: 'Keep going backwards, one step at a time, until you reach the start.',
-      shapes: appendNote(buildAppleRows(share, transfers.slice(-1)), { text: '2 more gifts to undo' }),
+      shapes: appendNote(buildAppleRows(exchange, 1), { text: '2 more gifts to undo' }),
     },
   ],
-  buildExplanation: ({ share, transfers, askedIndex, name, start, givenCount, receivedCount }) => {
-    const reversedTransfers = [...transfers].reverse();
+  buildExplanation: (exchange) => {
+    const { share, askedIndex, name, start, givenCount, receivedCount } = exchange;
     const expression = `${share} + ${markBlue(givenCount)} − ${markBlue(receivedCount)}`;
     return [
-      buildSharingStep(share),
-      ...[1, 2, 3].map((undoneCount) => buildReturnStep(share, reversedTransfers.slice(0, undoneCount))),
+      buildSharingStep(exchange),
+      ...[1, 2, 3].map((undoneCount) => buildReturnStep(exchange, undoneCount)),
       {
-        text: `So ${name} had ${markGreen(start)} apples at first.`,
-        shapes: appendEquation(buildAppleRows(share, reversedTransfers, askedIndex), {
-          expression,
-          result: start,
-        }),
+        text: `${name} got ${markBlue(givenCount)} back and gave ${markBlue(receivedCount)} back. So ${name} had ${markGreen(start)} apples at first.`,
+        shapes: appendEquation(buildAppleRows(exchange, 3, askedIndex), { expression, result: start }),
       },
     ];
   },
