@@ -46,13 +46,12 @@ export function buildLegSwapArt(assumed: Species, swapped: Species): SwapArt {
   };
 }
 
-/** A legend of two species beside the given totals. */
-export function buildSpeciesLegend(speciesList: readonly Species[], totals: readonly string[]): Shape[] {
+export function buildSpeciesLegend(speciesList: readonly Species[], summary: string): Shape[] {
   const entries = speciesList.map((species) => ({
     shapes: [buildAnimal(species, { id: 'animal' })],
     caption: `${species.legCount} legs`,
   }));
-  return buildLegend(entries, totals);
+  return buildLegend({ entries, summary });
 }
 
 export function describeSpecies(speciesList: readonly Species[]): string {

@@ -38,7 +38,7 @@ export const bicyclesFromWheels = defineTemplate({
     return {
       text: `In the park, ${markTone('purple', riderCount)} children each ride a bicycle or a tricycle. A tricycle has 3 wheels. There are ${markTone('purple', wheelTotal)} wheels in all. How many bicycles are there?`,
       picture: {
-        shapes: buildLegend(entries, [`${riderCount} children`, `${wheelTotal} wheels in all`]),
+        shapes: buildLegend({ entries, summary: `${riderCount} children and ${wheelTotal} wheels in all` }),
         description: 'A bicycle has 2 wheels and a tricycle has 3.',
       },
     };

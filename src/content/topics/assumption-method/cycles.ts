@@ -1,56 +1,38 @@
-import {
-  createCircle,
-  createPolyline,
-  TONES,
-  WHITE,
-  type Point,
-  type Shape,
-  type Tone,
-} from '../../../scene';
+import { createCircle, createPath, INK, TONES, WHITE } from '../../../scene';
+import type { Point, Shape, Tone } from '../../../scene';
 import type { SwapArt } from './swap-scene';
 
-const FRONT_HUB = { x: 15, y: 17 };
-const REAR_HUB = { x: -15, y: 17 };
-const THIRD_HUB = { x: -2, y: 23 };
-const SEAT = { x: -8, y: -10 };
-const STEM = { x: 10, y: -17 };
-
-function buildWheel(id: string, hub: Point, tone: Tone): Shape {
-  return createCircle({ id, ...hub, radius: 7, fill: WHITE, stroke: TONES[tone].main, strokeWidth: 3 });
+function buildWheel(props: Point & { id: string; radius: number }, tone: Tone = 'blue'): Shape {
+  return createCircle({ ...props, fill: WHITE, stroke: TONES[tone].main, strokeWidth: 3 });
 }
 
-function buildCycle(color: string, rearStayPoints: Point[]): Shape[] {
+function buildBicycle(): Shape[] {
+  const frameData = 'M-14 14L-7 -3L9 -5L-1 14ZM-1 14L-9 -9M14 14L7 -14';
   return [
-    buildWheel('front-wheel', FRONT_HUB, 'blue'),
-    buildWheel('rear-wheel', REAR_HUB, 'blue'),
-    createPolyline({ id: 'rear-stays', points: rearStayPoints, stroke: color }),
-    createPolyline({
-      id: 'crossbar',
-      points: [
-        { x: -10, y: -3 },
-        { x: 12, y: -6 },
-      ],
-      stroke: color,
-    }),
-    createPolyline({ id: 'fork', points: [FRONT_HUB, STEM], stroke: color }),
-    createPolyline({ id: 'handlebar', points: [{ x: 4, y: -21 }, STEM, { x: 16, y: -19 }] }),
-    createPolyline({
-      id: 'saddle',
-      points: [
-        { x: -14, y: -12 },
-        { x: -3, y: -11 },
-      ],
-      strokeWidth: 4.5,
-    }),
+    buildWheel({ id: 'front-wheel', x: 14, y: 14, radius: 8.5 }),
+    buildWheel({ id: 'rear-wheel', x: -14, y: 14, radius: 8.5 }),
+    createPath({ id: 'frame', data: frameData, stroke: TONES.green.main, strokeWidth: 2.4 }),
+    createPath({ id: 'saddle-and-handlebar', data: 'M-14 -10H-5M2 -17L7 -14L13 -16', stroke: INK }),
+  ];
+}
+
+/** A tricycle without its third wheel, which belongs at the lower end of the rear axle. */
+function buildTricycleBody(): Shape[] {
+  const frameData = 'M-17 6L-11 22M-14 14Q-4 -2 9 -6M-4 2L-6 -8M12 13L8 -16';
+  return [
+    buildWheel({ id: 'front-wheel', x: 12, y: 13, radius: 10.5 }),
+    buildWheel({ id: 'rear-wheel', x: -17, y: 6, radius: 5.5 }),
+    createPath({ id: 'frame', data: frameData, stroke: TONES.orange.bright }),
+    createPath({ id: 'saddle-and-handlebar', data: 'M-11 -9H-2M2 -20L8 -16L15 -18', stroke: INK }),
   ];
 }
 
 /** A tricycle that becomes a bicycle by losing its third wheel. */
 export function buildWheelSwapArt(): SwapArt {
   return {
-    assumedItem: buildCycle(TONES.orange.bright, [REAR_HUB, SEAT, THIRD_HUB, REAR_HUB]),
-    swappedItem: buildCycle(TONES.green.main, [SEAT, REAR_HUB, { x: -1, y: 16 }, { x: 12, y: -6 }]),
-    parts: [buildWheel('third-wheel', THIRD_HUB, 'pink')],
+    assumedItem: buildTricycleBody(),
+    swappedItem: buildBicycle(),
+    parts: [buildWheel({ id: 'third-wheel', x: -11, y: 22, radius: 5.5 }, 'pink')],
     removesParts: true,
   };
 }

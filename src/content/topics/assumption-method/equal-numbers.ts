@@ -2,7 +2,7 @@ import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
 import { markGreen, markTone } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildAnimalPairs, countPairLegs, type Pairing } from './animal-pairs';
+import { buildPairAnswer, countPairLegs, type Pairing } from './animal-pairs';
 import { buildSpeciesLegend, describeSpecies } from './animals';
 import {
   buildAllPairsStep,
@@ -31,7 +31,10 @@ export const equalNumbers = defineTemplate({
   buildQuestion: ({ first, second, legTotal, asksForAll }) => ({
     text: `Some ${first.plural} and ${second.plural} have a picnic. There are just as many ${first.plural} as ${second.plural}. Together they have ${markTone('purple', legTotal)} legs. How many ${asksForAll ? 'animals are there in all' : `${second.plural} are there`}?`,
     picture: {
-      shapes: buildSpeciesLegend([first, second], ['Same number', `${legTotal} legs in all`]),
+      shapes: buildSpeciesLegend(
+        [first, second],
+        `As many ${first.plural} as ${second.plural}\n${legTotal} legs in all`,
+      ),
       description: describeSpecies([first, second]),
     },
   }),
@@ -40,7 +43,7 @@ export const equalNumbers = defineTemplate({
     const answerStep = asksForAll
       ? {
           text: `Each pair is 2 animals, so there are ${pairCount} × 2 = ${markGreen(2 * pairCount)} animals.`,
-          shapes: appendEquation(buildAnimalPairs(pairing, pairCount, 'green'), {
+          shapes: appendEquation(buildPairAnswer(pairing, ['top', 'bottom']), {
             expression: `${pairCount} × 2`,
             result: 2 * pairCount,
           }),

@@ -31,7 +31,7 @@ export const headsAndLegs = defineTemplate({
   buildQuestion: ({ headCount, legTotal, asksForHens }) => ({
     text: `Some hens and rabbits hide in a tent. They have ${markTone('purple', headCount)} heads and ${markTone('purple', legTotal)} legs in all. How many ${asksForHens ? 'hens' : 'rabbits'} are there?`,
     picture: {
-      shapes: buildSpeciesLegend([HEN, RABBIT], [`${headCount} heads in all`, `${legTotal} legs in all`]),
+      shapes: buildSpeciesLegend([HEN, RABBIT], `${headCount} heads and ${legTotal} legs in all`),
       description: describeSpecies([HEN, RABBIT]),
     },
   }),

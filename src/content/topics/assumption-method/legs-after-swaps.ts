@@ -1,52 +1,9 @@
-import { buildArrow } from '../../../diagrams/arrow';
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
-import { createSprite, markBlue, markGreen, markPink, type Shape, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildAnimal, buildLegSwapArt } from './animals';
-import { HEN, RABBIT, SPECIES_WORDS, type Species } from './species';
-import { buildSwapScene } from './swap-scene';
-
-interface Spell {
-  before: Species;
-  after: Species;
-  animalCount: number;
-  swapCount: number;
-  legTotal: number;
-  sign: string;
-  verb: string;
-}
-
-function buildAnimals({ before, after, animalCount, swapCount }: Spell, swappedCount: number): Shape[] {
-  return buildSwapScene(
-    { art: buildLegSwapArt(before, after), itemCount: animalCount, swapCount },
-    { swappedCount },
-  );
-}
-
-function buildSpellSketch({ before, after }: Spell): Shape[] {
-  const scale = { scaleX: 1.8, scaleY: 1.8 };
-  return [
-    buildAnimal(before, { id: 'before', x: -100, ...scale }),
-    createSprite({ id: 'wand', name: 'magic-wand', size: 54, y: -30 }),
-    ...buildArrow({ id: 'arrow', from: { x: -36, y: 12 }, to: { x: 36, y: 12 } }),
-    buildAnimal(after, { id: 'after', x: 100, ...scale }),
-  ];
-}
-
-function listOpeningSteps(spell: Spell): Step[] {
-  const { before, after, animalCount, legTotal, sign, verb } = spell;
-  return [
-    {
-      text: `Start with ${animalCount} ${before.plural} and ${markBlue(legTotal)} legs.`,
-      shapes: appendNote(buildAnimals(spell, 0), { text: `${legTotal} legs`, tone: 'blue' }),
-    },
-    {
-      text: `Swap one ${before.singular} for a ${after.singular}. To go from ${before.legCount} legs to ${after.legCount}, you ${verb} ${markPink(2)}.`,
-      shapes: appendNote(buildAnimals(spell, 1), { text: `Each swap: ${sign} 2`, tone: 'pink' }),
-    },
-  ];
-}
+import { buildConversionScene, buildConversionSketch, listFirstSwapSteps } from './conversion';
+import { HEN, RABBIT, SPECIES_WORDS } from './species';
 
 export const legsAfterSwaps = defineTemplate({
   id: 'assumption-method/legs-after-swaps',
@@ -71,29 +28,29 @@ export const legsAfterSwaps = defineTemplate({
   },
   satisfiesConstraint: ({ animalCount, swapCount }) => swapCount < animalCount,
   computeAnswer: ({ legTotal, change }) => legTotal + change,
-  buildQuestion: (spell) => ({
-    text: `There are ${spell.animalCount} ${spell.before.plural}, with ${markBlue(spell.legTotal)} legs in all. A magic wand turns ${spell.swapCount} of them into ${spell.after.plural}. How many legs are there in all now?`,
+  buildQuestion: (model) => ({
+    text: `There are ${model.animalCount} ${model.before.plural}, with ${markBlue(model.legTotal)} legs in all. A magic wand turns ${model.swapCount} of the ${model.before.plural} into ${model.after.plural}. How many legs are there in all now?`,
     picture: {
-      shapes: buildSpellSketch(spell),
-      description: `A wand turns a ${spell.before.singular} into a ${spell.after.singular}. A hen has 2 legs and a rabbit has 4.`,
+      shapes: buildConversionSketch(model),
+      description: `A wand turns a ${model.before.singular} into a ${model.after.singular}. A hen has 2 legs and a rabbit has 4.`,
     },
   }),
-  buildHint: (spell) => [
-    ...listOpeningSteps(spell),
+  buildHint: (model) => [
+    ...listFirstSwapSteps(model),
     {
-      text: `How many legs do ${spell.swapCount} swaps ${spell.verb}?`,
-      shapes: appendNote(buildAnimals(spell, 1), {
-        text: `${spell.swapCount} swaps: ${spell.sign} ?`,
+      text: `How many legs do ${model.swapCount} swaps ${model.verb}?`,
+      shapes: appendNote(buildConversionScene(model, 1), {
+        text: `${model.swapCount} swaps: ${model.sign} ?`,
         tone: 'pink',
       }),
     },
   ],
-  buildExplanation: (spell) => {
-    const { swapCount, legTotal, change, sign, verb } = spell;
-    const animals = buildAnimals(spell, swapCount);
+  buildExplanation: (model) => {
+    const { swapCount, legTotal, change, sign, verb } = model;
+    const animals = buildConversionScene(model, swapCount);
     const expression = `${markBlue(legTotal)} ${sign} ${markPink(Math.abs(change))}`;
     return [
-      ...listOpeningSteps(spell),
+      ...listFirstSwapSteps(model),
       {
         text: `So ${swapCount} swaps ${verb} ${swapCount} × 2 = ${markPink(Math.abs(change))} legs.`,
         shapes: appendEquation(animals, {

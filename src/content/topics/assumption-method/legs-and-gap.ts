@@ -4,7 +4,7 @@ import { markPink, markTone, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildAnimalPairs, countPairLegs, type Pairing } from './animal-pairs';
 import { buildSpeciesLegend, describeSpecies } from './animals';
-import { buildAllPairsStep, buildBottomCountStep, buildFirstPairStep } from './pair-steps';
+import { buildAllPairsStep, buildBottomCountStep, buildFirstPairStep, buildTopCountStep } from './pair-steps';
 import { SPECIES_PAIRS, SPECIES_WORDS } from './species';
 
 function listSetAsideSteps(pairing: Pairing, legTotal: number): Step[] {
@@ -40,43 +40,49 @@ export const legsAndGap = defineTemplate({
     speciesPairIndex: { min: 0, max: 2 },
     hasMoreOfFirst: { min: 0, max: 1 },
     pairCount: { min: 2, max: 6 },
-    extraCount: { min: 2, max: 5 },
+    extraCount: { min: 2, max: 4 },
+    asksForMajority: { min: 0, max: 1 },
   },
   variableWords: SPECIES_WORDS,
-  deriveModel: ({ speciesPairIndex, hasMoreOfFirst, pairCount, extraCount }) => {
+  deriveModel: ({ speciesPairIndex, hasMoreOfFirst, pairCount, extraCount, asksForMajority }) => {
     const { first, second } = getItem(SPECIES_PAIRS, speciesPairIndex);
     const { top, bottom } = hasMoreOfFirst ? { top: first, bottom: second } : { top: second, bottom: first };
     const pairing: Pairing = { top, bottom, pairCount, extraCount };
-    return { top, bottom, pairing, legTotal: pairCount * countPairLegs(pairing) + extraCount * top.legCount };
+    const legTotal = pairCount * countPairLegs(pairing) + extraCount * top.legCount;
+    const majority = { noun: top.plural, count: pairCount + extraCount };
+    const minority = { noun: bottom.plural, count: pairCount };
+    const groups = asksForMajority
+      ? { asked: majority, other: minority }
+      : { asked: minority, other: majority };
+    return { top, bottom, pairing, legTotal, ...groups };
   },
-  satisfiesConstraint: ({ pairCount, extraCount }) => pairCount + extraCount <= 8,
-  computeAnswer: ({ pairCount }) => pairCount,
-  buildQuestion: ({ top, bottom, extraCount, legTotal }) => ({
-    text: `A garden has ${markPink(extraCount)} more ${top.plural} than ${bottom.plural}. All these animals together have ${markTone('purple', legTotal)} legs. How many ${bottom.plural} are there?`,
-    picture: {
-      shapes: buildSpeciesLegend(
-        [top, bottom],
-        [`${extraCount} more ${top.plural}`, `${legTotal} legs in all`],
-      ),
-      description: describeSpecies([top, bottom]),
-    },
-  }),
+  // With fewer extra legs than one pair has, dividing legTotal directly would also give pairCount.
+  satisfiesConstraint: ({ top, pairing, pairCount, extraCount }) =>
+    pairCount + extraCount <= 8 && extraCount * top.legCount >= countPairLegs(pairing),
+  computeAnswer: ({ asked }) => asked.count,
+  buildQuestion: ({ top, bottom, extraCount, legTotal, asked }) => {
+    const gap = `${markPink(extraCount)} more ${top.plural} than ${bottom.plural}`;
+    return {
+      text: `A garden has ${gap}. All these animals together have ${markTone('purple', legTotal)} legs. How many ${asked.noun} are there?`,
+      picture: {
+        shapes: buildSpeciesLegend([top, bottom], `${gap}\n${legTotal} legs in all`),
+        description: describeSpecies([top, bottom]),
+      },
+    };
+  },
   buildHint: ({ pairing, legTotal }) => [
     ...listSetAsideSteps(pairing, legTotal),
     buildFirstPairStep(pairing),
   ],
-  buildExplanation: ({ pairing, legTotal }) => [
+  buildExplanation: ({ pairing, legTotal, asksForMajority }) => [
     ...listSetAsideSteps(pairing, legTotal),
     buildFirstPairStep(pairing),
     buildAllPairsStep(pairing),
-    buildBottomCountStep(pairing),
+    asksForMajority ? buildTopCountStep(pairing) : buildBottomCountStep(pairing),
   ],
-  listMistakes: ({ top, bottom, pairing, pairCount, extraCount, legTotal }) => [
-    { answer: pairCount + extraCount, feedback: `That is the number of ${top.plural}.` },
-    {
-      answer: 2 * pairCount + extraCount,
-      feedback: `That counts both kinds. Count only the ${bottom.plural}.`,
-    },
+  listMistakes: ({ pairing, legTotal, asked, other }) => [
+    { answer: other.count, feedback: `That is the number of ${other.noun}.` },
+    { answer: asked.count + other.count, feedback: `That counts both kinds. Count only the ${asked.noun}.` },
     {
       answer: Math.floor(legTotal / countPairLegs(pairing)),
       feedback: 'Take away the extra legs before you make pairs.',

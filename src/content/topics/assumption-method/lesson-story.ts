@@ -71,12 +71,12 @@ export const story: NarratedSection = {
       shapes: [...camp, buildSpeechBubble({ speaker: bear, text: 'How many\nrabbits?', fontSize: 26 })],
     },
     {
-      text: `They left their hats outside. So there are ${markTone('purple', 5)} heads.`,
-      shapes: [...camp, rack, ...sequenceShapes(hats, { syncWord: 'hats' })],
+      text: `Each one left a hat outside. So there are ${markTone('purple', 5)} heads.`,
+      shapes: [...camp, rack, ...sequenceShapes(hats, { syncWord: 'hat' })],
     },
     {
-      text: `They left their boots too. So there are ${markTone('purple', 14)} legs.`,
-      shapes: [...camp, rack, ...hats, ...sequenceShapes(boots, { syncWord: 'boots' })],
+      text: `They left a boot for every leg. So there are ${markTone('purple', 14)} legs.`,
+      shapes: [...camp, rack, ...hats, ...sequenceShapes(boots, { syncWord: 'boot' })],
     },
   ],
 };

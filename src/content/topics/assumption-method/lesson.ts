@@ -44,14 +44,14 @@ const idea: NarratedSection = {
       }),
     },
     {
-      text: `Give one hen ${markPink(2)} more legs. Pop! It is a rabbit.`,
+      text: `A rabbit has 4 legs. So swapping a hen for a rabbit adds ${markPink(2)}. Pop!`,
       shapes: appendNote(buildSwapScene(swap, { swappedCount: 1, trayLabel }), {
         text: '12 legs',
         tone: 'blue',
       }),
     },
     {
-      text: `Swap one more, and no legs are left. There are ${markGreen(2)} rabbits!`,
+      text: `Swap one more, and we have all ${markTone('purple', 14)} legs. There are ${markGreen(2)} rabbits!`,
       shapes: appendNote(buildSwapScene(swap, { swappedCount: 2, trayLabel, highlight: 'swapped' }), {
         text: '14 legs',
       }),

@@ -1,7 +1,7 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
-import { markBlue, markGreen, type Step } from '../../../scene';
-import { buildAnimalPairs, countPairLegs, type Pairing } from './animal-pairs';
+import { markBlue, markGreen, markPink, type Step } from '../../../scene';
+import { buildAnimalPairs, buildPairAnswer, countPairLegs, type Pairing } from './animal-pairs';
 
 function formatDivision(pairing: Pairing): string {
   return `${pairing.pairCount * countPairLegs(pairing)} ÷ ${markBlue(countPairLegs(pairing))}`;
@@ -47,10 +47,20 @@ export function buildBottomCountStep(pairing: Pairing): Step {
   const { bottom, pairCount } = pairing;
   return {
     text: `Each pair has one ${bottom.singular}, so there are ${markGreen(pairCount)} ${bottom.plural}.`,
-    shapes: appendEquation(buildAnimalPairs(pairing, pairCount, 'green'), {
+    shapes: appendEquation(buildPairAnswer(pairing, ['bottom']), {
       id: 'pair-count',
       expression: formatDivision(pairing),
       result: pairCount,
     }),
+  };
+}
+
+/** Concludes with the number of animals of the top species, paired or not. */
+export function buildTopCountStep(pairing: Pairing): Step {
+  const { top, pairCount, extraCount } = pairing;
+  const equation = { expression: `${pairCount} + ${markPink(extraCount)}`, result: pairCount + extraCount };
+  return {
+    text: `Each pair has one ${top.singular}. With the extra ones, there are ${equation.expression} = ${markGreen(equation.result)} ${top.plural}.`,
+    shapes: appendEquation(buildPairAnswer(pairing, ['top']), equation),
   };
 }

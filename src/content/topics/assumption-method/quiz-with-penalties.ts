@@ -3,7 +3,7 @@ import { createLabel, markTone, TONES, type Shape } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
 import { buildDotRow } from './dots';
-import { buildLegend } from './legend';
+import { buildCharacterLegend } from './legend';
 import { buildAnswerStep, listSwapHintSteps, listSwapSteps, type SwapPuzzle } from './swap-steps';
 
 interface Quiz {
@@ -66,7 +66,10 @@ export const quizWithPenalties = defineTemplate({
     return {
       text: `Lion answers ${markTone('purple', questionCount)} questions in a quiz. Each right answer wins ${reward} points. Each wrong answer loses ${formatCount(penalty, 'point')}. Lion scores ${markTone('purple', score)} points. How many answers are right?`,
       picture: {
-        shapes: buildLegend(entries, [`${questionCount} questions`, `${score} points in all`]),
+        shapes: buildCharacterLegend('Lion', {
+          entries,
+          summary: `${questionCount} answers, ${score} points`,
+        }),
         description: 'A tick wins points and a cross loses points.',
       },
     };
@@ -76,8 +79,18 @@ export const quizWithPenalties = defineTemplate({
     const puzzle = createPuzzle(quiz);
     return [...listSwapSteps(puzzle), buildAnswerStep(puzzle, 'assumed', 'right answers')];
   },
-  listMistakes: ({ wrongCount, reward, score }) => [
-    { answer: wrongCount, feedback: 'That is the number of wrong answers.' },
-    { answer: Math.floor(score / reward), feedback: 'That forgets the points that the wrong answers lose.' },
-  ],
+  listMistakes: ({ questionCount, wrongCount, reward, penalty, score }) => {
+    const gap = questionCount * reward - score;
+    return [
+      { answer: wrongCount, feedback: 'That is the number of wrong answers.' },
+      {
+        answer: Math.floor(score / reward),
+        feedback: 'That forgets the points that the wrong answers lose.',
+      },
+      {
+        answer: questionCount - gap / (reward - penalty),
+        feedback: `A wrong answer does not win ${reward}, and loses ${penalty} too. That costs ${reward + penalty} points.`,
+      },
+    ].filter(({ answer }) => Number.isInteger(answer) && answer >= 0);
+  },
 });

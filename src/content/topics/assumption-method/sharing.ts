@@ -13,12 +13,14 @@ import {
 } from '../../../scene';
 import type { Shape, ShapeProps, Tone } from '../../../scene';
 import { buildCover } from './cover';
+import { buildLegend } from './legend';
 
 const WIDTH = 316;
 const BERRY_PITCH = 15;
 const FIRST_BERRY_Y = 29;
 const MAX_COLUMN_PITCH = 64;
 const TRAY_HEIGHT = 46;
+const SHARE_CARD_WIDTH = 150;
 
 export interface Sharing {
   guestCount: number;
@@ -125,12 +127,14 @@ export function buildSharing(
   ];
 }
 
-/** One guest above a row of berries. */
-export function buildShare(count: number): Shape[] {
-  return [
+/** A card centred on x, with one guest's share above the outcome of giving every guest that share. */
+export function buildShareCard(share: number, outcome: string, x: number): Shape {
+  const shapes = [
     buildCharacterHead({ id: 'head', name: 'Monkey', size: 44 }),
-    ...range(count).map((index) =>
-      buildBerry({ id: `berry-${index}`, x: (index - (count - 1) / 2) * BERRY_PITCH, y: 33 }, 'blue'),
+    ...range(share).map((index) =>
+      buildBerry({ id: `berry-${index}`, x: (index - (share - 1) / 2) * BERRY_PITCH, y: 33 }, 'blue'),
     ),
   ];
+  const legend = { entries: [{ shapes, caption: `${share} each` }], summary: outcome };
+  return createGroup({ id: `share-${share}`, x, children: buildLegend(legend, SHARE_CARD_WIDTH) });
 }

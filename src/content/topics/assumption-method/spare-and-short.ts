@@ -1,8 +1,7 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { markBlue, markGreen, markPink, markTone, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildLegend } from './legend';
-import { buildShare, buildSharing, type Sharing } from './sharing';
+import { buildShareCard, buildSharing, type Sharing } from './sharing';
 
 function listOpeningSteps(sharing: Sharing): Step[] {
   const { smallShare, largeShare, spareCount, missingCount } = sharing;
@@ -29,7 +28,7 @@ function listOpeningSteps(sharing: Sharing): Step[] {
       }),
     },
     {
-      text: `That is just enough to give every monkey ${increase.expression} = ${increase.result} more.`,
+      text: `That is just enough for ${largeShare} each. So every monkey gets ${increase.expression} = ${increase.result} more.`,
       shapes: appendEquation(buildSharing(sharing, { servedCount: 1, showsMissing: true }), {
         ...increase,
         tone: 'orange',
@@ -56,15 +55,12 @@ export const spareAndShort = defineTemplate({
     largeShare <= 6 && missingCount >= 2 && missingCount <= 12,
   computeAnswer: ({ guestCount }) => guestCount,
   buildQuestion: ({ smallShare, largeShare, spareCount, missingCount }) => ({
-    text: `Bear shares berries among some monkeys. If each gets ${markBlue(smallShare)}, he has ${markTone('purple', spareCount)} left over. To give each ${largeShare} instead, he needs ${markPink(missingCount)} more berries. How many monkeys are there?`,
+    text: `Bear shares berries among some monkeys. If he gives them ${markBlue(smallShare)} each, he has ${markTone('purple', spareCount)} left over. To give them ${largeShare} each instead, he needs ${markPink(missingCount)} more berries. How many monkeys are there?`,
     picture: {
-      shapes: buildLegend(
-        [
-          { shapes: buildShare(smallShare), caption: `${smallShare} each` },
-          { shapes: buildShare(largeShare), caption: `${largeShare} each` },
-        ],
-        [`${spareCount} left over`, `${missingCount} too few`],
-      ),
+      shapes: [
+        buildShareCard(smallShare, `${spareCount} left over`, -80),
+        buildShareCard(largeShare, markPink(`${missingCount} too few`), 80),
+      ],
       description: 'One monkey with the small share, and one with the large share.',
     },
   }),

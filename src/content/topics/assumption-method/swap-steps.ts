@@ -34,8 +34,16 @@ function formatTrayLabel(puzzle: SwapPuzzle): string {
   return `${formatGap(puzzle)}\n${puzzle.unit}`;
 }
 
-function formatDivision(puzzle: SwapPuzzle): string {
-  return `${markPink(getGap(puzzle))} ÷ ${puzzle.art.parts.length}`;
+function formatDifference(puzzle: SwapPuzzle): string {
+  const total = markTone('purple', puzzle.total);
+  const assumedTotal = markBlue(getAssumedTotal(puzzle));
+  return isTotalRising(puzzle) ? `${total} − ${assumedTotal}` : `${assumedTotal} − ${total}`;
+}
+
+/** The expression whose value is swapCount. It omits a division by 1. */
+function formatSwapCount(puzzle: SwapPuzzle): string {
+  const changePerSwap = puzzle.art.parts.length;
+  return changePerSwap === 1 ? formatDifference(puzzle) : `${markPink(getGap(puzzle))} ÷ ${changePerSwap}`;
 }
 
 function appendSwapNote(scene: readonly Shape[], puzzle: SwapPuzzle): Shape[] {
@@ -75,8 +83,7 @@ export function listSwapSteps(puzzle: SwapPuzzle): Step[] {
   const { swapCount, unit } = puzzle;
   const trayLabel = formatTrayLabel(puzzle);
   const total = markTone('purple', puzzle.total);
-  const assumedTotal = markBlue(getAssumedTotal(puzzle));
-  const difference = isTotalRising(puzzle) ? `${total} − ${assumedTotal}` : `${assumedTotal} − ${total}`;
+  const difference = formatDifference(puzzle);
   return [
     buildAssumptionStep(puzzle),
     {
@@ -93,9 +100,9 @@ export function listSwapSteps(puzzle: SwapPuzzle): Step[] {
       shapes: appendSwapNote(buildSwapScene(puzzle, { swappedCount: 1, trayLabel }), puzzle),
     },
     {
-      text: `Keep swapping. It takes ${formatDivision(puzzle)} = ${swapCount} swaps in all.`,
+      text: `Keep swapping. It takes ${formatSwapCount(puzzle)} = ${swapCount} swaps in all.`,
       shapes: appendEquation(buildSwapScene(puzzle, { swappedCount: swapCount, trayLabel }), {
-        expression: formatDivision(puzzle),
+        expression: formatSwapCount(puzzle),
         result: swapCount,
         tone: 'orange',
       }),
@@ -114,7 +121,7 @@ export function buildAnswerStep(puzzle: SwapPuzzle, kind: 'swapped' | 'assumed',
   if (kind === 'swapped') {
     return {
       text: `So there are ${markGreen(swapCount)} ${noun}.`,
-      shapes: appendEquation(scene, { expression: formatDivision(puzzle), result: swapCount }),
+      shapes: appendEquation(scene, { expression: formatSwapCount(puzzle), result: swapCount }),
     };
   }
   const equation = { expression: `${itemCount} − ${swapCount}`, result: itemCount - swapCount };

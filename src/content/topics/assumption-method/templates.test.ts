@@ -23,7 +23,7 @@ function parseLegCounts(text) {
 
 describeSolvers(templates, {
   'legs-after-swaps': ({ text, numbers: [animalCount, , swapCount] }) => {
-    const [legsBefore, legsAfter] = parseLegCounts(text);
+    const [, legsBefore, legsAfter] = parseLegCounts(text);
     return [sum(Array(animalCount).fill(legsBefore).fill(legsAfter, 0, swapCount))];
   },
 
@@ -46,10 +46,10 @@ describeSolvers(templates, {
     listMixesOfSize(coinCount, smallValue, largeValue, total).map(({ second }) => second),
 
   'legs-and-gap': ({ text, numbers: [gap, legTotal] }) => {
-    const [firstLegCount, secondLegCount] = parseLegCounts(text);
+    const [firstLegCount, secondLegCount, askedLegCount] = parseLegCounts(text);
     return listMixes(firstLegCount, secondLegCount, legTotal)
       .filter(({ first, second }) => first - second === gap)
-      .map(({ second }) => second);
+      .map(({ first, second }) => (askedLegCount === firstLegCount ? first : second));
   },
 
   'quiz-with-penalties': ({ numbers: [questionCount, reward, penalty, score] }) =>

@@ -3,7 +3,7 @@ import { getItem } from '../../../domain/lists';
 import { markTone } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildDotRow } from './dots';
-import { buildLegend } from './legend';
+import { buildCharacterLegend } from './legend';
 import { buildAnswerStep, listSwapHintSteps, listSwapSteps, type SwapPuzzle } from './swap-steps';
 
 interface CoinPair {
@@ -57,14 +57,14 @@ export const twoCoinValues = defineTemplate({
   computeAnswer: ({ largeCount }) => largeCount,
   buildQuestion: ({ smallValue, largeValue, coinCount, total }) => {
     const entries = [
-      { shapes: [buildCoin({ id: 'coin', value: smallValue })], caption: 'Some of these' },
+      { shapes: [buildCoin({ id: 'coin', value: smallValue })], caption: 'Some' },
       { shapes: [buildCoin({ id: 'coin', value: largeValue })], caption: 'How many?' },
     ];
     return {
       text: `Pig has ${markTone('purple', coinCount)} coins, worth ${markTone('purple', total)} cents in all. Some are ${smallValue}-cent coins, and the rest are ${largeValue}-cent coins. How many ${largeValue}-cent coins does Pig have?`,
       picture: {
-        shapes: buildLegend(entries, [`${coinCount} coins in all`, `${total}¢ in all`]),
-        description: 'One coin of each kind.',
+        shapes: buildCharacterLegend('Pig', { entries, summary: `${coinCount} coins, ${total}¢ in all` }),
+        description: 'Pig beside one coin of each kind.',
       },
     };
   },
