@@ -3,46 +3,51 @@ import { clamp, range } from 'es-toolkit';
 import { buildCharacter, type CharacterName } from '../../../diagrams/character';
 import type { Picture } from '../../../domain/template';
 import {
-  centerShapes,
   createCircle,
   createGroup,
   createRect,
+  fitShapes,
   getBounds,
   getWidth,
-  INK,
-  scaleShapes,
   stripMarks,
   TONES,
+  translateShapes,
 } from '../../../scene';
-import type { Point, Shape } from '../../../scene';
-import { buildBall, formatBalls, type BallColor, type BallGroup } from './balls';
+import type { Pose, Shape } from '../../../scene';
+import { buildBall, countBalls, formatBalls, listBallColors, type BallGroup } from './balls';
 import { buildSack } from './sack';
 
 const PITCH = 26;
 const SACK_X = 36;
 const SACK_SIZE = { minWidth: 150, maxWidth: 240, height: 96, margin: 24 };
+const SACK_CONTENT_SIZE = { width: 212, height: 78 };
 const MAX_SACK_ROW_COUNT = 3;
-const TRAY_TOP = 58;
-const TRAY_COLUMN_COUNT = 11;
-const TRAY_PITCH = 28;
+const TRAY = { top: 58, contentWidth: 310, padding: 4, minColumnCount: 7, maxColumnCount: 10 };
+/** The row pitch at which balls on the tray have scale 1. */
+const TRAY_UNIT_PITCH = 28;
 
-export interface Draw {
+export const MAX_PICK_COUNT = 2 * TRAY.maxColumnCount;
+
+export interface BagSetup {
   picker: CharacterName;
   bag: readonly BallGroup[];
-  /** Enlarges the balls of a bag that has few of them. Default 1. */
-  ballScale?: number;
+}
+
+export interface Draw extends BagSetup {
+  /** The final number of balls on the tray, which determines their size. At most MAX_PICK_COUNT. */
+  pickCount: number;
 }
 
 function buildBlindfoldedPicker(name: CharacterName): Shape {
   const children = [
     buildCharacter({ id: 'body', name, size: 66 }),
-    createRect({ id: 'blindfold', y: -64, width: 52, height: 13, radius: 5, fill: INK }),
+    createRect({ id: 'blindfold', y: -66, width: 52, height: 17, radius: 6, fill: TONES.purple.main }),
   ];
   return createGroup({ id: 'picker', origin: { x: 0, y: 0 }, y: 44, children });
 }
 
 /** One row of up to 8 balls per colour, or two colours of up to 4 balls per row when there are more than 3. */
-function buildBaggedBalls({ bag, ballScale = 1 }: Draw): Shape[] {
+function buildBaggedBalls(bag: readonly BallGroup[]): Shape[] {
   const groupsPerRow = Math.ceil(bag.length / MAX_SACK_ROW_COUNT);
   const balls = bag.flatMap(({ color, count }, groupIndex) => {
     const centerX = (groupIndex % groupsPerRow) * 4.3 * PITCH;
@@ -51,11 +56,7 @@ function buildBaggedBalls({ bag, ballScale = 1 }: Draw): Shape[] {
       buildBall(color, { id: `${color}-${index}`, x: centerX + (index - (count - 1) / 2) * PITCH, y }),
     );
   });
-  return centerShapes(scaleShapes(balls, ballScale), { x: SACK_X });
-}
-
-export function listBallColors(groups: readonly BallGroup[]): BallColor[] {
-  return groups.flatMap(({ color, count }) => range(count).map(() => color));
+  return translateShapes(fitShapes(balls, SACK_CONTENT_SIZE), { x: SACK_X });
 }
 
 function listBallIds(picks: readonly BallGroup[]): string[] {
@@ -65,19 +66,34 @@ function listBallIds(picks: readonly BallGroup[]): string[] {
   );
 }
 
-function getTrayPosition(pickIndex: number, pitch: number): Point {
-  return {
-    x: ((pickIndex % TRAY_COLUMN_COUNT) + 0.5) * pitch - (TRAY_COLUMN_COUNT * TRAY_PITCH) / 2,
-    y: TRAY_TOP + 4 + (Math.floor(pickIndex / TRAY_COLUMN_COUNT) + 0.5) * pitch,
-  };
+function getTrayPose({ pickCount }: Draw, pickIndex: number): Omit<Pose, 'rotation' | 'opacity'> {
+  const columnCount = clamp(pickCount, TRAY.minColumnCount, TRAY.maxColumnCount);
+  const pitch = TRAY.contentWidth / columnCount;
+  const rowPitch = pickCount > columnCount ? TRAY_UNIT_PITCH : pitch;
+  const scale = rowPitch / TRAY_UNIT_PITCH;
+  const x = ((pickIndex % columnCount) + 0.5) * pitch - TRAY.contentWidth / 2;
+  const y = TRAY.top + TRAY.padding + (Math.floor(pickIndex / columnCount) + 0.5) * rowPitch;
+  return { x, y, scaleX: scale, scaleY: scale };
 }
 
-function buildFullBag(draw: Draw): Shape[] {
+/** A tray with enough rows for ballCount balls, and at least one row. */
+function buildTray(draw: Draw, ballCount: number): Shape {
+  const rowCount = Math.max(1, Math.ceil(ballCount / TRAY.maxColumnCount));
+  const rowPitch = TRAY_UNIT_PITCH * getTrayPose(draw, 0).scaleY;
+  const size = {
+    width: TRAY.contentWidth + 2 * TRAY.padding,
+    height: rowCount * rowPitch + 2 * TRAY.padding,
+  };
+  const y = TRAY.top + size.height / 2;
+  return createRect({ id: 'tray', y, ...size, radius: 16, fill: TONES.purple.tint, entrance: 'fade' });
+}
+
+function buildFullBag({ picker, bag }: BagSetup): Shape[] {
   const { minWidth, maxWidth, height, margin } = SACK_SIZE;
-  const balls = buildBaggedBalls(draw);
+  const balls = buildBaggedBalls(bag);
   const width = clamp(getWidth(getBounds(balls)) + 2 * margin, minWidth, maxWidth);
   return [
-    { ...buildBlindfoldedPicker(draw.picker), x: SACK_X - width / 2 - 40 },
+    { ...buildBlindfoldedPicker(picker), x: SACK_X - width / 2 - 40 },
     { ...buildSack({ width, height }), x: SACK_X },
     ...balls,
   ];
@@ -90,24 +106,13 @@ export function buildDrawScene(
   finalPicks: readonly BallGroup[] = [],
 ): Shape[] {
   const pickedIds = listBallIds([...picks, ...finalPicks]);
-  const firstFinalIndex = listBallColors(picks).length;
+  const firstFinalIndex = countBalls(picks);
   const firstMovingIndex = finalPicks.length > 0 ? firstFinalIndex : 0;
-  const pitch = TRAY_PITCH * (draw.ballScale ?? 1);
-  const height = 8 + pitch * Math.max(1, Math.ceil(pickedIds.length / TRAY_COLUMN_COUNT));
-  const tray = createRect({
-    id: 'tray',
-    y: TRAY_TOP + height / 2,
-    width: 318,
-    height,
-    radius: 16,
-    fill: TONES.purple.tint,
-    entrance: 'fade',
-  });
   const rings = range(firstFinalIndex, pickedIds.length).map((pickIndex) =>
     createCircle({
       id: `ring-${pickIndex}`,
-      ...getTrayPosition(pickIndex, pitch),
-      radius: 0.55 * pitch,
+      ...getTrayPose(draw, pickIndex),
+      radius: 14.4,
       fill: TONES.green.main,
       sequenceIndex: pickIndex - firstFinalIndex + 1,
     }),
@@ -115,19 +120,15 @@ export function buildDrawScene(
   const shapes = buildFullBag(draw).map((shape) => {
     const pickIndex = pickedIds.indexOf(shape.id);
     if (pickIndex < 0) return shape;
-    return {
-      ...shape,
-      ...getTrayPosition(pickIndex, pitch),
-      arcHeight: 16,
-      sequenceIndex: Math.max(0, pickIndex - firstMovingIndex),
-    };
+    const sequenceIndex = Math.max(0, pickIndex - firstMovingIndex);
+    return { ...shape, ...getTrayPose(draw, pickIndex), arcHeight: 16, sequenceIndex };
   });
-  return [tray, ...rings, ...shapes];
+  return [buildTray(draw, pickedIds.length), ...rings, ...shapes];
 }
 
-export function buildBagPicture(draw: Draw): Picture {
+export function buildBagPicture(setup: BagSetup): Picture {
   return {
-    shapes: buildFullBag(draw),
-    description: `${draw.picker} wears a blindfold. The bag has ${stripMarks(formatBalls(draw.bag))}.`,
+    shapes: buildFullBag(setup),
+    description: `${setup.picker} wears a blindfold. The bag has ${stripMarks(formatBalls(setup.bag))}.`,
   };
 }

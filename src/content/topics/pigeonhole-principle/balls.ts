@@ -1,4 +1,4 @@
-import { memoize, range, sumBy } from 'es-toolkit';
+import { memoize, range, sortBy, sumBy } from 'es-toolkit';
 
 import { getCyclicItem, getItem } from '../../../domain/lists';
 import {
@@ -17,7 +17,7 @@ import { formatList } from '../../text';
 
 export const BALL_COLORS = ['red', 'blue', 'yellow', 'green', 'purple', 'grey'] as const;
 
-export type BallColor = (typeof BALL_COLORS)[number];
+type BallColor = (typeof BALL_COLORS)[number];
 
 export interface BallGroup {
   color: BallColor;
@@ -85,7 +85,22 @@ export function countBalls(groups: readonly BallGroup[]): number {
   return sumBy(groups, ({ count }) => count);
 }
 
-/** Returns "4 red and 3 blue balls", with colour marks. */
+/** Lists the colour of each ball. */
+export function listBallColors(groups: readonly BallGroup[]): BallColor[] {
+  return groups.flatMap(({ color, count }) => range(count).map(() => color));
+}
+
+/** Ranks the groups of a three-colour bag by count. */
+export function rankGroups(bag: readonly BallGroup[]): Record<'smallest' | 'middle' | 'largest', BallGroup> {
+  const groups = sortBy(bag, ['count']);
+  return { smallest: getItem(groups, 0), middle: getItem(groups, 1), largest: getItem(groups, 2) };
+}
+
+/** Returns "4 red and 3 blue", with colour marks. */
+export function formatGroups(groups: readonly BallGroup[]): string {
+  return formatList(groups.map(({ color, count }) => markTone(color, `${count} ${color}`)));
+}
+
 export function formatBalls(groups: readonly BallGroup[]): string {
-  return `${formatList(groups.map(({ color, count }) => markTone(color, `${count} ${color}`)))} balls`;
+  return `${formatGroups(groups)} balls`;
 }

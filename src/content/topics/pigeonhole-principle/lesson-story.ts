@@ -1,54 +1,24 @@
-import { buildCharacter, buildCharacterHead } from '../../../diagrams/character';
-import { buildSpeechBubble, buildStandingSprite } from '../../../diagrams/story';
+import { buildAstronaut } from '../../../diagrams/astronaut';
+import { buildSpeechBubble } from '../../../diagrams/story';
 import {
-  createCircle,
   createSprite,
   getShape,
   markBlue,
   markGreen,
   markTone,
-  scaleShapes,
   sequenceShapes,
-  TONES,
   translateShapes,
 } from '../../../scene';
 import type { Shape } from '../../../scene';
 import type { NarratedSection } from '../../lesson-script';
 import { buildBall } from './balls';
-import { buildSack } from './sack';
+import { bag, bubbles, flame, rocket } from './lesson-props';
 
 const MONKEY = { id: 'Monkey', name: 'Monkey', size: 84, x: 126 } as const;
 const RED = markTone('red', 'red');
 const LARGE_BALL = { scaleX: 2.2, scaleY: 2.2 };
 
-const monkey = buildCharacter(MONKEY);
-const rocket = buildStandingSprite({ id: 'rocket', name: 'rocket', size: 132, x: -110, entrance: 'drop' });
-const bag = translateShapes(
-  scaleShapes(
-    [
-      buildSack({ width: 92, height: 70 }),
-      ...[-13, 13].map((x, index) => buildBall('red', { id: `red-${index}`, x, y: -13 })),
-      ...[-26, 0, 26].map((x, index) => buildBall('blue', { id: `blue-${index}`, x, y: 11 })),
-    ],
-    1.36,
-  ),
-  { x: 14, y: -48 },
-);
-const bubbles = [
-  { x: -128, y: -150, radius: 14 },
-  { x: -84, y: -178, radius: 22 },
-  { x: -136, y: -220, radius: 26 },
-  { x: -70, y: -256, radius: 32 },
-  { x: 8, y: -272, radius: 20 },
-].map((bubble, index) =>
-  createCircle({
-    id: `bubble-${index}`,
-    ...bubble,
-    fill: TONES.blue.bright,
-    stroke: TONES.blue.tint,
-    opacity: 0.7,
-  }),
-);
+const monkey = buildAstronaut(MONKEY);
 
 export const story: NarratedSection = {
   kind: 'story',
@@ -65,7 +35,7 @@ export const story: NarratedSection = {
       text: `One ${RED} power ball will make it fly.`,
       shapes: [
         { ...rocket, emphasis: 'hop', syncWord: 'fly' },
-        buildCharacter({ ...MONKEY, isCheering: true }),
+        buildAstronaut({ ...MONKEY, isCheering: true }),
         buildBall('red', {
           id: 'red-sample',
           x: 0,
@@ -81,7 +51,7 @@ export const story: NarratedSection = {
       shapes: [
         { ...rocket, emphasis: 'shake' },
         monkey,
-        buildBall('blue', { id: 'blue-sample', x: -44, y: -30, ...LARGE_BALL }),
+        buildBall('blue', { id: 'blue-sample', x: -30, y: -30, ...LARGE_BALL }),
         ...sequenceShapes(bubbles, { syncWord: 'makes' }),
       ],
     },
@@ -114,16 +84,13 @@ export const story: NarratedSection = {
 const PICKED_IDS = ['blue-0', 'blue-1', 'blue-2', 'red-0'];
 const pickedBalls = PICKED_IDS.map((id, index): Shape => ({
   ...getShape(bag, id),
-  x: -90 + index * 60,
-  y: -180,
+  x: -50 + index * 60,
+  y: -190,
   ...LARGE_BALL,
   arcHeight: 30,
 }));
 const remainingBag = bag.filter(({ id }) => !PICKED_IDS.includes(id));
-const crewedRocket = [
-  rocket,
-  buildCharacterHead({ id: 'pilot', name: 'Monkey', size: 44, x: rocket.x + 20, y: rocket.y - 20 }),
-];
+const crewedRocket = [rocket, buildAstronaut({ ...MONKEY, size: 50, x: rocket.x, y: -36 })];
 
 export const storyEnding: NarratedSection = {
   kind: 'story',
@@ -138,15 +105,16 @@ export const storyEnding: NarratedSection = {
       frames: [
         [
           ...remainingBag,
-          ...pickedBalls.map((ball) => ({ ...ball, x: rocket.x, y: rocket.y, scaleX: 0.5, scaleY: 0.5 })),
+          ...pickedBalls.map((ball) => ({ ...ball, x: rocket.x, y: -60, scaleX: 0.5, scaleY: 0.5 })),
+          { ...flame, y: 8, scaleX: 0.3, scaleY: 0.3 },
           ...crewedRocket,
         ],
       ],
       shapes: [
         ...remainingBag,
-        ...sequenceShapes(translateShapes(bubbles, { y: 110 })),
-        ...translateShapes(crewedRocket, { x: 200, y: -185 }),
-        createSprite({ id: 'sparkles', name: 'sparkles', size: 60, x: -20, y: -260, syncWord: 'Now' }),
+        ...sequenceShapes(translateShapes(bubbles, { x: 20, y: -20 })),
+        ...translateShapes([flame, ...crewedRocket], { y: -124 }),
+        createSprite({ id: 'sparkles', name: 'sparkles', size: 60, x: 132, y: -284, syncWord: 'Now' }),
       ],
     },
   ],

@@ -5,16 +5,16 @@ import { buildExample } from '../../build-example';
 import type { LessonScript, NarratedSection } from '../../lesson-script';
 import { buildDrawScene, type Draw } from './bag-scene';
 import { createBag, type BallGroup } from './balls';
+import { buildCaseRows } from './case-rows';
 import { everyColor } from './every-color';
 import { story, storyEnding } from './lesson-story';
-import { buildLuckRows } from './luck-rows';
 import { matchingPair } from './matching-pair';
 import { oneOfAColor } from './one-of-a-color';
 
-const draw: Draw = { picker: 'Monkey', bag: createBag([2, 3]), ballScale: 1.55 };
+const draw: Draw = { picker: 'Monkey', bag: createBag([2, 3]), pickCount: 4 };
 const allBlue: BallGroup = { color: 'blue', count: 3 };
 const oneRed: BallGroup = { color: 'red', count: 1 };
-const sureScene = buildDrawScene(draw, [allBlue], [oneRed]);
+const guaranteedScene = buildDrawScene(draw, [allBlue], [oneRed]);
 
 function buildBluePicks(count: number): Shape[] {
   return buildDrawScene(draw, [{ color: 'blue', count }]);
@@ -37,35 +37,38 @@ const idea: NarratedSection = {
     },
     {
       text: `But now the bad luck has run out. The next ball must be ${markTone('red', 'red')}.`,
-      shapes: appendNote(sureScene, { text: 'It must be red!', tone: 'green', syncWord: 'must' }),
+      shapes: appendNote(guaranteedScene, { text: 'It must be red!', tone: 'green', syncWord: 'must' }),
     },
     {
       text: `So ${markBlue(3)} + 1 = ${markGreen(4)} balls are always enough.`,
-      shapes: appendEquation(sureScene, { expression: `${markBlue(3)} + 1`, result: 4 }),
+      shapes: appendEquation(guaranteedScene, { expression: `${markBlue(3)} + 1`, result: 4 }),
     },
   ],
 };
 
-const luckyRow = { heading: 'Take 1, with good luck', picks: [oneRed], reachesGoal: true };
-const unluckyRow = {
+const bestCaseRow = { heading: 'Take 1, with good luck', picks: [oneRed], reachesGoal: true };
+const worstCaseRow = {
   heading: 'Take 1, with bad luck',
   picks: [{ ...allBlue, count: 1 }],
   reachesGoal: false,
 };
-const sureRow = { heading: 'Take 4, with the worst luck', picks: [allBlue, oneRed], reachesGoal: true };
+const guaranteedRow = { heading: 'Take 4, with the worst luck', picks: [allBlue, oneRed], reachesGoal: true };
 
 const mistake: NarratedSection = {
   kind: 'mistake',
   steps: [
     {
-      text: 'Monkey wants just one ball. It might be red!',
+      text: 'Why not take just one ball? It might be red!',
       frames: [buildBluePicks(0)],
       shapes: appendNote(buildDrawScene(draw, [oneRed]), { text: 'Is 1 enough?', tone: 'red' }),
     },
-    { text: 'But it might be blue. Then he is still stuck.', shapes: buildLuckRows([luckyRow, unluckyRow]) },
+    {
+      text: 'But it might be blue. Then he is still stuck.',
+      shapes: buildCaseRows([bestCaseRow, worstCaseRow]),
+    },
     {
       text: 'Sure means it works every time, even with the worst luck.',
-      shapes: buildLuckRows([luckyRow, unluckyRow, sureRow]),
+      shapes: buildCaseRows([bestCaseRow, worstCaseRow, guaranteedRow]),
     },
   ],
 };
@@ -80,7 +83,7 @@ const recap: NarratedSection = {
     },
     {
       text: 'When the bad luck runs out, take one more.',
-      shapes: appendNote(sureScene, { text: 'Then 1 more', tone: 'green', syncWord: 'take' }),
+      shapes: appendNote(guaranteedScene, { text: 'Then 1 more', tone: 'green', syncWord: 'take' }),
     },
   ],
 };

@@ -53,11 +53,22 @@ function listPartitions(total, partCount, maxPart) {
   );
 }
 
+/** Evaluates the goal that the question's text names for one selection. */
+function isGoalReached(text, [red, blue]) {
+  const goal = text.match(/hopes to get (.*?)\./)[1];
+  if (goal === 'both colours') return red > 0 && blue > 0;
+  if (goal === 'only one colour') return red === 0 || blue === 0;
+  const namedCount = goal.includes('red') ? red : blue;
+  if (goal.startsWith('only')) return namedCount === red + blue;
+  if (goal.startsWith('no')) return namedCount === 0;
+  return namedCount >= Number(goal.match(/at least (\d+)/)[1]);
+}
+
 describeSolvers(templates, {
-  'certain-or-impossible': ({ numbers: [, , pickCount, goalCount], question }) => {
+  'certain-or-impossible': ({ text, numbers: [, , pickCount], question }) => {
     const results = listSelections(question)
       .filter((selection) => sum(selection) === pickCount)
-      .map(([redCount]) => redCount >= goalCount);
+      .map((selection) => isGoalReached(text, selection));
     if (!results.includes(false)) return ['certain'];
     return [results.includes(true) ? 'possible' : 'impossible'];
   },
@@ -67,7 +78,10 @@ describeSolvers(templates, {
   'several-of-a-color': solveNamedColor,
   'every-color': solveDistinctColors,
   'several-alike': solveSameColor,
-  'fullest-rocket': ({ numbers: [alienCount, rocketCount] }) => [
-    range(alienCount + 1).find((capacity) => listPartitions(alienCount, rocketCount, capacity).length > 0),
-  ],
+  'fullest-rocket': ({ numbers: [alienCount, rocketCount] }) => {
+    const partitions = listPartitions(alienCount, rocketCount, alienCount);
+    const spreads = partitions.map((parts) => parts[0] - parts.at(-1));
+    const minSpread = Math.min(...spreads);
+    return partitions.filter((_, index) => spreads[index] === minSpread).map((parts) => parts[0]);
+  },
 });

@@ -15,7 +15,7 @@ export const templates: Template[] = [
   matchingPair,
   twoDifferentColors,
   severalOfAColor,
+  fullestRocket,
   everyColor,
   severalAlike,
-  fullestRocket,
 ];
