@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { DOUBLE_TAP_INTERVAL_MS } from '../src/components/use-is-interactive';
+import { DOUBLE_TAP_INTERVAL_MS } from '../src/components/use-touch-guard';
 import { createAppStore, type AppStore } from '../src/store/store';
 import { openTopicSet } from '../src/store/thunks/practice';
 import { advanceTimers, createTestServices, renderApp } from './render-app';
@@ -28,7 +28,7 @@ export async function pressButton(name: string | RegExp) {
 }
 
 /** Advances the timers after each press, so that a Sheet that it opens accepts the next one. */
-export async function pressButtons(names: string[]) {
+export async function pressButtons(names: (string | RegExp)[]) {
   for (const name of names) {
     await pressButton(name);
     await advanceTimers(DOUBLE_TAP_INTERVAL_MS);

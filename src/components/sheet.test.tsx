@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Sheet } from './sheet';
 import { Text } from './text';
-import { DOUBLE_TAP_INTERVAL_MS } from './use-is-interactive';
+import { DOUBLE_TAP_INTERVAL_MS } from './use-touch-guard';
 
 jest.useFakeTimers();
 

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MotiView } from './moti-view';
 import { Text } from './text';
 import { COLORS, MAX_CONTENT_WIDTH, RADII, SPACING } from './theme';
-import { useIsInteractive } from './use-is-interactive';
+import { useTouchGuard } from './use-touch-guard';
 
 const SLIDE_DISTANCE = 240;
 const SLIDE_TRANSITION = { type: 'timing', duration: 240, easing: Easing.out(Easing.cubic) } as const;
@@ -36,8 +36,9 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  // The second tap of a double tap on the opening button must neither confirm nor dismiss.
-  const pointerEvents = useIsInteractive(isVisible) ? 'auto' : 'none';
+  // Repeated taps on the opening button must neither confirm nor dismiss.
+  const guard = useTouchGuard(isVisible, isVisible);
+  const pointerEvents = isVisible && !guard.isActive ? 'auto' : 'none';
   return (
     <Modal
       role="dialog"
@@ -71,6 +72,9 @@ export function Sheet({
         </MotiView>
         <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={StyleSheet.absoluteFill} />
       </View>
+      {guard.isActive && (
+        <View collapsable={false} onTouchStart={guard.restartTimeout} style={StyleSheet.absoluteFill} />
+      )}
     </Modal>
   );
 }

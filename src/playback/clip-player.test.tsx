@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { advanceTimers } from '../../test/render-app';
 import { question, renderWithVoice, template } from '../../test/render-voice';
 import { Button } from '../components/button';
-import { DOUBLE_TAP_INTERVAL_MS } from '../components/use-is-interactive';
+import { DOUBLE_TAP_INTERVAL_MS } from '../components/use-touch-guard';
 import { stripMarks } from '../scene';
 import { ClipPlayer } from './clip-player';
 import { planSteps } from './plan-steps';

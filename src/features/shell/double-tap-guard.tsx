@@ -1,8 +1,8 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DOUBLE_TAP_INTERVAL_MS } from '../../components/use-is-interactive';
+import { useTouchGuard } from '../../components/use-touch-guard';
 
 interface DoubleTapGuardProps {
   viewKey?: string;
@@ -10,22 +10,12 @@ interface DoubleTapGuardProps {
   isPending?: boolean;
 }
 
-/**
- * Intercepts touches just after the route or viewKey changes, so that the second tap of a double tap misses
- * the new view.
- */
+/** Intercepts touches just after the route or viewKey changes, so that repeated taps miss the new view. */
 export function DoubleTapGuard({
   viewKey = '',
   isPending = false,
 }: DoubleTapGuardProps): ReactElement | null {
-  const viewId = `${usePathname()}#${viewKey}`;
-  const [interactiveViewId, setInteractiveViewId] = useState(viewId);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setInteractiveViewId(viewId), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timeoutId);
-  }, [viewId]);
-
-  if (viewId === interactiveViewId && !isPending) return null;
-  return <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  const guard = useTouchGuard(`${usePathname()}#${viewKey}`);
+  if (!guard.isActive && !isPending) return null;
+  return <View collapsable={false} onTouchStart={guard.restartTimeout} style={StyleSheet.absoluteFill} />;
 }

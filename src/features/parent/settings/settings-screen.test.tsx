@@ -5,7 +5,7 @@ import { openStatistics, unlockGate } from '../../../../test/parent-gate';
 import { advanceTimers } from '../../../../test/render-app';
 import { pressButton, pressButtons } from '../../../../test/render-practice';
 import { spyOnPlayback } from '../../../../test/video-player';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../../components/use-is-interactive';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../components/use-touch-guard';
 import { createInitialState } from '../../../store/root-reducer';
 
 jest.mock('../../../../assets/content.json', () => ({

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MotiView } from '../../../components/moti-view';
@@ -41,6 +41,7 @@ export function QuestionView({
   const spokenTexts = listSpokenTexts(question, question.choices ?? []);
   const speech = useInitialSpeech(question.template, autoReadOn ? spokenTexts : []);
   const drawing = useDrawing();
+  const isGradedRef = useRef(false);
   const [isDrawing, setIsDrawing] = useState(false);
   const displayedQuestion = isDrawing
     ? question
@@ -51,7 +52,8 @@ export function QuestionView({
   useAnnouncement(`${positionLabel}. ${stripMarks(question.text)}`);
 
   function submitInput(input: string): void {
-    dispatch(submitAnswer(input));
+    // A challenge advances on grading, so a tap that precedes the next render would answer the next question.
+    if (!isGradedRef.current) isGradedRef.current = dispatch(submitAnswer(input)) !== null;
   }
 
   return (
