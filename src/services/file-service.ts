@@ -11,10 +11,19 @@ async function readAssetBytes(assetModule: number): Promise<Uint8Array> {
   return new File(asset.localUri).bytes();
 }
 
+/** A failure is only logged, because the next launch deletes the entry again. */
+function deleteCacheEntry(entry: Directory | File): void {
+  try {
+    if (entry.exists) entry.delete();
+  } catch (error) {
+    console.warn(`Failed to delete ${entry.uri}: ${String(error)}`);
+  }
+}
+
 /** Also deletes the audio files that a terminated process left in the cache directory. */
 export function createFileService(): FileService {
   const audioDirectory = new Directory(Paths.cache, 'narration');
-  if (audioDirectory.exists) audioDirectory.delete();
+  deleteCacheEntry(audioDirectory);
 
   function createAudioUri(bytes: Uint8Array): string {
     // The operating system can clear the cache directory at any time.
@@ -24,10 +33,5 @@ export function createFileService(): FileService {
     return file.uri;
   }
 
-  function deleteAudioUri(uri: string): void {
-    const file = new File(uri);
-    if (file.exists) file.delete();
-  }
-
-  return { readAssetBytes, createAudioUri, deleteAudioUri };
+  return { readAssetBytes, createAudioUri, deleteAudioUri: (uri) => deleteCacheEntry(new File(uri)) };
 }

@@ -1,4 +1,4 @@
-/** Synchronous string storage. A subset of the MMKV interface. `set` and `remove` may throw. */
+/** Synchronous string storage. A subset of the MMKV interface. Each method may throw. */
 export interface KeyValueStorage {
   getString: (key: string) => string | undefined;
   set: (key: string, value: string) => void;

@@ -13,6 +13,10 @@ import { selectNotice } from '../../store/selectors/notices';
 import { noticeDismissed, type Notice } from '../../store/slices/notices';
 
 const NOTICE_TEXTS: Record<Notice, { title: string; message: string }> = {
+  'unavailable-storage': {
+    title: 'Your progress could not be opened',
+    message: 'Nothing was deleted. Ask a grown-up to restart the app. New progress is not saved until then.',
+  },
   'unreadable-storage': {
     title: 'Some progress could not be read',
     message: 'We kept everything we could. You can carry on learning.',

@@ -1,4 +1,4 @@
-import { isNotNil, omit } from 'es-toolkit';
+import { compact, isNotNil, omit, sortBy, unionBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { attemptSchema, type Attempt } from '../../domain/records';
@@ -20,9 +20,14 @@ export interface LoadResult {
 }
 
 const journalSchema = z.array(attemptSchema);
+const damagedJournalSchema = z.array(attemptSchema.nullable().catch(null)).catch([]);
 
-function readUncountedAttempts(attemptLog: AttemptLog, attemptCount: number): Attempt[] {
-  return attemptLog.readAttempts(attemptLog.listIndexes().filter((index) => index >= attemptCount));
+/** Returns the journal's valid entries and the logged attempts from attemptCount onwards, ordered by index. */
+function recoverJournal(value: unknown, attemptLog: AttemptLog, attemptCount: number): Attempt[] {
+  const validEntries = compact(damagedJournalSchema.parse(value));
+  const uncountedIndexes = attemptLog.listIndexes().filter((index) => index >= attemptCount);
+  const attempts = unionBy(validEntries, attemptLog.readAttempts(uncountedIndexes), ({ index }) => index);
+  return sortBy(attempts, ['index']);
 }
 
 /** Writes nothing. Opens the attempt log only when the snapshot is missing or a value is unreadable. */
@@ -44,8 +49,9 @@ export function loadState({ stateStorage, attemptLog }: Database): LoadResult {
   const validSnapshot = snapshotSchema.safeParse(snapshotValue).data;
   const snapshot = validSnapshot ?? recoverSnapshot(snapshotValue, attemptLog);
   const journalText = stateStorage.getString(JOURNAL_KEY);
-  const validJournal = journalSchema.safeParse(parseJson(journalText ?? '[]')).data;
-  const attempts = validJournal ?? readUncountedAttempts(attemptLog, snapshot.history.attemptCount);
+  const journalValue = parseJson(journalText ?? '[]');
+  const validJournal = journalSchema.safeParse(journalValue).data;
+  const attempts = validJournal ?? recoverJournal(journalValue, attemptLog, snapshot.history.attemptCount);
 
   const isFreshInstall = snapshotText === undefined && snapshot.history.attemptCount === 0;
   const isRecovered = (!validSnapshot && !isFreshInstall) || !validJournal;

@@ -1,35 +1,22 @@
-import { isPlainObject, omit } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import { set, unset } from 'es-toolkit/compat';
 
-import { createDisk } from '../../../test/fixtures/disk';
 import storageV1 from '../../../test/fixtures/storage-v1.json';
+import {
+  createDiskWithState,
+  listPaths,
+  loadRecords,
+  validRecords,
+  validText,
+} from '../../../test/fixtures/stored-records';
 import { progressReset } from '../events';
 import { createInitialState } from '../root-reducer';
 import { settingsChanged } from '../slices/profile';
 import { createAppStore } from '../store';
 
-const validText = JSON.stringify(storageV1.snapshot);
-const validRecords = omit(storageV1.snapshot, ['version']);
-
-function createDiskWithState(state) {
-  const attempts = Object.fromEntries(
-    storageV1.attempts.map((attempt) => [attempt.index, JSON.stringify(attempt)]),
-  );
-  return createDisk({ state, attempts });
-}
-
-function loadRecords(disk) {
-  return omit(createAppStore(disk).getState(), ['notices']);
-}
-
 /** No field of the snapshot accepts -1.5. */
 function corruptField(path) {
   return JSON.stringify(set(JSON.parse(validText), path, -1.5));
-}
-
-function listPaths(value, path) {
-  if (!isPlainObject(value) && !Array.isArray(value)) return [path];
-  return [path, ...Object.entries(value).flatMap(([key, child]) => listPaths(child, `${path}.${key}`))];
 }
 
 it('opens storage version 1 whole and without a notice', () => {

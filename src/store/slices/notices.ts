@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { union, without } from 'es-toolkit';
 
-export type Notice = 'unreadable-storage' | 'failed-write' | 'newer-version';
+export type Notice = 'unavailable-storage' | 'unreadable-storage' | 'failed-write' | 'newer-version';
 
 /** Oldest first. Notices are not persisted. */
 const initialState: Notice[] = [];
