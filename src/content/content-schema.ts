@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { BACKDROP_IDS } from '../art/backdrop-ids';
+import { CERTIFICATE_ART_IDS } from '../art/certificate-art-ids';
 import { TONES, type Tone } from '../scene/palette';
 
 const idSchema = z.string().min(1);
@@ -55,7 +56,7 @@ export const certificateSchema = z.object({
   description: z.string(),
   cost: z.int().positive(),
   /** Key of the certificate's drawing in src/art. */
-  artAsset: z.string(),
+  artAsset: z.enum(CERTIFICATE_ART_IDS),
 });
 
 /** The contents of assets/topics/<topic-id>/captions.json. */

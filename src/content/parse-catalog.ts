@@ -20,13 +20,15 @@ function parseRecords<Output>(file: ContentFile, key: keyof Catalog, schema: z.Z
   });
 }
 
-/** Validates each record separately. An invalid record is logged and skipped. */
+/** Validates each record separately. An invalid record, or a topic without a valid unit, is logged and skipped. */
 export function parseCatalog(file: ContentFile): Catalog {
+  const units = parseRecords(file, 'units', unitSchema);
+  const unitTopicSchema = topicSchema.extend({ unitId: z.enum(units.map((unit) => unit.id)) });
   const templates = parseRecords(file, 'templates', templateRecordSchema);
   const validTemplateIds = new Set(templates.map((template) => template.id));
   return {
-    units: parseRecords(file, 'units', unitSchema),
-    topics: parseRecords(file, 'topics', topicSchema).map((topic) => ({
+    units,
+    topics: parseRecords(file, 'topics', unitTopicSchema).map((topic) => ({
       ...topic,
       templateIds: topic.templateIds.filter((templateId) => validTemplateIds.has(templateId)),
     })),

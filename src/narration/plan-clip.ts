@@ -49,7 +49,7 @@ function interpolateTokenStarts({ tokens }: Fragment, { startSec, endSec }: Spee
   });
 }
 
-/** Computes a clip's byte ranges and timings from the indexes alone. Throws when a fragment is missing. */
+/** Computes a clip's byte ranges and timings from the indexes alone. Throws for a missing or invalid entry. */
 export function planClip(segments: readonly ClipSegment[], source: ClipSource): ClipPlan {
   const plan: ClipPlan = { timings: [], durationSec: 0, speechIntervals: [], chunks: [] };
   let byteCount = 0;
@@ -57,6 +57,8 @@ export function planClip(segments: readonly ClipSegment[], source: ClipSource): 
   function getRange(file: NarrationFile, key: string): ByteRange {
     const range = (file === 'topic' ? source.topicIndex : source.sharedIndex)[key];
     if (range === undefined) throw new Error(`No narration fragment "${key}" in the ${file} index`);
+    const [start, end] = range;
+    if (!(start >= 0 && start < end)) throw new Error(`Invalid byte range [${range}] for fragment "${key}"`);
     return range;
   }
 

@@ -3,10 +3,11 @@ import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { getCertificateArt } from '../../art/certificate-art';
+import type { CertificateArtId } from '../../art/certificate-art-ids';
 import { Deferred } from '../../components/deferred';
 
 interface MedalProps {
-  artAsset: string;
+  artAsset: CertificateArtId;
   /** Width and height in dp. */
   size: number;
 }

@@ -19,6 +19,7 @@ import { LessonControls } from './lesson-controls';
 import type { LessonLayout } from './lesson-layout';
 import { PROMPTS_BY_PHASE } from './lesson-prompt';
 import { LessonVideo } from './lesson-video';
+import { loadCaptions } from './load-captions';
 import { ResumeNotice } from './resume-notice';
 import { useLessonPlayback } from './use-lesson-playback';
 
@@ -34,7 +35,7 @@ interface LessonPlayerProps {
 export function LessonPlayer(props: LessonPlayerProps): ReactElement {
   const { lesson, media, backdrop, layout, onPractise, onError } = props;
   const areCaptionsVisible = useAppSelector((state) => selectCaptionsOn(state) || !selectSoundOn(state));
-  const [captions] = useState(media.loadCaptions);
+  const [captions] = useState(() => loadCaptions(media, lesson.id));
   const player = usePlayer(media.video);
   const playback = useLessonPlayback(player, lesson, captions);
   const { phase, startSec } = playback;

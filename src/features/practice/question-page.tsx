@@ -5,7 +5,7 @@ import { loadQuestion } from '../../content/templates';
 import type { SetQuestion } from '../../domain/records';
 import { useAppDispatch } from '../../store/hooks';
 import { hintOpened } from '../../store/slices/practice';
-import { replaceInvalidQuestion } from '../../store/thunks/practice';
+import { replaceInvalidQuestion } from '../../store/thunks/replace-question';
 import { ClipSheet, type ClipKind } from './clip-sheet';
 import { QuestionView } from './question/question-view';
 import { CoinFlight } from './result/coin-flight';

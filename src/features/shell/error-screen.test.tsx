@@ -4,6 +4,8 @@ import { noop } from 'es-toolkit';
 import { answerQuestions } from '../../../test/fixtures/practice-actions';
 import { createTestStore, renderApp } from '../../../test/render-app';
 import { selectActiveSet } from '../../store/selectors/practice';
+import { StorageNotice } from './storage-notice';
+import { TabBar } from './tab-bar';
 
 jest.mock('../../../assets/content.json', () => ({
   ...jest.requireActual('../../../test/fixtures/content-file'),
@@ -11,20 +13,23 @@ jest.mock('../../../assets/content.json', () => ({
 jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
 jest.mock('../../app/practice', () => mockFailingRoute());
 jest.mock('../../app/(tabs)/certificates', () => mockFailingRoute());
+jest.mock('./storage-notice', () => ({ StorageNotice: jest.fn() }));
+jest.mock('./tab-bar', () => ({ TabBar: jest.fn() }));
 
-function mockFailingRoute() {
-  function FailingScreen() {
-    throw new Error('Simulated render error');
-  }
-  return { __esModule: true, default: FailingScreen };
+function throwRenderError(): never {
+  throw new Error('Simulated render error');
 }
 
-describe('ErrorScreen', () => {
-  beforeAll(() => {
-    // React logs each error that a boundary catches.
-    jest.spyOn(console, 'error').mockImplementation(noop);
-  });
+function mockFailingRoute() {
+  return { __esModule: true, default: throwRenderError };
+}
 
+beforeAll(() => {
+  // React logs each error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation(noop);
+});
+
+describe('ErrorScreen', () => {
   it.each(['/practice', '/certificates'])('leads to Home after a render error in %s', async (initialUrl) => {
     await renderApp(initialUrl);
 
@@ -41,5 +46,32 @@ describe('ErrorScreen', () => {
     await fireEvent.press(screen.getByRole('button', { name: 'Go Home' }));
 
     expect(selectActiveSet(store.getState())).toBeUndefined();
+  });
+});
+
+describe.each([
+  ['root', StorageNotice],
+  ['tabs', TabBar],
+])('after a render error in the %s layout', (_layoutName, component) => {
+  beforeEach(() => {
+    jest.mocked(component).mockImplementation(throwRenderError);
+  });
+
+  afterEach(() => jest.mocked(component).mockReset());
+
+  it('shows the error screen and writes nothing', async () => {
+    const { services } = await renderApp('/');
+
+    expect(screen.getByRole('heading', { name: 'Oops! Something went wrong' })).toBeOnTheScreen();
+    expect(services.disk.writtenByteCount).toBe(0);
+  });
+
+  it('leads to Home once the error has stopped', async () => {
+    await renderApp('/');
+    jest.mocked(component).mockReset();
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Go Home' }));
+
+    expect(screen.getByRole('heading', { name: 'Hi, Mia!' })).toBeOnTheScreen();
   });
 });

@@ -7,7 +7,8 @@ import {
 import { selectActiveSet, selectUnfinishedSet } from '../selectors/practice';
 import { hintOpened, questionReplaced, resultDismissed, setExited, setStarted } from '../slices/practice';
 import { createAppStore } from '../store';
-import { giveUpQuestion, openTopicSet, replaceInvalidQuestion, submitAnswer } from './practice';
+import { giveUpQuestion, openTopicSet, submitAnswer } from './practice';
+import { replaceInvalidQuestion } from './replace-question';
 
 jest.mock('expo-crypto', () => jest.requireActual('../../../test/fixtures/seeded-crypto'));
 jest.mock('../../../assets/content.json', () => ({

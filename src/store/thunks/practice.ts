@@ -10,13 +10,7 @@ import { attemptRecorded } from '../events';
 import type { AppThunk, RootState } from '../root-reducer';
 import { selectActiveSet, selectUnfinishedSet } from '../selectors/practice';
 import { selectScopeStarCount, selectTemplateStats } from '../selectors/progress';
-import {
-  questionReplaced,
-  resultDismissed,
-  setContinued,
-  setDiscarded,
-  setStarted,
-} from '../slices/practice';
+import { setContinued, setStarted } from '../slices/practice';
 import { drawSetQuestions } from './draw-set-questions';
 
 interface UngradedQuestion {
@@ -106,32 +100,5 @@ export function giveUpQuestion(): AppThunk<QuestionResult | null> {
   return (dispatch, getState) => {
     const ungraded = findUngradedQuestion(getState());
     return ungraded?.stored.hintUsed ? dispatch(recordAttempt(ungraded, EMPTY_ANSWER)) : null;
-  };
-}
-
-/**
- * For a current question that loadQuestion rejects: draws another, or advances when it is already graded.
- * Discards the set when its scope has no working template.
- */
-export function replaceInvalidQuestion(): AppThunk {
-  return (dispatch, getState) => {
-    const set = selectActiveSet(getState());
-    const stored = set?.questions[set.questionIndex];
-    if (!set || !stored || loadQuestion(stored)) return;
-    if (stored.result) {
-      dispatch(resultDismissed());
-      return;
-    }
-    const candidates = drawSetQuestions(set.scope, selectTemplateStats(getState())).filter(loadQuestion);
-    const usedTemplateIds = set.questions
-      .filter((other) => other !== stored)
-      .map(({ templateId }) => templateId);
-    const unused = candidates.filter(({ templateId }) => !usedTemplateIds.includes(templateId));
-    const topicId = getTemplateTopicId(stored.templateId);
-    const replacement =
-      unused.find(({ templateId }) => getTemplateTopicId(templateId) === topicId) ??
-      unused[0] ??
-      candidates[0];
-    dispatch(replacement ? questionReplaced(replacement) : setDiscarded());
   };
 }
