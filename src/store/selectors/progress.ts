@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { maxBy, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 import { catalog } from '../../content/catalog';
 import type { Topic } from '../../content/content-schema';
@@ -54,7 +54,8 @@ export function selectScopeStarCount(state: RootState, scope: SetScope): number 
 /** The topic of the most recently started topic set, if that set is unfinished. */
 function selectUnfinishedTopicId(state: RootState): string | null {
   const topicSets = Object.values(state.practice.sets).filter(({ scope }) => scope.kind === 'topic');
-  const latestSet = maxBy(topicSets, ({ startedAt }) => Date.parse(startedAt));
+  // Insertion order is the start order. startedAt is not, after the clock is set back.
+  const latestSet = topicSets.at(-1);
   return latestSet?.scope.kind === 'topic' && !isSetFinished(latestSet) ? latestSet.scope.topicId : null;
 }
 

@@ -1,13 +1,13 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { sum } from 'es-toolkit';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDisplayScale } from '../../../components/display-scale';
 import { Text, type TextProps } from '../../../components/text';
 import { COLORS, SPACING } from '../../../components/theme';
-import { formatLocalDate } from '../../../domain/statistics';
+import { useLocalDate } from '../../../components/use-local-date';
 import { useAppSelector } from '../../../store/hooks';
 import { selectDailyCounts } from '../../../store/selectors/statistics';
 import { SectionCard } from '../section-card';
@@ -33,7 +33,7 @@ function AxisLabel({ style, ...props }: TextProps): ReactElement {
 }
 
 export function DailyChart(): ReactElement {
-  const [today] = useState(() => formatLocalDate(new Date()));
+  const today = useLocalDate();
   const days = useAppSelector((state) => selectDailyCounts(state, today));
   const plotWidth = useChartWidth() - Y_AXIS_WIDTH;
   const plotHeight = Math.round(PLOT_HEIGHT * useDisplayScale());

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { endOfDay } from 'date-fns/endOfDay';
 import { subDays } from 'date-fns/subDays';
 import { range } from 'es-toolkit';
 
@@ -6,7 +7,7 @@ import { createAttempt } from '../../../../test/fixtures/records';
 import { listRowLabels } from '../../../../test/list-row-labels';
 import { openStatistics } from '../../../../test/parent-gate';
 import { createProgressState } from '../../../../test/progress-state';
-import { createTestStore } from '../../../../test/render-app';
+import { advanceTimers, createTestStore } from '../../../../test/render-app';
 import { pressButton } from '../../../../test/render-practice';
 import { formatLocalDate } from '../../../domain/statistics';
 import { attemptRecorded } from '../../../store/events';
@@ -98,6 +99,15 @@ describe('StatisticsScreen', () => {
     expect(screen.getByRole('img', { name: /^Line chart/ })).toHaveAccessibleName(
       /\. \d+ \w+: 3, (\d+ \w+: 0, ){12}Today: 2$/,
     );
+  });
+
+  it('moves the line chart to the new day at midnight', async () => {
+    await openWithAttempts({ topicId: 'sums', correctCount: 0, attemptCount: 2 });
+
+    jest.setSystemTime(endOfDay(new Date()));
+    await advanceTimers(60_000);
+
+    expect(screen.getByRole('img', { name: /^Line chart/ })).toHaveAccessibleName(/: 2, Today: 0$/);
   });
 
   it('lists the weakest topics, lowest accuracy first', async () => {
