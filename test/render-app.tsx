@@ -65,8 +65,8 @@ function createProviders({
 /** Renders the routes of src/app at initialUrl and enables fake timers. */
 export async function renderApp(initialUrl = '/', options: RenderOptions = {}) {
   const { services, store, wrapper } = createProviders(options);
-  const { getPathname, unmount } = await renderRouter('./src/app', { initialUrl, wrapper });
-  return { services, store, getPathname, unmount };
+  const { getPathname, getRouterState, unmount } = await renderRouter('./src/app', { initialUrl, wrapper });
+  return { services, store, getPathname, getRouterState, unmount };
 }
 
 export async function advanceTimers(durationMs: number) {

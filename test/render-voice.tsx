@@ -7,11 +7,9 @@ import { TEMPLATE_LOADERS } from '../src/content/topics';
 import { enumerateParams } from '../src/domain/params';
 import { VoiceProvider } from '../src/playback/voice-provider';
 import { createAppStore } from '../src/store/store';
+import { AUDIO_BYTES } from './fixtures/topic-media';
 import { advanceTimers, createTestServices } from './render-app';
 import { spyOnPlayback } from './video-player';
-
-/** Longer than any narration file, so that every byte range of an index is valid. */
-const AUDIO_BYTES = new Uint8Array(16_000_000);
 
 export const [template] = TEMPLATE_LOADERS['queue-positions']();
 export const question = template.createQuestion(enumerateParams(template).next().value);

@@ -28,7 +28,11 @@ export function spyOnPlayback() {
     getPlayer,
     emitTimeUpdates: (...timesSec: number[]) =>
       act(() => timesSec.forEach((currentTime) => getPlayer().emit('timeUpdate', { currentTime }))),
-    emitEnd: () => act(() => getPlayer().emit('playToEnd')),
+    emitEnd: () =>
+      act(() => {
+        getPlayer().playing = false;
+        getPlayer().emit('playToEnd');
+      }),
     emitError: () =>
       act(() => getPlayer().emit('statusChange', { status: 'error', error: { message: 'Invalid data' } })),
     emitAppState: (appState: AppStateStatus) =>

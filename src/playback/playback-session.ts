@@ -58,6 +58,8 @@ export class PlaybackSession {
     this.isLoaded = true;
     this.subscribeToPlayer();
     if (this.positionSec > 0) this.seekTo(this.positionSec);
+    // A deferred render can open the session after the app has entered the background.
+    if (AppState.currentState === 'background') this.pause();
     if (this.status === 'loading') this.play();
     else this.player.pause();
   }

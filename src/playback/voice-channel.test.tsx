@@ -1,5 +1,6 @@
 import { noop, range } from 'es-toolkit';
 import { createVideoPlayer } from 'expo-video';
+import { AppState } from 'react-native';
 
 import { createTestServices } from '../../test/render-app';
 import { VoiceChannel } from './voice-channel';
@@ -43,6 +44,17 @@ describe('VoiceChannel', () => {
     await flushPromises();
 
     expect(player).toMatchObject({ playing: false, source: null });
+  });
+
+  it('does not play a clip that starts while the app is in the background', async () => {
+    const { player, startClip } = createChannel();
+    AppState.currentState = 'background';
+
+    startClip();
+    await flushPromises();
+    AppState.currentState = 'active';
+
+    expect(player.playing).toBe(false);
   });
 
   it('ignores stopClip for a superseded session', async () => {
