@@ -2,7 +2,8 @@ import type { Shape, ShapeProps, Tone } from '../scene';
 import { buildMatchstickGroup, type Matchstick } from './matchstick';
 import type { Segment } from './polygon-regions';
 
-const GLYPH_PITCH_TO_LENGTH_RATIO = 1.45;
+/** In stick lengths. Adjacent digits need a wider gap than a digit and a sign. */
+const GLYPH_PITCH = { number: 1.7, equation: 1.45 };
 
 /** In stick lengths from the centre of a glyph. a to g are the standard names of a seven-segment display. */
 const SEGMENTS = {
@@ -53,7 +54,8 @@ export function countGlyphSticks(glyph: string | number): number {
 }
 
 export function getGlyphX({ text, length }: MatchstickText, glyphIndex: number): number {
-  return (glyphIndex - (text.length - 1) / 2) * length * GLYPH_PITCH_TO_LENGTH_RATIO;
+  const pitch = text.includes('=') ? GLYPH_PITCH.equation : GLYPH_PITCH.number;
+  return (glyphIndex - (text.length - 1) / 2) * length * pitch;
 }
 
 /** Counts the sticks of `text` at positions that are empty in otherText, which has as many glyphs. */

@@ -1,7 +1,7 @@
 import { listCells } from './grid';
 import { buildMatchstick } from './matchstick';
 import { listCellSticks, listSquareSticks, subtractSticks } from './matchstick-figure';
-import { countExtraSticks, countGlyphSticks, layOutMatchstickText } from './matchstick-text';
+import { countExtraSticks, countGlyphSticks, getGlyphX, layOutMatchstickText } from './matchstick-text';
 
 const GRID = { rowCount: 2, columnCount: 2, cellSize: 41 };
 
@@ -31,6 +31,14 @@ describe('matchstick text', () => {
     ['1+7', '1−1', 2],
   ])('counts the sticks of %s that %s lacks as %i', (text, otherText, expectedCount) => {
     expect(countExtraSticks(text, otherText)).toBe(expectedCount);
+  });
+
+  it('leaves more than half a stick between the digits of a number', () => {
+    const layout = { text: '10', length: 40 };
+
+    const gap = getGlyphX(layout, 1) - getGlyphX(layout, 0) - layout.length;
+
+    expect(gap).toBeGreaterThan(layout.length / 2);
   });
 
   it('rejects an unsupported glyph', () => {

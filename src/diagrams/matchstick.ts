@@ -11,7 +11,8 @@ const THICKNESS_TO_LENGTH_RATIO = 0.11;
 /** Fractions of a segment. A stick stops short of both ends, so that sticks which meet stay distinct. */
 const SHAFT_SPAN = { start: 0.11, end: 0.83 };
 const HEAD_SPAN = { start: 0.81, end: 0.86 };
-const GAP_SPAN = { start: 0.13, end: 0.87 };
+/** With three dots, the gap across a minus sign would look like a division sign. */
+const GAP_DOT_SPANS = [0.09, 0.29, 0.49, 0.69, 0.89].map((start) => ({ start, end: start + 0.02 }));
 
 /** The head is at `to`. */
 export interface Matchstick extends Segment {
@@ -33,8 +34,12 @@ function trimSegments(sticks: readonly Segment[], { start, end }: { start: numbe
   }));
 }
 
+function getThickness(sticks: readonly Segment[]): number {
+  return clamp(getLength(getItem(sticks, 0)) * THICKNESS_TO_LENGTH_RATIO, 3.2, 8.5);
+}
+
 function buildLayers(sticks: readonly Segment[], tone?: Tone): Shape[] {
-  const thickness = clamp(getLength(getItem(sticks, 0)) * THICKNESS_TO_LENGTH_RATIO, 3.2, 8.5);
+  const thickness = getThickness(sticks);
   const { main, bright } = tone ? TONES[tone] : WOOD_COLORS;
   const shafts = trimSegments(sticks, SHAFT_SPAN);
   const heads = trimSegments(sticks, HEAD_SPAN);
@@ -68,16 +73,16 @@ export function buildMatchstickGroup({
   return createGroup({ entrance: 'fade', ...props, children: buildLayers(sticks, tone) });
 }
 
-/** Thin pink lines where one or more sticks have been removed. */
+/** Pink dots where one or more sticks have been removed. A solid line would be read as a stick. */
 export function buildMatchstickGaps({
   sticks,
   ...props
 }: ShapeProps & { sticks: readonly Segment[] }): Shape {
-  const style = { stroke: TONES.pink.bright, strokeWidth: 1.6 };
+  const style = { stroke: TONES.pink.bright, strokeWidth: getThickness(sticks) * 0.7 };
   return createLineSegments({
     entrance: 'fade',
     ...props,
-    segments: trimSegments(sticks, GAP_SPAN),
+    segments: GAP_DOT_SPANS.flatMap((span) => trimSegments(sticks, span)),
     ...style,
   });
 }

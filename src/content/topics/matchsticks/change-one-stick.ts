@@ -1,13 +1,13 @@
 import { buildCharacter } from '../../../diagrams/character';
 import { buildMatchstickText } from '../../../diagrams/matchstick-text';
-import { appendNote } from '../../../diagrams/note';
-import { getCyclicItem, getItem } from '../../../domain/lists';
+import { getItem } from '../../../domain/lists';
 import { markBlue, markGreen, markPink, type Shape } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { animateChange, buildComparison, buildWrongOptionStep } from './change-pictures';
+import { buildComparison, buildSolutionStep, buildWrongOptionStep } from './change-steps';
 import { DIGIT_PAIRS, replaceGlyph } from './glyph-changes';
-import { countDirectedChanges, listSimilarTexts, SIMILAR_DIGIT_COUNT } from './similar-numbers';
+import { countDirectedChanges, selectDistractors, SIMILAR_DIGIT_COUNT } from './similar-numbers';
 
+const STICK_LENGTH = 44;
 const ACTIONS = [
   {
     question: 'adds just one stick to this number',
@@ -27,8 +27,8 @@ const ACTIONS = [
 
 function buildStart(text: string): Shape[] {
   return [
-    buildCharacter({ id: 'Cat', name: 'Cat', x: -110, y: 48, size: 62 }),
-    buildMatchstickText({ id: 'start', text, length: 46 }),
+    buildCharacter({ id: 'Cat', name: 'Cat', x: -116, y: 48, size: 62 }),
+    buildMatchstickText({ id: 'start', text, length: STICK_LENGTH }),
   ];
 }
 
@@ -48,25 +48,13 @@ export const changeOneStick = defineTemplate({
     const changedIndex = changesTens ? 0 : 1;
     const startText = replaceGlyph(`${fixedDigit}${fixedDigit}`, changedIndex, isRemoval ? more : fewer);
     const endText = replaceGlyph(startText, changedIndex, isRemoval ? fewer : more);
-    // Two options change each digit, so the changed digit does not reveal the answer.
-    const fixedDigitTexts = listSimilarTexts(startText, 1 - changedIndex, isRemoval);
-    const distractors = [
-      getCyclicItem(listSimilarTexts(startText, changedIndex, isRemoval), distractorIndex),
-      getCyclicItem(fixedDigitTexts, distractorIndex),
-      getCyclicItem(fixedDigitTexts, distractorIndex + 1),
-    ];
+    const distractors = selectDistractors(startText, { changedIndex, isRemoval, distractorIndex });
     const oppositeTexts = distractors.filter(
       (text) => countDirectedChanges({ startText, endText: text }, isRemoval).oppositeCount > 0,
     );
     const optionTexts = [endText, ...distractors].sort();
-    return {
-      startText,
-      endText,
-      distractors,
-      oppositeTexts,
-      optionTexts,
-      action: getItem(ACTIONS, isRemoval),
-    };
+    const action = getItem(ACTIONS, isRemoval);
+    return { startText, endText, distractors, oppositeTexts, optionTexts, action };
   },
   satisfiesConstraint: ({ startText, endText }) => !startText.startsWith('0') && !endText.startsWith('0'),
   computeAnswer: ({ endText }) => endText,
@@ -82,28 +70,24 @@ export const changeOneStick = defineTemplate({
     })),
   buildHint: ({ startText, distractors, action }) => [
     { text: action.rule, shapes: buildStart(startText) },
-    buildWrongOptionStep({ startText, endText: getItem(distractors, 0) }, 46),
+    buildWrongOptionStep({ startText, endText: getItem(distractors, 0) }),
   ],
   buildExplanation: ({ startText, endText, distractors, oppositeTexts, optionTexts, action }) => {
-    const comparison = { startText, optionTexts, length: 27 };
-    const { frames, shapes } = animateChange({ startText, endText }, 54);
+    const comparison = { startText, optionTexts, length: 26 };
     const result = `${markBlue(startText)} becomes ${markGreen(endText)}`;
+    const solution = { text: `${action.solution}, and ${result}.`, note: result, length: STICK_LENGTH };
     const hasExcess = oppositeTexts.length < distractors.length;
     return [
       { text: action.rule, shapes: buildStart(startText) },
       {
-        text: `New sticks are ${markGreen('green')}. A ${markPink('pink')} line shows where a stick is gone.`,
+        text: `New sticks are ${markGreen('green')}. ${markPink('Pink dots')} show where a stick is gone.`,
         shapes: buildComparison(comparison),
       },
       ...(oppositeTexts.length > 0
         ? [{ text: action.opposite, shapes: buildComparison(comparison, oppositeTexts) }]
         : []),
       ...(hasExcess ? [{ text: action.excess, shapes: buildComparison(comparison, distractors) }] : []),
-      {
-        text: `${action.solution}, and ${result}.`,
-        frames,
-        shapes: appendNote(shapes, { text: result, tone: 'grey' }),
-      },
+      buildSolutionStep({ startText, endText }, solution),
     ];
   },
   listMistakes: ({ distractors, oppositeTexts, action }) =>

@@ -3,13 +3,15 @@ import { once } from 'es-toolkit';
 import { buildOutline } from '../../../diagrams/marks';
 import { buildMatchstick, layOutMatchstickPile } from '../../../diagrams/matchstick';
 import { countGlyphSticks, getGlyphX, layOutMatchstickText } from '../../../diagrams/matchstick-text';
-import { createRect, markBlue, markGreen, markPink, TONES, type Shape, type Step } from '../../../scene';
-import { buildStickCountStrip } from './digit-chart';
+import { createRect, markBlue, markGreen, markPink, TONES } from '../../../scene';
+import type { Shape, Step, Tone } from '../../../scene';
+import { buildStickCountStrip, buildStripHighlight } from './digit-chart';
 import { STICKS_PER_DIGIT, type DigitChoice } from './digit-choices';
 
 const STICK_LENGTH = 42;
+const STRIP_Y = 98;
 
-const getStickCountStrip = once(() => buildStickCountStrip(98));
+const getStickCountStrip = once(() => buildStickCountStrip(STRIP_Y));
 
 /** The first builtCount digits of text are on their cards. The unused sticks are above, and last in the list. */
 export function buildBoard(text: string, builtCount: number): Shape[] {
@@ -30,7 +32,7 @@ export function buildBoard(text: string, builtCount: number): Shape[] {
     createRect({
       id: `card-${index}`,
       x: getGlyphX(layout, index),
-      width: 57,
+      width: 64,
       height: 102,
       radius: 8,
       fill: TONES.blue.tint,
@@ -45,7 +47,7 @@ export function buildBoard(text: string, builtCount: number): Shape[] {
 export function buildDigitSteps(choice: DigitChoice, text: string, goal: string): Step[] {
   const { digit, idealDigit, availableCount, laterDigitCount } = choice;
   const builtCount = text.length - laterDigitCount;
-  const shapes = buildBoard(text, builtCount);
+  const shapes = [buildStripHighlight(digit, STRIP_Y), ...buildBoard(text, builtCount)];
   const conclusion = `The ${goal} digit like that is ${markGreen(digit)}.`;
   if (laterDigitCount === 0) {
     return [
@@ -65,6 +67,8 @@ export function buildDigitSteps(choice: DigitChoice, text: string, goal: string)
   const hasShortage = availableCount - countGlyphSticks(idealDigit) < minLaterCount;
   const laterCount = hasShortage ? minLaterCount : laterDigitCount * STICKS_PER_DIGIT.max;
   const board = buildBoard(text, builtCount - 1);
+  const bound = hasShortage ? 'at most' : 'at least';
+  const difference = `${availableCount} − ${markPink(laterCount)} = ${markBlue(availableCount - laterCount)}`;
   const limit = hasShortage
     ? `Every digit needs at least ${STICKS_PER_DIGIT.min} sticks. So save ${markPink(laterCount)} for later.`
     : `No digit uses more than ${STICKS_PER_DIGIT.max} sticks. So only ${markPink(laterCount)} can wait for later.`;
@@ -83,7 +87,7 @@ export function buildDigitSteps(choice: DigitChoice, text: string, goal: string)
       ],
     },
     {
-      text: `This digit gets ${markBlue(availableCount - laterCount)} sticks ${hasShortage ? 'at most' : 'at least'}. The ${goal} that can go here is ${markGreen(digit)}.`,
+      text: `This digit gets ${bound} ${difference} sticks. The ${goal} that can go here is ${markGreen(digit)}.`,
       shapes,
     },
   ];
@@ -91,10 +95,17 @@ export function buildDigitSteps(choice: DigitChoice, text: string, goal: string)
 
 export function buildOpeningStep(text: string, isSmallest: number): Step {
   const advice = isSmallest ? 'Make it small, but it cannot be 0.' : 'Make it as big as you can.';
-  return { text: `The first digit matters most. ${advice}`, shapes: buildBoard(text, 0) };
+  return {
+    text: `The first digit matters most. ${advice}`,
+    shapes: outlineCards(buildBoard(text, 0), { endIndex: 1, tone: 'blue' }),
+  };
 }
 
-export function outlineCards(board: readonly Shape[], firstIndex: number, tone: 'green' | 'pink'): Shape[] {
-  const around = board.filter(({ id }) => id.startsWith('card')).slice(firstIndex);
+/** Outlines the cards in [startIndex, endIndex), by default all of them. */
+export function outlineCards(
+  board: readonly Shape[],
+  { startIndex, endIndex, tone }: { startIndex?: number; endIndex?: number; tone: Tone },
+): Shape[] {
+  const around = board.filter(({ id }) => id.startsWith('card')).slice(startIndex, endIndex);
   return [...board, buildOutline({ id: 'cards-outline', around, tone, padding: 3 })];
 }

@@ -7,6 +7,7 @@ import type { Picture } from '../../../domain/template';
 import { createGroup, createRect, TONES, type Shape } from '../../../scene';
 
 export const DIGITS = range(10);
+const STRIP_PITCH = 32;
 
 /** The ten digits on cards, in two rows. The cards of litDigits are yellow. */
 export function buildDigitChart(litDigits: readonly number[] = []): Picture {
@@ -34,6 +35,13 @@ export function buildStickCountStrip(y: number): Shape {
     ];
     return createGroup({ id: `column-${digit}`, origin: { x: 0, y: 0 }, children });
   });
-  const children = arrangeArray(columns, { columnCount: DIGITS.length, pitch: 32 });
+  const children = arrangeArray(columns, { columnCount: DIGITS.length, pitch: STRIP_PITCH });
   return createGroup({ id: 'stick-counts', y, children, entrance: 'fade' });
+}
+
+/** A panel behind one digit of the strip that is centred on (0, y). */
+export function buildStripHighlight(digit: number, y: number): Shape {
+  const x = (digit - (DIGITS.length - 1) / 2) * STRIP_PITCH;
+  const size = { width: STRIP_PITCH, height: 74, radius: 8 };
+  return createRect({ id: 'strip-highlight', x, y, ...size, fill: TONES.green.tint });
 }

@@ -17,7 +17,7 @@ export const extremeNumber = defineTemplate({
     stickCount > digitCount * STICKS_PER_DIGIT.min && stickCount < digitCount * STICKS_PER_DIGIT.max,
   computeAnswer: (model) => Number(formatDigitChoices(listDigitChoices(model))),
   buildQuestion: ({ digitCount, stickCount, goal }) => ({
-    text: `Lion makes digits like these, and may repeat a digit. What is the ${markPink(goal)} ${digitCount}-digit number Lion can make with exactly ${markBlue(stickCount)} sticks?`,
+    text: `Lion makes digits like these, and may repeat a digit. No number starts with zero. What is the ${markPink(goal)} ${digitCount}-digit number Lion can make with exactly ${markBlue(stickCount)} sticks?`,
     picture: buildDigitChart(),
   }),
   buildHint: (model) => {
@@ -26,7 +26,7 @@ export const extremeNumber = defineTemplate({
       buildOpeningStep(text, model.isSmallest),
       {
         text: 'The sticks you leave must finish the number, with none left over.',
-        shapes: outlineCards(buildBoard(text, 0), 1, 'pink'),
+        shapes: outlineCards(buildBoard(text, 0), { startIndex: 1, tone: 'pink' }),
       },
     ];
   },
@@ -38,7 +38,7 @@ export const extremeNumber = defineTemplate({
       ...choices.flatMap((choice) => buildDigitSteps(choice, text, model.goal)),
       {
         text: `So the ${model.goal} number is ${markGreen(text)}.`,
-        shapes: outlineCards(buildBoard(text, text.length), 0, 'green'),
+        shapes: outlineCards(buildBoard(text, text.length), { tone: 'green' }),
       },
     ];
   },

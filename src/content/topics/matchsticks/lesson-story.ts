@@ -59,6 +59,7 @@ export const story: NarratedSection = {
       shapes: [
         board,
         mouse,
+        pig,
         ...turtlePen,
         ...sequenceShapes([...openPen, buildPet(1, SNAIL_PEN)], { arcHeight: 20 }),
       ],

@@ -162,7 +162,7 @@ export const lesson: LessonScript = [
   buildExample(sticksForRow, { patternIndex: 0, shapeCount: 6 }),
   digitIdea,
   buildExample(mendEquation, { whole: 8, part: 2, isSubtraction: 1, moveIndex: 0 }),
-  buildExample(fewestSticksRemoved, { snakeIndex: 39, keptCount: 4 }),
+  buildExample(fewestSticksRemoved, { pathIndex: 39, keptCount: 4 }),
   recap,
   ending,
 ];

@@ -1,10 +1,10 @@
 import { buildMatchstickText } from '../../../diagrams/matchstick-text';
-import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
-import { markGreen, markPink, type Shape, type Step } from '../../../scene';
+import { markGreen, markPink } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { animateChange, buildComparison, buildWrongOptionStep } from './change-pictures';
+import { buildComparison, buildSolutionStep, buildWrongOptionStep } from './change-steps';
 import { countChanges, listMovedTexts } from './glyph-changes';
+import { buildMoveRuleStep } from './move-rule-step';
 import {
   formatSpacedEquation,
   formatTrueEquation,
@@ -15,21 +15,6 @@ import {
 const STICK_LENGTH = 42;
 const OPTION_STICK_LENGTH = 19.2;
 const DISTRACTOR_COUNT = 3;
-
-function buildStart(text: string): Shape[] {
-  return [buildMatchstickText({ id: 'start', text, length: STICK_LENGTH })];
-}
-
-function buildRuleStep(startText: string): Step {
-  return {
-    text: 'One move leaves one gap, and puts one stick in a new place.',
-    shapes: appendNote(buildStart(startText), {
-      text: `${markPink('1 gap')} and ${markGreen('1 new place')}`,
-      tone: 'grey',
-      syncWord: 'gap',
-    }),
-  };
-}
 
 function hasSameStickCount(startText: string, endText: string): boolean {
   const { addedCount, removedCount } = countChanges({ startText, endText });
@@ -61,9 +46,9 @@ export const mendEquation = defineTemplate({
   satisfiesConstraint: ({ distractors }) => distractors.length === DISTRACTOR_COUNT,
   computeAnswer: ({ endText }) => endText,
   buildQuestion: ({ startText }) => ({
-    text: 'This is wrong! Monkey moves just one stick to make it right. Which of these can Monkey make?',
+    text: 'Monkey moves just one stick to fix this mistake. Which of these can Monkey make?',
     picture: {
-      shapes: buildStart(startText),
+      shapes: [buildMatchstickText({ id: 'start', text: startText, length: STICK_LENGTH })],
       description: `${formatSpacedEquation(startText)}, made of matchsticks.`,
     },
   }),
@@ -74,24 +59,23 @@ export const mendEquation = defineTemplate({
       shapes: [buildMatchstickText({ id: 'option', text, length: OPTION_STICK_LENGTH })],
     })),
   buildHint: ({ startText, distractors }) => [
-    buildRuleStep(startText),
-    buildWrongOptionStep({ startText, endText: getItem(distractors, 0) }, STICK_LENGTH),
+    buildMoveRuleStep(startText),
+    buildWrongOptionStep({ startText, endText: getItem(distractors, 0) }),
   ],
   buildExplanation: ({ startText, endText, distractors, optionTexts }) => {
     const comparison = { startText, optionTexts, length: OPTION_STICK_LENGTH };
     const unequalTexts = distractors.filter((text) => !hasSameStickCount(startText, text));
-    const { frames, shapes } = animateChange({ startText, endText }, STICK_LENGTH);
     const equation = formatSpacedEquation(endText);
     const steps = [
-      buildRuleStep(startText),
+      buildMoveRuleStep(startText),
       {
-        text: `Sticks in new places are ${markGreen('green')}. Gaps are ${markPink('pink')}.`,
+        text: `Sticks in new places are ${markGreen('green')}. Gaps are ${markPink('pink dots')}.`,
         shapes: buildComparison(comparison),
       },
     ];
     if (unequalTexts.length > 0) {
       steps.push({
-        text: 'No stick is added or lost, so green sticks and gaps must pair up.',
+        text: 'No stick is added or lost. We need as many green sticks as gaps.',
         shapes: buildComparison(comparison, unequalTexts),
       });
     }
@@ -101,8 +85,9 @@ export const mendEquation = defineTemplate({
         shapes: buildComparison(comparison, distractors),
       });
     }
-    const solution = appendNote(shapes, { text: equation, tone: 'green' });
-    return [...steps, { text: `Move this one stick, and ${markGreen(equation)}.`, frames, shapes: solution }];
+    const text = `Move this one stick, and ${markGreen(equation)}.`;
+    const solution = { text, note: equation, length: STICK_LENGTH };
+    return [...steps, buildSolutionStep({ startText, endText }, solution)];
   },
   listMistakes: ({ startText, distractors }) =>
     distractors.map((text) => ({

@@ -41,7 +41,7 @@ export const rowFromSticks = defineTemplate({
   satisfiesConstraint: ({ spareCount, groupSize, stickCount }) => spareCount < groupSize && stickCount <= 39,
   computeAnswer: ({ shapeCount }) => shapeCount,
   buildQuestion: ({ pattern, stickCount }) => ({
-    text: `Bear has ${markTone('purple', stickCount)} sticks in all, to build one row like this. How many whole ${pattern.name}s are in the longest row Bear can build?`,
+    text: `Bear has ${markTone('purple', stickCount)} sticks in all. Bear makes this row as long as possible. How many whole ${pattern.name}s will the row have?`,
     picture: buildRowPicture(pattern, 'Bear'),
   }),
   buildHint: ({ pattern }) => buildRowRuleSteps(pattern),
@@ -62,7 +62,7 @@ export const rowFromSticks = defineTemplate({
     return [
       ...buildRowRuleSteps(pattern),
       {
-        text: `After the first ${pattern.name}, Bear has ${difference} = ${markTone('orange', remainingCount)} sticks.`,
+        text: `After the first ${pattern.name}, Bear has ${difference} = ${markTone('orange', remainingCount)} sticks left.`,
         shapes: appendEquation(arrangeRow(bundles, 0.9), {
           id: 'remaining',
           expression: difference,

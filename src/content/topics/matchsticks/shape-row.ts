@@ -62,7 +62,7 @@ export const ROW_PATTERNS: RowPattern[] = [
   },
 ];
 
-export interface ShapeRow {
+interface ShapeRow {
   pattern: RowPattern;
   shapeCount: number;
   maxWidth?: number;

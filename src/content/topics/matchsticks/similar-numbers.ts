@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
+import { getCyclicItem } from '../../../domain/lists';
 import { DIGITS } from './digit-chart';
 import { countChanges, replaceGlyph, type TextChange } from './glyph-changes';
 
@@ -17,7 +18,7 @@ export function countDirectedChanges(
 }
 
 /** The most similar numbers that differ at glyphIndex and that the action cannot make. */
-export function listSimilarTexts(startText: string, glyphIndex: number, isRemoval: number): string[] {
+function listSimilarTexts(startText: string, glyphIndex: number, isRemoval: number): string[] {
   const candidates = DIGITS.flatMap((digit) => {
     const digitChange = { startText: startText.charAt(glyphIndex), endText: String(digit) };
     const { forwardCount, oppositeCount } = countDirectedChanges(digitChange, isRemoval);
@@ -28,4 +29,21 @@ export function listSimilarTexts(startText: string, glyphIndex: number, isRemova
   return sortBy(candidates, ['distance'])
     .slice(0, SIMILAR_DIGIT_COUNT)
     .map(({ text }) => text);
+}
+
+/** With the answer, two options change each digit, so the changed digit does not reveal the answer. */
+export function selectDistractors(
+  startText: string,
+  {
+    changedIndex,
+    isRemoval,
+    distractorIndex,
+  }: Record<'changedIndex' | 'isRemoval' | 'distractorIndex', number>,
+): string[] {
+  const fixedDigitTexts = listSimilarTexts(startText, 1 - changedIndex, isRemoval);
+  return [
+    getCyclicItem(listSimilarTexts(startText, changedIndex, isRemoval), distractorIndex),
+    getCyclicItem(fixedDigitTexts, distractorIndex),
+    getCyclicItem(fixedDigitTexts, distractorIndex + 1),
+  ];
 }

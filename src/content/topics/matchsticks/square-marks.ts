@@ -1,17 +1,29 @@
 import { getCellCenter, getCellCorner, type Cell, type GridLayout } from '../../../diagrams/grid';
 import { buildMatchstick, type Matchstick } from '../../../diagrams/matchstick';
-import { createGroup, createLabel, createRect, TONES, type Shape, type Tone } from '../../../scene';
+import { createGroup, createLabel, createRect, TONES } from '../../../scene';
+import type { Shape, ShapeProps, Tone } from '../../../scene';
 
 /** A square of `size` x `size` cells, by its top left cell. */
 export interface Square extends Cell {
   size: number;
 }
 
+function buildCellFill({ cellSize }: GridLayout, tone: Tone, props: ShapeProps): Shape {
+  return createRect({ ...props, width: cellSize, height: cellSize, fill: TONES[tone].tint });
+}
+
+/** Tints the cells. List the result before the sticks. */
+export function buildCellFills(layout: GridLayout, cells: readonly Cell[], tone: Tone): Shape[] {
+  return cells.map((cell, index) =>
+    buildCellFill(layout, tone, { id: `fill-${index}`, ...getCellCenter(layout, cell) }),
+  );
+}
+
 /** Tints the cells and numbers them from 1, one by one. List the result before the sticks. */
 export function buildCountedCells(layout: GridLayout, cells: readonly Cell[], tone: Tone): Shape[] {
   return cells.map((cell, index) => {
     const children = [
-      createRect({ id: 'fill', width: layout.cellSize, height: layout.cellSize, fill: TONES[tone].tint }),
+      buildCellFill(layout, tone, { id: 'fill' }),
       createLabel({ id: 'number', text: index + 1, color: TONES[tone].main }),
     ];
     return createGroup({

@@ -1,84 +1,26 @@
-import { partition, range, uniq } from 'es-toolkit';
+import { partition, uniq } from 'es-toolkit';
 
 import { appendEquation } from '../../../diagrams/equation';
 import { listCells, type GridLayout } from '../../../diagrams/grid';
-import { buildMatchstick, buildMatchstickGroup, type Matchstick } from '../../../diagrams/matchstick';
-import { listCellSticks, listSquareSticks, subtractSticks } from '../../../diagrams/matchstick-figure';
-import { arrangeRow } from '../../../diagrams/token-row';
+import { listCellSticks, subtractSticks } from '../../../diagrams/matchstick-figure';
 import { getCyclicItem, getItem } from '../../../domain/lists';
-import {
-  createGroup,
-  markBlue,
-  markGreen,
-  markPink,
-  markTone,
-  scaleShapes,
-  stackVertically,
-  translateShapes,
-} from '../../../scene';
-import type { Shape, Step } from '../../../scene';
+import { markBlue, markGreen, markPink, markTone } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
-import { buildCountedCells, buildLiftedStick, buildSquareFill, type Square } from './square-marks';
+import { buildCountedCells, buildSquareFill } from './square-marks';
+import {
+  buildKeptSticks,
+  buildMarkedGrid,
+  buildRemovalStep,
+  buildSummary,
+  listIntactSquares,
+} from './stick-grid';
 
 const LAYOUTS: GridLayout[] = [
   { rowCount: 2, columnCount: 3, cellSize: 64 },
   { rowCount: 2, columnCount: 4, cellSize: 64 },
   { rowCount: 3, columnCount: 3, cellSize: 48 },
 ];
-
-interface Figure {
-  layout: GridLayout;
-  keptSticks: Matchstick[];
-  removedSticks: Matchstick[];
-}
-
-function listIntactSquares({ layout, removedSticks }: Figure): Square[] {
-  const squares = range(1, layout.rowCount + 1).flatMap((size) => {
-    const cells = listCells({
-      rowCount: layout.rowCount - size + 1,
-      columnCount: layout.columnCount - size + 1,
-    });
-    return cells.map((cell) => ({ ...cell, size }));
-  });
-  return squares.filter((square) => {
-    const outline = listSquareSticks(layout, square, square.size);
-    return subtractSticks(outline, removedSticks).length === outline.length;
-  });
-}
-
-function buildKeptSticks({ keptSticks }: Figure): Shape {
-  return buildMatchstickGroup({ id: 'kept', sticks: keptSticks });
-}
-
-function buildMarkedFigure(figure: Figure): Shape[] {
-  return [
-    buildKeptSticks(figure),
-    ...figure.removedSticks.map((stick) => buildMatchstick({ ...stick, tone: 'blue' })),
-  ];
-}
-
-function buildRemovalStep(figure: Figure): Step {
-  const kept = buildKeptSticks(figure);
-  return {
-    text: 'Take the blue sticks away. A square with a gap does not count.',
-    frames: [buildMarkedFigure(figure), [kept, ...figure.removedSticks.map(buildLiftedStick)]],
-    shapes: [kept],
-  };
-}
-
-/** A small copy of the figure for each square, with that square filled. */
-function buildThumbnails(figure: Figure, squares: readonly Square[]): Shape[] {
-  const kept = buildKeptSticks(figure);
-  const copies = squares.map((square, index) =>
-    createGroup({
-      id: `thumbnail-${index}`,
-      children: [buildSquareFill(figure.layout, square, 'pink'), kept],
-      sequenceIndex: index,
-    }),
-  );
-  return arrangeRow(scaleShapes(copies, 0.36));
-}
 
 export const squaresLeft = defineTemplate({
   id: 'matchsticks/squares-left',
@@ -97,48 +39,45 @@ export const squaresLeft = defineTemplate({
     const removedSticks = uniq(
       [firstStickIndex, secondStickIndex, thirdStickIndex].map((index) => getCyclicItem(sticks, index)),
     );
-    const figure = { layout, keptSticks: subtractSticks(sticks, removedSticks), removedSticks };
-    const [smallSquares, bigSquares] = partition(listIntactSquares(figure), ({ size }) => size === 1);
-    return { figure, smallSquares, bigSquares, squareCount: smallSquares.length + bigSquares.length };
+    const grid = { layout, keptSticks: subtractSticks(sticks, removedSticks), removedSticks };
+    const [smallSquares, bigSquares] = partition(listIntactSquares(grid), ({ size }) => size === 1);
+    return { grid, smallSquares, bigSquares, squareCount: smallSquares.length + bigSquares.length };
   },
-  satisfiesConstraint: ({ figure, smallSquares, bigSquares }) =>
-    figure.removedSticks.length > 1 && smallSquares.length > 0 && bigSquares.length > 0,
+  satisfiesConstraint: ({ grid, smallSquares, bigSquares }) =>
+    grid.removedSticks.length > 1 && smallSquares.length > 0 && bigSquares.length > 0,
   computeAnswer: ({ squareCount }) => squareCount,
-  buildQuestion: ({ figure }) => ({
-    text: `Rabbit takes away the ${markBlue(`${figure.removedSticks.length} blue sticks`)}. How many squares are left? Count squares of every size.`,
+  buildQuestion: ({ grid }) => ({
+    text: `Rabbit takes away the ${markBlue(`${grid.removedSticks.length} blue sticks`)}. How many squares are left? Count squares of every size.`,
     picture: {
-      shapes: buildMarkedFigure(figure),
-      description: `A matchstick grid of ${figure.layout.rowCount} rows and ${figure.layout.columnCount} columns, with some blue sticks.`,
+      shapes: buildMarkedGrid(grid),
+      description: `A matchstick grid of ${grid.layout.rowCount} rows and ${grid.layout.columnCount} columns, with some blue sticks.`,
     },
   }),
-  buildHint: ({ figure, smallSquares, bigSquares }) => [
-    buildRemovalStep(figure),
+  buildHint: ({ grid, smallSquares, bigSquares }) => [
+    buildRemovalStep(grid),
     {
       text: 'Count the small squares first, like this one.',
-      shapes: [buildSquareFill(figure.layout, getItem(smallSquares, 0), 'purple'), buildKeptSticks(figure)],
+      shapes: [buildSquareFill(grid.layout, getItem(smallSquares, 0), 'purple'), buildKeptSticks(grid)],
     },
     {
       text: 'Then look for big squares. Only their outside sticks matter.',
-      shapes: [buildSquareFill(figure.layout, getItem(bigSquares, 0), 'pink'), buildKeptSticks(figure)],
+      shapes: [buildSquareFill(grid.layout, getItem(bigSquares, 0), 'pink'), buildKeptSticks(grid)],
     },
   ],
-  buildExplanation: ({ figure, smallSquares, bigSquares, squareCount }) => {
-    const kept = buildKeptSticks(figure);
-    const counted = [...buildCountedCells(figure.layout, smallSquares, 'purple'), kept];
-    const summary = stackVertically(
-      [translateShapes(scaleShapes(counted, 0.72), { y: -46 }), buildThumbnails(figure, bigSquares)],
-      10,
-    );
+  buildExplanation: ({ grid, smallSquares, bigSquares, squareCount }) => {
+    const kept = buildKeptSticks(grid);
+    const counted = [...buildCountedCells(grid.layout, smallSquares, 'purple'), kept];
+    const summary = buildSummary(grid, counted, bigSquares);
     const expression = `${markTone('purple', smallSquares.length)} + ${markPink(bigSquares.length)}`;
     return [
-      buildRemovalStep(figure),
+      buildRemovalStep(grid),
       {
         text: `You can still see ${markTone('purple', formatCount(smallSquares.length, 'small square'))}.`,
         shapes: counted,
       },
       {
         text: `A big square needs only its outside sticks. You can see ${markPink(formatCount(bigSquares.length, 'big square'))}.`,
-        frames: bigSquares.map((square) => [buildSquareFill(figure.layout, square, 'pink'), kept]),
+        frames: bigSquares.map((square) => [buildSquareFill(grid.layout, square, 'pink'), kept]),
         shapes: summary,
       },
       {

@@ -144,7 +144,7 @@ describeSolvers(templates, {
       .map(({ id }) => id),
 
   'fewest-sticks-removed': ({ question, numbers: [keptCount] }) =>
-    countFewestRemovals(readPictureSticks(question, 'snake'), keptCount),
+    countFewestRemovals(readPictureSticks(question, 'path'), keptCount),
 });
 
 it('starts mend-equation from a false equation', () => {

@@ -5,18 +5,18 @@ import { listCellSticks, subtractSticks } from '../../../diagrams/matchstick-fig
 import { getBounds, markBlue, markGreen, markPink, markTone, sequenceShapes } from '../../../scene';
 import type { Shape, Step } from '../../../scene';
 import { formatCount } from '../../text';
+import { listBreakingSticks, PATH_LAYOUT } from './cell-path';
 import { buildCountedCells, buildLiftedStick } from './square-marks';
-import { listBreakingSticks, SNAKE_LAYOUT } from './square-snake';
 
-/** The snake without the sticks that open its first brokenCount cells. */
-export function buildSnake(cells: readonly Cell[], brokenCount = 0): Shape {
-  const sticks = subtractSticks(listCellSticks(SNAKE_LAYOUT, cells), listBreakingSticks(cells, brokenCount));
-  return buildMatchstickGroup({ id: 'snake', sticks });
+/** The sticks of the path, without those that open its first brokenCount cells. */
+export function buildPathSticks(cells: readonly Cell[], brokenCount = 0): Shape {
+  const sticks = subtractSticks(listCellSticks(PATH_LAYOUT, cells), listBreakingSticks(cells, brokenCount));
+  return buildMatchstickGroup({ id: 'path', sticks });
 }
 
 export function buildSharedStickStep(cells: readonly Cell[]): Step {
   const sharedSticks = listBreakingSticks(cells, 2);
-  const figure = [...buildCountedCells(SNAKE_LAYOUT, cells.slice(0, 2), 'pink'), buildSnake(cells, 2)];
+  const figure = [...buildCountedCells(PATH_LAYOUT, cells.slice(0, 2), 'pink'), buildPathSticks(cells, 2)];
   return {
     text: 'Taking a shared stick breaks two squares at once. No stick can break more.',
     frames: [[...figure, ...sharedSticks.map((stick) => buildMatchstick({ ...stick, tone: 'blue' }))]],
@@ -26,13 +26,13 @@ export function buildSharedStickStep(cells: readonly Cell[]): Step {
 
 export function buildRemovalSteps(cells: readonly Cell[], brokenCount: number): Step[] {
   const pairCount = Math.floor(brokenCount / 2);
-  const snake = buildSnake(cells, brokenCount);
+  const keptSticks = buildPathSticks(cells, brokenCount);
   const sticks = listBreakingSticks(cells, brokenCount);
-  const y = getBounds([snake]).bottom + 34;
+  const y = getBounds([keptSticks]).bottom + 34;
   const pile = layOutMatchstickPile({
     id: 'pile',
     count: sticks.length,
-    length: SNAKE_LAYOUT.cellSize,
+    length: PATH_LAYOUT.cellSize,
     pitch: 16,
     x: -60,
     y,
@@ -43,10 +43,10 @@ export function buildRemovalSteps(cells: readonly Cell[], brokenCount: number): 
     const shapes = sticks.map((stick, index) =>
       buildMatchstick({ ...stick, ...positions[index], id: stick.id, tone: 'blue' }),
     );
-    return [snake, ...sequenceShapes(shapes, { arcHeight: 24, entrance: 'fade' })];
+    return [keptSticks, ...sequenceShapes(shapes, { arcHeight: 24, entrance: 'fade' })];
   }
 
-  const pairedCells = buildCountedCells(SNAKE_LAYOUT, cells.slice(0, 2 * pairCount), 'pink');
+  const pairedCells = buildCountedCells(PATH_LAYOUT, cells.slice(0, 2 * pairCount), 'pink');
   const pairStep = {
     text: `Take ${markBlue(formatCount(pairCount, 'shared stick'))} to break ${markPink(2 * pairCount)} squares.`,
     frames: [[...pairedCells.slice(0, 2), ...buildFigure(0)]],
@@ -55,14 +55,14 @@ export function buildRemovalSteps(cells: readonly Cell[], brokenCount: number): 
   const singleStep = {
     text: 'One more square must go. That takes one more stick.',
     shapes: [
-      ...buildCountedCells(SNAKE_LAYOUT, cells.slice(0, brokenCount), 'pink'),
+      ...buildCountedCells(PATH_LAYOUT, cells.slice(0, brokenCount), 'pink'),
       ...buildFigure(sticks.length),
     ],
   };
   const answerStep = {
     text: `Now ${markTone('purple', cells.length - brokenCount)} squares are left. Tiger needs to take only ${markGreen(sticks.length)} sticks.`,
     shapes: [
-      ...buildCountedCells(SNAKE_LAYOUT, cells.slice(brokenCount), 'purple'),
+      ...buildCountedCells(PATH_LAYOUT, cells.slice(brokenCount), 'purple'),
       ...buildFigure(sticks.length),
       buildPill({
         id: 'answer',
