@@ -1,9 +1,18 @@
-import { chunk } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 
-import { createEllipse, createLabel, createPath, createRect, formatPoint, TONES, WHITE } from '../scene';
+import {
+  createCircle,
+  createEllipse,
+  createGroup,
+  createLabel,
+  createPath,
+  createRect,
+  formatPoint,
+  TONES,
+  WHITE,
+} from '../scene';
 import type { Point, Shape } from '../scene';
 import { buildCard } from './card';
-import { buildGraphNode } from './graph';
 
 const RING_SIZE = { radiusX: 100, radiusY: 62 };
 const RING_X = 52;
@@ -14,6 +23,8 @@ const RINGS = [
   { name: 'first', side: -1, tone: 'blue' },
   { name: 'second', side: 1, tone: 'pink' },
 ] as const;
+const COUNT_RADIUS = 12.5;
+const REGION_TONES = { first: 'blue', both: 'orange', second: 'pink', neither: 'grey' } as const;
 const REGIONS = ['first', 'both', 'second', 'neither'] as const;
 
 /** 'first' and 'second' exclude the overlap. */
@@ -24,11 +35,11 @@ export interface Venn {
   titles?: { first: string; second: string };
   /** Draws a frame with this title around the rings. */
   frameTitle?: string;
-  /** Separates the rings, so that 'first' and 'second' are whole rings of up to 14 items. */
+  /** Separates the rings, so that 'first' and 'second' are whole rings of up to 13 items. */
   isApart?: boolean;
   /** Requires overlapping rings. */
   litRegions?: readonly VennRegion[];
-  /** Shapes about 26 wide: up to 6 in 'both' and 8 elsewhere. Defining `neither` adds a row to the frame. */
+  /** Shapes about 26 wide: up to 6 in 'both', 8 in 'neither' and 7 elsewhere. `neither` adds a row to the frame. */
   items?: Partial<Record<VennRegion, readonly Shape[]>>;
   /** Drawn large in the centre of a region without items, otherwise on a disc beside them. */
   counts?: Partial<Record<VennRegion, string | number>>;
@@ -37,27 +48,37 @@ export interface Venn {
 export function getVennRegionCenter(region: VennRegion, isApart = false): Point {
   if (region === 'both') return { x: 0, y: 0 };
   if (region === 'neither') return { x: 0, y: 79 };
-  const distance = isApart ? APART_RING.x : 95;
+  const distance = isApart ? APART_RING.x : 96;
   return { x: region === 'first' ? -distance : distance, y: 0 };
 }
 
+/** The number of items in each row. The middle of three rows is the longest, because a ring is widest there. */
+function listRowLengths(itemCount: number, region: VennRegion): number[] {
+  if (region === 'neither' || itemCount <= 2) return [itemCount];
+  if (region === 'both' || itemCount <= 5) return [Math.floor(itemCount / 2), Math.ceil(itemCount / 2)];
+  return [Math.round(itemCount / 3), Math.ceil(itemCount / 3), Math.floor(itemCount / 3)];
+}
+
 /** Positions items in centred rows within a region. */
-function arrangeInVennRegion(items: readonly Shape[], region: VennRegion, isApart = false): Shape[] {
+function arrangeInVennRegion({ items, isApart, counts }: Venn, region: VennRegion): Shape[] {
+  const regionItems = items?.[region] ?? [];
   const center = getVennRegionCenter(region, isApart);
-  const pitch = isApart ? 26 : 28;
-  const rowCount = region === 'neither' ? 1 : Math.min(3, Math.ceil(items.length / 2));
-  const rows = items.length === 0 ? [] : chunk(items, Math.ceil(items.length / rowCount));
-  return rows.flatMap((row, rowIndex) =>
-    row.map((item, columnIndex) => ({
+  const pitch = isApart || region === 'both' ? 26 : 28;
+  // The overlap is too short for two centred rows and a count below them.
+  const offsetY = region === 'both' && counts?.both !== undefined ? -4 : 0;
+  const rowLengths = listRowLengths(regionItems.length, region);
+  return rowLengths.flatMap((rowLength, rowIndex) => {
+    const startIndex = sum(rowLengths.slice(0, rowIndex));
+    return regionItems.slice(startIndex, startIndex + rowLength).map((item, columnIndex) => ({
       ...item,
-      x: center.x + (columnIndex - (row.length - 1) / 2) * pitch,
-      y: center.y + (rowIndex - (rows.length - 1) / 2) * pitch,
-    })),
-  );
+      x: center.x + (columnIndex - (rowLength - 1) / 2) * pitch,
+      y: center.y + offsetY + (rowIndex - (rowLengths.length - 1) / 2) * pitch,
+    }));
+  });
 }
 
 function getFrameBottom({ items }: Venn): number {
-  return items?.neither ? 96 : 71;
+  return items?.neither ? 96 : 78;
 }
 
 function buildFrame(venn: Venn): Shape {
@@ -130,12 +151,17 @@ function buildCount(venn: Venn, region: VennRegion): Shape[] {
     return [createLabel({ id, text, fontSize: 32, ...getVennRegionCenter(region, venn.isApart) })];
   }
   const position = {
-    first: { x: -53, y: 45 },
-    both: { x: 0, y: itemCount > 4 ? 52 : 42 },
-    second: { x: 53, y: 45 },
-    neither: { x: 139, y: getFrameBottom(venn) - 18 },
+    first: { x: -51, y: 44 },
+    both: { x: 0, y: 35 },
+    second: { x: 51, y: 44 },
+    neither: { x: 140, y: getFrameBottom(venn) - 18 },
   }[region];
-  return [buildGraphNode({ id, text, radius: 14.5, ...position })];
+  const color = TONES[REGION_TONES[region]].main;
+  const children = [
+    createCircle({ id: 'disc', radius: COUNT_RADIUS, fill: color }),
+    createLabel({ id: 'text', text, fontSize: 17, color: WHITE }),
+  ];
+  return [createGroup({ id, ...position, children })];
 }
 
 /** A blue and a pink ring centred on (0, 0). They slide together, with their items, when isApart ends. */
@@ -143,7 +169,7 @@ export function buildVenn(venn: Venn): Shape[] {
   return [
     ...(venn.frameTitle === undefined ? [] : [buildFrame(venn)]),
     ...buildRings(venn),
-    ...REGIONS.flatMap((region) => arrangeInVennRegion(venn.items?.[region] ?? [], region, venn.isApart)),
+    ...REGIONS.flatMap((region) => arrangeInVennRegion(venn, region)),
     ...buildTitles(venn),
     ...REGIONS.flatMap((region) => buildCount(venn, region)),
   ];

@@ -15,12 +15,12 @@ import {
 } from '../../../scene';
 import { buildExample } from '../../build-example';
 import type { LessonScript, NarratedSection } from '../../lesson-script';
-import { markOrange } from './club-steps';
 import { countInOneGroup } from './count-in-one-group';
 import { buildBadges, buildHeads, buildRings, SKATERS, SKIERS, TITLES } from './lesson-rings';
 import { ending, story } from './lesson-story';
 import { overlapFromTotal } from './overlap-from-total';
 import { overlapWithNeither } from './overlap-with-neither';
+import { markOrange } from './set-steps';
 
 const apartRings = buildVenn({ titles: TITLES, isApart: true });
 const skiers = buildHeads(SKIERS, 'apart');
@@ -73,9 +73,9 @@ const mistake: NarratedSection = {
       shapes: stackVertically([[...buildRings(), ...skierBadges, ...skaterBadges], wrongSum]),
     },
     {
-      text: 'But Pig and Frog got two numbers each. Dog counted them twice!',
+      text: 'But Pig and Frog got two numbers each. Dog counted them two times!',
       shapes: appendNote([...buildRings(['both']), ...skierBadges, ...skaterBadges], {
-        text: '2 counted twice',
+        text: '2 counted two times',
         tone: 'orange',
         syncWord: 'Dog',
       }),
@@ -98,7 +98,7 @@ const recap: NarratedSection = {
       }),
     },
     {
-      text: 'Adding the groups counts the middle twice. So take the middle away once.',
+      text: 'Adding the groups counts the middle two times. So take the middle away once.',
       shapes: appendNote(buildRings(['both']), {
         text: `${markBlue('blue')} + ${markPink('pink')} − ${markOrange('middle')}`,
         tone: 'grey',

@@ -1,55 +1,13 @@
-import { mapValues, sortBy } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 
-import { buildCard } from '../../../diagrams/card';
-import { arrangeRow } from '../../../diagrams/token-row';
-import { buildVenn, getVennRegionCenter, type Venn, type VennRegion } from '../../../diagrams/venn';
-import { getItem } from '../../../domain/lists';
-import {
-  markBlue,
-  markGreen,
-  markPink,
-  translateShapes,
-  type Point,
-  type Shape,
-  type Step,
-} from '../../../scene';
+import { markBlue, markGreen, markPink, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { buildRuleSketch, buildSorting, SORTING_ORDER, type RuleRings } from './rule-rings';
 
-const REGIONS: VennRegion[] = ['first', 'both', 'second', 'neither'];
-const CARD_ROW_Y = 92;
-
-interface NumberRings {
-  numbers: Record<VennRegion, number>;
-  parity: string;
-  sizeRule: string;
-}
-
-/** Cards without an entry in `positions` stay in a row below the rings. */
-function buildSorting(
-  model: NumberRings,
-  positions: Partial<Record<VennRegion, Point>>,
-  venn: Venn,
-): Shape[] {
-  const cards = sortBy(
-    REGIONS.map((region) => ({ region, value: model.numbers[region] })),
-    ['value'],
-  );
-  const row = arrangeRow(
-    cards.map(({ region, value }) => buildCard({ id: region, text: value, height: 40, width: 42 })),
-  );
-  return [
-    ...buildVenn({ titles: { first: model.parity, second: model.sizeRule }, ...venn }),
-    ...translateShapes(row, { y: CARD_ROW_Y }).map((card, index) => ({
-      ...card,
-      ...positions[getItem(cards, index).region],
-    })),
-  ];
-}
-
-function buildBothRulesStep(model: NumberRings): Step {
+function buildBothRulesStep(model: RuleRings): Step {
   return {
     text: 'The middle is inside both rings. A number there must fit both rules.',
-    shapes: buildSorting(model, {}, { litRegions: ['both'] }),
+    shapes: buildSorting(model, 0, ['both']),
   };
 }
 
@@ -75,7 +33,10 @@ export const numberInOverlap = defineTemplate({
       first: remainder - 2 * outsideOffset,
       neither: remainder - 1 - 2 * insideOffset,
     };
+    // Further from the limit than any choice.
+    const sampleDistances = { first: remainder - 16, second: 15 + remainder };
     return {
+      samples: mapValues(sampleDistances, (distance) => limit + direction * distance),
       numbers: mapValues(distances, (distance) => limit + direction * distance),
       parity: remainder === 0 ? 'even' : 'odd',
       sizeRule: `${direction === 1 ? 'more' : 'less'} than ${limit}`,
@@ -84,44 +45,35 @@ export const numberInOverlap = defineTemplate({
   computeAnswer: ({ numbers }) => String(numbers.both),
   buildChoices: ({ numbers }) =>
     Object.values(numbers).map((value) => ({ id: String(value), label: String(value) })),
-  buildQuestion: ({ parity, sizeRule }) => ({
+  buildQuestion: ({ numbers, samples, parity, sizeRule }) => ({
     text: `The blue ring holds ${markBlue(parity)} numbers. The pink ring holds numbers that are ${markPink(sizeRule)}. Which number belongs in the middle?`,
     picture: {
-      shapes: buildVenn({ titles: { first: parity, second: sizeRule }, counts: { both: '?' } }),
-      description: 'Two rings overlap. A question mark is in the middle.',
+      shapes: buildRuleSketch({ numbers, parity, sizeRule }, samples),
+      description: `Two rings overlap. ${samples.first} is in the blue ring only, and ${samples.second} in the pink ring only. A question mark is in the middle.`,
     },
   }),
   buildHint: (model) => [
     buildBothRulesStep(model),
     {
       text: `Use one rule at a time. Which numbers are ${markBlue(model.parity)}?`,
-      shapes: buildSorting(model, {}, { litRegions: ['first', 'both'] }),
+      shapes: buildSorting(model, 0, ['first', 'both']),
     },
   ],
   buildExplanation: (model) => {
-    const { numbers, parity, sizeRule } = model;
-    const first = getVennRegionCenter('first');
-    const second = getVennRegionCenter('second');
-    const neither = { x: -134, y: 80 };
-    return [
-      buildBothRulesStep(model),
-      {
-        text: `${numbers.second} and ${numbers.neither} are not ${markBlue(parity)}. They stay out of the blue ring.`,
-        shapes: buildSorting(model, { second, neither }, { litRegions: ['first', 'both'] }),
-      },
-      {
-        text: `${numbers.first} is not ${markPink(sizeRule)}. It stays out of the pink ring.`,
-        shapes: buildSorting(model, { second, neither, first }, { litRegions: ['second', 'both'] }),
-      },
-      {
-        text: `${markGreen(numbers.both)} is ${markBlue(parity)} and ${markPink(sizeRule)}. It belongs in the middle.`,
-        shapes: buildSorting(
-          model,
-          { second, neither, first, both: getVennRegionCenter('both') },
-          { litRegions: ['both'] },
-        ),
-      },
-    ];
+    const { numbers } = model;
+    const parity = markBlue(model.parity);
+    const sizeRule = markPink(model.sizeRule);
+    const sentences = {
+      neither: `${numbers.neither} is not ${parity}, and not ${sizeRule}. It stays outside both rings.`,
+      first: `${numbers.first} is ${parity}, but not ${sizeRule}. It goes in the blue ring only.`,
+      second: `${numbers.second} is ${sizeRule}, but not ${parity}. It goes in the pink ring only.`,
+      both: `${markGreen(numbers.both)} is ${parity} and ${sizeRule}. It belongs in the middle.`,
+    };
+    const sortingSteps = SORTING_ORDER.map((region, index) => ({
+      text: sentences[region],
+      shapes: buildSorting(model, index + 1, [region]),
+    }));
+    return [buildBothRulesStep(model), ...sortingSteps];
   },
   listMistakes: ({ numbers }) => [
     { answer: String(numbers.first), feedback: 'That number fits only the rule of the blue ring.' },

@@ -1,18 +1,19 @@
 import { buildBracket } from '../../../diagrams/bracket';
+import { createCalculation } from '../../../diagrams/calculation';
 import { appendEquation } from '../../../diagrams/equation';
 import { buildHighlight } from '../../../diagrams/marks';
-import { markBlue, markGreen, markPink, sequenceShapes, type Step } from '../../../scene';
+import { markBlue, markPink, sequenceShapes, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { markPurple } from './club-steps';
-import { buildPicnic, buildPicnicSketch, type Picnic } from './picnic';
+import { markOrange, markPurple } from './set-steps';
+import { buildSnackRows, buildSnackSketch, type SnackCounts } from './snack-rows';
 
-function buildOpeningSteps(picnic: Picnic): Step[] {
-  const { carrotRow, apples } = buildPicnic(picnic);
+function buildOpeningSteps(counts: SnackCounts): Step[] {
+  const { carrotRow, apples } = buildSnackRows(counts);
   return [
-    { text: `Give out the ${markBlue(picnic.carrotCount)} carrots, starting at one end.`, shapes: carrotRow },
+    { text: `Give out the ${markBlue(counts.carrotCount)} carrots, starting at one end.`, shapes: carrotRow },
     {
-      text: 'We want few rabbits to get both. So give apples to those with no carrot first.',
-      shapes: [...carrotRow, ...apples.slice(0, picnic.total - picnic.carrotCount)],
+      text: 'We want the fewest rabbits with both. So rabbits with no carrot get apples first.',
+      shapes: [...carrotRow, ...apples.slice(0, counts.total - counts.carrotCount)],
     },
   ];
 }
@@ -32,23 +33,27 @@ export const smallestOverlap = defineTemplate({
   buildQuestion: ({ total, carrotCount, appleCount }) => ({
     text: `There are ${markPurple(total)} rabbits in all. ${markBlue(carrotCount)} rabbits get a carrot, and ${markPink(appleCount)} rabbits get an apple. What is the smallest number of rabbits that could get both?`,
     picture: {
-      shapes: buildPicnicSketch({ total, carrotCount, appleCount }),
-      description: 'A row of rabbits waits for carrots and apples.',
+      shapes: buildSnackSketch({ total, carrotCount, appleCount }),
+      description: 'Rabbits wait for carrots and apples.',
     },
   }),
   buildHint: (model) => buildOpeningSteps(model),
   buildExplanation: (model) => {
-    const { appleCount, bothCount, noCarrotCount } = model;
-    const { carrotRow, carrots, apples } = buildPicnic(model);
-    const expression = `${markPink(appleCount)} − ${noCarrotCount}`;
-    const bracket = { id: 'apples', side: 'below', tone: 'pink' } as const;
+    const { total, carrotCount, appleCount, bothCount, noCarrotCount } = model;
+    const { carrotRow, carrots, apples } = buildSnackRows(model);
+    const noCarrot = createCalculation(
+      `${markPurple(total)} − ${markBlue(carrotCount)}`,
+      noCarrotCount,
+      'orange',
+    );
+    const answer = createCalculation(`${markPink(appleCount)} − ${markOrange(noCarrotCount)}`, bothCount);
     const firstApples = apples.slice(0, noCarrotCount);
     const lastApples = sequenceShapes(apples.slice(noCarrotCount));
     const fullRow = [
       ...carrotRow,
       ...firstApples,
       ...lastApples,
-      ...buildBracket({ ...bracket, around: apples, label: appleCount }),
+      ...buildBracket({ id: 'apples', around: apples, side: 'below', tone: 'pink', label: appleCount }),
     ];
     const highlight = buildHighlight({
       id: 'both',
@@ -58,24 +63,20 @@ export const smallestOverlap = defineTemplate({
     return [
       ...buildOpeningSteps(model),
       {
-        text: `That uses only ${noCarrotCount} of the ${markPink(appleCount)} apples.`,
-        shapes: [
-          ...carrotRow,
-          ...firstApples,
-          ...buildBracket({ ...bracket, around: firstApples, label: noCarrotCount }),
-        ],
+        text: `Only ${noCarrot.text} rabbits have no carrot. But there are ${markPink(appleCount)} apples!`,
+        shapes: appendEquation([...carrotRow, ...firstApples], noCarrot),
       },
       { text: 'The other apples must go to rabbits who already have a carrot.', shapes: fullRow },
       {
-        text: `So the smallest number that get both is ${expression} = ${markGreen(bothCount)}.`,
-        shapes: appendEquation([highlight, ...fullRow], { expression, result: bothCount }),
+        text: `So the smallest number that get both is ${answer.text}.`,
+        shapes: appendEquation([highlight, ...fullRow], answer),
       },
     ];
   },
   listMistakes: ({ carrotCount, appleCount }) => [
     {
       answer: Math.min(carrotCount, appleCount),
-      feedback: 'That is the largest number that could get both. We need the smallest.',
+      feedback: 'That is the biggest number that could get both. We need the smallest.',
     },
     { answer: 0, feedback: 'There are more snacks than rabbits, so some rabbits must get both.' },
   ],

@@ -28,11 +28,9 @@ describeSolvers(templates, {
     const { shapes } = question.picture;
     const [insideColor, outsideColor] = text.match(/blue|pink/g);
     const berries = shapes.filter(({ drawing }) => drawing.kind === 'sprite');
-    return [
-      berries.filter(
-        (berry) => isInsideRing(berry, shapes, insideColor) && !isInsideRing(berry, shapes, outsideColor),
-      ).length,
-    ];
+    const insideBerries = berries.filter((berry) => isInsideRing(berry, shapes, insideColor));
+    if (!outsideColor) return [insideBerries.length];
+    return [insideBerries.filter((berry) => !isInsideRing(berry, shapes, outsideColor)).length];
   },
 
   'number-in-overlap': ({ text, numbers: [limit], question }) =>

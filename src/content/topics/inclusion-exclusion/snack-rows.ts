@@ -17,32 +17,27 @@ import type { Shape, SpriteName } from '../../../scene';
 const ROW_WIDTH = 314;
 const MAX_PITCH = 37;
 
-export interface Picnic {
+export interface SnackCounts {
   total: number;
   carrotCount: number;
   appleCount: number;
 }
 
-function getPitch(total: number): number {
-  return Math.min(MAX_PITCH, ROW_WIDTH / total);
-}
-
-function buildRabbits(total: number): Shape[] {
-  const pitch = getPitch(total);
+function buildRabbits(total: number, layout: { columnCount: number; pitch: number }): Shape[] {
   const heads = range(total).map((index) =>
-    buildCharacterHead({ id: `rabbit-${index}`, name: 'Rabbit', size: pitch }),
+    buildCharacterHead({ id: `rabbit-${index}`, name: 'Rabbit', size: layout.pitch }),
   );
-  return arrangeArray(heads, { columnCount: total, pitch });
+  return arrangeArray(heads, layout);
 }
 
 /** Carrots go above the rabbits from the left, and apples below them from the right. */
-export function buildPicnic({ total, carrotCount, appleCount }: Picnic): {
+export function buildSnackRows({ total, carrotCount, appleCount }: SnackCounts): {
   carrotRow: Shape[];
   carrots: Shape[];
   apples: Shape[];
 } {
-  const rabbits = buildRabbits(total);
-  const size = getPitch(total);
+  const size = Math.min(MAX_PITCH, ROW_WIDTH / total);
+  const rabbits = buildRabbits(total, { columnCount: total, pitch: size });
   function buildSnacks(name: SpriteName, owners: Shape[], y: number): Shape[] {
     return sequenceShapes(owners.map(({ id, x }) => createSprite({ id: `${id}-${name}`, name, x, y, size })));
   }
@@ -53,7 +48,7 @@ export function buildPicnic({ total, carrotCount, appleCount }: Picnic): {
 }
 
 /** The rabbits above the snacks that are still to be given out. */
-export function buildPicnicSketch({ total, carrotCount, appleCount }: Picnic): Shape[] {
+export function buildSnackSketch({ total, carrotCount, appleCount }: SnackCounts): Shape[] {
   const snacks = stackHorizontally(
     [
       [
@@ -67,5 +62,6 @@ export function buildPicnicSketch({ total, carrotCount, appleCount }: Picnic): S
     ],
     50,
   );
-  return stackVertically([buildRabbits(total), snacks]);
+  const rabbits = buildRabbits(total, { columnCount: Math.ceil(total / 2), pitch: 48 });
+  return stackVertically([rabbits, snacks]);
 }

@@ -6,7 +6,7 @@ interface Activity {
   sprite: SpriteName;
 }
 
-export interface ClubTheme {
+export interface SetTheme {
   character: CharacterName;
   first: Activity;
   second: Activity;
@@ -20,8 +20,8 @@ interface RegionCounts {
 }
 
 /** Animals that belong to one, both or neither of two groups. */
-export interface Club extends Required<RegionCounts> {
-  theme: ClubTheme;
+export interface SetPair extends Required<RegionCounts> {
+  theme: SetTheme;
   firstCount: number;
   secondCount: number;
   unionCount: number;
@@ -29,12 +29,12 @@ export interface Club extends Required<RegionCounts> {
 }
 
 export const REGION_PARAMS = {
-  firstOnlyCount: { min: 2, max: 8 },
+  firstOnlyCount: { min: 2, max: 7 },
   bothCount: { min: 2, max: 6 },
-  secondOnlyCount: { min: 2, max: 8 },
+  secondOnlyCount: { min: 2, max: 7 },
 };
 
-export function createClub(theme: ClubTheme, counts: RegionCounts): Club {
+export function createSetPair(theme: SetTheme, counts: RegionCounts): SetPair {
   const { firstOnlyCount, bothCount, secondOnlyCount, neitherCount = 0 } = counts;
   const unionCount = firstOnlyCount + bothCount + secondOnlyCount;
   return {

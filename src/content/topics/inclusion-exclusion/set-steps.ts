@@ -1,7 +1,7 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { markBlue, markPink, markTone, type Step } from '../../../scene';
-import type { Club } from './club';
-import { buildSeparateRings } from './club-rings';
+import type { SetPair } from './set-pair';
+import { buildSeparateRings } from './set-rings';
 
 export function markOrange(value: string | number): string {
   return markTone('orange', value);
@@ -11,12 +11,12 @@ export function markPurple(value: string | number): string {
   return markTone('purple', value);
 }
 
-export function buildGroupSumStep(club: Club, view: { hasFrame?: boolean } = {}): Step {
-  const expression = `${markBlue(club.firstCount)} + ${markPink(club.secondCount)}`;
-  const result = club.firstCount + club.secondCount;
+export function buildGroupSumStep(sets: SetPair, view: { hasFrame?: boolean } = {}): Step {
+  const expression = `${markBlue(sets.firstCount)} + ${markPink(sets.secondCount)}`;
+  const result = sets.firstCount + sets.secondCount;
   return {
     text: `Add the two groups: ${expression} = ${result}.`,
-    shapes: appendEquation(buildSeparateRings(club, view), {
+    shapes: appendEquation(buildSeparateRings(sets, view), {
       id: 'group-sum',
       expression,
       result,
