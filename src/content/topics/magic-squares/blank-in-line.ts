@@ -1,8 +1,8 @@
-import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
 import { markTone, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildLineStep } from './calculation';
+import { buildBlankCount } from './blank-count-note';
+import { buildLineStep } from './calculation-steps';
 import { describeLines } from './describe-lines';
 import { buildNumberFigure, type NumberFigure } from './number-figure';
 import { listSquareCenters, SYMMETRY_COUNT, transformIndex } from './square-symmetry';
@@ -20,20 +20,8 @@ const OPEN_LINE = [0, 3, 4];
 
 function buildLineChoiceSteps(figure: NumberFigure): Step[] {
   return [
-    {
-      text: 'This line has two blanks. It cannot help yet.',
-      shapes: appendNote(buildNumberFigure(figure, { litLines: [OPEN_LINE] }), {
-        text: 'Two blanks: wait',
-        tone: 'orange',
-      }),
-    },
-    {
-      text: 'This line has only one blank. Start here!',
-      shapes: appendNote(buildNumberFigure(figure, { litLines: [SOLVABLE_LINE] }), {
-        text: 'One blank: go!',
-        tone: 'green',
-      }),
-    },
+    { text: 'This line has two blanks. It cannot help yet.', shapes: buildBlankCount(figure, OPEN_LINE) },
+    { text: 'This line has only one blank. Start here!', shapes: buildBlankCount(figure, SOLVABLE_LINE) },
   ];
 }
 
@@ -69,7 +57,7 @@ export const blankInLine = defineTemplate({
     other < first + second && other !== first && other !== second && total <= 20,
   computeAnswer: ({ target }) => target,
   buildQuestion: ({ total, figure }) => ({
-    text: `The three numbers on each line add up to ${markTone('purple', total)}. What number goes in the circle with the question mark?`,
+    text: `The three numbers on each straight line add up to ${markTone('purple', total)}. What number goes in the circle with the question mark?`,
     picture: {
       shapes: buildNumberFigure(figure),
       description: `Two lines share a circle. ${describeLines(figure, [OPEN_LINE, SOLVABLE_LINE])}`,

@@ -1,22 +1,14 @@
 import { sum, uniq } from 'es-toolkit';
 
+import { createCalculation } from '../../../diagrams/calculation';
 import { appendEquation } from '../../../diagrams/equation';
-import { buildOutline } from '../../../diagrams/marks';
-import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
-import {
-  getShape,
-  markBlue,
-  markGreen,
-  markPink,
-  markTone,
-  sequenceShapes,
-  type Shape,
-  type Step,
-} from '../../../scene';
+import { markBlue, markPink, markTone, sequenceShapes } from '../../../scene';
+import type { Shape, Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatList } from '../../text';
 import {
+  buildDoubledCenter,
   buildEmptyCross,
   buildSolvedCross,
   buildSplitCross,
@@ -24,32 +16,20 @@ import {
   listCrossNumbers,
   type Cross,
 } from './number-cross';
+import { buildTotalSign } from './number-figure';
 
-function buildSplitStep(cross: Cross): Step {
-  const expression = `${markBlue(cross.total)} + ${markPink(cross.total)}`;
-  const result = 2 * cross.total;
-  const supply = buildSupply(cross);
-  return {
-    text: `Pull the two lines apart. Together they make ${expression} = ${markTone('purple', result)}.`,
-    frames: [[...buildEmptyCross(), ...supply]],
-    shapes: appendEquation([...buildSplitCross(cross.total), ...supply], {
-      id: 'lines',
-      expression,
-      result,
-      tone: 'purple',
-    }),
-  };
+function buildPuzzle(cross: Cross): Shape[] {
+  return [...buildEmptyCross(), ...buildSupply(cross), buildTotalSign(cross.total)];
 }
 
-function buildDoubledCenter(cross: Cross): Shape[] {
-  const lines = buildSplitCross(cross.total);
-  const around = [getShape(lines, 'center'), getShape(lines, 'center-copy')];
-  const outline = buildOutline({ id: 'doubled', around, tone: 'green', padding: 3, syncWord: 'middle' });
-  return appendNote([...lines, ...buildSupply(cross), outline], {
-    text: 'Counted two times!',
-    tone: 'green',
-    syncWord: 'counted',
-  });
+function buildSplitStep(cross: Cross): Step {
+  const { total } = cross;
+  const lineSum = createCalculation(`${markBlue(total)} + ${markPink(total)}`, 2 * total, 'purple');
+  return {
+    text: `Pull the two lines apart. Together they make ${lineSum.text}.`,
+    frames: [buildPuzzle(cross)],
+    shapes: appendEquation([...buildSplitCross(total), ...buildSupply(cross)], lineSum),
+  };
 }
 
 export const crossCenter = defineTemplate({
@@ -70,9 +50,9 @@ export const crossCenter = defineTemplate({
     cross.bottom >= 1 && cross.bottom <= 9 && uniq(numbers).length === numbers.length,
   computeAnswer: ({ center }) => center,
   buildQuestion: ({ cross, numbers }) => ({
-    text: `Put these five numbers in the cross, one in each circle. Each line of three must add up to ${cross.total}. Which number goes in the middle?`,
+    text: `Put these five numbers in the cross, one in each circle. Each line of three must add up to ${markTone('purple', cross.total)}. Which number goes in the middle?`,
     picture: {
-      shapes: [...buildEmptyCross(), ...buildSupply(cross)],
+      shapes: buildPuzzle(cross),
       description: `The numbers ${formatList(numbers)}, beside a cross of five empty circles.`,
     },
   }),
@@ -87,6 +67,7 @@ export const crossCenter = defineTemplate({
     const numberSum = sum(numbers);
     const hoppingSupply = sequenceShapes(buildSupply(cross), { emphasis: 'hop' });
     const expression = `${markTone('purple', 2 * cross.total)} − ${markTone('orange', numberSum)}`;
+    const answer = createCalculation(expression, center);
     return [
       buildSplitStep(cross),
       {
@@ -103,8 +84,8 @@ export const crossCenter = defineTemplate({
         shapes: buildDoubledCenter(cross),
       },
       {
-        text: `So the middle number is ${expression} = ${markGreen(center)}.`,
-        shapes: appendEquation(buildSolvedCross(cross), { expression, result: center }),
+        text: `So the middle number is ${answer.text}.`,
+        shapes: appendEquation(buildSolvedCross(cross), answer),
       },
     ];
   },
@@ -115,7 +96,7 @@ export const crossCenter = defineTemplate({
     },
     {
       answer: getItem(numbers, 2),
-      feedback: 'That is the middle-sized number. With it, the lines cannot both make the total.',
+      feedback: 'That is the middle-sized number. In the middle circle, it cannot give both lines the total.',
     },
   ],
 });

@@ -43,7 +43,10 @@ const launchPad = createSprite({ id: 'launch-pad', name: 'package', x: -42, y: -
 const scene = [rocket, launchPad, koala, monkey];
 const allBlanksFilled = { filledIndexes: LOCK.blankIndexes };
 const guessedPanel = buildPanel(
-  buildNumberFigure({ ...LOCK, values: [2, 9, 5, 1, 9] }, { ...allBlanksFilled, isGuess: true }),
+  buildNumberFigure(
+    { ...LOCK, values: [2, 9, 5, 1, 9] },
+    { ...allBlanksFilled, guessedIndexes: LOCK.blankIndexes },
+  ),
   'red',
 );
 const smoke = [-56, 60, 112].map((x, index) =>

@@ -6,7 +6,8 @@ import { markBlue, markTone, sequenceShapes, stackVertically, type Shape } from 
 import { buildExample } from '../../build-example';
 import type { LessonScript, NarratedSection } from '../../lesson-script';
 import { additionPyramid } from './addition-pyramid';
-import { buildLineStep } from './calculation';
+import { buildBlankCount } from './blank-count-note';
+import { buildLineStep } from './calculation-steps';
 import { crossCenter } from './cross-center';
 import { ACROSS_LINE, BOTTOM_INDEX, DOWN_LINE, LOCK, MIDDLE_INDEX } from './lesson-lock';
 import { ending, story } from './lesson-story';
@@ -15,18 +16,17 @@ import { buildNumberFigure, type NumberFigure } from './number-figure';
 
 const lock: NumberFigure = { ...LOCK, character: 'Monkey' };
 
-/** The lock with other numbers in its two blanks. */
+/** The lock with these numbers in its two blanks. A number that differs from the solution is red. */
 function buildGuess(middle: number, bottom: number): Shape[] {
+  const values = [2, middle, 5, 1, bottom];
+  const guessedIndexes = lock.blankIndexes.filter((index) => values[index] !== lock.values[index]);
   return buildNumberFigure(
-    { ...lock, values: [2, middle, 5, 1, bottom] },
-    { filledIndexes: lock.blankIndexes, litLines: [DOWN_LINE], isGuess: true },
+    { ...lock, values },
+    { filledIndexes: lock.blankIndexes, litLines: [DOWN_LINE], guessedIndexes },
   );
 }
 
-const oneBlankLine = appendNote(buildNumberFigure(lock, { litLines: [ACROSS_LINE] }), {
-  text: 'One blank: go!',
-  tone: 'green',
-});
+const oneBlankLine = buildBlankCount(lock, ACROSS_LINE);
 const sharedMiddle = appendNote(
   buildNumberFigure(lock, { filledIndexes: [MIDDLE_INDEX], litLines: [ACROSS_LINE, DOWN_LINE] }),
   {
@@ -51,10 +51,7 @@ const idea: NarratedSection = {
     {
       text: 'The line going down has two blanks. Lots of pairs could fit.',
       frames: [buildGuess(4, 5), buildGuess(7, 2)],
-      shapes: appendNote(buildNumberFigure(lock, { litLines: [DOWN_LINE] }), {
-        text: 'Two blanks: wait',
-        tone: 'orange',
-      }),
+      shapes: buildBlankCount(lock, DOWN_LINE),
     },
     { text: 'The line going across has only one blank. Start there!', shapes: oneBlankLine },
     {
@@ -67,10 +64,7 @@ const idea: NarratedSection = {
     },
     {
       text: 'Now the line going down has only one blank too.',
-      shapes: appendNote(buildNumberFigure(lock, { filledIndexes: [MIDDLE_INDEX], litLines: [DOWN_LINE] }), {
-        text: 'One blank: go!',
-        tone: 'green',
-      }),
+      shapes: buildBlankCount(lock, DOWN_LINE, [MIDDLE_INDEX]),
     },
   ],
 };

@@ -1,13 +1,13 @@
 import { chunk, range, uniq } from 'es-toolkit';
 
 import { appendEquation } from '../../../diagrams/equation';
-import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
 import { markTone } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildLineStep } from './calculation';
-import { createMagicSquare, SQUARE_PATTERNS } from './magic-square-puzzle';
+import { buildBlankCount } from './blank-count-note';
+import { buildLineStep } from './calculation-steps';
 import { describeLines } from './describe-lines';
+import { createMagicSquare, SQUARE_PATTERNS } from './magic-square-puzzle';
 import { buildNumberFigure } from './number-figure';
 import { SYMMETRY_COUNT } from './square-symmetry';
 
@@ -40,10 +40,7 @@ export const magicSquareCell = defineTemplate({
     },
     {
       text: 'This line has only one blank. Fill it in, then find the next line like that.',
-      shapes: appendNote(buildNumberFigure(figure, { litLines: [helperLine] }), {
-        text: 'One blank: go!',
-        tone: 'green',
-      }),
+      shapes: buildBlankCount(figure, helperLine),
     },
   ],
   buildExplanation: ({ figure, total, fullLine, helperLine, helperIndex, targetLine }) => {
@@ -59,7 +56,7 @@ export const magicSquareCell = defineTemplate({
         }),
       },
       buildLineStep(figureWithTotal, {
-        lead: 'This line has only one blank. It is',
+        lead: 'This line has only one blank. It is the rest of the total:',
         line: helperLine,
         resultIndex: helperIndex,
       }),

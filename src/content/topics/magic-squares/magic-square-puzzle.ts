@@ -51,7 +51,7 @@ export const SQUARE_PATTERNS = [
   },
 ];
 
-export interface MagicSquare {
+interface MagicSquare {
   figure: NumberFigure;
   total: number;
   fullLine: Line;
@@ -81,7 +81,7 @@ export function createMagicSquare(params: MagicSquareParams): MagicSquare {
   return {
     figure: {
       values,
-      centers: listSquareCenters({ cellSize: 56 }),
+      centers: listSquareCenters({ cellSize: 58 }),
       blankIndexes: without(
         range(values.length),
         ...transformLine([...pattern.fullLine, pattern.extraIndex]),

@@ -1,27 +1,22 @@
 import { buildPill } from '../../../diagrams/card';
 import { buildGraphNode } from '../../../diagrams/graph';
+import { buildOutline } from '../../../diagrams/marks';
+import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
-import {
-  createRect,
-  sequenceShapes,
-  TONES,
-  translateShapes,
-  type Point,
-  type Shape,
-  type Tone,
-} from '../../../scene';
+import { createRect, getShape, sequenceShapes, TONES, translateShapes } from '../../../scene';
+import type { Point, Shape, Tone } from '../../../scene';
 
 const RADIUS = 21;
 const PITCH = 52;
-const CROSS_X = 72;
-const SPLIT_X = 36;
+const CROSS_X = 18;
+const SPLIT_X = 26;
 const SPLIT_Y = 36;
 const SUPPLY_POSITIONS = [
-  { x: -136, y: -52 },
-  { x: -84, y: -52 },
-  { x: -136, y: 0 },
-  { x: -84, y: 0 },
-  { x: -110, y: 52 },
+  { x: -136, y: -48 },
+  { x: -84, y: -48 },
+  { x: -110, y: 0 },
+  { x: -136, y: 48 },
+  { x: -84, y: 48 },
 ];
 
 export type Cross = Record<'center' | 'left' | 'right' | 'top' | 'bottom' | 'total', number>;
@@ -87,8 +82,8 @@ export function buildSplitCross(total: number): Shape[] {
     buildSlot('bottom', { x: SPLIT_X + PITCH, y: SPLIT_Y }),
     buildSlot('center-copy', { x: SPLIT_X, y: SPLIT_Y }),
     buildSlot('center', { x: SPLIT_X, y: -SPLIT_Y }),
-    buildPill({ id: 'blue-total', text: total, tone: 'blue', x: 138, y: -SPLIT_Y, sequenceIndex: 3 }),
-    buildPill({ id: 'pink-total', text: total, tone: 'pink', x: 138, y: SPLIT_Y, sequenceIndex: 4 }),
+    buildPill({ id: 'blue-total', text: total, tone: 'blue', x: 134, y: -SPLIT_Y, sequenceIndex: 3 }),
+    buildPill({ id: 'pink-total', text: total, tone: 'pink', x: 134, y: SPLIT_Y, sequenceIndex: 4 }),
   ];
 }
 
@@ -103,4 +98,16 @@ export function buildSolvedCross({ center, left, right, top, bottom }: Cross): S
   ];
   const background = buildEmptyCross().filter(({ id }) => id !== 'center');
   return translateShapes([...background, ...sequenceShapes(tokens)], { x: -CROSS_X });
+}
+
+/** The split cross with both copies of the centre outlined. */
+export function buildDoubledCenter(cross: Cross): Shape[] {
+  const lines = buildSplitCross(cross.total);
+  const around = [getShape(lines, 'center'), getShape(lines, 'center-copy')];
+  const outline = buildOutline({ id: 'doubled', around, tone: 'green', padding: 3, syncWord: 'middle' });
+  return appendNote([...lines, ...buildSupply(cross), outline], {
+    text: 'Counted two times!',
+    tone: 'green',
+    syncWord: 'counted',
+  });
 }

@@ -34,12 +34,13 @@ export interface FigureState {
   filledIndexes?: readonly number[];
   /** The first is blue and the second is pink. */
   litLines?: readonly Line[];
-  /** Colours the blanks red. */
-  isGuess?: boolean;
+  /** Cells that are red. */
+  guessedIndexes?: readonly number[];
 }
 
-function getCellTone(figure: NumberFigure, { litLines = [], isGuess }: FigureState, index: number): Tone {
-  if (isGuess && figure.blankIndexes.includes(index)) return 'red';
+function getCellTone(figure: NumberFigure, state: FigureState, index: number): Tone {
+  const { litLines = [], guessedIndexes = [] } = state;
+  if (guessedIndexes.includes(index)) return 'red';
   if (index === figure.targetIndex) return 'green';
   if (figure.blankIndexes.includes(index)) return 'orange';
   return LIT_LINE_TONES[litLines.findIndex((line) => line.includes(index))] ?? 'yellow';
@@ -50,30 +51,26 @@ function buildStroke({ centers }: NumberFigure, line: Line, props: ShapeProps & 
   return createPolyline({ ...props, id: `${props.id}-${line.join()}`, points, entrance: 'draw' });
 }
 
-/** A band behind discs. Cards would hide a band, so each gets a halo. */
+/** A band behind discs. Cards would hide a band, so each gets an outline. */
 function buildLitLine(figure: NumberFigure, line: Line, tone: Tone): Shape[] {
   const { centers, cardSize } = figure;
-  const { main, bright } = TONES[tone];
-  if (!cardSize)
+  const { main, bright, tint } = TONES[tone];
+  if (!cardSize) {
     return [buildStroke(figure, line, { id: 'lit', stroke: bright, strokeWidth: 60, opacity: 0.5 })];
-  const halo = {
-    width: cardSize.width + 5,
-    height: cardSize.height + 7,
-    radius: 12,
-    stroke: main,
-    strokeWidth: 4,
-  };
+  }
+  const size = { width: cardSize.width + 10, height: cardSize.height + 12, radius: 13 };
+  const style = { fill: tint, stroke: main, strokeWidth: 2 };
   return line.map((cellIndex, rank) => {
     const { x, y } = getItem(centers, cellIndex);
-    return createRect({ id: `lit-${tone}-${rank}`, x, y: y + 1, ...halo });
+    return createRect({ id: `lit-${tone}-${rank}`, x, y: y + 1, ...size, ...style });
   });
 }
 
-export function buildBystander(name: CharacterName): Shape {
+export function buildSideCharacter(name: CharacterName): Shape {
   return buildCharacter({ id: name, name, x: -130, y: 42, size: 58 });
 }
 
-function buildTotalSign(total: number): Shape {
+export function buildTotalSign(total: number): Shape {
   const children = [
     createLabel({ id: 'title', text: 'Total', y: -38, fontSize: 17, color: TONES.purple.main }),
     buildCard({ id: 'value', text: total, tone: 'purple', width: 50, height: 48 }),
@@ -105,7 +102,7 @@ export function buildNumberFigure(figure: NumberFigure, state: FigureState = {})
     ...connectors.map((line) =>
       buildStroke(figure, line, { id: 'connector', stroke: TONES.grey.main, strokeWidth: 5 }),
     ),
-    ...(character ? [buildBystander(character)] : []),
+    ...(character ? [buildSideCharacter(character)] : []),
     ...(total === undefined ? [] : [buildTotalSign(total)]),
     ...cells,
   ];

@@ -1,7 +1,9 @@
 import { range } from 'es-toolkit';
 
+import { buildArrow } from '../../../diagrams/arrow';
 import { buildBracket } from '../../../diagrams/bracket';
-import { buildCard } from '../../../diagrams/card';
+import { buildCard, buildPill } from '../../../diagrams/card';
+import { buildCharacter } from '../../../diagrams/character';
 import { buildOutline } from '../../../diagrams/marks';
 import type { Shape, Tone } from '../../../scene';
 
@@ -12,12 +14,12 @@ const CARD_SIZE = { width: 31, height: 52, fontSize: 26 };
 
 export interface Strip {
   total: number;
-  /** Their indexes and targetIndex all differ modulo WINDOW_LENGTH. */
+  /** Their indexes differ modulo WINDOW_LENGTH, and none is targetIndex. */
   givens: { index: number; value: number; tone: Tone }[];
   targetIndex: number;
 }
 
-export function getStripX(index: number): number {
+function getStripX(index: number): number {
   return (index - (STRIP_LENGTH - 1) / 2) * CELL_PITCH;
 }
 
@@ -28,13 +30,7 @@ export function buildStrip({ givens, targetIndex }: Strip, answer?: number): Sha
     const given = givens.find((candidate) => candidate.index === index);
     if (given) return buildCard({ ...card, text: given.value, tone: given.tone });
     if (index !== targetIndex) return buildCard({ ...card, text: '' });
-    return buildCard({
-      ...card,
-      text: answer ?? '?',
-      tone: 'green',
-      isSlot: answer === undefined,
-      syncWord: '=',
-    });
+    return buildCard({ ...card, text: answer ?? '?', tone: 'green', isSlot: answer === undefined });
   });
 }
 
@@ -75,5 +71,20 @@ export function buildWindow(cells: readonly Shape[], startIndex: number, total: 
       fontSize: 26,
       offset: 3,
     }),
+  ];
+}
+
+/** An arrow from the first cell to the next cell that has its value. */
+export function buildRepeatArrow(): Shape[] {
+  const from = { x: getStripX(0), y: -33 };
+  const to = { ...from, x: getStripX(WINDOW_LENGTH) };
+  return buildArrow({ id: 'same', from, to, bend: 24, label: 'same', tone: 'orange', fontSize: 20 });
+}
+
+/** Dog and the rule, above the strip. */
+export function buildRuleSign(total: number): Shape[] {
+  return [
+    buildCharacter({ id: 'Dog', name: 'Dog', x: -126, y: -40, size: 56 }),
+    buildPill({ id: 'rule', text: `Three in a row make ${total}`, x: 36, y: -78 }),
   ];
 }

@@ -1,61 +1,10 @@
-import { buildCard } from '../../../diagrams/card';
+import { createCalculation } from '../../../diagrams/calculation';
 import { appendEquation } from '../../../diagrams/equation';
-import { buildGraphNode, type GraphNode } from '../../../diagrams/graph';
-import { buildVenn, type VennRegion } from '../../../diagrams/venn';
-import { markBlue, markGreen, markPink, markTone, type Shape, type Step } from '../../../scene';
+import { markBlue, markPink, markTone, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { buildRings, type Rings, type RingsState } from './number-rings';
 
-type Rings = Record<'first' | 'second' | 'third' | 'target' | 'total', number>;
-
-interface RingsState {
-  litRegions?: VennRegion[];
-  /** Joins the two shared blanks under one card with this text. */
-  sharedText?: string | number;
-  isSolved?: boolean;
-}
-
-function buildRings(
-  { first, second, third, target, total }: Rings,
-  { litRegions, sharedText, isSolved = false }: RingsState = {},
-): Shape[] {
-  const isJoined = sharedText !== undefined;
-  const blankY = isJoined ? 8 : 23;
-  const nodes: GraphNode[] = [
-    { id: 'first', text: first, tone: 'blue', x: -116, y: -12 },
-    { id: 'second', text: second, tone: 'blue', x: -76, y: 24 },
-    { id: 'upper-blank', tone: 'orange', isSlot: true, x: 0, y: -blankY },
-    { id: 'lower-blank', tone: 'orange', isSlot: true, x: 0, y: blankY },
-    { id: 'third', text: third, tone: 'pink', x: 76, y: 24 },
-    {
-      id: 'target',
-      text: isSolved ? target : '?',
-      tone: 'green',
-      isSlot: !isSolved,
-      x: 116,
-      y: -12,
-      syncWord: '=',
-    },
-  ];
-  const title = `Total ${total}`;
-  const shapes = [
-    ...buildVenn({ titles: { first: title, second: title }, litRegions }),
-    ...nodes.map(buildGraphNode),
-  ];
-  if (!isJoined) return shapes;
-  return [
-    ...shapes,
-    buildCard({
-      id: 'shared',
-      text: sharedText,
-      tone: 'orange',
-      width: 52,
-      height: 62,
-      fontSize: 26,
-      syncWord: '=',
-      sequenceIndex: 2,
-    }),
-  ];
-}
+const PINK_RING_TEXT = `The same block counts in the ${markPink('pink ring')} too.`;
 
 function buildSharingStep(rings: Rings): Step {
   return {
@@ -73,17 +22,18 @@ export const overlappingRings = defineTemplate({
     first: { min: 1, max: 12 },
     second: { min: 1, max: 9 },
     third: { min: 1, max: 12 },
+    target: { min: 1, max: 12 },
     sharedSum: { min: 5, max: 15 },
   },
-  deriveModel: ({ first, second, third, sharedSum }) => ({
-    target: first + second - third,
-    total: first + second + sharedSum,
+  deriveModel: ({ first, second, third, target, sharedSum }) => ({
+    blueTotal: first + second + sharedSum,
+    pinkTotal: third + target + sharedSum,
   }),
-  satisfiesConstraint: ({ first, second, third, target, sharedSum }) =>
-    target > 0 && third !== first && third !== second && target !== sharedSum,
+  satisfiesConstraint: ({ blueTotal, pinkTotal, target, sharedSum }) =>
+    blueTotal !== pinkTotal && target !== sharedSum,
   computeAnswer: ({ target }) => target,
   buildQuestion: (rings) => ({
-    text: `The four numbers inside each big ring add up to ${markTone('purple', rings.total)}. What number goes in the circle with the question mark?`,
+    text: `The four numbers in the blue ring add up to ${markBlue(rings.blueTotal)}. The four in the pink ring add up to ${markPink(rings.pinkTotal)}. What number goes in the circle with the question mark?`,
     picture: {
       shapes: buildRings(rings),
       description: `Two rings share two blanks. The blue ring also holds ${rings.first} and ${rings.second}. The pink ring also holds ${rings.third} and a question mark.`,
@@ -96,44 +46,38 @@ export const overlappingRings = defineTemplate({
       shapes: buildRings(rings, { litRegions: ['first', 'both'], sharedText: '' }),
     },
     {
-      text: `The same block counts in the ${markPink('pink ring')} too.`,
+      text: PINK_RING_TEXT,
       shapes: buildRings(rings, { litRegions: ['both', 'second'], sharedText: '' }),
     },
   ],
   buildExplanation: (rings) => {
-    const { first, second, third, sharedSum, target } = rings;
-    const total = markTone('purple', rings.total);
-    const sharedExpression = `${total} − ${markBlue(first)} − ${markBlue(second)}`;
-    const expression = `${total} − ${markTone('orange', sharedSum)} − ${markPink(third)}`;
+    const { first, second, third, target, sharedSum, blueTotal, pinkTotal } = rings;
+    const block = createCalculation(markBlue(`${blueTotal} − ${first} − ${second}`), sharedSum, 'orange');
+    const answer = createCalculation(
+      `${markPink(pinkTotal)} − ${markTone('orange', sharedSum)} − ${markPink(third)}`,
+      target,
+    );
     const blueRing = buildRings(rings, { litRegions: ['first', 'both'], sharedText: sharedSum });
     const pinkState: RingsState = { litRegions: ['both', 'second'], sharedText: sharedSum };
     return [
       buildSharingStep(rings),
       {
-        text: `In the ${markBlue('blue ring')}, the block must be ${sharedExpression} = ${markTone('orange', sharedSum)}.`,
-        shapes: appendEquation(blueRing, {
-          id: 'block',
-          expression: sharedExpression,
-          result: sharedSum,
-          tone: 'orange',
-        }),
+        text: `In the ${markBlue('blue ring')}, the block must be ${block.text}.`,
+        shapes: appendEquation(blueRing, block),
       },
+      { text: PINK_RING_TEXT, shapes: buildRings(rings, pinkState) },
       {
-        text: `The same block counts in the ${markPink('pink ring')} too.`,
-        shapes: buildRings(rings, pinkState),
-      },
-      {
-        text: `The missing number is ${expression} = ${markGreen(target)}.`,
-        shapes: appendEquation(buildRings(rings, { ...pinkState, isSolved: true }), {
-          expression,
-          result: target,
-        }),
+        text: `The missing number is ${answer.text}.`,
+        shapes: appendEquation(buildRings(rings, { ...pinkState, isSolved: true }), answer),
       },
     ];
   },
-  listMistakes: ({ third, sharedSum, total }) => [
-    { answer: total - third, feedback: 'That forgets the two middle blanks. They are in the pink ring too.' },
+  listMistakes: ({ third, sharedSum, pinkTotal }) => [
+    {
+      answer: pinkTotal - third,
+      feedback: 'That forgets the two middle blanks. They are in the pink ring too.',
+    },
     { answer: sharedSum, feedback: 'That is what the two middle blanks make together.' },
-    { answer: total - sharedSum, feedback: 'That forgets the number that is already in the pink ring.' },
+    { answer: pinkTotal - sharedSum, feedback: 'That forgets the number that is already in the pink ring.' },
   ],
 });

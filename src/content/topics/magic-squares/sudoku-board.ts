@@ -3,7 +3,7 @@ import { buildGrid, getCellCenter, type GridLayout } from '../../../diagrams/gri
 import { buildStrike } from '../../../diagrams/marks';
 import { getItem } from '../../../domain/lists';
 import { createPath, INK, TONES, type Shape, type Tone } from '../../../scene';
-import { buildBystander } from './number-figure';
+import { buildSideCharacter } from './number-figure';
 import {
   getSudokuCell,
   listPeerIndexes,
@@ -42,7 +42,7 @@ export function buildSudokuBoard(sudoku: Sudoku, filledCount = 0, litIndex?: num
     ];
   });
   return [
-    buildBystander('Frog'),
+    buildSideCharacter('Frog'),
     ...buildGrid({ id: 'board', layout: LAYOUT, cells }),
     createPath({ id: 'boxes', data: BOX_LINES_DATA, stroke: INK, entrance: 'fade' }),
     ...cards,

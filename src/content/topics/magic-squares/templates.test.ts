@@ -39,7 +39,14 @@ function searchTargets(groups, isValidGroup, candidates = CANDIDATE_VALUES) {
   const targets = [];
   for (const value of candidates) {
     blank.value = value;
-    if (completedGroups.every((group) => isValidGroup(group.map((cell) => cell.value)))) {
+    if (
+      completedGroups.every((group) =>
+        isValidGroup(
+          group.map((cell) => cell.value),
+          groups.indexOf(group),
+        ),
+      )
+    ) {
       targets.push(...searchTargets(groups, isValidGroup, candidates));
     }
   }
@@ -68,7 +75,7 @@ describeSolvers(templates, {
     const bricks = readCells(question);
     const groups = bricks.map((upper) => [
       upper,
-      ...bricks.filter(({ x, y }) => y > upper.y && Math.hypot(x - upper.x, y - upper.y) < 70),
+      ...bricks.filter(({ x, y }) => y > upper.y && Math.hypot(x - upper.x, y - upper.y) < 80),
     ]);
     return searchTargets(
       groups.filter(({ length }) => length === 3),
@@ -104,13 +111,17 @@ describeSolvers(templates, {
 
   'triangle-sides': ({ question }) => searchEqualTotals(listStraightLines(readCells(question)), range(28)),
 
-  'overlapping-rings': ({ question, numbers }) => {
+  'overlapping-rings': ({ question, numbers: totals }) => {
     const cells = readCells(question, /^(?!venn)/);
     const rings = ['first', 'second'].map((name) => {
       const { left, right } = getBounds([getShape(question.picture.shapes, `venn-ring-${name}`)]);
       return cells.filter(({ x }) => x > left && x < right);
     });
-    return searchEqualTotals(rings, numbers);
+    return searchTargets(
+      rings,
+      (values, ringIndex) => sum(values) === totals[ringIndex],
+      range(Math.max(...totals)),
+    );
   },
 
   'repeating-strip': ({ question, numbers }) => {

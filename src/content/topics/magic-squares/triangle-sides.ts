@@ -1,9 +1,9 @@
 import { getCyclicItem, getItem } from '../../../domain/lists';
-import { createSprite, interpolatePoint, type Point, type Shape, type Step } from '../../../scene';
+import { interpolatePoint, type Point, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildMatchingStep, buildRemainderSteps } from './triangle-steps';
 import { describeLines } from './describe-lines';
 import { buildNumberFigure, type NumberFigure } from './number-figure';
+import { buildCover, buildMatchingStep, buildRemainderSteps } from './triangle-steps';
 
 const CORNERS = [
   { x: 0, y: -56 },
@@ -33,17 +33,8 @@ function listCenters(sharedCornerIndex: number, direction: number): Point[] {
 }
 
 function buildCoveredFigure(figure: NumberFigure, filledIndexes: number[] = []): Shape[] {
-  return [
-    ...buildNumberFigure(figure, { litLines: COMPARED_SIDES, filledIndexes }),
-    createSprite({
-      id: 'cover',
-      name: 'star',
-      ...getItem(figure.centers, SHARED_INDEX),
-      size: 58,
-      entrance: 'drop',
-      syncWord: 'Cover',
-    }),
-  ];
+  const cover = buildCover(getItem(figure.centers, SHARED_INDEX));
+  return [...buildNumberFigure(figure, { litLines: COMPARED_SIDES, filledIndexes }), cover];
 }
 
 function buildOpeningSteps(figure: NumberFigure): Step[] {

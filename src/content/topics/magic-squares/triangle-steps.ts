@@ -2,7 +2,10 @@ import { appendEquation } from '../../../diagrams/equation';
 import { arrangeRow } from '../../../diagrams/token-row';
 import {
   applyMotion,
+  createCircle,
+  createGroup,
   createLabel,
+  createSprite,
   dimShapes,
   getShape,
   markBlue,
@@ -10,13 +13,23 @@ import {
   markPink,
   scaleShapes,
   stackVertically,
+  TONES,
 } from '../../../scene';
-import type { Shape, Step } from '../../../scene';
+import type { Point, Shape, Step } from '../../../scene';
 
 /** Two sides without their shared corner: first + second = third + target, in cells 0 to 3. */
 type Remainders = Record<'first' | 'second' | 'third' | 'target', number>;
 
 const SIGNS_AFTER_CELLS = ['+', '=', '+', undefined];
+
+/** A disc with a star, which hides the cell at `center`. */
+export function buildCover(center: Point): Shape {
+  const children = [
+    createCircle({ id: 'disc', radius: 26, fill: TONES.purple.main }),
+    createSprite({ id: 'star', name: 'star', size: 38 }),
+  ];
+  return createGroup({ id: 'cover', ...center, children, entrance: 'drop', syncWord: 'Cover' });
+}
 
 /** Copies of cells 0 to 3 move from the figure into an equation below it. */
 export function buildMatchingStep(figure: readonly Shape[]): Step {
@@ -27,7 +40,7 @@ export function buildMatchingStep(figure: readonly Shape[]): Step {
   const equation = arrangeRow(terms.flatMap(({ copy, signs }) => [copy, ...signs]));
   const copies = terms.map(({ copy }) => copy);
   return {
-    text: 'The totals are the same. So the two pairs that are left must match.',
+    text: 'The totals are the same. So the two pairs that are left add up to the same.',
     frames: [[...figure, ...dimShapes(applyMotion(copies, { entrance: 'fade' }))]],
     shapes: stackVertically([figure, scaleShapes(equation, 0.9)], 8),
   };

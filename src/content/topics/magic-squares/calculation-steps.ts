@@ -15,9 +15,9 @@ import {
 import type { Shape, Step } from '../../../scene';
 import { buildNumberFigure, type FigureState, type Line, type NumberFigure } from './number-figure';
 
-const CALCULATION_Y = 118;
+const CALCULATION_Y = 122;
 
-interface Calculation {
+interface CellCalculation {
   /** The sentence up to the equation. */
   lead: string;
   /** A first operand that is not in a cell. */
@@ -31,7 +31,7 @@ interface Calculation {
 export function buildCalculationStep(
   figure: NumberFigure,
   state: FigureState,
-  calculation: Calculation,
+  calculation: CellCalculation,
 ): Step {
   const { lead, total, operandIndexes, sign, resultIndex } = calculation;
   const totals = total === undefined ? [] : [total];
