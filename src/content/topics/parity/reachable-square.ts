@@ -8,7 +8,13 @@ import { getCyclicItem, getItem, getPermutation } from '../../../domain/lists';
 import { createSprite, dimShapes, markGreen, scaleShapes, stackVertically } from '../../../scene';
 import type { Shape, SpriteName, Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { BOARD_CELLS, buildBoardSprite, buildCheckerboard, getCellColorName } from './checkerboard';
+import {
+  BOARD_CELLS,
+  buildBoardSprite,
+  buildCheckerboard,
+  buildPlainBoard,
+  getCellColorName,
+} from './checkerboard';
 import { describeRemainder, formatParity, isOdd } from './parity';
 
 const ITEMS: { label: string; sprite: SpriteName }[] = [
@@ -29,8 +35,8 @@ function buildTargets({ targets }: Board): Shape[] {
   return targets.map(({ sprite, cell }) => buildBoardSprite(sprite, cell));
 }
 
-function buildBoard(board: Board): Shape[] {
-  return [buildCheckerboard(), ...buildTargets(board), buildBoardSprite('crab', board.start)];
+function buildBoard(board: Board, background = buildCheckerboard()): Shape[] {
+  return [...background, ...buildTargets(board), buildBoardSprite('crab', board.start)];
 }
 
 function buildColorSteps({ start }: Board): Step[] {
@@ -38,14 +44,14 @@ function buildColorSteps({ start }: Board): Step[] {
   const direction = start.column < 3 ? 1 : -1;
   function buildFrame(distance: number): Shape[] {
     return [
-      checkerboard,
+      ...checkerboard,
       buildBoardSprite('crab', { ...start, column: start.column + direction * distance }),
     ];
   }
   return [
     {
-      text: 'Watch the crab. Every step lands on the other colour.',
-      frames: [0, 1].map(buildFrame),
+      text: 'Colour the squares like a chess board. Now every step lands on the other colour.',
+      frames: [[buildPlainBoard(), buildBoardSprite('crab', start)], ...[0, 1].map(buildFrame)],
       shapes: buildFrame(2),
     },
     {
@@ -90,7 +96,8 @@ export const reachableSquare = defineTemplate({
   buildQuestion: ({ board, stepCount }) => ({
     text: `The crab takes exactly ${stepCount} steps. Each step goes one square up, down, left or right. It may use any square, again and again. Which thing can it finish on?`,
     picture: {
-      shapes: scaleShapes(buildBoard(board), QUESTION_SCALE),
+      // On a checkerboard the answer would be the only target of its colour.
+      shapes: scaleShapes(buildBoard(board, [buildPlainBoard()]), QUESTION_SCALE),
       description: [{ label: 'crab', cell: board.start }, ...board.targets]
         .map(({ label, cell }) => `The ${label}: row ${cell.row + 1}, column ${cell.column + 1}.`)
         .sort()
@@ -108,7 +115,7 @@ export const reachableSquare = defineTemplate({
     const colorName = getCellColorName(answer.cell);
     const answerSprite = buildBoardSprite(answer.sprite, answer.cell);
     const solvedBoard = [
-      buildCheckerboard(),
+      ...buildCheckerboard(),
       answerSprite,
       ...dimShapes(buildTargets(board).slice(1)),
       buildBoardSprite('crab', board.start),

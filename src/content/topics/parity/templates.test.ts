@@ -1,6 +1,9 @@
 import { range, sum, uniq } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { enumerateParams } from '../../../domain/params';
+import { impossibleScore } from './impossible-score';
+import { reachableSquare } from './reachable-square';
 import { templates } from './templates';
 
 const ODD_NUMBERS = range(1, 400, 2);
@@ -78,4 +81,32 @@ describeSolvers(templates, {
       finalCells.some((cell) => getDistance(cell, findCell(description, label)) === 0),
     );
   },
+});
+
+describe('impossibleScore', () => {
+  it('has two odd choices when outerScore is even', () => {
+    const paramSets = [...enumerateParams(impossibleScore)].filter(({ outerScore }) => outerScore % 2 === 0);
+
+    const oddChoiceCounts = paramSets.map(
+      (params) => listChoiceIds(impossibleScore.createQuestion(params), (label) => label % 2 === 1).length,
+    );
+
+    expect(uniq(oddChoiceCounts)).toEqual([2]);
+  });
+});
+
+describe('reachableSquare', () => {
+  it('fills every cell of the question picture with one color', () => {
+    const { picture } = reachableSquare.createQuestion({
+      startIndex: 0,
+      stepCount: 7,
+      layoutIndex: 0,
+      itemIndex: 0,
+    });
+
+    const cells = picture.shapes
+      .flatMap(({ drawing }) => drawing.children ?? [])
+      .filter(({ id }) => id.startsWith('cell'));
+    expect(uniq(cells.map(({ drawing }) => drawing.fill))).toHaveLength(1);
+  });
 });
