@@ -6,6 +6,8 @@ import { createSprite, getShape, type Shape } from '../../../scene';
 export interface Shortfalls {
   catShortfall: number;
   dogShortfall: number;
+  /** The amount that is still missing after Cat and Dog pool their money. */
+  jointShortfall: number;
   price: number;
 }
 
@@ -15,20 +17,21 @@ type Stage = 'apart' | 'pooled' | 'dog-known' | 'both-known';
 /** A narrower segment cannot hold its label. */
 export const MIN_SEGMENT_FRACTION = 0.36;
 
-export function buildBars({ catShortfall, dogShortfall, price }: Shortfalls, stage: Stage): Shape[] {
+export function buildBars(shortfalls: Shortfalls, stage: Stage): Shape[] {
+  const { catShortfall, dogShortfall, jointShortfall, price } = shortfalls;
   const isCatKnown = stage === 'both-known';
   const isDogKnown = isCatKnown || stage === 'dog-known';
   const catMoney: BarSegment = {
     id: 'cat-money',
-    value: dogShortfall,
+    value: price - catShortfall,
     tone: 'blue',
-    label: isCatKnown ? dogShortfall : 'Cat',
+    label: isCatKnown ? price - catShortfall : 'Cat',
   };
   const dogMoney: BarSegment = {
     id: 'dog-money',
-    value: catShortfall,
+    value: price - dogShortfall,
     tone: 'pink',
-    label: isDogKnown ? catShortfall : 'Dog',
+    label: isDogKnown ? price - dogShortfall : 'Dog',
   };
   const catGap: BarSegment = {
     id: 'cat-gap',
@@ -44,11 +47,19 @@ export function buildBars({ catShortfall, dogShortfall, price }: Shortfalls, sta
     label: `needs ${dogShortfall}`,
     isDashed: true,
   };
+  const jointGap: BarSegment = {
+    id: 'joint-gap',
+    value: jointShortfall,
+    tone: 'purple',
+    label: jointShortfall,
+    isDashed: true,
+  };
   const priceSegments: BarSegment[] =
     stage === 'apart'
       ? [{ id: 'price', value: price, tone: 'yellow', label: 'price' }]
       : [
           { ...catMoney, id: 'cat-share' },
+          ...(jointShortfall > 0 ? [jointGap] : []),
           { ...dogMoney, id: 'dog-share' },
         ];
   const bars: Bar[] = [

@@ -58,6 +58,6 @@ describeSolvers(templates, {
     return [totals.filter((total) => total === price).length];
   },
 
-  'price-from-shortfalls': ({ numbers: [catShortfall, dogShortfall] }) =>
-    range(200).filter((price) => sum([price - catShortfall, price - dogShortfall]) === price),
+  'price-from-shortfalls': ({ numbers: [catShortfall, dogShortfall, jointShortfall = 0] }) =>
+    range(200).filter((price) => sum([price - catShortfall, price - dogShortfall, jointShortfall]) === price),
 });
