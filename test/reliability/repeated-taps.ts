@@ -3,7 +3,7 @@ import { range, sumBy, uniq } from 'es-toolkit';
 import { router } from 'expo-router';
 
 import { advanceTimers } from '../render-app';
-import { pressButton } from '../render-practice';
+import { pressButton } from '../user-actions';
 import { openScreen, querySheet } from './open-screen';
 import { getScreenSetup, SCREEN_TABLE } from './screen-table';
 
@@ -112,7 +112,7 @@ it.each([
   { screenName: 'Topic', buttonName: /^Practise/ },
   { screenName: 'Certificates', buttonName: /^Exchange 100/ },
 ])(
-  'intercepts the other four fast taps after $buttonName changes the view',
+  'intercepts four more fast taps after a tap changes the view of $screenName',
   async ({ screenName, buttonName }) => {
     await openScreen(getScreenSetup(screenName));
 
