@@ -38,7 +38,7 @@ function buildLitRow(tally: Tally, rowIndex: number, syncWord: string): Shape[] 
 
 function buildRecapStep(rowIndex: number, text: string, note: string): Step {
   const { frames, shapes } = buildRowStep(sailTally, rowIndex);
-  return { text, frames, shapes: [...shapes, buildPill({ id: 'note', text: note, y: 104, fontSize: 22 })] };
+  return { text, frames, shapes: [...shapes, buildPill({ id: 'note', text: note, y: 120, fontSize: 22 })] };
 }
 
 const magnifier = createSprite({ id: 'magnifier', name: 'magnifying-glass-tilted-left', x: 90, size: 120 });

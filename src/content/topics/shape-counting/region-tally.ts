@@ -1,32 +1,14 @@
-import { groupBy, meanBy, sortBy, sum, sumBy } from 'es-toolkit';
+import { groupBy, meanBy, sortBy } from 'es-toolkit';
 
 import { buildLitRegion } from '../../../diagrams/line-figure';
 import type { Region } from '../../../diagrams/polygon-regions';
-import { arrangeRow } from '../../../diagrams/token-row';
 import { getItem } from '../../../domain/lists';
-import {
-  createGroup,
-  fitShapes,
-  getBounds,
-  getCenter,
-  getHeight,
-  getWidth,
-  scaleShapes,
-  translateShapes,
-} from '../../../scene';
-import type { Shape } from '../../../scene';
+import { createGroup, fitShapes, getBounds, getCenter, translateShapes, type Shape } from '../../../scene';
 import { formatCount } from '../../text';
 import { ROW_TONES, type Tally, type TallyRow } from './tally';
+import { arrangeTallyRows } from './tally-layout';
 
 const FIGURE_X = -86;
-const ROW_CENTER_X = 62;
-const ROW_WIDTH = 132;
-const SHAPE_GAP = 3;
-const ROW_GAP = 8;
-const MIN_ROW_PITCH = 28;
-const MAX_SCALE = 0.5;
-/** Limit for the sum of each row's tallest shape. */
-const MAX_CONTENT_HEIGHT = 125;
 
 interface RegionTallyProps {
   noun: string;
@@ -36,21 +18,11 @@ interface RegionTallyProps {
   /** Drawn on every region, so that congruent regions differ in the tally. */
   marker?: Shape;
   regions: Region[];
+  /** Counts the regions in array order, instead of from left to right. */
+  isOrdered?: boolean;
   /** Defaults to the number of pieces. */
   getSize?: (region: Region) => number;
   describeSize?: (size: number) => string;
-}
-
-function getMaxHeight(shapes: Shape[]): number {
-  return Math.max(...shapes.map((shape) => getHeight(shape.localBounds)));
-}
-
-function getTallyScale(shapeRows: Shape[][]): number {
-  const widthScales = shapeRows.map(
-    (shapes) =>
-      (ROW_WIDTH - (shapes.length - 1) * SHAPE_GAP) / sumBy(shapes, (shape) => getWidth(shape.localBounds)),
-  );
-  return Math.min(MAX_SCALE, MAX_CONTENT_HEIGHT / sumBy(shapeRows, getMaxHeight), ...widthScales);
 }
 
 /** Positions the figure on the left, and small copies of its regions on the right in one row per size. */
@@ -60,15 +32,15 @@ export function createRegionTally({
   overlay = [],
   marker,
   regions,
+  isOrdered = false,
   getSize = (region) => region.pieces.length,
   describeSize = (size) => `made of ${formatCount(size, 'piece')}`,
 }: RegionTallyProps): Tally {
   const center = getCenter(getBounds([...figure, ...overlay]));
   const offset = { x: FIGURE_X - center.x, y: -center.y };
-  const sortedRegions = sortBy(regions, [
-    (region) => region.pieces.length,
-    (region) => meanBy(region.outline, ({ x }) => x),
-  ]);
+  const sortedRegions = isOrdered
+    ? regions
+    : sortBy(regions, [(region) => region.pieces.length, (region) => meanBy(region.outline, ({ x }) => x)]);
   const groups = Object.entries(groupBy(sortedRegions, getSize)).map(([size, members], rowIndex) => {
     const tone = getItem(ROW_TONES, rowIndex);
     const shapes = members.map((region, index) => {
@@ -82,15 +54,8 @@ export function createRegionTally({
       litShapes: translateShapes(shapes, offset),
     };
   });
-  const scale = getTallyScale(groups.map((group) => group.litShapes));
-  const pitches = groups.map((group) =>
-    Math.max(MIN_ROW_PITCH, scale * getMaxHeight(group.litShapes) + ROW_GAP),
-  );
-  const rows = groups.map((group, rowIndex): TallyRow => {
-    const y = sum(pitches.slice(0, rowIndex)) + (getItem(pitches, rowIndex) - sum(pitches)) / 2;
-    const row = arrangeRow(scaleShapes(group.litShapes, scale), SHAPE_GAP);
-    return { ...group, y, talliedShapes: translateShapes(row, { x: ROW_CENTER_X, y }) };
-  });
+  const layouts = arrangeTallyRows(groups.map((group) => group.litShapes));
+  const rows = groups.map((group, rowIndex): TallyRow => ({ ...group, ...getItem(layouts, rowIndex) }));
   return { noun, figure: translateShapes(figure, offset), overlay: translateShapes(overlay, offset), rows };
 }
 

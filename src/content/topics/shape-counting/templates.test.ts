@@ -57,11 +57,8 @@ function listRectangles(question) {
     });
 }
 
-function countPairs({ picture }, idPrefix) {
-  return listCombinations(
-    picture.shapes.filter(({ id }) => id.startsWith(idPrefix)),
-    2,
-  ).length;
+function listShapes({ picture }, idPrefix) {
+  return picture.shapes.filter(({ id }) => id.startsWith(idPrefix));
 }
 
 describeSolvers(templates, {
@@ -80,9 +77,21 @@ describeSolvers(templates, {
     ];
   },
 
-  'segments-on-line': ({ question }) => [countPairs(question, 'dot')],
+  'segments-on-line': ({ question }) => {
+    const lines = listShapes(question, 'line').map(parsePoints);
+    const segments = listCombinations(listShapes(question, 'dot'), 2).filter((dots) =>
+      lines.some((points) => dots.every((dot) => isBetween(dot, points[0], points.at(-1)))),
+    );
+    return [segments.length];
+  },
 
-  'angles-in-fan': ({ question }) => [countPairs(question, 'ray')],
+  'angles-in-fan': ({ question }) => {
+    const rays = listShapes(question, 'fan').flatMap((fan) => fan.drawing.children.map(parsePoints));
+    const angles = listCombinations(rays, 2).filter(
+      ([first, second]) => getDistance(first[0], second[0]) === 0,
+    );
+    return [angles.length];
+  },
 
   'triangles-in-sail': countTriangles,
 
