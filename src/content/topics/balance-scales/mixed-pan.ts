@@ -1,16 +1,16 @@
-import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
 import { markBlue, markGreen, markPink, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
-import { buildFruits, unknownCard } from './pan-items';
+import { buildFruits } from './pan-items';
 import {
   buildBerries,
   buildBerryGroup,
   buildPears,
-  buildPearSwaps,
+  buildSwapQuestion,
+  buildSwapResult,
   buildSwapScene,
-  SMALL_FRUIT_SIZE,
+  listSwapLoads,
   type SwapScene,
 } from './swap-scene';
 
@@ -46,10 +46,7 @@ export const mixedPan = defineTemplate({
   },
   deriveModel: ({ extraBerryCount, berriesPerPear, pearCount }) => {
     const scene: SwapScene = {
-      pineappleLoad: [
-        ...buildBerries(extraBerryCount, 'clue-extra'),
-        ...buildFruits('pear', 1, SMALL_FRUIT_SIZE, 'clue-pear'),
-      ],
+      pineappleLoad: [...buildBerries(extraBerryCount, 'clue-extra'), ...buildPears(1, 'clue-pear')],
       berriesPerPear,
       targetLoad: [...buildFruits('pineapple', 1, 56), ...buildPears(pearCount, 'target-pear')],
     };
@@ -64,14 +61,16 @@ export const mixedPan = defineTemplate({
   buildQuestion: ({ scene, extraBerryCount, berriesPerPear, pearCount }) => ({
     text: `One pineapple balances one pear and ${markBlue(extraBerryCount)} strawberries. One pear balances ${markPink(berriesPerPear)} strawberries. How many strawberries balance a pineapple and ${formatCount(pearCount, 'pear')} together?`,
     picture: {
-      shapes: buildSwapScene(scene, [unknownCard]),
-      description: 'Two small scales show the clues. A big scale holds mixed fruit on one pan.',
+      shapes: buildSwapQuestion(scene),
+      description:
+        'Two level scales show the clues. Below them is the mixed fruit to balance with strawberries.',
     },
   }),
   buildHint: (model) => buildOpeningSteps(model),
   buildExplanation: (model) => {
     const { scene, extraBerries, extraBerryCount, berriesPerPear, pearCount, berryCount } = model;
-    const swaps = buildPearSwaps(scene, pearCount + 1, extraBerries);
+    const loads = listSwapLoads(scene, pearCount + 1, extraBerries);
+    const swaps = loads.map((load) => buildSwapScene(scene, load, 'pear'));
     const expression = [markBlue(extraBerryCount), ...swaps.map(() => markPink(berriesPerPear))].join(' + ');
     return [
       ...buildOpeningSteps(model),
@@ -82,7 +81,7 @@ export const mixedPan = defineTemplate({
       },
       {
         text: `That makes ${expression} = ${markGreen(berryCount)} strawberries.`,
-        shapes: appendEquation(getItem(swaps, -1), { expression, result: berryCount }),
+        shapes: buildSwapResult(scene, getItem(loads, -1), { expression, result: berryCount }),
       },
     ];
   },

@@ -1,15 +1,14 @@
-import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
 import { markBlue, markGreen, markPink, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
-import { buildFruits, unknownCard } from './pan-items';
+import { buildFruits } from './pan-items';
 import {
   buildPears,
-  buildPearSwaps,
+  buildSwapQuestion,
+  buildSwapResult,
   buildSwapScene,
-  PEAR_SIZE,
-  SMALL_FRUIT_SIZE,
+  listSwapLoads,
   type SwapScene,
 } from './swap-scene';
 
@@ -40,12 +39,7 @@ export const swapChain = defineTemplate({
   deriveModel: ({ pineappleCount, pearsPerPineapple, berriesPerPear }) => {
     const pearCount = pineappleCount * pearsPerPineapple;
     const scene: SwapScene = {
-      pineappleLoad: buildFruits(
-        'pear',
-        pearsPerPineapple,
-        pearsPerPineapple > 2 ? SMALL_FRUIT_SIZE : PEAR_SIZE,
-        'clue-pear',
-      ),
+      pineappleLoad: buildPears(pearsPerPineapple, 'clue-pear'),
       berriesPerPear,
       targetLoad: buildFruits('pineapple', pineappleCount, 56),
     };
@@ -56,20 +50,21 @@ export const swapChain = defineTemplate({
   buildQuestion: ({ scene, pineappleCount, pearsPerPineapple, berriesPerPear }) => ({
     text: `One pineapple balances ${markBlue(pearsPerPineapple)} pears. One pear balances ${markPink(berriesPerPear)} strawberries. How many strawberries balance ${formatCount(pineappleCount, 'pineapple')}?`,
     picture: {
-      shapes: buildSwapScene(scene, [unknownCard]),
-      description: 'Two small scales show the clues. One pan of a big scale is still to be filled.',
+      shapes: buildSwapQuestion(scene),
+      description: 'Two level scales show the clues. Below them is the fruit to balance with strawberries.',
     },
   }),
   buildHint: (model) => [
     buildPearStep(model),
     {
       text: `Swap one pear for ${markPink(model.berriesPerPear)} strawberries. Now do the same for every pear.`,
-      shapes: getItem(buildPearSwaps(model.scene, model.pearCount), 0),
+      shapes: buildSwapScene(model.scene, getItem(listSwapLoads(model.scene, model.pearCount), 0), 'pear'),
     },
   ],
   buildExplanation: (model) => {
     const { scene, pearCount, berriesPerPear, berryCount } = model;
-    const swaps = buildPearSwaps(scene, pearCount);
+    const loads = listSwapLoads(scene, pearCount);
+    const swaps = loads.map((load) => buildSwapScene(scene, load, 'pear'));
     const expression = `${markBlue(pearCount)} × ${markPink(berriesPerPear)}`;
     return [
       buildPearStep(model),
@@ -80,7 +75,7 @@ export const swapChain = defineTemplate({
       },
       {
         text: `That makes ${expression} = ${markGreen(berryCount)} strawberries.`,
-        shapes: appendEquation(getItem(swaps, -1), { expression, result: berryCount }),
+        shapes: buildSwapResult(scene, getItem(loads, -1), { expression, result: berryCount }),
       },
     ];
   },

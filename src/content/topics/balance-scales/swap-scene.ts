@@ -1,22 +1,29 @@
 import { range } from 'es-toolkit';
 
 import { buildBalance, type Balance } from '../../../diagrams/balance';
+import { buildEquation } from '../../../diagrams/equation';
+import { arrangeRow } from '../../../diagrams/token-row';
 import {
-  applyMotion,
   createGroup,
+  createLabel,
   createRect,
+  stackVertically,
   TONES,
   translateShapes,
-  type Shape,
-  type Tone,
 } from '../../../scene';
-import { buildFruits } from './pan-items';
+import type { Shape, SpriteName, Tone } from '../../../scene';
+import { buildFruits, unknownCard } from './pan-items';
 
-export const SMALL_FRUIT_SIZE = 23;
-export const PEAR_SIZE = 27;
-const CLUE_WIDTH = 148;
-const CLUE_X = 82;
-const MAIN_Y = 102;
+const FRUIT_SIZE = 31;
+/** The width that a pear or strawberry takes on a pan. The rest of its sprite is a transparent margin. */
+const FRUIT_WIDTH = 24;
+const CLUE_WIDTH = 154;
+const CLUE_X = 81;
+const PANEL_Y = -13;
+const PANEL_SIZE = { width: 156, height: 102, radius: 10 };
+const MAIN_Y = 130;
+
+type ClueName = 'pineapple' | 'pear';
 
 /** Two small balances that give the exchange rates, above a large one that is being solved. */
 export interface SwapScene {
@@ -27,54 +34,74 @@ export interface SwapScene {
   targetLoad: Shape[];
 }
 
+function buildPackedFruits(name: SpriteName, count: number, id: string): Shape[] {
+  return buildFruits(name, count, FRUIT_SIZE, id).map((fruit) => ({
+    ...createGroup({ id: fruit.id, children: [fruit], entrance: 'drop' }),
+    localBounds: { ...fruit.localBounds, left: -FRUIT_WIDTH / 2, right: FRUIT_WIDTH / 2 },
+  }));
+}
+
 export function buildPears(count: number, id = 'pear'): Shape[] {
-  return applyMotion(buildFruits('pear', count, count > 3 ? SMALL_FRUIT_SIZE : PEAR_SIZE, id), {
-    entrance: 'drop',
-  });
+  return buildPackedFruits('pear', count, id);
 }
 
 export function buildBerries(count: number, id: string): Shape[] {
-  return applyMotion(buildFruits('strawberry', count, SMALL_FRUIT_SIZE, id), { entrance: 'drop' });
+  return buildPackedFruits('strawberry', count, id);
 }
 
 function buildClue(clue: Balance & { id: string }, isActive: boolean): Shape[] {
   const fill = TONES[isActive ? 'yellow' : 'grey'].tint;
-  const panel = createRect({
-    id: `${clue.id}-panel`,
-    y: -5,
-    width: CLUE_WIDTH + 6,
-    height: 80,
-    radius: 10,
-    fill,
-    entrance: 'fade',
-  });
+  const panel = createRect({ id: `${clue.id}-panel`, y: PANEL_Y, ...PANEL_SIZE, fill, entrance: 'fade' });
   return [panel, ...buildBalance({ ...clue, width: CLUE_WIDTH })];
 }
 
-export function buildSwapScene(scene: SwapScene, right: Shape[], activeClue?: 'pineapple' | 'pear'): Shape[] {
+function buildClues(scene: SwapScene, activeClue?: ClueName): Shape[] {
   const pineappleClue = {
     id: 'pineapple-clue',
-    left: buildFruits('pineapple', 1, 44, 'clue-pineapple'),
+    left: buildFruits('pineapple', 1, 56, 'clue-pineapple'),
     right: scene.pineappleLoad,
   };
   const pearClue = {
     id: 'pear-clue',
-    left: buildFruits('pear', 1, PEAR_SIZE, 'single-pear'),
+    left: buildPears(1, 'single-pear'),
     right: buildBerries(scene.berriesPerPear, 'clue-berry'),
   };
   return [
     ...translateShapes(buildClue(pineappleClue, activeClue === 'pineapple'), { x: -CLUE_X }),
     ...translateShapes(buildClue(pearClue, activeClue === 'pear'), { x: CLUE_X }),
-    ...translateShapes(buildBalance({ left: scene.targetLoad, right }), { y: MAIN_Y }),
   ];
 }
 
-/** Strawberries on tinted squares, which show that they come from the same swap. */
+function buildMainBalance(scene: SwapScene, right: Shape[]): Shape[] {
+  return translateShapes(buildBalance({ left: scene.targetLoad, right }), { y: MAIN_Y });
+}
+
+/** The clues above a picture equation, which is shorter than the large balance. */
+export function buildSwapQuestion(scene: SwapScene): Shape[] {
+  const equalsSign = createLabel({ id: 'equals', text: '=', fontSize: 32 });
+  const equation = arrangeRow([...scene.targetLoad, equalsSign, unknownCard, ...buildBerries(1, 'unit')]);
+  return stackVertically([buildClues(scene), equation], 4);
+}
+
+export function buildSwapScene(scene: SwapScene, right: Shape[], activeClue?: ClueName): Shape[] {
+  return [...buildClues(scene, activeClue), ...buildMainBalance(scene, right)];
+}
+
+/** The large balance, with an equation in place of the clues. */
+export function buildSwapResult(
+  scene: SwapScene,
+  right: Shape[],
+  equation: { expression: string; result: number },
+): Shape[] {
+  return [...buildEquation(equation), ...buildMainBalance(scene, right)];
+}
+
+/** Strawberries on tinted rectangles, which show that they come from the same swap. */
 export function buildBerryGroup(count: number, id: string, tone: Tone): Shape[] {
   const background = createRect({
     id: 'background',
-    width: SMALL_FRUIT_SIZE,
-    height: SMALL_FRUIT_SIZE - 2,
+    width: FRUIT_WIDTH,
+    height: FRUIT_SIZE - 3,
     fill: TONES[tone].bright,
     opacity: 0.55,
   });
@@ -83,16 +110,12 @@ export function buildBerryGroup(count: number, id: string, tone: Tone): Shape[] 
   );
 }
 
-/** One frame per pear, in which that pear has been replaced by its strawberries. */
-export function buildPearSwaps(scene: SwapScene, pearCount: number, otherBerries: Shape[] = []): Shape[][] {
+/** The right load after each swap of one pear for its strawberries. */
+export function listSwapLoads(scene: SwapScene, pearCount: number, otherBerries: Shape[] = []): Shape[][] {
   return range(1, pearCount + 1).map((swapCount) => {
     const berries = range(swapCount).flatMap((index) =>
       buildBerryGroup(scene.berriesPerPear, `swap-${index}`, index % 2 === 0 ? 'pink' : 'yellow'),
     );
-    return buildSwapScene(
-      scene,
-      [...otherBerries, ...berries, ...buildPears(pearCount).slice(swapCount)],
-      'pear',
-    );
+    return [...otherBerries, ...berries, ...buildPears(pearCount).slice(swapCount)];
   });
 }
