@@ -20,6 +20,7 @@ export interface FloorLineStyle {
 interface FloorLineProps extends FloorLineStyle {
   floorCount: number;
   floorHeight: number;
+  numberFontSize?: number;
 }
 
 export interface FloorLine {
@@ -48,7 +49,14 @@ function listStairPoints(from: Point, to: Point, stepCount: number): Point[] {
 
 /** A building as an upright number line, with floor 1 on y = 0 and zigzag stairs between its floors. */
 export function buildFloorLine(props: FloorLineProps): FloorLine {
-  const { floorCount, floorHeight, width = 104, stepsPerFlight = 5, hasRoof = true } = props;
+  const {
+    floorCount,
+    floorHeight,
+    width = 104,
+    stepsPerFlight = 5,
+    hasRoof = true,
+    numberFontSize = 20,
+  } = props;
   const height = floorCount * floorHeight;
   const landings = range(floorCount).map((index) => ({
     x: (index % 2 === 0 ? -1 : 1) * width * LANDING_X_RATIO,
@@ -56,7 +64,7 @@ export function buildFloorLine(props: FloorLineProps): FloorLine {
   }));
   const numberStyle = {
     x: -width / 2 - NUMBER_OFFSET,
-    fontSize: floorHeight < 22 ? 14 : 20,
+    fontSize: numberFontSize,
     color: TONES.blue.main,
   };
   const roofPoints = [

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 
 import { buildPill } from '../../../diagrams/card';
 import { buildCharacterHead, type CharacterName } from '../../../diagrams/character';
@@ -14,9 +14,13 @@ import {
   type Tone,
 } from '../../../scene';
 
-const QUESTION_WALL_HEIGHT = 144;
+const QUESTION_FLOOR_HEIGHT = 24;
+const MIN_QUESTION_WALL_HEIGHT = 144;
+const MAX_QUESTION_WALL_HEIGHT = 172;
 const SOLUTION_WALL_HEIGHT = 220;
 const MAX_FLOOR_HEIGHT = 40;
+const MAX_NUMBER_FONT_SIZE = 20;
+const MIN_CLIMBER_SIZE = 28;
 const MAX_CLIMBER_SIZE = 36;
 const BUILDING_X = -80;
 const NOTE_X = 90;
@@ -34,22 +38,29 @@ export interface SideNote {
   tone: Tone;
 }
 
+function buildNumberedFloorLine(floorCount: number, floorHeight: number, style: FloorLineStyle): FloorLine {
+  const numberFontSize = Math.min(MAX_NUMBER_FONT_SIZE, Math.floor(floorHeight) - 1);
+  return buildFloorLine({ ...style, floorCount, floorHeight, numberFontSize });
+}
+
 export function buildQuestionFloorLine(floorCount: number, style: FloorLineStyle = {}): FloorLine {
-  return buildFloorLine({ ...style, floorCount, floorHeight: QUESTION_WALL_HEIGHT / floorCount });
+  const wallHeight = clamp(
+    floorCount * QUESTION_FLOOR_HEIGHT,
+    MIN_QUESTION_WALL_HEIGHT,
+    MAX_QUESTION_WALL_HEIGHT,
+  );
+  return buildNumberedFloorLine(floorCount, wallHeight / floorCount, style);
 }
 
 export function buildSolutionFloorLine(floorCount: number, style: FloorLineStyle = {}): FloorLine {
-  return buildFloorLine({
-    ...style,
-    floorCount,
-    floorHeight: Math.min(MAX_FLOOR_HEIGHT, SOLUTION_WALL_HEIGHT / floorCount),
-  });
+  const floorHeight = Math.min(MAX_FLOOR_HEIGHT, SOLUTION_WALL_HEIGHT / floorCount);
+  return buildNumberedFloorLine(floorCount, floorHeight, style);
 }
 
 export function buildClimber({ floorLine, name }: Omit<Climb, 'startFloor'>, floor: number): Shape {
   const { x, y } = getItem(floorLine.landings, floor - 1);
   const floorHeight = -getItem(floorLine.landings, 1).y;
-  const size = Math.min(MAX_CLIMBER_SIZE, floorHeight + 4);
+  const size = clamp(floorHeight + 4, MIN_CLIMBER_SIZE, MAX_CLIMBER_SIZE);
   return buildCharacterHead({ id: name, name, x: x + Math.sign(x) * 10, y: y - size * 0.45, size });
 }
 

@@ -1,4 +1,5 @@
-import { markBlue, markGreen, markPink, markTone, type Step } from '../../../scene';
+import { buildCharacter } from '../../../diagrams/character';
+import { markBlue, markGreen, markPink, markTone, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import {
   animateClimb,
@@ -9,6 +10,12 @@ import {
   type Climb,
   type SideNote,
 } from './climb';
+
+function buildQuestionBuilding(floorCount: number): Shape[] {
+  const floorLine = buildQuestionFloorLine(floorCount);
+  const tiger = buildCharacter({ id: 'Tiger', name: 'Tiger', x: 80, size: 48 });
+  return [floorLine.building, ...floorLine.flights, tiger];
+}
 
 function buildKnownClimbStep(climb: Climb, knownFloor: number, knownNote: SideNote): Step {
   return {
@@ -36,14 +43,14 @@ export const climbingTime = defineTemplate({
     return { knownSeconds, totalSeconds: (endFloor - 1) * secondsPerFlight, climb, knownNote };
   },
   computeAnswer: ({ totalSeconds }) => totalSeconds,
-  buildQuestion: ({ knownFloor, endFloor, knownSeconds, climb }) => ({
+  buildQuestion: ({ knownFloor, endFloor, knownSeconds }) => ({
     text: `Tiger climbs from floor 1 to floor ${markBlue(knownFloor)} in ${markTone('orange', knownSeconds)} seconds. He always climbs at this speed. How many seconds does he need from floor 1 to floor ${markBlue(endFloor)}?`,
     picture: {
-      shapes: appendSideNotes(buildClimb({ ...climb, floorLine: buildQuestionFloorLine(endFloor) }, 1), [
+      shapes: appendSideNotes(buildQuestionBuilding(endFloor), [
         { text: `floor 1 to ${knownFloor}\n${knownSeconds} seconds`, tone: 'orange' },
         { text: `floor 1 to ${endFloor}\n? seconds`, tone: 'green' },
       ]),
-      description: 'Tiger on the lowest floor of a building with numbered floors.',
+      description: 'Tiger beside the lowest floor of a building with numbered floors.',
     },
   }),
   buildHint: ({ knownFloor, endFloor, climb, knownNote }) => [

@@ -3,7 +3,13 @@ import { range } from 'es-toolkit';
 import { markBlue, markGreen, markPink, markTone, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
-import { appendSideNotes, buildQuestionFloorLine, buildSolutionFloorLine, type SideNote } from './climb';
+import {
+  appendSideNotes,
+  buildClimber,
+  buildQuestionFloorLine,
+  buildSolutionFloorLine,
+  type SideNote,
+} from './climb';
 import { buildStairRace, type StairRace } from './stair-race';
 
 const MAX_FLOOR = 13;
@@ -46,11 +52,15 @@ export const slowerClimber = defineTemplate({
   computeAnswer: ({ slowFlightTotal }) => slowFlightTotal + 1,
   buildQuestion: ({ fastFlightCount, slowFlightCount, topFloor }) => {
     const floorLine = buildQuestionFloorLine(fastFlightCount + 1, { width: 170, hasRoof: false });
-    const race = { floorLine, fastFlightCount, slowFlightCount };
     return {
       text: `Rabbit and Pig start together on floor 1. When Rabbit reaches floor ${markBlue(fastFlightCount + 1)}, Pig reaches floor ${markBlue(slowFlightCount + 1)}. Each keeps a steady speed. Which floor is Pig on when Rabbit reaches floor ${markBlue(topFloor)}?`,
       picture: {
-        shapes: buildStairRace(race, 1).filter(({ id }) => !id.includes('round')),
+        shapes: [
+          floorLine.building,
+          ...floorLine.flights,
+          buildClimber({ floorLine, name: 'Pig' }, slowFlightCount + 1),
+          buildClimber({ floorLine, name: 'Rabbit' }, fastFlightCount + 1),
+        ],
         description: 'Rabbit is ahead of Pig on the lowest floors of a building.',
       },
     };
