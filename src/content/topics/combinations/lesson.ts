@@ -122,7 +122,7 @@ const mistake: NarratedSection = {
     },
     {
       text: 'But Panda with Frog is the same handshake as Frog with Panda!',
-      shapes: appendNote(doubleCount, { text: 'Each one counted two times!', tone: 'red', syncWord: 'same' }),
+      shapes: appendNote(doubleCount, { text: 'Counted two times!', tone: 'red', syncWord: 'same' }),
     },
     {
       text: `Draw just one line for each pair. There are only ${markGreen(3)} handshakes.`,
