@@ -62,7 +62,7 @@ export const countLitLamps = defineTemplate({
   },
   computeAnswer: ({ litLamps }) => litLamps.length,
   buildQuestion: ({ startsOn, pressCounts, initialLamps }) => ({
-    text: `All these lamps are ${formatLampState(startsOn)}. A press turns a lamp on or off. Cards show the presses. How many lamps end up on?`,
+    text: `All these lamps are ${formatLampState(startsOn)}. A press turns a lamp on or off. Each card shows how many times its lamp is pressed. How many lamps end up on?`,
     picture: {
       shapes: buildLampRow(initialLamps),
       description: `Five lamps with the cards ${pressCounts.join(', ')}.`,

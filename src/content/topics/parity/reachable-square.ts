@@ -55,7 +55,7 @@ function buildColorSteps({ start }: Board): Step[] {
       shapes: buildFrame(2),
     },
     {
-      text: `So every pair of steps brings it back to ${getCellColorName(start)}.`,
+      text: `So every pair of steps brings the crab back to ${getCellColorName(start)}.`,
       frames: [buildFrame(1)],
       shapes: appendNote(buildFrame(0), { text: '2 steps: same colour' }),
     },
