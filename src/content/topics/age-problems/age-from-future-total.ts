@@ -65,7 +65,7 @@ export const ageFromFutureTotal = defineTemplate({
         { name: 'Monkey', age: '' },
         { name: 'Dog', age: '?' },
       ],
-      `Total in ${yearCount} years: ${futureTotal}`,
+      'Their ages now',
     ),
   }),
   buildHint: (model) => buildOpeningSteps(model),

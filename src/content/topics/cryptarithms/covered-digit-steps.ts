@@ -64,7 +64,7 @@ export function buildPairSteps(model: Model): Step[] {
       shapes: mergeCards(hundredsPuzzle, [onesPair]),
     },
     {
-      text: `So those two cards together make ${hasCarry(model, TENS) ? 'the other' : 'all'} ${markPink(hundredsTotal)}.`,
+      text: `So the two hundreds cards together make ${hasCarry(model, TENS) ? 'the other' : 'all'} ${markPink(hundredsTotal)}.`,
       shapes: mergeCards(hundredsPuzzle, pairs),
     },
     {

@@ -92,7 +92,7 @@ export const equalRows = defineTemplate({
         shapes: buildTrial(model, maxRowCount),
       },
       {
-        text: 'With even more rows, the same pairs of numbers come back, turned round.',
+        text: 'With even more rows, the same pairs come back, turned round. The rows are different, so they count too.',
         frames: [buildWideField(treeCount, turnedLayout.rowSize, wideLayouts)],
         shapes: fullList,
       },

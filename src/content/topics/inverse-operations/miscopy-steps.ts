@@ -49,8 +49,8 @@ export function buildErrorStep(error: DigitError, copy: Shape[]): Step {
   return {
     text:
       correction > 0
-        ? `${cause} leaves out ${blocks}. So the answer is ${size} too small.`
-        : `${cause} adds ${blocks}. So the answer is ${size} too big.`,
+        ? `${cause} leaves out ${blocks}. That alone makes the answer ${size} too small.`
+        : `${cause} adds ${blocks}. That alone makes the answer ${size} too big.`,
     shapes: [...copy, ...buildDigitBlocks(error, false)],
   };
 }

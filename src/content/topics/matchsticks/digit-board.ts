@@ -87,7 +87,7 @@ export function buildDigitSteps(choice: DigitChoice, text: string, goal: string)
       ],
     },
     {
-      text: `This digit gets ${bound} ${difference} sticks. The ${goal} that can go here is ${markGreen(digit)}.`,
+      text: `This digit gets ${bound} ${difference} sticks. The ${goal} digit that can go here is ${markGreen(digit)}.`,
       shapes,
     },
   ];

@@ -33,7 +33,7 @@ function buildNineMoreStep({ numbers, target }: { numbers: number[]; target: num
     syncWord: 9,
   });
   return {
-    text: `Joining turns the left digit into tens. Every 1 becomes 10, and that is ${markPink(9)} more.`,
+    text: `Joining turns the left digit from ones into tens. Each ten is ${markPink(9)} more than a one.`,
     shapes: stackVertically([buildTargetRow(createSum(numbers), target), [...dots, ...bracket]], 24),
   };
 }

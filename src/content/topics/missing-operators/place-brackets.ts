@@ -32,7 +32,7 @@ function buildGapSteps({
   const equation = { expression: formatExpression(plain), result: start, tone: 'blue' } as const;
   return [
     {
-      text: `With no brackets, only one number counts ${factor} times. The line makes ${markBlue(start)}.`,
+      text: `With no brackets, the ${factor} multiplies only the number beside it. The line makes ${markBlue(start)}.`,
       shapes: appendEquation(buildRowWithCopies(plain, target, 1), equation),
     },
     {

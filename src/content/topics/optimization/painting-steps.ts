@@ -13,7 +13,7 @@ export function buildSoloStep(name: PainterName, work: Work): Step {
   const wall = buildWall(tileCount);
   const expression = `${tileCount} ÷ ${work.durationMin}`;
   return {
-    text: `Count the minutes as ${name} paints alone. That is ${expression} = ${formatCount(work.rate, 'tile')} each minute.`,
+    text: `${name} paints ${tileCount} tiles in ${work.durationMin} minutes. That is ${expression} = ${formatCount(work.rate, 'tile')} each minute.`,
     shapes: appendEquation([...wall, ...buildProgress(wall, name, work)], {
       id: `${name}-rate`,
       expression,

@@ -18,13 +18,16 @@ export function buildThreePilesStep(weighing: Weighing): Step {
   };
 }
 
-function describeWeighing({ panCount, asideCount, remainingCount }: Weighing): string {
-  const outcome =
-    asideCount > panCount
-      ? 'If they balance, the third pile has the light coin.'
-      : 'If one side goes up, it has the light coin.';
+function describeOutcome({ panCount, asideCount }: Weighing): string {
+  if (asideCount === 0) return 'If one side goes up, it has the light coin.';
+  if (asideCount > panCount) return 'If they balance, the third pile has the light coin.';
+  return 'The light side goes up. If they balance, pick the third pile.';
+}
+
+function describeWeighing(weighing: Weighing): string {
+  const { panCount, remainingCount } = weighing;
   const conclusion = remainingCount === 1 ? 'Found it!' : `At worst, ${remainingCount} coins are left.`;
-  return `Weigh ${panCount} against ${panCount}. ${outcome} ${conclusion}`;
+  return `Weigh ${panCount} against ${panCount}. ${describeOutcome(weighing)} ${conclusion}`;
 }
 
 export function buildWeighingSteps(weighings: readonly Weighing[]): Step[] {
