@@ -18,7 +18,7 @@ const SELECTION_COUNT = 7 * 6 * 5 * 4 * 3;
 
 function buildNineMoreStep({ numbers, target }: { numbers: number[]; target: number }): Step {
   const addedDots = sequenceShapes(createDotTokens({ id: 'added', count: 9, size: 26, tone: 'pink' }), {
-    syncWord: 'becomes',
+    syncWord: 'Each',
   });
   const dots = arrangeRow(
     [...createDotTokens({ id: 'one', count: 1, size: 26, tone: 'blue' }), ...addedDots],
