@@ -24,6 +24,18 @@ export function markGreen(value: string | number): string {
   return markTone('green', value);
 }
 
+export function markOrange(value: string | number): string {
+  return markTone('orange', value);
+}
+
+export function markPurple(value: string | number): string {
+  return markTone('purple', value);
+}
+
+export function markRed(value: string | number): string {
+  return markTone('red', value);
+}
+
 export function parseRichText(richText: string): TextSpan[] {
   return Array.from(richText.matchAll(SPAN_PATTERN), ([match, tone, text]) =>
     text === undefined ? { text: match, tone: null } : { text, tone: tone as Tone },
