@@ -1,6 +1,7 @@
 import type { Params, Question, Template } from '../src/domain/template';
 import { stripMarks } from '../src/scene';
 import { sampleParams } from '../tools/content/sample-params';
+import { parseNumbers } from './read-question';
 
 const SAMPLE_COUNT = 300;
 const SEED = 2718;
@@ -28,7 +29,7 @@ export function describeSolvers(templates: Template[], solversByName: Record<str
       for (const params of sampleParams(template, SAMPLE_COUNT, SEED)) {
         const question = template.createQuestion(params);
         const text = stripMarks([question.text, ...question.clues].join(' '));
-        const numbers = (text.match(/\d+/g) ?? []).map(Number);
+        const numbers = parseNumbers(text);
 
         const answers = solve({ text, numbers, question, params }).map(String);
 

@@ -1,5 +1,6 @@
 import { createCircle, getBounds, getShape, getWidth, SCENE_WIDTH } from '../scene';
 import { BEAD_SIZE, buildBeadBlocks, buildNecklace, repeatBeads } from './bead-string';
+import { filterByIdPrefix } from './shape-ids';
 
 const BEADS = repeatBeads([createCircle({ id: 'bead', radius: BEAD_SIZE / 2 })], 14);
 
@@ -7,7 +8,7 @@ describe('buildBeadBlocks', () => {
   it('boxes full blocks only', () => {
     const shapes = buildBeadBlocks({ beads: BEADS, blockSize: 4 });
 
-    expect(shapes.filter(({ id }) => id.startsWith('block-'))).toHaveLength(3);
+    expect(filterByIdPrefix(shapes, 'block-')).toHaveLength(3);
   });
 
   it('starts a new row at a block boundary', () => {

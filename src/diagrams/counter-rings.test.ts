@@ -1,16 +1,13 @@
 import { getBounds, getWidth } from '../scene';
 import { buildDealing } from './counter-rings';
+import { filterByIdPrefix } from './shape-ids';
 
 const dealing = { counterCount: 14, ringCount: 3, ringCapacity: 4, sprite: 'pear', order: 'share' } as const;
 
-function selectShapes(shapes, idPrefix) {
-  return shapes.filter(({ id }) => id.startsWith(idPrefix));
-}
-
 function listRingSizes(shapes) {
-  return selectShapes(shapes, 'ring').map(
+  return filterByIdPrefix(shapes, 'ring').map(
     (ring) =>
-      selectShapes(shapes, 'counter').filter(
+      filterByIdPrefix(shapes, 'counter').filter(
         ({ x, y }) => Math.hypot(x - ring.x, y - ring.y) < getWidth(getBounds([ring])) / 2,
       ).length,
   );
@@ -30,6 +27,6 @@ describe('buildDealing', () => {
   });
 
   it('draws a slot for each missing counter', () => {
-    expect(selectShapes(buildDealing({ ...dealing, counterCount: 10 }), 'slot')).toHaveLength(2);
+    expect(filterByIdPrefix(buildDealing({ ...dealing, counterCount: 10 }), 'slot')).toHaveLength(2);
   });
 });

@@ -1,3 +1,4 @@
+import { readText } from '../../test/read-question';
 import { getBounds, getShape } from '../scene';
 import { buildGauge, getTickY } from './gauge';
 
@@ -12,5 +13,5 @@ it.each(['jug', 'thermometer'])('fills a %s up to the tick at levelIndex', (inst
 it('labels one tick per labelPeriod', () => {
   const labels = buildGauge(gauge).filter(({ drawing }) => drawing.kind === 'label');
 
-  expect(labels.map(({ drawing }) => drawing.runs[0].text)).toEqual(['0', '10', '20']);
+  expect(labels.map(readText)).toEqual(['0', '10', '20']);
 });

@@ -2,6 +2,7 @@ import { getBounds, getShape } from '../scene';
 import { buildBaseTenBlocks } from './base-ten-blocks';
 import { buildCard } from './card';
 import { buildPlaceValueChart } from './place-value-chart';
+import { filterByIdPrefix } from './shape-ids';
 
 describe('buildPlaceValueChart', () => {
   it('positions the first of two cards in the tens column', () => {
@@ -16,7 +17,7 @@ describe('buildPlaceValueChart', () => {
       contents: [buildBaseTenBlocks(100, 9)],
     });
     const column = getShape(chart, 'column-100');
-    const blocks = chart.filter((shape) => shape.id.startsWith('block'));
+    const blocks = filterByIdPrefix(chart, 'block');
 
     expect(getBounds([column, ...blocks])).toEqual(getBounds([column]));
   });

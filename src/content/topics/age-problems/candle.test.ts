@@ -1,3 +1,4 @@
+import { readText } from '../../../../test/read-question';
 import { getBounds, getShape } from '../../../scene';
 import { buildCandle } from './candle';
 
@@ -19,6 +20,6 @@ describe('buildCandle', () => {
   ])('shows $expectedText in the flame when unknowns is $unknowns', ({ unknowns, expectedText }) => {
     const flame = getShape(buildCandle({ ...candle, addedYears: 2, unknowns }, layout), 'Lion-flame');
 
-    expect(getShape(flame.drawing.children, 'label').drawing.runs[0].text).toBe(expectedText);
+    expect(readText(getShape(flame.drawing.children, 'label'))).toBe(expectedText);
   });
 });

@@ -1,18 +1,11 @@
 import { range, sumBy, uniq } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { listOrderedSplits } from '../../../../test/exhaustive-search';
 import { templates } from './templates';
 
 const ALL_YEARS = range(1, 50);
 const ALL_AGE_PAIRS = ALL_YEARS.flatMap((first) => ALL_YEARS.map((second) => ({ first, second })));
-
-/** Lists every way in which friendCount positive ages add up to total. */
-function listAgeSets(friendCount, total) {
-  if (friendCount === 1) return [[total]];
-  return range(1, total).flatMap((age) =>
-    listAgeSets(friendCount - 1, total - age).map((ages) => [age, ...ages]),
-  );
-}
 
 describeSolvers(templates, {
   'age-across-years': ({ numbers: [yearsAgo, pastAge, yearsAhead] }) =>
@@ -31,7 +24,9 @@ describeSolvers(templates, {
 
   'total-years-later': ({ text, numbers: [total, yearCount] }) => {
     const names = text.match(/ages of (.*?) add/)[1].split(/, | and /);
-    return uniq(listAgeSets(names.length, total).map((ages) => sumBy(ages, (age) => age + yearCount)));
+    return uniq(
+      listOrderedSplits(total, names.length, 1).map((ages) => sumBy(ages, (age) => age + yearCount)),
+    );
   },
 
   'years-until-total': ({ numbers: [firstAge, secondAge, total] }) =>

@@ -1,6 +1,7 @@
 import { range, sumBy } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { readText } from '../../../../test/read-question';
 import { listPermutations } from '../../../domain/lists';
 import { templates } from './templates';
 
@@ -10,7 +11,7 @@ const CANDIDATES = range(1, 200);
 function getImbalance(shapes, massesBySprite) {
   return sumBy(shapes, ({ x, drawing }) => {
     const label = drawing.children?.find(({ id }) => id === 'value');
-    const mass = label ? Number(label.drawing.runs[0].text) : (massesBySprite[drawing.name] ?? 0);
+    const mass = label ? Number(readText(label)) : (massesBySprite[drawing.name] ?? 0);
     return Math.sign(x) * mass;
   });
 }

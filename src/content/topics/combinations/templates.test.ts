@@ -1,22 +1,11 @@
-import { range, uniq } from 'es-toolkit';
+import { cartesianProduct, range, uniq } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { filterByIdPrefix } from '../../../diagrams/shape-ids';
 import { listPermutations } from '../../../domain/lists';
 import { TONES, WHITE } from '../../../scene';
 import { SWATCHES } from './swatches';
 import { templates } from './templates';
-
-/** Lists every way to take one item from each list. */
-function listSelections(lists) {
-  return lists.reduce(
-    (selections, list) => selections.flatMap((selection) => list.map((item) => [...selection, item])),
-    [[]],
-  );
-}
-
-function listShapes(question, idPrefix) {
-  return question.picture.shapes.filter(({ id }) => id.startsWith(idPrefix));
-}
 
 function getFill({ drawing }) {
   return drawing.kind === 'group' ? getFill(drawing.children[0]) : drawing.fill;
@@ -28,15 +17,15 @@ function getFillByFigureName(name) {
 }
 
 function listFills(question, idPrefix) {
-  return listShapes(question, idPrefix).map(getFill);
+  return filterByIdPrefix(question.picture.shapes, idPrefix).map(getFill);
 }
 
 function listOutfits(question) {
-  return listSelections([uniq(listFills(question, 'hat')), uniq(listFills(question, 'scarf'))]);
+  return cartesianProduct(uniq(listFills(question, 'hat')), uniq(listFills(question, 'scarf')));
 }
 
 function listOrderedPairs(count) {
-  return listSelections([range(count), range(count)]).filter(([first, second]) => first !== second);
+  return cartesianProduct(range(count), range(count)).filter(([first, second]) => first !== second);
 }
 
 describeSolvers(templates, {
@@ -47,7 +36,7 @@ describeSolvers(templates, {
 
   'two-part-outfits': ({ question }) => [listOutfits(question).length],
 
-  'three-part-meals': ({ numbers }) => [listSelections(numbers.map((count) => range(count))).length],
+  'three-part-meals': ({ numbers }) => [cartesianProduct(...numbers.map((count) => range(count))).length],
 
   'outfits-with-forbidden-pairs': ({ text, question }) => {
     const forbiddenOutfits = [...text.matchAll(/(\w+) hat with the (\w+) scarf/g)].map(([, hat, scarf]) =>
@@ -62,11 +51,11 @@ describeSolvers(templates, {
   },
 
   'cards-both-ways': ({ numbers: [friendCount, homeCardCount = 0] }) => [
-    [...listOrderedPairs(friendCount), ...listSelections([range(friendCount), range(homeCardCount)])].length,
+    [...listOrderedPairs(friendCount), ...cartesianProduct(range(friendCount), range(homeCardCount))].length,
   ],
 
   'photo-orders': ({ question }) => {
-    const seatings = listPermutations(listShapes(question, 'stool'));
+    const seatings = listPermutations(filterByIdPrefix(question.picture.shapes, 'stool'));
     return [
       seatings.filter(([catStool]) => catStool.drawing.children.some(({ id }) => id === 'star')).length,
     ];
@@ -74,8 +63,8 @@ describeSolvers(templates, {
 
   'flag-colorings': ({ question }) => {
     const paints = listFills(question, 'pot');
-    const flags = listSelections(
-      listFills(question, 'stripe').map((fill) => (fill === WHITE ? paints : [fill])),
+    const flags = cartesianProduct(
+      ...listFills(question, 'stripe').map((fill) => (fill === WHITE ? paints : [fill])),
     );
     return [flags.filter((fills) => fills.every((fill, index) => fill !== fills[index + 1])).length];
   },

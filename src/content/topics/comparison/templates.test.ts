@@ -1,7 +1,9 @@
 import { minBy, range, sumBy, uniq } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { readText } from '../../../../test/read-question';
 import { listRowIcons } from '../../../diagrams/picture-graph';
+import { filterByIdPrefix } from '../../../diagrams/shape-ids';
 import { getBounds, getShape } from '../../../scene';
 import { templates } from './templates';
 
@@ -27,7 +29,7 @@ function readBar(shapes, name) {
   const ticks = getShape(shapes, 'chart-scale').drawing.children.filter(
     ({ drawing }) => drawing.kind === 'label',
   );
-  return Number(minBy(ticks, ({ y }) => Math.abs(y - top)).drawing.runs[0].text);
+  return Number(readText(minBy(ticks, ({ y }) => Math.abs(y - top))));
 }
 
 describeSolvers(templates, {
@@ -55,7 +57,7 @@ describeSolvers(templates, {
     solveComparisons(text, { Cat: numbers[0] }).map((counts) => counts.Pig),
 
   'bus-riders': ({ text, question }) => {
-    const riders = question.picture.shapes.filter(({ id }) => id.startsWith('rider'));
+    const riders = filterByIdPrefix(question.picture.shapes, 'rider');
     for (const [, count, direction] of text.matchAll(/(\d+) get (on|off)/g)) {
       range(Number(count)).forEach(() => (direction === 'on' ? riders.push('rider') : riders.pop()));
     }

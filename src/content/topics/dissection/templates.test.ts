@@ -9,6 +9,7 @@ import {
   readPieces,
   reflectPoints,
 } from '../../../../test/drawn-squares';
+import { listChoiceIdsByLabel } from '../../../../test/read-question';
 import { getBounds, getHeight, getPointBounds } from '../../../scene';
 import { templates } from './templates';
 
@@ -69,9 +70,7 @@ describeSolvers(templates, {
   'shaded-fraction': ({ question }) => {
     const pieces = readPieces(question.picture.shapes);
     const denominator = pieces.flat().length / pieces.at(-1).length;
-    return question.choices
-      .filter(({ label }) => DENOMINATORS[label.split(' ')[1]] === denominator)
-      .map(({ id }) => id);
+    return listChoiceIdsByLabel(question, (label) => DENOMINATORS[label.split(' ')[1]] === denominator);
   },
 
   'whole-and-half-squares': ({ question }) => {

@@ -1,19 +1,9 @@
 import { range, uniq, uniqBy } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { listOrderedSplits } from '../../../../test/exhaustive-search';
+import { splitDigits } from '../../digits';
 import { templates } from './templates';
-
-/** Lists every ordered split of total into pileCount piles, empty piles included. */
-function listOrderedSplits(total, pileCount) {
-  if (pileCount === 1) return [[total]];
-  return range(total + 1).flatMap((size) =>
-    listOrderedSplits(total - size, pileCount - 1).map((sizes) => [size, ...sizes]),
-  );
-}
-
-function listAllowedSplits(total, pileCount, minSize) {
-  return listOrderedSplits(total, pileCount).filter((sizes) => Math.min(...sizes) >= minSize);
-}
 
 function countUnordered(splits) {
   return uniqBy(splits, (sizes) => [...sizes].sort().join()).length;
@@ -27,7 +17,7 @@ function listCardNumbers(question, digitCount) {
 }
 
 describeSolvers(templates, {
-  'two-piles': ({ numbers: [total, minSize] }) => [countUnordered(listAllowedSplits(total, 2, minSize))],
+  'two-piles': ({ numbers: [total, minSize] }) => [countUnordered(listOrderedSplits(total, 2, minSize))],
 
   'numbers-with-zero': ({ question, numbers: [digitCount] }) => [
     listCardNumbers(question, digitCount).length,
@@ -39,7 +29,7 @@ describeSolvers(templates, {
 
   'numbers-from-digit-rule': ({ text, numbers: [, amount] }) => {
     const matches = range(10, 100).filter((value) => {
-      const [tensDigit, onesDigit] = [...String(value)].map(Number);
+      const [tensDigit, onesDigit] = splitDigits(value);
       if (text.includes('add up')) return tensDigit + onesDigit === amount;
       return tensDigit === (text.includes('more') ? onesDigit + amount : onesDigit - amount);
     });
@@ -54,11 +44,11 @@ describeSolvers(templates, {
 
   'different-piles': ({ numbers: [total, pileCount, minSize] }) => [
     countUnordered(
-      listAllowedSplits(total, pileCount, minSize).filter((sizes) => uniq(sizes).length === pileCount),
+      listOrderedSplits(total, pileCount, minSize).filter((sizes) => uniq(sizes).length === pileCount),
     ),
   ],
 
-  'shares-among-three': ({ numbers: [total, minShare] }) => [listAllowedSplits(total, 3, minShare).length],
+  'shares-among-three': ({ numbers: [total, minShare] }) => [listOrderedSplits(total, 3, minShare).length],
 
   'digit-occurrences': ({ numbers }) => {
     const [lastNumber, digit] = numbers.slice(-2);

@@ -1,6 +1,7 @@
-import { range, uniq } from 'es-toolkit';
+import { cartesianProduct, range, uniq } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { countFewestMoves } from '../../../../test/exhaustive-search';
 import { templates } from './templates';
 
 const ALL_COUNTS = range(60);
@@ -16,22 +17,16 @@ function findRole(text, pattern) {
   return text.includes(`${text.match(pattern)[1]} gives`) ? 'giver' : 'receiver';
 }
 
-/** Breadth-first search over moves of one acorn. */
-function countFewestMoves(startCounts) {
-  const distances = new Map([[startCounts.join(), 0]]);
-  for (const [state, distance] of distances) {
-    const counts = state.split(',').map(Number);
-    if (uniq(counts).length === 1) return distance;
-    for (const source of range(3).filter((index) => counts[index] > 0)) {
-      for (const target of range(3)) {
-        const nextCounts = [...counts];
-        nextCounts[source] -= 1;
-        nextCounts[target] += 1;
-        if (!distances.has(nextCounts.join())) distances.set(nextCounts.join(), distance + 1);
-      }
-    }
-  }
-  throw new Error(`startCounts ${startCounts} cannot be made equal`);
+/** Lists the row counts after each possible move of one acorn. */
+function listNextCounts(counts) {
+  return cartesianProduct(range(3), range(3))
+    .filter(([source]) => counts[source] > 0)
+    .map(([source, target]) => {
+      const nextCounts = [...counts];
+      nextCounts[source] -= 1;
+      nextCounts[target] += 1;
+      return nextCounts;
+    });
 }
 
 describeSolvers(templates, {
@@ -54,7 +49,9 @@ describeSolvers(templates, {
       .filter((start) => start[findRole(text, /^(\w+) has/)] === knownCount)
       .map((start) => start[findRole(text, /did (\w+)/)]),
 
-  'three-equal-rows': ({ numbers }) => [countFewestMoves(numbers)],
+  'three-equal-rows': ({ numbers }) => [
+    countFewestMoves(numbers, listNextCounts, (counts) => uniq(counts).length === 1),
+  ],
 
   'days-until-equal': ({ numbers: [giver, receiver, dailyCount] }) =>
     ALL_COUNTS.filter((dayCount) => giver - dayCount * dailyCount === receiver + dayCount * dailyCount),

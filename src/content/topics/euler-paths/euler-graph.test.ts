@@ -1,6 +1,5 @@
-import { uniq } from 'es-toolkit';
+import { combinations, uniq } from 'es-toolkit';
 
-import { listCombinations } from '../../../domain/lists';
 import { createGraph, isOdd, listVariants } from './euler-graph';
 import { PARK_PATTERN, PICTURE_PATTERNS } from './patterns';
 
@@ -19,7 +18,7 @@ function separatesEnds(line, edge) {
 }
 
 function hasCrossing({ edges }) {
-  return listCombinations(edges, 2).some(
+  return combinations(edges, 2).some(
     ([first, second]) => separatesEnds(first, second) && separatesEnds(second, first),
   );
 }

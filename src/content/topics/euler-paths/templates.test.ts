@@ -1,6 +1,8 @@
 import { memoize, partition, uniq, xor } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { listMatchingChoiceIds } from '../../../../test/drawn-parts';
+import { filterByIdPrefix } from '../../../diagrams/shape-ids';
 import { doBoundsOverlap, formatPoint, getBounds, getShape } from '../../../scene';
 import { templates } from './templates';
 
@@ -91,22 +93,20 @@ describeSolvers(templates, {
     readEdges(picture.shapes).reduce((unpairedEnds, edge) => xor(unpairedEnds, edge), []).length,
   ],
 
-  'one-stroke-picture': ({ question: { choices } }) =>
-    choices.filter(({ shapes }) => isTraceable(readEdges(shapes))).map(({ id }) => id),
+  'one-stroke-picture': ({ question }) =>
+    listMatchingChoiceIds(question, (shapes) => isTraceable(readEdges(shapes))),
 
   'finishing-point': ({ question: { picture } }) => {
     const ends = listTrailEnds(readEdges(picture.shapes), formatPoint(getShape(picture.shapes, 'target')));
     return listLetters(picture.shapes, (letter) => ends.includes(formatPoint(letter)));
   },
 
-  'round-trip-park': ({ question: { choices } }) =>
-    choices
-      .filter(({ shapes }) => {
-        const edges = readEdges(shapes);
-        const [[start]] = edges;
-        return listTrailEnds(edges, start).includes(start);
-      })
-      .map(({ id }) => id),
+  'round-trip-park': ({ question }) =>
+    listMatchingChoiceIds(question, (shapes) => {
+      const edges = readEdges(shapes);
+      const [[start]] = edges;
+      return listTrailEnds(edges, start).includes(start);
+    }),
 
   'line-to-remove': ({ question: { picture } }) =>
     listLetters(picture.shapes, (letter) => {
@@ -118,10 +118,10 @@ describeSolvers(templates, {
     }),
 
   'starting-room': ({ question: { picture } }) => {
-    const rooms = picture.shapes.filter(({ id }) => id.startsWith('room'));
+    const rooms = filterByIdPrefix(picture.shapes, 'room');
     const listTouchedRooms = (shape) =>
       rooms.filter((room) => doBoundsOverlap(getBounds([room]), getBounds([shape])));
-    const edges = picture.shapes.filter(({ id }) => id.startsWith('door')).map(listTouchedRooms);
+    const edges = filterByIdPrefix(picture.shapes, 'door').map(listTouchedRooms);
     const [rocketRoom] = listTouchedRooms(getShape(picture.shapes, 'rocket'));
     return listLetters(picture.shapes, (letter) =>
       listTrailEnds(edges, listTouchedRooms(letter)[0]).includes(rocketRoom),

@@ -2,6 +2,7 @@ import { isEqual, range, uniq } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
 import { listDrawnParts, listMatchingChoiceIds } from '../../../../test/drawn-parts';
+import { filterByIdPrefix } from '../../../diagrams/shape-ids';
 import { templates } from './templates';
 
 const FIGURE_PATTERN = /circle|triangle|square|star|heart|diamond/;
@@ -34,7 +35,7 @@ function readBearing(pond, name) {
 }
 
 function solvePondSequence(question, names) {
-  const shownPonds = question.picture.shapes.filter(({ id }) => id.startsWith('pond')).map((pond) => [pond]);
+  const shownPonds = filterByIdPrefix(question.picture.shapes, 'pond').map((pond) => [pond]);
   return listMatchingChoiceIds(question, (shapes) =>
     names.every((name) => {
       const bearings = [...shownPonds, shapes].map((pond) => readBearing(pond, name));

@@ -1,7 +1,6 @@
-import { range, uniq } from 'es-toolkit';
+import { combinations, range, uniq } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
-import { listCombinations } from '../../../domain/lists';
 import { getShape } from '../../../scene';
 import { templates } from './templates';
 
@@ -65,7 +64,7 @@ describeSolvers(templates, {
       .map((overlap) => overlap.bothCount),
 
   'smallest-overlap': ({ numbers: [total, carrotCount, appleCount] }) => {
-    const bothCounts = listCombinations(range(total), appleCount).map(
+    const bothCounts = combinations(range(total), appleCount).map(
       (appleOwners) => appleOwners.filter((rabbit) => rabbit < carrotCount).length,
     );
     return [Math.min(...bothCounts)];

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { filterByIdPrefix } from '../../../diagrams/shape-ids';
 import { templates } from './templates';
 
 // Accumulates `cost` for each move from one floor or chime to the next.
@@ -23,8 +24,7 @@ function countCuts(length, pieceLength) {
 }
 
 function listStringPoints(picture) {
-  return picture.shapes
-    .filter(({ id }) => id.startsWith('string'))
+  return filterByIdPrefix(picture.shapes, 'string')
     .flatMap(({ drawing }) => drawing.data.slice(1).split('L'))
     .map((pair) => pair.split(' ').map(Number))
     .map(([x, y]) => ({ x, y }));
@@ -66,7 +66,7 @@ describeSolvers(templates, {
   },
 
   'pieces-of-folded-rope': ({ question }) => {
-    const lineXs = question.picture.shapes.filter(({ id }) => id.startsWith('cut-line')).map(({ x }) => x);
+    const lineXs = filterByIdPrefix(question.picture.shapes, 'cut-line').map(({ x }) => x);
     const points = listStringPoints(question.picture);
     const columnIndexes = points
       .slice(1)

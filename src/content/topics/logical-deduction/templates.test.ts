@@ -1,10 +1,11 @@
-import { range, sum, uniq } from 'es-toolkit';
+import { combinations, range, sum, uniq } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
-import { listCombinations, listPermutations } from '../../../domain/lists';
+import { readText } from '../../../../test/read-question';
+import { listPermutations } from '../../../domain/lists';
 import { templates } from './templates';
 
-const ALL_CODES = listCombinations(range(10), 3).flatMap(listPermutations);
+const ALL_CODES = combinations(range(10), 3).flatMap(listPermutations);
 
 function listChoiceIds({ choices }) {
   return choices.map(({ id }) => id);
@@ -12,10 +13,6 @@ function listChoiceIds({ choices }) {
 
 function findShapes({ picture }, idPattern) {
   return picture.shapes.filter(({ id }) => idPattern.test(id));
-}
-
-function readText({ drawing }) {
-  return (drawing.children?.map(readText) ?? drawing.runs?.map(({ text }) => text) ?? []).join(' ').trim();
 }
 
 function readNumbers(question, idPattern) {
@@ -92,7 +89,7 @@ describeSolvers(templates, {
       const freeColumns = columnLabels.filter(
         ({ x }) => !crosses.some((cross) => cross.x === x && cross.y === rowLabel.y),
       );
-      return listCombinations(freeColumns, Number(readText(rowLabel)));
+      return combinations(freeColumns, Number(readText(rowLabel)));
     });
     const candidates = tops.flatMap((top) =>
       middles.flatMap((middle) => bottoms.map((bottom) => [top, middle, bottom])),

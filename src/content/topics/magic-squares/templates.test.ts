@@ -1,17 +1,13 @@
-import { range, sum, uniq } from 'es-toolkit';
+import { combinations, range, sum, uniq } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
-import { listCombinations, listPermutations } from '../../../domain/lists';
+import { readText } from '../../../../test/read-question';
+import { listPermutations } from '../../../domain/lists';
 import { getBounds, getShape } from '../../../scene';
 import { templates } from './templates';
 
 const CANDIDATE_VALUES = range(0, 46);
 const ORDERS_OF_FIVE = listPermutations(range(5));
-
-function readText({ drawing }) {
-  if (drawing.kind === 'group') return drawing.children.map(readText).join('');
-  return drawing.kind === 'label' ? drawing.runs.map((run) => run.text).join('') : '';
-}
 
 /** The drawn cells. `value` is undefined for a blank. */
 function readCells(question, idPattern = /^(cell|blank)-/) {
@@ -61,7 +57,7 @@ function searchEqualTotals(groups, totals) {
 }
 
 function listStraightLines(cells) {
-  return listCombinations(cells, 3).filter(
+  return combinations(cells, 3).filter(
     ([first, second, third]) =>
       (second.x - first.x) * (third.y - first.y) === (third.x - first.x) * (second.y - first.y),
   );

@@ -1,11 +1,13 @@
 import { countBy, range, sumBy } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { readText } from '../../../../test/read-question';
+import { filterByIdPrefix } from '../../../diagrams/shape-ids';
 import { getBounds, getHeight, getShape, getWidth } from '../../../scene';
 import { templates } from './templates';
 
 function getLabelValue(label) {
-  return Number(label.drawing.runs[0].text);
+  return Number(readText(label));
 }
 
 function listLabels(shapes) {
@@ -69,7 +71,7 @@ describeSolvers(templates, {
 
   'staircase-perimeter': ({ numbers: [widthM], question: { picture } }) => {
     const unitLength = getWidth(getShape(picture.shapes, 'staircase').localBounds) / widthM;
-    const edges = picture.shapes.filter(({ id }) => id.startsWith('edge'));
+    const edges = filterByIdPrefix(picture.shapes, 'edge');
     return [Math.round(sumBy(edges, getEdgeLength) / unitLength)];
   },
 });

@@ -1,6 +1,7 @@
 import { range, sum } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { readText } from '../../../../test/read-question';
 import { templates } from './templates';
 
 /** Adds the numbers in text from left to right, and subtracts those that follow a minus sign. */
@@ -12,14 +13,8 @@ function evaluateText({ text }) {
   return [evaluateExpression(text)];
 }
 
-function readLabels(shapes) {
-  return shapes.flatMap(({ drawing }) =>
-    drawing.children ? readLabels(drawing.children) : (drawing.runs ?? []).map((run) => run.text),
-  );
-}
-
 function evaluatePicture({ question }) {
-  return [evaluateExpression(readLabels(question.picture.shapes).join(' '))];
+  return [evaluateExpression(question.picture.shapes.map(readText).join(' '))];
 }
 
 describeSolvers(templates, {

@@ -1,6 +1,7 @@
 import { runInThisContext } from 'node:vm';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { listChoiceIdsByLabel } from '../../../../test/read-question';
 import { sampleParams } from '../../../../tools/content/sample-params';
 import { listPermutations } from '../../../domain/lists';
 import { templates } from './templates';
@@ -17,10 +18,10 @@ function fillBlanks(line, signs) {
 }
 
 /** Lists the choices whose signs make `equation` true when they replace its blanks. */
-function listFittingSignChoices({ choices }, equation) {
-  return choices
-    .filter(({ label }) => evaluateText(fillBlanks(equation, label.match(/[+−×÷]/g))))
-    .map(({ id }) => id);
+function listFittingSignChoices(question, equation) {
+  return listChoiceIdsByLabel(question, (label) =>
+    evaluateText(fillBlanks(equation, label.match(/[+−×÷]/g))),
+  );
 }
 
 /** Lists the lines that make `target` after one plus sign is replaced. */
@@ -41,7 +42,7 @@ describeSolvers(templates, {
   'equal-sides': ({ question }) => listFittingSignChoices(question, question.picture.description),
 
   'place-brackets': ({ question, numbers: [target] }) =>
-    question.choices.filter(({ label }) => evaluateText(label) === target).map(({ id }) => id),
+    listChoiceIdsByLabel(question, (label) => evaluateText(label) === target),
 
   'largest-result': ({ question }) => {
     const [line] = question.picture.description.split('.');

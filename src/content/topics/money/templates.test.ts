@@ -1,13 +1,14 @@
 import { range, sum } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { readText } from '../../../../test/read-question';
 import { templates } from './templates';
 
 function readCoinValues({ picture }) {
   return picture.shapes
     .flatMap(({ drawing }) => drawing.children ?? [])
     .filter(({ id }) => id === 'value')
-    .map(({ drawing }) => parseInt(drawing.runs[0].text, 10));
+    .map((label) => parseInt(readText(label), 10));
 }
 
 describeSolvers(templates, {

@@ -2,6 +2,7 @@ import { range, sum } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
 import { listDrawnParts } from '../../../../test/drawn-parts';
+import { parseNumbers } from '../../../../test/read-question';
 import { getBounds, getShape } from '../../../scene';
 import { templates } from './templates';
 
@@ -44,7 +45,7 @@ describeSolvers(templates, {
     return [(text.includes('+') ? [...first, ...second] : first.slice(second.length)).length];
   },
 
-  'evenly-spaced-sum': ({ question }) => [sum(question.picture.description.match(/\d+/g).map(Number))],
+  'evenly-spaced-sum': ({ question }) => [sum(parseNumbers(question.picture.description))],
 
   'seats-from-ranks': ({ numbers: [frontRank, backRank, leftRank, rightRank] }) =>
     listLineLengths(frontRank, backRank).flatMap((rowCount) =>

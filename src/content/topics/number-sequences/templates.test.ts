@@ -1,6 +1,7 @@
 import { chunk, range, sum, uniq } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { parseNumbers } from '../../../../test/read-question';
 import { templates } from './templates';
 
 const WEIGHTS = [-1, 0, 1, 2];
@@ -44,7 +45,7 @@ function computeWeightedSum(weights, triangle) {
 }
 
 function findMissingCenters({ question }) {
-  const [first, second, last] = chunk<number>(question.picture.description.match(/\d+/g).map(Number), 4);
+  const [first, second, last] = chunk(parseNumbers(question.picture.description), 4);
   const rules = [
     ...CORNER_WEIGHTS.map((weights) => ({ weights, offset: 0 })),
     ...OFFSET_RULE_WEIGHTS.map((weights) => ({

@@ -1,22 +1,9 @@
 import { memoize, range, sum } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { countFewestMoves } from '../../../../test/exhaustive-search';
 import { listPermutations } from '../../../domain/lists';
 import { templates } from './templates';
-
-/** Breadth-first search over states that are arrays of numbers. */
-function countFewestMoves(startState, listNextStates, isGoal) {
-  const visitedKeys = new Set([String(startState)]);
-  const queue = [{ state: startState, moveCount: 0 }];
-  for (const { state, moveCount } of queue) {
-    if (isGoal(state)) return moveCount;
-    for (const nextState of listNextStates(state)) {
-      if (!visitedKeys.has(String(nextState))) queue.push({ state: nextState, moveCount: moveCount + 1 });
-      visitedKeys.add(String(nextState));
-    }
-  }
-  return Infinity;
-}
 
 describeSolvers(templates, {
   'jobs-during-wait': ({ numbers: [mix, bake, sweep, read] }) => {

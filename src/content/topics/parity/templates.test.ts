@@ -1,6 +1,8 @@
 import { range, sum, uniq } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { listChoiceIdsByLabel, parseNumbers } from '../../../../test/read-question';
+import { filterByIdPrefix } from '../../../diagrams/shape-ids';
 import { enumerateParams } from '../../../domain/params';
 import { impossibleScore } from './impossible-score';
 import { reachableSquare } from './reachable-square';
@@ -8,10 +10,6 @@ import { templates } from './templates';
 
 const ODD_NUMBERS = range(1, 400, 2);
 const CELLS = range(1, 4).flatMap((row) => range(1, 7).map((column) => ({ row, column })));
-
-function parseNumbers(text) {
-  return text.match(/\d+/g).map(Number);
-}
 
 function pressSwitch(startsOn, pressCount) {
   return range(pressCount).reduce((isOn) => !isOn, startsOn);
@@ -22,12 +20,8 @@ function findCell(description, label) {
   return { row, column };
 }
 
-function getDistance(first, second) {
+function getManhattanDistance(first, second) {
   return Math.abs(first.row - second.row) + Math.abs(first.column - second.column);
-}
-
-function listChoiceIds(question, matchesLabel) {
-  return question.choices.filter(({ label }) => matchesLabel(label)).map(({ id }) => id);
 }
 
 describeSolvers(templates, {
@@ -42,7 +36,7 @@ describeSolvers(templates, {
   ],
 
   'parity-of-sum': ({ text, question }) =>
-    listChoiceIds(
+    listChoiceIdsByLabel(
       question,
       (label) => ODD_NUMBERS.includes(sum(parseNumbers(label))) === text.includes('odd'),
     ),
@@ -68,17 +62,18 @@ describeSolvers(templates, {
       (previousTotals) => uniq(previousTotals.flatMap((total) => ringScores.map((score) => total + score))),
       [0],
     );
-    return listChoiceIds(question, (label) => !totals.includes(Number(label)));
+    return listChoiceIdsByLabel(question, (label) => !totals.includes(Number(label)));
   },
 
   'reachable-square': ({ numbers: [stepCount], question }) => {
     const description = question.picture?.description;
     const finalCells = range(stepCount).reduce(
-      (cells) => CELLS.filter((candidate) => cells.some((cell) => getDistance(cell, candidate) === 1)),
+      (cells) =>
+        CELLS.filter((candidate) => cells.some((cell) => getManhattanDistance(cell, candidate) === 1)),
       [findCell(description, 'crab')],
     );
-    return listChoiceIds(question, (label) =>
-      finalCells.some((cell) => getDistance(cell, findCell(description, label)) === 0),
+    return listChoiceIdsByLabel(question, (label) =>
+      finalCells.some((cell) => getManhattanDistance(cell, findCell(description, label)) === 0),
     );
   },
 });
@@ -88,7 +83,8 @@ describe('impossibleScore', () => {
     const paramSets = [...enumerateParams(impossibleScore)].filter(({ outerScore }) => outerScore % 2 === 0);
 
     const oddChoiceCounts = paramSets.map(
-      (params) => listChoiceIds(impossibleScore.createQuestion(params), (label) => label % 2 === 1).length,
+      (params) =>
+        listChoiceIdsByLabel(impossibleScore.createQuestion(params), (label) => label % 2 === 1).length,
     );
 
     expect(uniq(oddChoiceCounts)).toEqual([2]);
@@ -104,9 +100,8 @@ describe('reachableSquare', () => {
       itemIndex: 0,
     });
 
-    const cells = picture.shapes
-      .flatMap(({ drawing }) => drawing.children ?? [])
-      .filter(({ id }) => id.startsWith('cell'));
+    const parts = picture.shapes.flatMap(({ drawing }) => drawing.children ?? []);
+    const cells = filterByIdPrefix(parts, 'cell');
     expect(uniq(cells.map(({ drawing }) => drawing.fill))).toHaveLength(1);
   });
 });

@@ -1,6 +1,9 @@
 import { chunk, sumBy, without } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { parsePathNumbers, readPathPoints, readText } from '../../../../test/read-question';
+import { getDistance } from '../../../diagrams/segments';
+import { filterByIdPrefix } from '../../../diagrams/shape-ids';
 import { getShape } from '../../../scene';
 import { templates } from './templates';
 
@@ -9,21 +12,8 @@ const CLOCKWISE_TURNS = ['up right', 'right down', 'down left', 'left up'];
 const COMPASS_CELL = { width: 32, height: 29 };
 const MAZE_CELL_SIZE = 29;
 
-function readText({ drawing }) {
-  if (drawing.kind === 'group') return drawing.children.map(readText).join('');
-  return drawing.kind === 'label' ? drawing.runs.map((run) => run.text).join('') : '';
-}
-
-function readNumbers(pathData) {
-  return pathData.match(/-?[\d.]+/g).map(Number);
-}
-
-function readPoints(shape) {
-  return chunk<number>(readNumbers(shape.drawing.data), 2).map(([x, y]) => ({ x, y }));
-}
-
 function isSamePoint(first, second) {
-  return Math.hypot(first.x - second.x, first.y - second.y) < 1;
+  return getDistance(first, second) < 1;
 }
 
 function getHeading(from, to) {
@@ -35,7 +25,7 @@ function readWalls(shapes) {
   return getShape(shapes, 'walls')
     .drawing.data.match(/M[^M]+/g)
     .map((command) => {
-      const [left, top, end] = readNumbers(command);
+      const [left, top, end] = parsePathNumbers(command);
       return command.includes('H')
         ? { left, top, right: end, bottom: top }
         : { left, top, right: left, bottom: end };
@@ -43,7 +33,7 @@ function readWalls(shapes) {
 }
 
 function solveStreets({ question: { picture } }) {
-  const streets = chunk(readPoints(getShape(picture.shapes, 'streets')), 2);
+  const streets = chunk(readPathPoints(getShape(picture.shapes, 'streets')), 2);
   const snowman = picture.shapes.find(({ id }) => id === 'snowman');
   const goal = getShape(picture.shapes, 'goal');
   function countWalks(point) {
@@ -73,7 +63,7 @@ describeSolvers(templates, {
 
   'maze-exit': ({ question: { picture } }) => {
     const walls = readWalls(picture.shapes);
-    const gates = picture.shapes.filter(({ id }) => id.startsWith('gate'));
+    const gates = filterByIdPrefix(picture.shapes, 'gate');
     const visitedKeys = new Set();
     function listReachableGates({ x, y }) {
       if (visitedKeys.has(`${x} ${y}`)) return [];
@@ -106,7 +96,7 @@ describeSolvers(templates, {
   },
 
   'turn-count': ({ text, question: { picture } }) => {
-    const points = readPoints(getShape(picture.shapes, 'track'));
+    const points = readPathPoints(getShape(picture.shapes, 'track'));
     const headings = points.slice(1).map((point, index) => getHeading(points[index], point));
     const sides = headings
       .slice(1)
@@ -120,7 +110,7 @@ describeSolvers(templates, {
     const roads = picture.shapes
       .filter(({ id }) => /^road-\d-\d$/.test(id))
       .map((road) => ({
-        ends: readPoints(road),
+        ends: readPathPoints(road),
         minutes: Number(readText(getShape(picture.shapes, `${road.id}-sign`))),
       }));
     function listTripTimes(point, unusedRoads) {
@@ -137,9 +127,8 @@ describeSolvers(templates, {
 
   'routes-via-stop': ({ question: { picture } }) => {
     // The sign of x identifies a stop: -1 is the start, 0 the tent and 1 the castle.
-    const roads = picture.shapes
-      .filter(({ id }) => id.startsWith('road'))
-      .map((road) => readNumbers(road.drawing.data))
+    const roads = filterByIdPrefix(picture.shapes, 'road')
+      .map((road) => parsePathNumbers(road.drawing.data))
       .map((numbers) => ({ from: Math.sign(numbers[0]), to: Math.sign(numbers.at(-2)) }));
     const countWalks = (stop) =>
       stop === 1

@@ -1,6 +1,7 @@
 import { range, sum } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { listChoiceIdsByLabel } from '../../../../test/read-question';
 import { templates } from './templates';
 
 function listLabels(question) {
@@ -20,18 +21,14 @@ function extendPattern(visibleItems, count, period = findPeriod(visibleItems)) {
   return items;
 }
 
-function listChoiceIds(question, matchesLabel) {
-  return question.choices.filter(({ label }) => matchesLabel(label)).map(({ id }) => id);
-}
-
 describeSolvers(templates, {
   'hidden-bead': ({ question }) =>
-    listChoiceIds(question, (candidate) =>
+    listChoiceIdsByLabel(question, (candidate) =>
       findPeriod(listLabels(question).map((label) => (label === 'question mark' ? candidate : label))),
     ),
 
   'bead-at-rank': ({ question, numbers: [rank] }) =>
-    listChoiceIds(question, (label) => label === extendPattern(listLabels(question), rank).at(-1)),
+    listChoiceIdsByLabel(question, (label) => label === extendPattern(listLabels(question), rank).at(-1)),
 
   'count-hearts': ({ question, numbers: [count] }) => [
     extendPattern(listLabels(question), count).filter((label) => label === 'red heart').length,
@@ -44,7 +41,7 @@ describeSolvers(templates, {
   'turn-in-ring': ({ question, numbers }) => {
     const names = listLabels(question);
     const speakers = extendPattern(names, numbers.at(-1), names.length);
-    return listChoiceIds(question, (label) => label === speakers.at(-1));
+    return listChoiceIdsByLabel(question, (label) => label === speakers.at(-1));
   },
 
   'rank-of-heart': ({ question, numbers: [heartRank] }) => {
@@ -57,7 +54,7 @@ describeSolvers(templates, {
     const pairs = listLabels(question).map((label) => label.split(' and '));
     const rows = [0, 1].map((rowIndex) => pairs.map((pair) => pair[rowIndex]));
     const expectedLabel = rows.map((row) => extendPattern(row, rank).at(-1)).join(' and ');
-    return listChoiceIds(question, (label) => label === expectedLabel);
+    return listChoiceIdsByLabel(question, (label) => label === expectedLabel);
   },
 
   'last-digit-cycle': ({ numbers: [firstDigit, factor, rank] }) => [

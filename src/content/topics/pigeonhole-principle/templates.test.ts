@@ -1,4 +1,4 @@
-import { countBy, range, sum } from 'es-toolkit';
+import { cartesianProduct, countBy, range, sum } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
 import { templates } from './templates';
@@ -11,11 +11,8 @@ function countPicturedBalls(question) {
 
 /** Lists every selection from the bag, as a count per colour. */
 function listSelections(question) {
-  return Object.values(countPicturedBalls(question)).reduce(
-    (selections, count) =>
-      selections.flatMap((selection) => range(count + 1).map((takenCount) => [...selection, takenCount])),
-    [[]],
-  );
+  const ballCounts = Object.values(countPicturedBalls(question));
+  return cartesianProduct(...ballCounts.map((count) => range(count + 1)));
 }
 
 function findSurePickCount(question, reachesGoal) {

@@ -1,13 +1,14 @@
-import { range, sum } from 'es-toolkit';
+import { combinations, range, sum } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
-import { listCombinations, listPermutations } from '../../../domain/lists';
+import { filterByIdPrefix } from '../../../diagrams/shape-ids';
+import { listPermutations } from '../../../domain/lists';
+import { joinDigits, splitDigits } from '../../digits';
 import { templates } from './templates';
 
 /** Returns the number in the id of each picture shape whose id starts with prefix, from left to right. */
 function readValues(question, prefix) {
-  return question.picture.shapes
-    .filter((shape) => shape.id.startsWith(`${prefix}-`))
+  return filterByIdPrefix(question.picture.shapes, `${prefix}-`)
     .sort((first, second) => first.x - second.x)
     .map((shape) => Number(shape.id.split('-')[1]));
 }
@@ -18,10 +19,6 @@ function sumBlocks({ question }) {
 
 function selectExtreme(text, values) {
   return [text.includes('biggest') ? Math.max(...values) : Math.min(...values)];
-}
-
-function parseDigits(digits) {
-  return Number(digits.join(''));
 }
 
 describeSolvers(templates, {
@@ -36,7 +33,7 @@ describeSolvers(templates, {
 
   'number-from-cards': ({ question, text }) => {
     const values = listPermutations(readValues(question, 'card')).map((digits) =>
-      parseDigits(digits.slice(0, 3)),
+      joinDigits(digits.slice(0, 3)),
     );
     return selectExtreme(
       text,
@@ -46,21 +43,21 @@ describeSolvers(templates, {
 
   'number-from-clues': ({ text, numbers: [digitSum, difference] }) =>
     range(10, 100).filter((value) => {
-      const [tens, ones] = [...String(value)].map(Number);
+      const [tens, ones] = splitDigits(value);
       const actualDifference = text.includes('The tens digit') ? tens - ones : ones - tens;
       return tens + ones === digitSum && actualDifference === difference;
     }),
 
-  'change-after-swap': ({ numbers: [value] }) => [parseDigits([...String(value)].reverse()) - value],
+  'change-after-swap': ({ numbers: [value] }) => [joinDigits(splitDigits(value).reverse()) - value],
 
   'cross-out-digits': ({ question, text }) =>
-    selectExtreme(text, listCombinations(readValues(question, 'card'), 3).map(parseDigits)),
+    selectExtreme(text, combinations(readValues(question, 'card'), 3).map(joinDigits)),
 
   'sum-from-cards': ({ question, text }) => {
     const orders = listPermutations(readValues(question, 'card'));
     return selectExtreme(
       text,
-      orders.map((digits) => parseDigits(digits.slice(0, 2)) + parseDigits(digits.slice(2))),
+      orders.map((digits) => joinDigits(digits.slice(0, 2)) + joinDigits(digits.slice(2))),
     );
   },
 });

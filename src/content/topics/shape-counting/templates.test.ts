@@ -1,20 +1,14 @@
-import { chunk, range, uniqWith } from 'es-toolkit';
+import { combinations, range, uniqWith } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
-import { listCombinations } from '../../../domain/lists';
+import { readPathPoints } from '../../../../test/read-question';
+import { getDistance } from '../../../diagrams/segments';
+import { filterByIdPrefix } from '../../../diagrams/shape-ids';
 import { getShape, interpolatePoint } from '../../../scene';
 import { templates } from './templates';
 
 // Path data rounds each coordinate to 0.01.
 const TOLERANCE = 0.02;
-
-function parsePoints(shape) {
-  return chunk(shape.drawing.data.match(/-?[\d.]+/g).map(Number), 2).map(([x, y]) => ({ x, y }));
-}
-
-function getDistance(first, second) {
-  return ((first.x - second.x) ** 2 + (first.y - second.y) ** 2) ** 0.5;
-}
 
 function isBetween(point, from, to) {
   return getDistance(from, point) + getDistance(point, to) - getDistance(from, to) < TOLERANCE;
@@ -27,7 +21,7 @@ function areCollinear([first, second, third]) {
 }
 
 function parseFigure({ picture }) {
-  const pieces = getShape(picture.shapes, 'figure').drawing.children.map(parsePoints);
+  const pieces = getShape(picture.shapes, 'figure').drawing.children.map(readPathPoints);
   const edges = pieces.flatMap((piece) => piece.map((point, index) => [point, piece.at(index - 1)]));
   const vertices = uniqWith(pieces.flat(), (first, second) => getDistance(first, second) < 0.1);
   function isDrawn([from, to]) {
@@ -39,8 +33,8 @@ function parseFigure({ picture }) {
 
 function countTriangles({ question }) {
   const { vertices, isDrawn } = parseFigure(question);
-  const triangles = listCombinations(vertices, 3).filter(
-    (corners) => !areCollinear(corners) && listCombinations(corners, 2).every(isDrawn),
+  const triangles = combinations(vertices, 3).filter(
+    (corners) => !areCollinear(corners) && combinations(corners, 2).every(isDrawn),
   );
   return [triangles.length];
 }
@@ -57,15 +51,11 @@ function listRectangles(question) {
     });
 }
 
-function listShapes({ picture }, idPrefix) {
-  return picture.shapes.filter(({ id }) => id.startsWith(idPrefix));
-}
-
 describeSolvers(templates, {
   'one-kind-of-shape': ({ text, question }) => {
     const cornerCount = text.includes('triangles') ? 3 : 4;
     const polygons = question.picture.shapes.filter((shape) => !/[AC]/.test(shape.drawing.data));
-    return [polygons.filter((shape) => parsePoints(shape).length === cornerCount).length];
+    return [polygons.filter((shape) => readPathPoints(shape).length === cornerCount).length];
   },
 
   'sides-and-corners': ({ question }) => {
@@ -78,18 +68,18 @@ describeSolvers(templates, {
   },
 
   'segments-on-line': ({ question }) => {
-    const lines = listShapes(question, 'line').map(parsePoints);
-    const segments = listCombinations(listShapes(question, 'dot'), 2).filter((dots) =>
+    const lines = filterByIdPrefix(question.picture.shapes, 'line').map(readPathPoints);
+    const segments = combinations(filterByIdPrefix(question.picture.shapes, 'dot'), 2).filter((dots) =>
       lines.some((points) => dots.every((dot) => isBetween(dot, points[0], points.at(-1)))),
     );
     return [segments.length];
   },
 
   'angles-in-fan': ({ question }) => {
-    const rays = listShapes(question, 'fan').flatMap((fan) => fan.drawing.children.map(parsePoints));
-    const angles = listCombinations(rays, 2).filter(
-      ([first, second]) => getDistance(first[0], second[0]) === 0,
+    const rays = filterByIdPrefix(question.picture.shapes, 'fan').flatMap((fan) =>
+      fan.drawing.children.map(readPathPoints),
     );
+    const angles = combinations(rays, 2).filter(([first, second]) => getDistance(first[0], second[0]) === 0);
     return [angles.length];
   },
 

@@ -1,7 +1,9 @@
-import { range, sum, uniq } from 'es-toolkit';
+import { cartesianProduct, range, sum, uniq } from 'es-toolkit';
 
 import { describeSolvers } from '../../../../test/describe-solvers';
+import { parseNumbers, readText } from '../../../../test/read-question';
 import { formatPolyomino } from '../../../diagrams/polyomino';
+import { getDistance } from '../../../diagrams/segments';
 import { templates } from './templates';
 
 const DIRECTIONS = [
@@ -21,13 +23,11 @@ function findShapes(shapes, idPattern) {
 
 /** Returns the [row, column, level] of each drawn cube. */
 function readCubes({ picture }) {
-  return findShapes(picture.shapes, /^cube-/).map(({ id }) => id.match(/\d+/g).map(Number));
+  return findShapes(picture.shapes, /^cube-/).map(({ id }) => parseNumbers(id));
 }
 
 function listBoxCubes([rowCount, columnCount, levelCount]) {
-  return range(rowCount).flatMap((row) =>
-    range(columnCount).flatMap((column) => range(levelCount).map((level) => [row, column, level])),
-  );
+  return cartesianProduct(range(rowCount), range(columnCount), range(levelCount));
 }
 
 /** Rolls a cube over the net, and returns the ids of the squares that its initial top face lands on. */
@@ -35,7 +35,7 @@ function rollCube(square, unvisitedSquares, topFace = { x: 0, y: 0, z: 1 }) {
   if (topFace.z === -1) return [square.id];
   const others = unvisitedSquares.filter((other) => other !== square);
   return others
-    .filter((other) => Math.hypot(other.x - square.x, other.y - square.y) < 40)
+    .filter((other) => getDistance(square, other) < 40)
     .flatMap((neighbor) => {
       const axis = neighbor.x === square.x ? 'y' : 'x';
       const sign = Math.sign(neighbor[axis] - square[axis]);
@@ -79,7 +79,7 @@ describeSolvers(templates, {
     const labels = findShapes(picture.shapes, /-text$/);
     const crossAxis = labels.every((label) => label.y < koala.y) ? 'x' : 'y';
     const blockedRays = labels.flatMap((label) =>
-      range(Number(label.drawing.runs[0].text)).map((level) => `${label[crossAxis]},${level}`),
+      range(Number(readText(label))).map((level) => `${label[crossAxis]},${level}`),
     );
     return [uniq(blockedRays).length];
   },

@@ -3,6 +3,7 @@ import { minBy, sortBy, uniq } from 'es-toolkit';
 import { describeSolvers } from '../../../../test/describe-solvers';
 import { listDrawnParts, listMatchingChoiceIds } from '../../../../test/drawn-parts';
 import { getOutlineKey, listRotations, readPieces, reflectPoints } from '../../../../test/drawn-squares';
+import { getDistance } from '../../../diagrams/segments';
 import { getBounds, getShape, getWidth } from '../../../scene';
 import { templates } from './templates';
 
@@ -78,7 +79,7 @@ describeSolvers(templates, {
     let riders = listDrawnParts(question.picture.shapes, /^[A-Z]/);
     while (minBy(riders, ({ y }) => y).id !== 'Pig')
       riders = riders.map((rider) => rotatePoint(rider, Math.PI / 3));
-    return [minBy(riders, ({ x, y }) => Math.hypot(x - star.x, y - star.y)).id];
+    return [minBy(riders, (rider) => getDistance(star, rider)).id];
   },
 
   'clear-sheets': ({ question }) => {
