@@ -1,5 +1,6 @@
 import { createLabel, createPath, formatPoint, getPointOnCircle, interpolatePoint, TONES } from '../scene';
 import type { Motion, Point, Shape, Tone } from '../scene';
+import { getDistance, getHeadingDeg } from './segments';
 
 const HEAD_LENGTH = 9;
 const HEAD_ANGLE_DEG = 32;
@@ -18,13 +19,13 @@ interface ArrowProps extends Motion {
 }
 
 function getUpwardNormal(from: Point, to: Point): Point {
-  const length = Math.hypot(to.x - from.x, to.y - from.y);
+  const length = getDistance(from, to);
   const sign = Math.sign(to.x - from.x) || Math.sign(to.y - from.y);
   return { x: (sign * (to.y - from.y)) / length, y: (sign * (from.x - to.x)) / length };
 }
 
 function formatHead(tip: Point, control: Point): string {
-  const backwardAngleDeg = (Math.atan2(control.x - tip.x, tip.y - control.y) * 180) / Math.PI;
+  const backwardAngleDeg = getHeadingDeg(tip, control);
   const firstBarb = getPointOnCircle(HEAD_LENGTH, backwardAngleDeg - HEAD_ANGLE_DEG, tip);
   const secondBarb = getPointOnCircle(HEAD_LENGTH, backwardAngleDeg + HEAD_ANGLE_DEG, tip);
   // One subpath, so that the 'draw' entrance reaches the head last.

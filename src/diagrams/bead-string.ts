@@ -12,6 +12,7 @@ import {
   TONES,
 } from '../scene';
 import type { Shape } from '../scene';
+import { getCenteredOffset } from './spacing';
 
 /** Beads are passed in at this size, and scaled to fill the scene. */
 export const BEAD_SIZE = 21;
@@ -48,7 +49,7 @@ export function buildNecklace(beads: readonly Shape[]): Shape[] {
     }),
     createLabel({ id: 'ellipsis', text: '…', x: NECKLACE_HALF_WIDTH, y: -14, fontSize: 24 }),
     ...beads.map((bead, index) => {
-      const x = (index - (beads.length - 1) / 2) * pitch;
+      const x = getCenteredOffset(index, beads.length, pitch);
       return {
         ...bead,
         x,

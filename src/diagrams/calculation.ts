@@ -33,13 +33,3 @@ export function buildCalculationList(
   });
   return stackVertically(lines, lineGap);
 }
-
-/** The difference between two amounts is orange in sentences and pictures. */
-export function markGap(text: string | number): string {
-  return markTone('orange', text);
-}
-
-/** An amount that is transferred, or added to several amounts, is purple in sentences and pictures. */
-export function markChange(text: string | number): string {
-  return markTone('purple', text);
-}

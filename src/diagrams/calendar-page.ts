@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { getCyclicItem } from '../domain/lists';
 import { createGroup, createLabel, createRect, INK, TONES, WHITE } from '../scene';
 import type { Motion, Point, Shape, Tone } from '../scene';
+import { getCenteredOffset } from './spacing';
 
 export const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 export const DAYS_PER_WEEK = WEEKDAYS.length;
@@ -48,7 +49,7 @@ export function getDateCenter({ firstWeekday, firstDate }: CalendarPage, date: n
 }
 
 function getColumnX(column: number): number {
-  return (column - (DAYS_PER_WEEK - 1) / 2) * CELL_WIDTH;
+  return getCenteredOffset(column, DAYS_PER_WEEK, CELL_WIDTH);
 }
 
 function buildPaper(bodyHeight: number): Shape {

@@ -10,6 +10,7 @@ import {
   TONES,
 } from '../scene';
 import type { Shape, ShapeProps, SpriteName, Tone } from '../scene';
+import { getCenteredOffset } from './spacing';
 
 const DOT_RADIUS_RATIO = 0.34;
 const SPRITE_SIZE_RATIO = 0.88;
@@ -96,7 +97,7 @@ export function buildRowTotals({ id, rowCount, columnCount, pitch, x = 0, y = 0 
       id: `${id}-total-${rowIndex}`,
       text: (rowIndex + 1) * columnCount,
       x: x + (columnCount * pitch) / 2 + 20,
-      y: y + (rowIndex - (rowCount - 1) / 2) * pitch,
+      y: y + getCenteredOffset(rowIndex, rowCount, pitch),
       fontSize: Math.min(MAX_TOTAL_FONT_SIZE, pitch),
       color: TONES.purple.main,
       sequenceIndex: rowIndex,

@@ -4,6 +4,7 @@ import { getItem } from '../domain/lists';
 import { createGroup, createPath, createPolygon, createRect, createSprite, TONES, WHITE } from '../scene';
 import type { Shape } from '../scene';
 import { buildBadge } from './marks';
+import { getSlotCenter } from './spacing';
 
 const BAR_WIDTH = 240;
 const MAX_CUT_GAP = 16;
@@ -35,7 +36,7 @@ function buildPieceParts(material: Material, width: number): Shape[] {
   if (material === 'rope') {
     const twistCount = Math.round(width / 10);
     const twists = range(twistCount).map(
-      (index) => `M${(((index + 0.5) / twistCount - 0.5) * width).toFixed(1)} 0m-2 5l4 -10`,
+      (index) => `M${getSlotCenter(index, twistCount, width).toFixed(1)} 0m-2 5l4 -10`,
     );
     return [
       createRect({ ...body, height: 14, fill: TONES.orange.bright }),

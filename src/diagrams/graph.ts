@@ -11,6 +11,7 @@ import {
 } from '../scene';
 import type { Motion, Point, Shape, ShapeProps, Tone } from '../scene';
 import { buildArrow } from './arrow';
+import { getDistance } from './segments';
 
 const DEFAULT_RADIUS = 20;
 const ARROW_GAP = 5;
@@ -63,7 +64,7 @@ function getNode(nodes: readonly GraphNode[], id: string): GraphNode {
 }
 
 function getEndpoint(node: GraphNode, otherNode: GraphNode, gap: number): Point {
-  const distance = Math.hypot(otherNode.x - node.x, otherNode.y - node.y);
+  const distance = getDistance(node, otherNode);
   return interpolatePoint(node, otherNode, ((node.radius ?? DEFAULT_RADIUS) + gap) / distance);
 }
 

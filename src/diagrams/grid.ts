@@ -31,6 +31,11 @@ export function listCells({ rowCount, columnCount }: Pick<GridLayout, 'rowCount'
   return range(rowCount).flatMap((row) => range(columnCount).map((column) => ({ row, column })));
 }
 
+/** Returns the cell at index in reading order. */
+export function getCellByIndex(index: number, columnCount: number): Cell {
+  return { row: Math.floor(index / columnCount), column: index % columnCount };
+}
+
 /** Returns the top left corner of a cell. row and column may equal rowCount and columnCount. */
 export function getCellCorner(layout: GridLayout, { row, column }: Cell): Point {
   const { rowCount, columnCount, cellSize, cellHeight = cellSize } = layout;

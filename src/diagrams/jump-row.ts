@@ -3,6 +3,7 @@ import { getBounds, measureText, SCENE_WIDTH } from '../scene';
 import type { Motion, Shape, Tone } from '../scene';
 import { buildArrow } from './arrow';
 import { buildCard, type CardProps } from './card';
+import { getCenteredOffset } from './spacing';
 
 const ROW_WIDTH = SCENE_WIDTH - 8;
 const MAX_PITCH = 76;
@@ -31,7 +32,7 @@ export function buildCardRow(cards: readonly Omit<CardProps, 'id'>[]): Shape[] {
     // Padding gives one-digit and two-digit numbers the same font size.
     const textWidthEm = measureText(String(card.text).padStart(2, '0'), 1);
     const fontSize = Math.min(MAX_FONT_SIZE, (width - TEXT_PADDING) / textWidthEm);
-    const x = (index - (cards.length - 1) / 2) * pitch;
+    const x = getCenteredOffset(index, cards.length, pitch);
     return buildCard({ id: `term-${index}`, x, width, height: CARD_HEIGHT, fontSize, ...card });
   });
 }

@@ -1,6 +1,7 @@
 import { createGroup, createPolygon, createPolyline, INK, TONES, WHITE } from '../scene';
 import type { Point, Shape, ShapeProps, Tone } from '../scene';
-import type { Region, Segment } from './polygon-regions';
+import type { Region } from './polygon-regions';
+import type { Segment } from './segments';
 
 /** Outlined polygons that together form one figure. Without x and y they lie at their own coordinates. */
 export function buildLineFigure(props: ShapeProps & { pieces: readonly Point[][]; tone?: Tone }): Shape {

@@ -10,6 +10,7 @@ import {
   getHeight,
   getWidth,
   padBounds,
+  sequenceShapes,
   TONES,
   WHITE,
 } from '../scene';
@@ -56,6 +57,13 @@ export function buildBadge(props: ShapeProps & { text: string | number; tone?: T
     createLabel({ id: 'text', text: props.text, fontSize: 14, color: WHITE }),
   ];
   return createGroup({ ...props, children });
+}
+
+/** Numbers the shapes from 1, with badges that appear one by one. */
+export function buildCountBadges(shapes: readonly Shape[], tone: Tone): Shape[] {
+  return sequenceShapes(
+    shapes.map(({ id, x, y }, index) => buildBadge({ id: `${id}-count`, text: index + 1, tone, x, y })),
+  );
 }
 
 /** A green tick or a red cross on a disc. */

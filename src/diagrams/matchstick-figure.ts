@@ -2,12 +2,12 @@ import { range, uniqBy } from 'es-toolkit';
 
 import type { Point } from '../scene';
 import { getCellCorner, type Cell, type GridLayout } from './grid';
-import { getMatchstickCenter, type Matchstick } from './matchstick';
-import { listSides, type Segment } from './polygon-regions';
+import type { Matchstick } from './matchstick';
+import { getMidpoint, listSides, type Segment } from './segments';
 
 /** The id depends only on the centre, so a side that two shapes share has the same id in both. */
 function createStick(segment: Segment): Matchstick {
-  const { x, y } = getMatchstickCenter(segment);
+  const { x, y } = getMidpoint(segment);
   // The offset keeps coordinates such as 10.5 away from the rounding boundary.
   return { id: `stick-${Math.round(x + 0.001)},${Math.round(y + 0.001)}`, ...segment };
 }

@@ -1,6 +1,7 @@
 import type { Shape, ShapeProps, Tone } from '../scene';
 import { buildMatchstickGroup, type Matchstick } from './matchstick';
-import type { Segment } from './polygon-regions';
+import type { Segment } from './segments';
+import { getCenteredOffset } from './spacing';
 
 /** In stick lengths. Adjacent digits need a wider gap than a digit and a sign. */
 const GLYPH_PITCH = { number: 1.7, equation: 1.45 };
@@ -55,7 +56,7 @@ export function countGlyphSticks(glyph: string | number): number {
 
 export function getGlyphX({ text, length }: MatchstickText, glyphIndex: number): number {
   const pitch = text.includes('=') ? GLYPH_PITCH.equation : GLYPH_PITCH.number;
-  return (glyphIndex - (text.length - 1) / 2) * length * pitch;
+  return getCenteredOffset(glyphIndex, text.length, length) * pitch;
 }
 
 /** Counts the sticks of `text` at positions that are empty in otherText, which has as many glyphs. */

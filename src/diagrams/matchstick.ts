@@ -3,7 +3,8 @@ import { clamp, round } from 'es-toolkit';
 import { getItem } from '../domain/lists';
 import { createGroup, createLineSegments, interpolatePoint, TONES } from '../scene';
 import type { Point, Shape, ShapeProps, Tone } from '../scene';
-import type { Segment } from './polygon-regions';
+import { getDistance, getHeadingDeg, getMidpoint, type Segment } from './segments';
+import { getCenteredOffset } from './spacing';
 
 const WOOD_COLORS = { main: '#A8641C', bright: '#F7C566' };
 const HEAD_COLOR = '#E03A2F';
@@ -20,11 +21,7 @@ export interface Matchstick extends Segment {
 }
 
 function getLength({ from, to }: Segment): number {
-  return round(Math.hypot(to.x - from.x, to.y - from.y), 1);
-}
-
-export function getMatchstickCenter({ from, to }: Segment): Point {
-  return interpolatePoint(from, to, 0.5);
+  return round(getDistance(from, to), 1);
 }
 
 function trimSegments(sticks: readonly Segment[], { start, end }: { start: number; end: number }): Segment[] {
@@ -60,8 +57,8 @@ export function buildMatchstick({ tone, ...props }: ShapeProps & Matchstick & { 
   const { from, to } = props;
   const halfLength = getLength(props) / 2;
   const children = buildLayers([{ from: { x: 0, y: halfLength }, to: { x: 0, y: -halfLength } }], tone);
-  const rotation = (Math.atan2(to.x - from.x, from.y - to.y) * 180) / Math.PI;
-  return createGroup({ ...getMatchstickCenter(props), rotation, ...props, origin: { x: 0, y: 0 }, children });
+  const rotation = getHeadingDeg(from, to);
+  return createGroup({ ...getMidpoint(props), rotation, ...props, origin: { x: 0, y: 0 }, children });
 }
 
 /** One or more sticks of equal length as a single shape of three paths. */
@@ -93,7 +90,7 @@ export function layOutMatchstickPile(
 ): Matchstick[] {
   const { id, count, length, pitch, y } = pile;
   return Array.from({ length: count }, (_, index) => {
-    const x = pile.x + (index - (count - 1) / 2) * pitch;
+    const x = pile.x + getCenteredOffset(index, count, pitch);
     return { id: `${id}-${index}`, from: { x, y: y + length / 2 }, to: { x, y: y - length / 2 } };
   });
 }

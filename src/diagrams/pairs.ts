@@ -2,6 +2,7 @@ import { chunk, range } from 'es-toolkit';
 
 import { createRect, TONES, WHITE, type Shape, type Tone } from '../scene';
 import { buildFigure } from './figure';
+import { getCenteredOffset } from './spacing';
 
 const HOLDER_GAP = 4;
 
@@ -23,7 +24,7 @@ export function createDotTokens(props: { id: string; count: number; size: number
 export function buildPairs({ id, tokens, pitch }: PairsProps): Shape[] {
   const width = pitch - HOLDER_GAP;
   const columns = chunk(tokens, 2).map((pair, index, pairs) => {
-    const props = { x: (index - (pairs.length - 1) / 2) * pitch, sequenceIndex: index };
+    const props = { x: getCenteredOffset(index, pairs.length, pitch), sequenceIndex: index };
     const style =
       pair.length === 2
         ? { fill: TONES.blue.tint, stroke: TONES.blue.bright }

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { createRect, createSprite, TONES, type Shape, type SpriteName, type Tone } from '../scene';
+import { filterByIdPrefix } from './shape-ids';
 
 const ROW_WIDTH = 316;
 const ROW_HEIGHT = 42;
@@ -53,5 +54,5 @@ export function buildPictureGraph({
 
 /** Returns the icons of the row whose heading has headingId, from left to right. */
 export function listRowIcons(graph: readonly Shape[], headingId: string): Shape[] {
-  return graph.filter(({ id }) => id.startsWith(`${headingId}-icon-`));
+  return filterByIdPrefix(graph, `${headingId}-icon-`);
 }

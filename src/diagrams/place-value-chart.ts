@@ -2,6 +2,7 @@ import { getItem } from '../domain/lists';
 import { createLabel, createRect, TONES, translateShapes, type Shape } from '../scene';
 import { PLACE_VALUE_TONES, PLACE_VALUES, type PlaceValue } from './base-ten-blocks';
 import { buildCard } from './card';
+import { getCenteredOffset } from './spacing';
 
 export const CHART_CARD_HEIGHT = 48;
 
@@ -29,7 +30,7 @@ export function buildPlaceValueChart({ cardRows, contents = [] }: PlaceValueChar
   const height = contentTop + (contents.length > 0 ? CONTENT_HEIGHT : 0) + BOTTOM_PADDING;
 
   function getColumnX(columnIndex: number): number {
-    return (columnIndex - (columnCount - 1) / 2) * pitch;
+    return getCenteredOffset(columnIndex, columnCount, pitch);
   }
 
   const columns = PLACE_VALUES.slice(-columnCount).flatMap((placeValue, columnIndex) => {

@@ -1,23 +1,15 @@
-import { meanBy } from 'es-toolkit';
+import { combinations, meanBy } from 'es-toolkit';
 
-import { getCyclicItem, getItem, listCombinations } from '../domain/lists';
+import { getCyclicItem, getItem } from '../domain/lists';
 import { interpolatePoint, type Bounds, type Point } from '../scene';
+import { listSides, type Segment } from './segments';
 
 const EPSILON = 1e-6;
-
-export interface Segment {
-  from: Point;
-  to: Point;
-}
 
 /** A polygon of a line figure, and the undivided polygons that it consists of. */
 export interface Region {
   outline: Point[];
   pieces: Point[][];
-}
-
-export function listSides(polygon: readonly Point[]): Segment[] {
-  return polygon.map((from, index) => ({ from, to: getCyclicItem(polygon, index + 1) }));
 }
 
 /** Lists the corners clockwise from the top left. */
@@ -77,7 +69,7 @@ export function listTriangles(outline: Point[], cuts: readonly Segment[]): Regio
   const outerSides = listSides(outline);
   const pieces = cutPolygon(outline, cuts);
   const centers = pieces.map((piece) => ({ x: meanBy(piece, ({ x }) => x), y: meanBy(piece, ({ y }) => y) }));
-  return listCombinations([...outerSides, ...cuts], 3).flatMap((lines) => {
+  return combinations([...outerSides, ...cuts], 3).flatMap((lines) => {
     const corners = lines
       .map((line, index) => findIntersection(line, getCyclicItem(lines, index + 1)))
       .filter((corner): corner is Point => corner !== null && containsPoint(outerSides, corner));

@@ -54,13 +54,15 @@ export function formatPolyomino(cells: Polyomino): string {
   return lines.map((line) => line.join('')).join('/');
 }
 
-/** Turns clockwise by a non-negative number of quarter turns. The result is normalized. */
+/** Turns clockwise about cell (0, 0) by a non-negative number of quarter turns. Keeps the order of cells. */
+export function rotateCells(cells: Polyomino, quarterTurnCount: number): Polyomino {
+  if (quarterTurnCount === 0) return cells;
+  return rotateCells(cells, quarterTurnCount - 1).map(({ row, column }) => ({ row: column, column: -row }));
+}
+
+/** As rotateCells, but the result is normalized. */
 export function turnPolyomino(cells: Polyomino, quarterTurnCount: number): Cell[] {
-  if (quarterTurnCount === 0) return normalizePolyomino(cells);
-  return turnPolyomino(
-    cells.map(({ row, column }) => ({ row: column, column: -row })),
-    quarterTurnCount - 1,
-  );
+  return normalizePolyomino(rotateCells(cells, quarterTurnCount));
 }
 
 /** Reverses the columns of a grid that has columnCount columns. */

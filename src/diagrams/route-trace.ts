@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { getItem } from '../domain/lists';
 import { createGroup, createPolyline, createSprite } from '../scene';
 import type { Point, Shape, Step } from '../scene';
+import { getDistance, getHeadingDeg } from './segments';
 
 const DEFAULT_STROKE_WIDTH = 6;
 /** Not 0, because a native view needs an invertible transform. */
@@ -33,11 +34,6 @@ export function buildPen(position: Point = { x: 0, y: 0 }): Shape {
   return createGroup({ id: 'pen', x: position.x, y: position.y, origin: { x: 0, y: 0 }, children });
 }
 
-/** Degrees clockwise from 12 o'clock. */
-function getHeadingDeg(from: Point, to: Point): number {
-  return (Math.atan2(to.x - from.x, from.y - to.y) * 180) / Math.PI;
-}
-
 /** Returns the turn at the inner point points[index], in [-180, 180). A right turn is positive. */
 export function getTurnDeg(points: readonly Point[], index: number): number {
   const point = getItem(points, index);
@@ -65,7 +61,7 @@ function buildInk(trace: RouteTrace, edgeIndex: number): Shape {
   const origin = { x: 0, y: 0 };
   return createPolyline({
     id: `${trace.id}-${edgeIndex}`,
-    points: [origin, { x: Math.hypot(to.x - from.x, to.y - from.y), y: 0 }],
+    points: [origin, { x: getDistance(from, to), y: 0 }],
     origin,
     x: from.x,
     y: from.y,

@@ -13,6 +13,7 @@ import {
 } from '../scene';
 import type { Point, Shape } from '../scene';
 import { buildCard } from './card';
+import { getCenteredOffset } from './spacing';
 
 const RING_SIZE = { radiusX: 100, radiusY: 62 };
 const RING_X = 52;
@@ -71,8 +72,8 @@ function arrangeInVennRegion({ items, isApart, counts }: Venn, region: VennRegio
     const startIndex = sum(rowLengths.slice(0, rowIndex));
     return regionItems.slice(startIndex, startIndex + rowLength).map((item, columnIndex) => ({
       ...item,
-      x: center.x + (columnIndex - (rowLength - 1) / 2) * pitch,
-      y: center.y + offsetY + (rowIndex - (rowLengths.length - 1) / 2) * pitch,
+      x: center.x + getCenteredOffset(columnIndex, rowLength, pitch),
+      y: center.y + offsetY + getCenteredOffset(rowIndex, rowLengths.length, pitch),
     }));
   });
 }

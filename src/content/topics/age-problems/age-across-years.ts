@@ -1,13 +1,13 @@
-import { createCalculation, markChange } from '../../../diagrams/calculation';
+import { createCalculation } from '../../../diagrams/calculation';
 import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, markPink, type Step } from '../../../scene';
+import { markBlue, markPink, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildQuestionTimeline, buildTimeline, type Timeline } from './cake-timeline';
 
 function buildOpeningSteps(timeline: Timeline): Step[] {
   const { pastAge, yearsAgo } = timeline;
   const present = createCalculation(
-    `${markBlue(pastAge)} + ${markChange(yearsAgo)}`,
+    `${markBlue(pastAge)} + ${markPurple(yearsAgo)}`,
     pastAge + yearsAgo,
     'pink',
   );
@@ -17,7 +17,7 @@ function buildOpeningSteps(timeline: Timeline): Step[] {
       shapes: buildTimeline(timeline, 'past'),
     },
     {
-      text: `Panda has had ${markChange(yearsAgo)} birthdays since then. Now Panda is ${present.text}.`,
+      text: `Panda has had ${markPurple(yearsAgo)} birthdays since then. Now Panda is ${present.text}.`,
       shapes: appendEquation(buildTimeline(timeline, 'present'), present),
     },
   ];
@@ -36,7 +36,7 @@ export const ageAcrossYears = defineTemplate({
   satisfiesConstraint: ({ pastAge, yearsAgo }) => pastAge > yearsAgo,
   computeAnswer: ({ futureAge }) => futureAge,
   buildQuestion: (model) => ({
-    text: `${markChange(model.yearsAgo)} years ago, Panda was ${markBlue(model.pastAge)} years old. What age will Panda be ${markChange(model.yearsAhead)} years from now?`,
+    text: `${markPurple(model.yearsAgo)} years ago, Panda was ${markBlue(model.pastAge)} years old. What age will Panda be ${markPurple(model.yearsAhead)} years from now?`,
     picture: {
       shapes: buildQuestionTimeline(model),
       description: 'Panda stands between a past birthday cake and a future one.',
@@ -45,11 +45,11 @@ export const ageAcrossYears = defineTemplate({
   buildHint: (model) => buildOpeningSteps(model),
   buildExplanation: (model) => {
     const { age, yearsAhead, futureAge } = model;
-    const future = createCalculation(`${markPink(age)} + ${markChange(yearsAhead)}`, futureAge);
+    const future = createCalculation(`${markPink(age)} + ${markPurple(yearsAhead)}`, futureAge);
     return [
       ...buildOpeningSteps(model),
       {
-        text: `After ${markChange(yearsAhead)} more birthdays, Panda will be ${future.text}.`,
+        text: `After ${markPurple(yearsAhead)} more birthdays, Panda will be ${future.text}.`,
         shapes: appendEquation(buildTimeline(model, 'future'), future),
       },
     ];

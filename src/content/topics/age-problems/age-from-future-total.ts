@@ -1,5 +1,5 @@
-import { createCalculation, markChange, markGap, type Calculation } from '../../../diagrams/calculation';
-import { markGreen, type Step } from '../../../scene';
+import { createCalculation, type Calculation } from '../../../diagrams/calculation';
+import { markGreen, markOrange, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { keepEnterableMistakes } from '../../enterable-mistakes';
 import type { Candle } from './candle';
@@ -35,7 +35,7 @@ function buildOpeningSteps(ages: Ages): Step[] {
   const { yearCount, futureTotal, totalNow } = ages;
   return [
     {
-      text: `In ${markChange(yearCount)} years, the two candles make ${futureTotal}. The orange piece is the gap.`,
+      text: `In ${markPurple(yearCount)} years, the two candles make ${futureTotal}. The orange piece is the gap.`,
       shapes: buildCandleChart({ ...createChart(ages, { addedYears: yearCount }), total: futureTotal }),
     },
     {
@@ -52,14 +52,14 @@ export const ageFromFutureTotal = defineTemplate({
   params: { dogAge: { min: 3, max: 12 }, gap: { min: 2, max: 6 }, yearCount: { min: 2, max: 6 } },
   deriveModel: ({ dogAge, gap, yearCount }) => {
     const futureTotal = 2 * (dogAge + yearCount) + gap;
-    const expression = `${futureTotal} − ${markChange(yearCount)} − ${markChange(yearCount)}`;
+    const expression = `${futureTotal} − ${markPurple(yearCount)} − ${markPurple(yearCount)}`;
     return { futureTotal, totalNow: createCalculation(expression, 2 * dogAge + gap, 'grey') };
   },
   satisfiesConstraint: ({ dogAge, gap, yearCount }) =>
     dogAge !== gap && dogAge !== yearCount && gap !== yearCount,
   computeAnswer: ({ dogAge }) => dogAge,
   buildQuestion: ({ gap, yearCount, futureTotal }) => ({
-    text: `Monkey is ${markGap(`${gap} years older`)} than Dog. In ${markChange(yearCount)} years, their ages will add up to ${futureTotal}. What age is Dog now?`,
+    text: `Monkey is ${markOrange(`${gap} years older`)} than Dog. In ${markPurple(yearCount)} years, their ages will add up to ${futureTotal}. What age is Dog now?`,
     picture: buildPartyPicture(
       [
         { name: 'Monkey', age: '' },
@@ -71,7 +71,7 @@ export const ageFromFutureTotal = defineTemplate({
   buildHint: (model) => buildOpeningSteps(model),
   buildExplanation: (model) => {
     const { dogAge, gap, totalNow } = model;
-    const trimmedTotal = createCalculation(`${totalNow.result} − ${markGap(gap)}`, 2 * dogAge, 'grey');
+    const trimmedTotal = createCalculation(`${totalNow.result} − ${markOrange(gap)}`, 2 * dogAge, 'grey');
     const half = createCalculation(`${trimmedTotal.result} ÷ 2`, dogAge);
     const calculations = [totalNow, trimmedTotal, half];
     const trimmedChart = { ...createChart(model, { isGapDashed: true }), total: trimmedTotal.result };

@@ -1,5 +1,5 @@
-import { createCalculation, markGap, type Calculation } from '../../../diagrams/calculation';
-import { markBlue, markPink, type Shape, type Step } from '../../../scene';
+import { createCalculation, type Calculation } from '../../../diagrams/calculation';
+import { markBlue, markOrange, markPink, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { keepEnterableMistakes } from '../../enterable-mistakes';
 import type { Candle } from './candle';
@@ -37,7 +37,7 @@ function buildOpeningSteps(ages: Ages): Step[] {
   return [
     { text: `The gap between their ages is ${ages.gapNow.text}.`, shapes: buildChart(ages, 0) },
     {
-      text: `Both candles grow together, so Bear is always ${markGap(ages.gap)} years older.`,
+      text: `Both candles grow together, so Bear is always ${markOrange(ages.gap)} years older.`,
       shapes: buildChart(ages, ages.yearCount),
     },
   ];
@@ -83,7 +83,7 @@ export const ageWhenOtherReaches = defineTemplate({
     const { gap, yearCount, isBearAsked, known, askedName, askedAge } = model;
     const operator = isBearAsked ? '+' : '−';
     const solution = createCalculation(
-      `${known.markAge(known.futureAge)} ${operator} ${markGap(gap)}`,
+      `${known.markAge(known.futureAge)} ${operator} ${markOrange(gap)}`,
       askedAge,
     );
     return [

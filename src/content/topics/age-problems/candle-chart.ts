@@ -1,6 +1,7 @@
 import { buildCalculationList, type Calculation } from '../../../diagrams/calculation';
 import { buildPill } from '../../../diagrams/card';
 import { buildCharacterHead } from '../../../diagrams/character';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import {
   createGroup,
   createLabel,
@@ -80,7 +81,7 @@ export function buildCandleChart(chart: CandleChart): Shape[] {
   const cakeWidth = Math.max(MIN_CAKE_WIDTH, candles.length * CANDLE_PITCH);
   const cake = createGroup({ id: 'cake', x: CAKE_X, children: buildCakeParts(cakeWidth, '#8A5B4B') });
   const candleShapes = candles.flatMap((candle, index) => {
-    const x = CAKE_X + (index - (candles.length - 1) / 2) * CANDLE_PITCH;
+    const x = CAKE_X + getCenteredOffset(index, candles.length, CANDLE_PITCH);
     return [
       ...buildCandle(candle, { x, yearHeight: MAX_CANDLE_HEIGHT / maxAge }),
       buildCharacterHead({

@@ -1,5 +1,5 @@
-import { createCalculation, markChange, type Calculation } from '../../../diagrams/calculation';
-import { markBlue, markPink, markTone, type Shape, type Step } from '../../../scene';
+import { createCalculation, type Calculation } from '../../../diagrams/calculation';
+import { markBlue, markPink, markPurple, markTone, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import type { Candle } from './candle';
 import { buildCandleChart, formatTime } from './candle-chart';
@@ -27,8 +27,8 @@ function buildSteps({
   yearsAgo,
   yearsAhead,
 }: Ages): Step[] {
-  const tigerNow = createCalculation(`${markBlue(tigerPastAge)} + ${markChange(yearsAgo)}`, tigerAge, 'blue');
-  const koalaExpression = `${markPink(koalaFutureAge)} − ${markChange(yearsAhead)}`;
+  const tigerNow = createCalculation(`${markBlue(tigerPastAge)} + ${markPurple(yearsAgo)}`, tigerAge, 'blue');
+  const koalaExpression = `${markPink(koalaFutureAge)} − ${markPurple(yearsAhead)}`;
   const koalaNow = createCalculation(koalaExpression, koalaAge, 'pink');
   const gap = createCalculation(`${markBlue(tigerAge)} − ${markPink(koalaAge)}`, tigerAge - koalaAge);
   const pastTiger = { ...TIGER, baseAge: tigerPastAge, yearOffset: -yearsAgo };
@@ -48,14 +48,14 @@ function buildSteps({
       shapes: buildChart([pastTiger, futureKoala], []),
     },
     {
-      text: `Tiger has had ${markChange(yearsAgo)} birthdays since then. Now Tiger is ${tigerNow.text}.`,
+      text: `Tiger has had ${markPurple(yearsAgo)} birthdays since then. Now Tiger is ${tigerNow.text}.`,
       shapes: buildChart(
         [{ ...tiger, baseAge: tigerPastAge, addedYears: yearsAgo }, futureKoala],
         [tigerNow],
       ),
     },
     {
-      text: `Koala still has ${markChange(yearsAhead)} birthdays to go. Now Koala is ${koalaNow.text}.`,
+      text: `Koala still has ${markPurple(yearsAhead)} birthdays to go. Now Koala is ${koalaNow.text}.`,
       frames: [
         buildChart([tiger, { ...futureKoala, baseAge: koalaAge, addedYears: yearsAhead }], [tigerNow]),
       ],
@@ -90,7 +90,7 @@ export const gapAcrossYears = defineTemplate({
     tigerPastAge >= 3 && Math.abs(tigerPastAge - koalaFutureAge) !== gap,
   computeAnswer: ({ gap }) => gap,
   buildQuestion: ({ tigerPastAge, koalaFutureAge, yearsAgo, yearsAhead }) => ({
-    text: `${markChange(yearsAgo)} years ago, Tiger was ${markBlue(tigerPastAge)} years old. In ${markChange(yearsAhead)} years, Koala will be ${markPink(koalaFutureAge)}. How many years older is Tiger than Koala?`,
+    text: `${markPurple(yearsAgo)} years ago, Tiger was ${markBlue(tigerPastAge)} years old. In ${markPurple(yearsAhead)} years, Koala will be ${markPink(koalaFutureAge)}. How many years older is Tiger than Koala?`,
     picture: buildPartyPicture([
       { name: 'Tiger', age: tigerPastAge, note: formatTime(-yearsAgo) },
       { name: 'Koala', age: koalaFutureAge, note: formatTime(yearsAhead) },

@@ -1,5 +1,5 @@
-import { createCalculation, markChange } from '../../../diagrams/calculation';
-import { markBlue, markPink } from '../../../scene';
+import { createCalculation } from '../../../diagrams/calculation';
+import { markBlue, markPink, markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import type { Candle } from './candle';
 import { buildCandleChart, formatTime, type CandleChart } from './candle-chart';
@@ -36,7 +36,7 @@ export const gapYearsLater = defineTemplate({
     gap !== yearCount && gap !== mouseAge && mouseAge !== yearCount,
   computeAnswer: ({ gap }) => gap,
   buildQuestion: ({ pigAge, mouseAge, yearCount }) => ({
-    text: `Pig is ${markBlue(pigAge)} years old and Mouse is ${markPink(mouseAge)}. How many years older will Pig be than Mouse in ${markChange(yearCount)} years?`,
+    text: `Pig is ${markBlue(pigAge)} years old and Mouse is ${markPink(mouseAge)}. How many years older will Pig be than Mouse in ${markPurple(yearCount)} years?`,
     picture: buildPartyPicture(
       [
         { name: 'Pig', age: pigAge },
@@ -51,7 +51,7 @@ export const gapYearsLater = defineTemplate({
       shapes: buildCandleChart(createChart(model, 0, ['gap'])),
     },
     {
-      text: `Both candles grow by ${markChange(model.yearCount)}. Watch what happens to the orange piece.`,
+      text: `Both candles grow by ${markPurple(model.yearCount)}. Watch what happens to the orange piece.`,
       shapes: buildCandleChart(createChart(model, model.yearCount, ['gap'])),
     },
   ],
@@ -69,7 +69,7 @@ export const gapYearsLater = defineTemplate({
         shapes: buildCandleChart({ ...createChart(model, 0), calculations: [gapNow] }),
       },
       {
-        text: `Both candles grow by ${markChange(yearCount)}. The orange piece stays the same size.`,
+        text: `Both candles grow by ${markPurple(yearCount)}. The orange piece stays the same size.`,
         shapes: buildCandleChart({ ...futureChart, calculations: [gapNow] }),
       },
       {

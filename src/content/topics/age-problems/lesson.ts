@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
 
-import { createCalculation, markChange, markGap, type Calculation } from '../../../diagrams/calculation';
+import { createCalculation, type Calculation } from '../../../diagrams/calculation';
 import { buildPill } from '../../../diagrams/card';
 import { buildVerdict } from '../../../diagrams/marks';
-import { markBlue, markPink, type Shape, type Tone } from '../../../scene';
+import { markBlue, markOrange, markPink, markPurple, type Shape, type Tone } from '../../../scene';
 import { buildExample } from '../../build-example';
 import type { LessonScript, NarratedSection } from '../../lesson-script';
 import { ageWhenOtherReaches } from './age-when-other-reaches';
@@ -55,17 +55,17 @@ const idea: NarratedSection = {
       shapes: buildCandleChart(createChartWithoutGap(0)),
     },
     {
-      text: `Lion’s candle has an extra piece. That is the ${markGap('age gap')}.`,
+      text: `Lion’s candle has an extra piece. That is the ${markOrange('age gap')}.`,
       shapes: buildGapHistory(0),
     },
-    { text: `One year goes by. Both candles grow by ${markChange(1)}.`, shapes: buildGapHistory(1) },
+    { text: `One year goes by. Both candles grow by ${markPurple(1)}.`, shapes: buildGapHistory(1) },
     {
       text: 'They grow again, and again. The orange piece just rides up on top.',
       frames: [buildGapHistory(2)],
       shapes: buildGapHistory(3),
     },
     {
-      text: `It is always ${markGap(AGE_GAP)}. An age gap never changes!`,
+      text: `It is always ${markOrange(AGE_GAP)}. An age gap never changes!`,
       shapes: buildGapHistory(3).map((shape) =>
         shape.id.startsWith('Lion-gap') ? { ...shape, emphasis: 'pulse' } : shape,
       ),
@@ -73,8 +73,8 @@ const idea: NarratedSection = {
   ],
 };
 
-const wrongTotal = createCalculation(`11 + ${markChange(3)}`, 14, 'red');
-const rightTotal = createCalculation(`11 + ${markChange(3)} + ${markChange(3)}`, 17);
+const wrongTotal = createCalculation(`11 + ${markPurple(3)}`, 14, 'red');
+const rightTotal = createCalculation(`11 + ${markPurple(3)} + ${markPurple(3)}`, 17);
 const verdictProps = { id: 'verdict', x: PANEL_POSITION.x, y: 0, syncWord: '=' };
 
 const mistake: NarratedSection = {

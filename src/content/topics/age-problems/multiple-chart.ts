@@ -1,5 +1,6 @@
 import { buildBracket } from '../../../diagrams/bracket';
 import type { Calculation } from '../../../diagrams/calculation';
+import { filterByIdPrefix } from '../../../diagrams/shape-ids';
 import type { Shape } from '../../../scene';
 import type { Candle } from './candle';
 import { buildCandleChart, type CandleChart } from './candle-chart';
@@ -55,6 +56,6 @@ export function buildTargetYear(ages: MultipleAges, view: TargetYearView = {}): 
 /** The target year with a bracket that measures the parts of the gap. */
 export function buildMeasuredYear(ages: MultipleAges, view?: TargetYearView): Shape[] {
   const shapes = buildTargetYear(ages, view);
-  const around = shapes.filter(({ id }) => id.startsWith('Bear-gap'));
+  const around = filterByIdPrefix(shapes, 'Bear-gap');
   return [...shapes, ...buildBracket({ id: 'gap', around, label: ages.gap, ...BRACKET_STYLE })];
 }

@@ -1,6 +1,7 @@
 import { buildBracket } from '../../../diagrams/bracket';
 import { buildPill } from '../../../diagrams/card';
 import { buildCharacter, type CharacterName } from '../../../diagrams/character';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { getItem } from '../../../domain/lists';
 import type { Picture } from '../../../domain/template';
 import { createCircle, createGroup, createPolygon, TONES } from '../../../scene';
@@ -83,7 +84,7 @@ export function buildPartyPicture(guests: readonly [Guest, Guest], note?: string
 /** The picture of a question that gives only the total of the guests' ages. */
 export function buildGroupPicture(names: readonly CharacterName[], total: number): Picture {
   const guests = names.flatMap((name, index) => {
-    const x = (index - (names.length - 1) / 2) * GROUP_PITCH;
+    const x = getCenteredOffset(index, names.length, GROUP_PITCH);
     return buildGuest({ name, tone: getItem(GUEST_TONES, index), x, size: GUEST_SIZE, isCheering: true });
   });
   const label = `Total now: ${total} years`;

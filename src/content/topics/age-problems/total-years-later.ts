@@ -1,6 +1,6 @@
-import { createCalculation, markChange } from '../../../diagrams/calculation';
+import { createCalculation } from '../../../diagrams/calculation';
 import { getItem } from '../../../domain/lists';
-import type { Step } from '../../../scene';
+import { markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatList } from '../../text';
 import { buildCandleChart, formatTime, type CandleChart } from './candle-chart';
@@ -39,7 +39,7 @@ function buildOpeningSteps(friends: Friends): Step[] {
       shapes: buildCandleChart(createChart(friends, 0)),
     },
     {
-      text: `Everyone has birthdays, so every candle grows by ${markChange(friends.yearCount)}.`,
+      text: `Everyone has birthdays, so every candle grows by ${markPurple(friends.yearCount)}.`,
       shapes: buildCandleChart(createChart(friends, friends.yearCount)),
     },
   ];
@@ -56,18 +56,18 @@ export const totalYearsLater = defineTemplate({
   }),
   computeAnswer: ({ futureTotal }) => futureTotal,
   buildQuestion: ({ names, total, yearCount }) => ({
-    text: `The ages of ${formatList(names)} add up to ${total}. What will the total of their ages be in ${markChange(yearCount)} years?`,
+    text: `The ages of ${formatList(names)} add up to ${total}. What will the total of their ages be in ${markPurple(yearCount)} years?`,
     picture: buildGroupPicture(names, total),
   }),
   buildHint: (model) => buildOpeningSteps(model),
   buildExplanation: (model) => {
     const { friendCount, total, yearCount, futureTotal } = model;
     const growth = createCalculation(
-      `${friendCount} × ${markChange(yearCount)}`,
+      `${friendCount} × ${markPurple(yearCount)}`,
       futureTotal - total,
       'purple',
     );
-    const sum = createCalculation(`${total} + ${markChange(growth.result)}`, futureTotal);
+    const sum = createCalculation(`${total} + ${markPurple(growth.result)}`, futureTotal);
     const futureChart = createChart(model, yearCount);
     return [
       ...buildOpeningSteps(model),

@@ -1,5 +1,5 @@
-import { createCalculation, markGap } from '../../../diagrams/calculation';
-import { markBlue, markPink, type Step } from '../../../scene';
+import { createCalculation } from '../../../diagrams/calculation';
+import { markBlue, markOrange, markPink, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { keepEnterableMistakes } from '../../enterable-mistakes';
 import { formatTime } from './candle-chart';
@@ -18,7 +18,7 @@ function buildOpeningSteps(ages: MultipleAges): Step[] {
       shapes: buildTargetYear(ages),
     },
     {
-      text: `The gap of ${markGap(gap)} fills ${multiplier - 1} of those parts.`,
+      text: `The gap of ${markOrange(gap)} fills ${multiplier - 1} of those parts.`,
       shapes: buildMeasuredYear(ages),
     },
   ];
@@ -63,7 +63,7 @@ export const yearsToMultiple = defineTemplate({
   buildHint: (model) => buildOpeningSteps(model),
   buildExplanation: (model) => {
     const { mouseAge, mouseTargetAge, multiplier, gap, yearCount, yearOffset, isPast } = model;
-    const part = createCalculation(`${markGap(gap)} ÷ ${multiplier - 1}`, mouseTargetAge, 'pink');
+    const part = createCalculation(`${markOrange(gap)} ÷ ${multiplier - 1}`, mouseTargetAge, 'pink');
     const needsDivision = multiplier > 2;
     const partCalculations = needsDivision ? [part] : [];
     const terms = isPast ? [mouseAge, mouseTargetAge] : [mouseTargetAge, mouseAge];

@@ -1,5 +1,5 @@
-import { createCalculation, markChange, type Calculation } from '../../../diagrams/calculation';
-import { markBlue, markPink, type Step } from '../../../scene';
+import { createCalculation, type Calculation } from '../../../diagrams/calculation';
+import { markBlue, markPink, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import type { Candle } from './candle';
 import { buildCandleChart, formatTime, type CandleChart } from './candle-chart';
@@ -68,7 +68,7 @@ export const yearsUntilTotal = defineTemplate({
   buildExplanation: (model) => {
     const { yearCount, totalNow, futureTotal } = model;
     const growth = createCalculation(`${futureTotal} − ${totalNow.result}`, 2 * yearCount, 'purple');
-    const half = createCalculation(`${markChange(growth.result)} ÷ 2`, yearCount);
+    const half = createCalculation(`${markPurple(growth.result)} ÷ 2`, yearCount);
     return [
       buildTotalStep(model),
       {

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import { buildBracket } from '../../../diagrams/bracket';
 import { buildOutline } from '../../../diagrams/marks';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { createLabel, createRect, TONES, type Shape } from '../../../scene';
 import { buildAnimal } from './animals';
 import { buildCover } from './cover';
@@ -36,7 +37,7 @@ export function countPairLegs({ top, bottom }: Pairing): number {
 }
 
 function getColumnX({ columnCount, pitch }: Grid, columnIndex: number): number {
-  return (columnIndex - (columnCount - 1) / 2) * pitch;
+  return getCenteredOffset(columnIndex, columnCount, pitch);
 }
 
 function buildExtras({ top, extraCount }: Pairing, grid: Grid): Shape[] {

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { getItem } from '../../../domain/lists';
 import { createGroup, createPolyline, TONES } from '../../../scene';
 import type { Shape, ShapeProps, Tone } from '../../../scene';
@@ -22,7 +23,7 @@ export function buildLegs(legCount: number, tone: Tone): Shape[] {
     createPolyline({
       id: `leg-${index}`,
       points: LEG_POINTS,
-      x: (index - (legCount - 1) / 2) * pitch - 1,
+      x: getCenteredOffset(index, legCount, pitch) - 1,
       stroke: TONES[tone].main,
       strokeWidth: 3.2,
     }),

@@ -1,4 +1,4 @@
-import { markTone } from '../../../scene';
+import { markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildWheelSwapArt } from './cycles';
 import { buildLegend } from './legend';
@@ -36,7 +36,7 @@ export const bicyclesFromWheels = defineTemplate({
       { shapes: [...parts, ...assumedItem], caption: '3 wheels' },
     ];
     return {
-      text: `In the park, ${markTone('purple', riderCount)} children each ride a bicycle or a tricycle. A tricycle has 3 wheels. There are ${markTone('purple', wheelTotal)} wheels in all. How many bicycles are there?`,
+      text: `In the park, ${markPurple(riderCount)} children each ride a bicycle or a tricycle. A tricycle has 3 wheels. There are ${markPurple(wheelTotal)} wheels in all. How many bicycles are there?`,
       picture: {
         shapes: buildLegend({ entries, summary: `${riderCount} children and ${wheelTotal} wheels in all` }),
         description: 'A bicycle has 2 wheels and a tricycle has 3.',

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { createCircle, TONES, type Shape, type Tone } from '../../../scene';
 
 const DOT_PITCH = 9.4;
@@ -10,7 +11,7 @@ export function buildDotRow(count: number, rowIndex: number, tone: Tone): Shape[
   return range(count).map((index) =>
     createCircle({
       id: `dot-${rowIndex}-${index}`,
-      x: (index - (count - 1) / 2) * DOT_PITCH,
+      x: getCenteredOffset(index, count, DOT_PITCH),
       y: FIRST_ROW_Y + rowIndex * DOT_PITCH,
       radius: 4,
       fill: TONES[tone].main,

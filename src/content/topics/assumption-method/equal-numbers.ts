@@ -1,6 +1,6 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
-import { markGreen, markTone } from '../../../scene';
+import { markGreen, markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildPairAnswer, countPairLegs, type Pairing } from './animal-pairs';
 import { buildSpeciesLegend, describeSpecies } from './animals';
@@ -29,7 +29,7 @@ export const equalNumbers = defineTemplate({
   },
   computeAnswer: ({ pairCount, asksForAll }) => (asksForAll ? 2 * pairCount : pairCount),
   buildQuestion: ({ first, second, legTotal, asksForAll }) => ({
-    text: `Some ${first.plural} and ${second.plural} have a picnic. There are just as many ${first.plural} as ${second.plural}. Together they have ${markTone('purple', legTotal)} legs. How many ${asksForAll ? 'animals are there in all' : `${second.plural} are there`}?`,
+    text: `Some ${first.plural} and ${second.plural} have a picnic. There are just as many ${first.plural} as ${second.plural}. Together they have ${markPurple(legTotal)} legs. How many ${asksForAll ? 'animals are there in all' : `${second.plural} are there`}?`,
     picture: {
       shapes: buildSpeciesLegend(
         [first, second],

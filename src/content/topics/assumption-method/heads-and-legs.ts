@@ -1,4 +1,4 @@
-import { markTone } from '../../../scene';
+import { markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildLegSwapArt, buildSpeciesLegend, describeSpecies } from './animals';
 import { HEN, RABBIT } from './species';
@@ -29,7 +29,7 @@ export const headsAndLegs = defineTemplate({
   satisfiesConstraint: ({ henCount, rabbitCount, headCount }) => headCount <= 12 && henCount !== rabbitCount,
   computeAnswer: ({ henCount, rabbitCount, asksForHens }) => (asksForHens ? henCount : rabbitCount),
   buildQuestion: ({ headCount, legTotal, asksForHens }) => ({
-    text: `Some hens and rabbits hide in a tent. They have ${markTone('purple', headCount)} heads and ${markTone('purple', legTotal)} legs in all. How many ${asksForHens ? 'hens' : 'rabbits'} are there?`,
+    text: `Some hens and rabbits hide in a tent. They have ${markPurple(headCount)} heads and ${markPurple(legTotal)} legs in all. How many ${asksForHens ? 'hens' : 'rabbits'} are there?`,
     picture: {
       shapes: buildSpeciesLegend([HEN, RABBIT], `${headCount} heads and ${legTotal} legs in all`),
       description: describeSpecies([HEN, RABBIT]),

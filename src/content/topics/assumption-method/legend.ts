@@ -1,4 +1,5 @@
 import { buildCharacter, type CharacterName } from '../../../diagrams/character';
+import { getSlotCenter } from '../../../diagrams/spacing';
 import {
   createGroup,
   createLabel,
@@ -26,7 +27,7 @@ interface Legend {
 /** A question's picture: one card with a captioned sample of each kind of item, above a summary. */
 export function buildLegend({ entries, summary }: Legend, width: number = FULL_WIDTH): Shape[] {
   const samples = entries.flatMap(({ shapes, caption }, index) => {
-    const x = ((index + 0.5) / entries.length - 0.5) * width;
+    const x = getSlotCenter(index, entries.length, width);
     return [
       createGroup({ id: `sample-${index}`, x, y: 42, children: fitShapes(shapes, SAMPLE_SIZE) }),
       createLabel({ id: `caption-${index}`, text: caption, x, y: 90, fontSize: 17 }),

@@ -1,6 +1,6 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
-import { markPink, markTone, type Step } from '../../../scene';
+import { markPink, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildAnimalPairs, countPairLegs, type Pairing } from './animal-pairs';
 import { buildSpeciesLegend, describeSpecies } from './animals';
@@ -17,7 +17,7 @@ function listSetAsideSteps(pairing: Pairing, legTotal: number): Step[] {
   };
   const rest = {
     id: 'rest',
-    expression: `${markTone('purple', legTotal)} − ${markPink(extraLegs.result)}`,
+    expression: `${markPurple(legTotal)} − ${markPink(extraLegs.result)}`,
     result: legTotal - extraLegs.result,
   };
   return [
@@ -63,7 +63,7 @@ export const legsAndGap = defineTemplate({
   buildQuestion: ({ top, bottom, extraCount, legTotal, asked }) => {
     const gap = `${markPink(extraCount)} more ${top.plural} than ${bottom.plural}`;
     return {
-      text: `A garden has ${gap}. All these animals together have ${markTone('purple', legTotal)} legs. How many ${asked.noun} are there?`,
+      text: `A garden has ${gap}. All these animals together have ${markPurple(legTotal)} legs. How many ${asked.noun} are there?`,
       picture: {
         shapes: buildSpeciesLegend([top, bottom], `${gap}\n${legTotal} legs in all`),
         description: describeSpecies([top, bottom]),

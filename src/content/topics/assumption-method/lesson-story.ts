@@ -6,7 +6,7 @@ import {
   createSprite,
   getShape,
   markGreen,
-  markTone,
+  markPurple,
   sequenceShapes,
   translateShapes,
   WHITE,
@@ -71,11 +71,11 @@ export const story: NarratedSection = {
       shapes: [...camp, buildSpeechBubble({ speaker: bear, text: 'How many\nrabbits?', fontSize: 26 })],
     },
     {
-      text: `Each one left a hat outside. So there are ${markTone('purple', 5)} heads.`,
+      text: `Each one left a hat outside. So there are ${markPurple(5)} heads.`,
       shapes: [...camp, rack, ...sequenceShapes(hats, { syncWord: 'hat' })],
     },
     {
-      text: `They left a boot for every leg. So there are ${markTone('purple', 14)} legs.`,
+      text: `They left a boot for every leg. So there are ${markPurple(14)} legs.`,
       shapes: [...camp, rack, ...hats, ...sequenceShapes(boots, { syncWord: 'boot' })],
     },
   ],

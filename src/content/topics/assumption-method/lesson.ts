@@ -3,13 +3,13 @@ import { at } from 'es-toolkit';
 import { buildVerdict } from '../../../diagrams/marks';
 import { appendNote } from '../../../diagrams/note';
 import {
+  createGroup,
   markBlue,
   markGreen,
   markPink,
-  markTone,
+  markPurple,
   scaleShapes,
   translateShapes,
-  createGroup,
   type Shape,
 } from '../../../scene';
 import { buildExample } from '../../build-example';
@@ -37,7 +37,7 @@ const idea: NarratedSection = {
       }),
     },
     {
-      text: `But we need ${markTone('purple', 14)}. That is ${markPink(4)} more legs.`,
+      text: `But we need ${markPurple(14)}. That is ${markPink(4)} more legs.`,
       shapes: appendNote(buildSwapScene(swap, { swappedCount: 0, trayLabel }), {
         text: '10 legs',
         tone: 'blue',
@@ -51,7 +51,7 @@ const idea: NarratedSection = {
       }),
     },
     {
-      text: `Swap one more, and we have all ${markTone('purple', 14)} legs. There are ${markGreen(2)} rabbits!`,
+      text: `Swap one more, and we have all ${markPurple(14)} legs. There are ${markGreen(2)} rabbits!`,
       shapes: appendNote(buildSwapScene(swap, { swappedCount: 2, trayLabel, highlight: 'swapped' }), {
         text: '14 legs',
       }),

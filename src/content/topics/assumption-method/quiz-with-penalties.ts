@@ -1,5 +1,5 @@
 import { buildVerdict } from '../../../diagrams/marks';
-import { createLabel, markTone, TONES, type Shape } from '../../../scene';
+import { createLabel, markPurple, TONES, type Shape } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
 import { buildDotRow } from './dots';
@@ -64,7 +64,7 @@ export const quizWithPenalties = defineTemplate({
       { shapes: buildMark(false, penalty), caption: 'Wrong' },
     ];
     return {
-      text: `Lion answers ${markTone('purple', questionCount)} questions in a quiz. Each right answer wins ${reward} points. Each wrong answer loses ${formatCount(penalty, 'point')}. Lion scores ${markTone('purple', score)} points. How many answers are right?`,
+      text: `Lion answers ${markPurple(questionCount)} questions in a quiz. Each right answer wins ${reward} points. Each wrong answer loses ${formatCount(penalty, 'point')}. Lion scores ${markPurple(score)} points. How many answers are right?`,
       picture: {
         shapes: buildCharacterLegend('Lion', {
           entries,

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { buildCharacterHead } from '../../../diagrams/character';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { getItem } from '../../../domain/lists';
 import {
   createCircle,
@@ -68,7 +69,7 @@ export function buildSharing(
   const isComplete = servedCount === guestCount;
   const pitch = Math.min(MAX_COLUMN_PITCH, WIDTH / guestCount);
   const guestXs = isComplete
-    ? range(guestCount).map((index) => (index - (guestCount - 1) / 2) * pitch)
+    ? range(guestCount).map((index) => getCenteredOffset(index, guestCount, pitch))
     : [-130];
   const height = 44 + largeShare * BERRY_PITCH;
   const column = { y: height / 2 - 20, height };
@@ -132,7 +133,7 @@ export function buildShareCard(share: number, outcome: string, x: number): Shape
   const shapes = [
     buildCharacterHead({ id: 'head', name: 'Monkey', size: 44 }),
     ...range(share).map((index) =>
-      buildBerry({ id: `berry-${index}`, x: (index - (share - 1) / 2) * BERRY_PITCH, y: 33 }, 'blue'),
+      buildBerry({ id: `berry-${index}`, x: getCenteredOffset(index, share, BERRY_PITCH), y: 33 }, 'blue'),
     ),
   ];
   const legend = { entries: [{ shapes, caption: `${share} each` }], summary: outcome };

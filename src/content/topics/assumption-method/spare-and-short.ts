@@ -1,5 +1,5 @@
 import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, markGreen, markPink, markTone, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildShareCard, buildSharing, type Sharing } from './sharing';
 
@@ -7,7 +7,7 @@ function listOpeningSteps(sharing: Sharing): Step[] {
   const { smallShare, largeShare, spareCount, missingCount } = sharing;
   const extra = {
     id: 'extra',
-    expression: `${markTone('purple', spareCount)} + ${markPink(missingCount)}`,
+    expression: `${markPurple(spareCount)} + ${markPink(missingCount)}`,
     result: spareCount + missingCount,
   };
   const increase = {
@@ -17,7 +17,7 @@ function listOpeningSteps(sharing: Sharing): Step[] {
   };
   return [
     {
-      text: `First every monkey gets ${markBlue(smallShare)}, and ${markTone('purple', spareCount)} berries are left over.`,
+      text: `First every monkey gets ${markBlue(smallShare)}, and ${markPurple(spareCount)} berries are left over.`,
       shapes: buildSharing(sharing, { servedCount: 0, showsMissing: false }),
     },
     {
@@ -55,7 +55,7 @@ export const spareAndShort = defineTemplate({
     largeShare <= 6 && missingCount >= 2 && missingCount <= 12,
   computeAnswer: ({ guestCount }) => guestCount,
   buildQuestion: ({ smallShare, largeShare, spareCount, missingCount }) => ({
-    text: `Bear shares berries among some monkeys. If he gives them ${markBlue(smallShare)} each, he has ${markTone('purple', spareCount)} left over. To give them ${largeShare} each instead, he needs ${markPink(missingCount)} more berries. How many monkeys are there?`,
+    text: `Bear shares berries among some monkeys. If he gives them ${markBlue(smallShare)} each, he has ${markPurple(spareCount)} left over. To give them ${largeShare} each instead, he needs ${markPink(missingCount)} more berries. How many monkeys are there?`,
     picture: {
       shapes: [
         buildShareCard(smallShare, `${spareCount} left over`, -80),

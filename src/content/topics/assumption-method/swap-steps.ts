@@ -1,6 +1,6 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
-import { markBlue, markGreen, markPink, markTone, type Shape, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, type Shape, type Step } from '../../../scene';
 import { buildSwapScene, type Swap } from './swap-scene';
 
 export interface SwapPuzzle extends Swap {
@@ -35,7 +35,7 @@ function formatTrayLabel(puzzle: SwapPuzzle): string {
 }
 
 function formatDifference(puzzle: SwapPuzzle): string {
-  const total = markTone('purple', puzzle.total);
+  const total = markPurple(puzzle.total);
   const assumedTotal = markBlue(getAssumedTotal(puzzle));
   return isTotalRising(puzzle) ? `${total} − ${assumedTotal}` : `${assumedTotal} − ${total}`;
 }
@@ -67,7 +67,7 @@ function buildAssumptionStep(puzzle: SwapPuzzle): Step {
 
 export function listSwapHintSteps(puzzle: SwapPuzzle): Step[] {
   const scene = buildSwapScene(puzzle, { swappedCount: 1 });
-  const goal = `${markBlue(getAssumedTotal(puzzle))} to ${markTone('purple', puzzle.total)}`;
+  const goal = `${markBlue(getAssumedTotal(puzzle))} to ${markPurple(puzzle.total)}`;
   return [
     buildAssumptionStep(puzzle),
     { text: puzzle.swapText, shapes: appendSwapNote(scene, puzzle) },
@@ -82,7 +82,7 @@ export function listSwapHintSteps(puzzle: SwapPuzzle): Step[] {
 export function listSwapSteps(puzzle: SwapPuzzle): Step[] {
   const { swapCount, unit } = puzzle;
   const trayLabel = formatTrayLabel(puzzle);
-  const total = markTone('purple', puzzle.total);
+  const total = markPurple(puzzle.total);
   const difference = formatDifference(puzzle);
   return [
     buildAssumptionStep(puzzle),

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { arrangeArray } from '../../../diagrams/token-row';
 import { getItem } from '../../../domain/lists';
 import {
@@ -38,7 +39,7 @@ function arrangeInCell(parts: readonly Shape[], cell: Shape): Shape[] {
 export function buildTray(label: string, partsBySwap: readonly Shape[][], y: number): Tray {
   const pitch = Math.min(MAX_CELL_PITCH, CELL_ROW.width / partsBySwap.length);
   const cells = range(partsBySwap.length).map((index) => {
-    const x = CELL_ROW.x + (index - (partsBySwap.length - 1) / 2) * pitch;
+    const x = CELL_ROW.x + getCenteredOffset(index, partsBySwap.length, pitch);
     return createRect({ id: `cell-${index}`, x, y, width: pitch - CELL_GAP, ...CELL_STYLE });
   });
   const parts = cells.flatMap((cell, index) => arrangeInCell(getItem(partsBySwap, index), cell));

@@ -1,6 +1,6 @@
 import { buildCoin, type CoinValue } from '../../../diagrams/coins';
 import { getItem } from '../../../domain/lists';
-import { markTone } from '../../../scene';
+import { markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildDotRow } from './dots';
 import { buildCharacterLegend } from './legend';
@@ -61,7 +61,7 @@ export const twoCoinValues = defineTemplate({
       { shapes: [buildCoin({ id: 'coin', value: largeValue })], caption: 'How many?' },
     ];
     return {
-      text: `Pig has ${markTone('purple', coinCount)} coins, worth ${markTone('purple', total)} cents in all. Some are ${smallValue}-cent coins, and the rest are ${largeValue}-cent coins. How many ${largeValue}-cent coins does Pig have?`,
+      text: `Pig has ${markPurple(coinCount)} coins, worth ${markPurple(total)} cents in all. Some are ${smallValue}-cent coins, and the rest are ${largeValue}-cent coins. How many ${largeValue}-cent coins does Pig have?`,
       picture: {
         shapes: buildCharacterLegend('Pig', { entries, summary: `${coinCount} coins, ${total}¢ in all` }),
         description: 'Pig beside one coin of each kind.',

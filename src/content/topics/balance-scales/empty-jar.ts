@@ -1,15 +1,7 @@
 import { buildBalance, buildWeight } from '../../../diagrams/balance';
 import { appendEquation } from '../../../diagrams/equation';
-import {
-  markBlue,
-  markGreen,
-  markPink,
-  markTone,
-  stackHorizontally,
-  type Shape,
-  type Step,
-  type Tone,
-} from '../../../scene';
+import { markBlue, markGreen, markOrange, markPink, stackHorizontally } from '../../../scene';
+import type { Shape, Step, Tone } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildHoneyHalf, buildJar } from './jar';
 import { buildRemoval } from './pan-items';
@@ -71,7 +63,7 @@ export const emptyJar = defineTemplate({
     },
   ],
   buildExplanation: ({ jarG, halfHoneyG, halfFullG, fullG }) => {
-    const honeyText = markTone('orange', halfHoneyG);
+    const honeyText = markOrange(halfHoneyG);
     const expression = `${markPink(halfFullG)} − ${honeyText}`;
     const solved = buildHoneyRemoval(0, buildGramWeight('load', jarG, 'green'), halfHoneyG);
     return [

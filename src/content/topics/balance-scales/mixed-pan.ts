@@ -1,14 +1,13 @@
-import { getItem } from '../../../domain/lists';
-import { markBlue, markGreen, markPink, type Shape, type Step } from '../../../scene';
+import { markBlue, markPink, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
 import { buildFruits } from './pan-items';
+import { buildPearSwapSteps } from './pear-swap-steps';
 import {
   buildBerries,
   buildBerryGroup,
   buildPears,
   buildSwapQuestion,
-  buildSwapResult,
   buildSwapScene,
   listSwapLoads,
   type SwapScene,
@@ -70,19 +69,10 @@ export const mixedPan = defineTemplate({
   buildExplanation: (model) => {
     const { scene, extraBerries, extraBerryCount, berriesPerPear, pearCount, berryCount } = model;
     const loads = listSwapLoads(scene, pearCount + 1, extraBerries);
-    const swaps = loads.map((load) => buildSwapScene(scene, load, 'pear'));
-    const expression = [markBlue(extraBerryCount), ...swaps.map(() => markPink(berriesPerPear))].join(' + ');
+    const expression = [markBlue(extraBerryCount), ...loads.map(() => markPink(berriesPerPear))].join(' + ');
     return [
       ...buildOpeningSteps(model),
-      {
-        text: `Swap each pear for ${markPink(berriesPerPear)} strawberries. The scale stays level.`,
-        frames: swaps.slice(0, -1),
-        shapes: getItem(swaps, -1),
-      },
-      {
-        text: `That makes ${expression} = ${markGreen(berryCount)} strawberries.`,
-        shapes: buildSwapResult(scene, getItem(loads, -1), { expression, result: berryCount }),
-      },
+      ...buildPearSwapSteps(scene, loads, { expression, result: berryCount }),
     ];
   },
   listMistakes: ({ extraBerryCount, berriesPerPear, berryCount }) => [

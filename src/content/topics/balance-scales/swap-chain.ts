@@ -1,16 +1,10 @@
 import { getItem } from '../../../domain/lists';
-import { markBlue, markGreen, markPink, type Step } from '../../../scene';
+import { markBlue, markPink, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
 import { buildFruits } from './pan-items';
-import {
-  buildPears,
-  buildSwapQuestion,
-  buildSwapResult,
-  buildSwapScene,
-  listSwapLoads,
-  type SwapScene,
-} from './swap-scene';
+import { buildPearSwapSteps } from './pear-swap-steps';
+import { buildPears, buildSwapQuestion, buildSwapScene, listSwapLoads, type SwapScene } from './swap-scene';
 
 interface PineappleSwap {
   scene: SwapScene;
@@ -64,20 +58,8 @@ export const swapChain = defineTemplate({
   buildExplanation: (model) => {
     const { scene, pearCount, berriesPerPear, berryCount } = model;
     const loads = listSwapLoads(scene, pearCount);
-    const swaps = loads.map((load) => buildSwapScene(scene, load, 'pear'));
     const expression = `${markBlue(pearCount)} × ${markPink(berriesPerPear)}`;
-    return [
-      buildPearStep(model),
-      {
-        text: `Swap each pear for ${markPink(berriesPerPear)} strawberries. The scale stays level.`,
-        frames: swaps.slice(0, -1),
-        shapes: getItem(swaps, -1),
-      },
-      {
-        text: `That makes ${expression} = ${markGreen(berryCount)} strawberries.`,
-        shapes: buildSwapResult(scene, getItem(loads, -1), { expression, result: berryCount }),
-      },
-    ];
+    return [buildPearStep(model), ...buildPearSwapSteps(scene, loads, { expression, result: berryCount })];
   },
   listMistakes: ({ pearsPerPineapple, berriesPerPear, pearCount }) => [
     { answer: pearsPerPineapple * berriesPerPear, feedback: 'That balances only one of the pineapples.' },

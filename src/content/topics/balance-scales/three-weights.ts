@@ -1,10 +1,10 @@
-import { range, sumBy, uniqBy } from 'es-toolkit';
+import { combinations, range, sumBy, uniqBy } from 'es-toolkit';
 
 import { buildBalance } from '../../../diagrams/balance';
 import { buildCard, buildPill } from '../../../diagrams/card';
 import { buildStrike } from '../../../diagrams/marks';
 import { arrangeRow } from '../../../diagrams/token-row';
-import { getItem, listCombinations } from '../../../domain/lists';
+import { getItem } from '../../../domain/lists';
 import {
   createGroup,
   createSprite,
@@ -16,6 +16,7 @@ import {
   type Tone,
 } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { playFrames } from '../../play-frames';
 import { buildKilogramWeight } from './pan-items';
 
 const SIZE_TONES: Tone[] = ['blue', 'pink', 'purple'];
@@ -71,7 +72,7 @@ function buildSizeStep(puzzle: Puzzle, size: number, text: string): Step {
   const frames = puzzle.selections.flatMap(({ weights }, index) =>
     weights.length === size ? [buildWeighing(puzzle, index)] : [],
   );
-  return { text, frames: frames.slice(0, -1), shapes: getItem(frames, -1) };
+  return playFrames(text, frames);
 }
 
 export const threeWeights = defineTemplate({
@@ -87,7 +88,7 @@ export const threeWeights = defineTemplate({
       shape: buildKilogramWeight(`weight-${index}`, massKg, 'orange'),
     }));
     const selections = range(1, items.length + 1)
-      .flatMap((size) => listCombinations(items, size))
+      .flatMap((size) => combinations(items, size))
       .map((selected) => ({
         weights: selected.map(({ shape }) => shape),
         totalKg: sumBy(selected, ({ massKg }) => massKg),

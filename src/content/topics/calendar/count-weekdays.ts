@@ -14,10 +14,11 @@ import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
 import { markBlue, markGreen, markPink, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { playFrames } from '../../play-frames';
 import { formatOrdinal } from '../../text';
 import { buildDateCardPair } from './date-cards';
 import { buildHopFrames } from './date-hops';
-import { buildDateMarker, createFrameStep } from './marker';
+import { buildDateMarker } from './marker';
 
 const MONTH_LENGTHS = [30, 31];
 /** A taller page does not fit above an equation. */
@@ -48,14 +49,11 @@ function buildSteps({ firstWeekday, monthLength, periodName, weekdayName, dates 
   } as const;
   const marks = dates.map((date, sequenceIndex): DateMark => ({ date, tone: 'green', sequenceIndex }));
   return [
-    createFrameStep(
+    playFrames(
       `The ${periodName} starts on a ${markBlue(getWeekdayName(firstWeekday))}. So the first ${markPink(weekdayName)} is its ${formatOrdinal(earliestDate)} day.`,
       openingFrames,
     ),
-    createFrameStep(
-      `Each hop down adds 7 days. Keep hopping until the ${periodName} runs out.`,
-      columnFrames,
-    ),
+    playFrames(`Each hop down adds 7 days. Keep hopping until the ${periodName} runs out.`, columnFrames),
     {
       text: `Another hop gives ${overflow.expression} = ${overflow.result}. But the ${periodName} has only ${monthLength} days.`,
       shapes: appendEquation(getItem(columnFrames, -1), overflow),

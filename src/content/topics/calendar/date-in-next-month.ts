@@ -2,7 +2,8 @@ import { buildCalendarPage, getDateCenter } from '../../../diagrams/calendar-pag
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
-import { createSprite, markBlue, markGreen, markPink, markTone, type Shape, type Step } from '../../../scene';
+import { createSprite, markBlue, markGreen, markOrange, markPink } from '../../../scene';
+import type { Shape, Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatOrdinal } from '../../text';
 import { buildDateCardPair } from './date-cards';
@@ -17,7 +18,7 @@ interface Puzzle extends Record<'startDate' | 'answerDate' | 'dayCount', number>
 
 function buildSteps({ month, nextMonth, startDate, answerDate, dayCount }: Puzzle): Step[] {
   const page = { firstWeekday: 0, firstDate: 16, lastDate: 43, monthLength: month.length };
-  const remainingDays = markTone('orange', month.length - startDate);
+  const remainingDays = markOrange(month.length - startDate);
   const expression = `${markPink(dayCount)} − ${remainingDays}`;
   const answer = formatDate(answerDate, nextMonth);
 

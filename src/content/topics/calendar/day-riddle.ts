@@ -3,9 +3,9 @@ import { capitalize, range } from 'es-toolkit';
 import { getWeekdayName, WEEKDAYS } from '../../../diagrams/calendar-page';
 import { markBlue, markGreen, markPink, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { playFrames } from '../../play-frames';
 import { formatCount } from '../../text';
 import { buildDayList, getRelativeDayName, type DayRiddle } from './day-list';
-import { createFrameStep } from './marker';
 import { buildWeekdayChoices } from './weekday-choices';
 
 function formatSubject(offset: number): string {
@@ -22,11 +22,11 @@ function buildSteps(riddle: DayRiddle): Step[] {
   const instruction = direction > 0 ? 'Hop forward' : 'Hop back';
   return [
     { text: `Start with the day you know. ${formatClue(riddle)}`, shapes: buildDayList(riddle, knownOffset) },
-    createFrameStep(
+    playFrames(
       `${instruction} ${formatCount(Math.abs(knownOffset), 'day')} to find today. Today is ${markPink(getWeekdayName(today))}.`,
       range(knownOffset, 0, direction).map((offset) => buildDayList(riddle, offset + direction)),
     ),
-    createFrameStep(
+    playFrames(
       `${instruction} ${formatCount(Math.abs(askedOffset), 'more day')}. ${formatSubject(askedOffset)} ${markGreen(getWeekdayName(today + askedOffset))}.`,
       range(0, askedOffset, direction).map((offset) => buildDayList(riddle, offset + direction)),
     ),

@@ -10,18 +10,19 @@ import {
   createSprite,
   markBlue,
   markGreen,
+  markOrange,
   markPink,
-  markTone,
   stackHorizontally,
   translateShapes,
   type Shape,
 } from '../../../scene';
 import { buildExample } from '../../build-example';
 import type { LessonScript, NarratedSection } from '../../lesson-script';
+import { playFrames } from '../../play-frames';
 import { columnSum } from './column-sum';
 import { markDateRange } from './date-marks';
 import { story } from './lesson-story';
-import { buildDateMarker, createFrameStep } from './marker';
+import { buildDateMarker } from './marker';
 import { weekdayAfterDays } from './weekday-after-days';
 import { weekdayOfDate } from './weekday-of-date';
 
@@ -65,7 +66,7 @@ const idea: NarratedSection = {
         syncWord: 7,
       }),
     },
-    createFrameStep(
+    playFrames(
       `Here is the secret. Each hop down adds 7 days, and lands on ${markBlue('Tuesday')} again!`,
       [2, 9, 16, 23, 30].map((date) =>
         appendNote(buildPage(date), { text: 'Always Tuesday!', tone: 'blue' }),
@@ -76,8 +77,8 @@ const idea: NarratedSection = {
       frames: [buildPage(TODAY)],
       shapes: applyMotion(buildPage(9), { syncWord: 'Hop' }),
     },
-    createFrameStep(
-      `That leaves ${remainder.expression} = ${markTone('orange', 3)} little hops.`,
+    playFrames(
+      `That leaves ${remainder.expression} = ${markOrange(3)} little hops.`,
       [10, 11, 12].map((date) =>
         appendEquation(buildPage(date, markDateRange(10, date, 'orange')), remainder),
       ),
@@ -136,11 +137,11 @@ const party = stackHorizontally(
 const recap: NarratedSection = {
   kind: 'recap',
   steps: [
-    createFrameStep(
+    playFrames(
       'Remember, each day comes back every 7 days. So hop the whole weeks first.',
       [2, 9, 16, 23].map((date) => appendNote(buildPage(date), { text: 'Whole weeks first' })),
     ),
-    createFrameStep(
+    playFrames(
       'Then hop the days that are left. Count the hops, not the start.',
       [24, 25, 26].map((date) =>
         appendNote(buildPage(date, markDateRange(24, date, 'orange')), {

@@ -7,7 +7,8 @@ import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
 import { markBlue, markGreen, TONES, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildDateMarker, createFrameStep } from './marker';
+import { playFrames } from '../../play-frames';
+import { buildDateMarker } from './marker';
 import { buildTornPiece } from './torn-piece';
 
 const LAYOUT = { rowCount: 3, columnCount: 3, cellSize: 70, cellHeight: 43 };
@@ -61,11 +62,11 @@ function buildSteps(puzzle: Puzzle): Step[] {
       text: 'A whole calendar row has 7 days, even when some are torn off.',
       shapes: appendNote(buildPiece(puzzle, []), { text: '1 row = 7 days', syncWord: 7 }),
     },
-    createFrameStep(
+    playFrames(
       `${rowStep > 0 ? 'Each hop down adds' : 'Each hop up takes away'} 7 days. ${weekExpression} = ${turnDate}.`,
       frames.slice(0, verticalPath.length),
     ),
-    createFrameStep(
+    playFrames(
       columnStep > 0 ? 'Each hop to the right adds one day.' : 'Each hop to the left takes away one day.',
       frames.slice(verticalPath.length),
     ),

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import { buildGrid, type CellContent, type GridLayout } from '../../../diagrams/grid';
 import { listRectangleCorners } from '../../../diagrams/polygon-regions';
+import { getDistance } from '../../../diagrams/segments';
 import { getCyclicItem } from '../../../domain/lists';
 import {
   createCenteredBounds,
@@ -25,7 +26,7 @@ export function buildTornPiece(layout: Required<GridLayout>, cells: readonly Cel
   const corners = listRectangleCorners(padBounds(gridBounds, MARGIN));
   const outline = corners.flatMap((from, index) => {
     const to = getCyclicItem(corners, index + 1);
-    const pointCount = Math.round(Math.hypot(to.x - from.x, to.y - from.y) / TOOTH_WIDTH);
+    const pointCount = Math.round(getDistance(from, to) / TOOTH_WIDTH);
     return range(pointCount).map((pointIndex) => interpolatePoint(from, to, pointIndex / pointCount));
   });
   const points = outline.map(({ x, y }, index) => {

@@ -2,11 +2,11 @@ import { range } from 'es-toolkit';
 
 import { DAYS_PER_WEEK, getWeekdayName, WEEKDAYS } from '../../../diagrams/calendar-page';
 import { buildCharacter } from '../../../diagrams/character';
-import { markBlue, markGreen, markPink, markTone, type Shape, type Step } from '../../../scene';
+import { markBlue, markGreen, markOrange, markPink, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { playFrames } from '../../play-frames';
 import { formatCount } from '../../text';
 import { buildDateCardPair } from './date-cards';
-import { createFrameStep } from './marker';
 import { buildWeekWheel } from './week-wheel';
 import { buildWeekdayChoices } from './weekday-choices';
 
@@ -22,7 +22,7 @@ function buildSteps({
   const extraDayCount = dayCount % DAYS_PER_WEEK;
   const skippedDayCount = dayCount - extraDayCount;
   const weeks = formatCount(skippedDayCount / DAYS_PER_WEEK, 'whole week');
-  const equation = `${markPink(dayCount)} − ${skippedDayCount} = ${markTone('orange', extraDayCount)}`;
+  const equation = `${markPink(dayCount)} − ${skippedDayCount} = ${markOrange(extraDayCount)}`;
   const weekdaysInOrder = range(1, DAYS_PER_WEEK + 1).map((offset) => today + direction * offset);
   const answerWeekday = today + direction * extraDayCount;
 
@@ -37,7 +37,7 @@ function buildSteps({
 
   const instruction = direction > 0 ? 'Hop forward' : 'Hop back';
   return [
-    createFrameStep(
+    playFrames(
       `${instruction} 7 days, and you land on ${markBlue(getWeekdayName(today))} again. A whole week never changes the name of the day.`,
       range(DAYS_PER_WEEK + 1).map((hopCount) => buildWheel(hopCount, { centerText: '7 days\n= 1 week' })),
     ),
@@ -45,8 +45,8 @@ function buildSteps({
       text: `So skip ${weeks}, which is ${skippedDayCount} days. That leaves ${equation} to hop.`,
       shapes: buildWheel(0, { centerText: equation }),
     },
-    createFrameStep(
-      `${instruction} ${markTone('orange', formatCount(extraDayCount, 'day'))}. Count the hops, not the start.`,
+    playFrames(
+      `${instruction} ${markOrange(formatCount(extraDayCount, 'day'))}. Count the hops, not the start.`,
       range(1, extraDayCount + 1).map((hopCount) => buildWheel(hopCount, { centerText: equation })),
     ),
     {

@@ -10,10 +10,11 @@ import {
 import { appendNote } from '../../../diagrams/note';
 import { createSprite, markBlue, markGreen, markPink, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { playFrames } from '../../play-frames';
 import { formatCount, formatOrdinal } from '../../text';
 import { buildDateCardPair } from './date-cards';
 import { buildHopFrames } from './date-hops';
-import { buildDateMarker, createFrameStep } from './marker';
+import { buildDateMarker } from './marker';
 import { buildWeekdayChoices } from './weekday-choices';
 
 type Puzzle = Record<
@@ -40,12 +41,12 @@ function buildSteps(puzzle: Puzzle): Step[] {
     ],
   });
   return [
-    createFrameStep(`Put the ${markBlue(formatOrdinal(knownDate))} under ${knownName}.`, frames.slice(0, 1)),
-    createFrameStep(
+    playFrames(`Put the ${markBlue(formatOrdinal(knownDate))} under ${knownName}.`, frames.slice(0, 1)),
+    playFrames(
       `Each hop down adds 7 days. So the ${formatOrdinal(lastColumnDate)} is also a ${knownName}.`,
       frames.slice(1, columnDates.length),
     ),
-    createFrameStep(
+    playFrames(
       `Hop forward ${formatCount(extraDayCount, 'more day')} to reach the ${askedOrdinal}.`,
       frames.slice(columnDates.length),
     ),

@@ -9,6 +9,7 @@ import {
   markBlue,
   markGreen,
   markPink,
+  markPurple,
   markTone,
   stackHorizontally,
   type Step,
@@ -113,7 +114,7 @@ export const classesWithBreaks = defineTemplate({
   computeAnswer: ({ answerMin }) => formatClockTime(answerMin),
   buildChoices: ({ answerMin, mistakes }) => buildTimeChoices(answerMin, mistakes),
   buildQuestion: ({ startMin, lessonMin, breakMin }) => ({
-    text: `Koala has ${LESSON_COUNT} music lessons, starting at ${markBlue(formatClockTime(startMin))}. Each takes ${markPink(lessonMin)} minutes. Between one lesson and the next is a break of ${markTone('purple', breakMin)} minutes. What time does the last lesson end?`,
+    text: `Koala has ${LESSON_COUNT} music lessons, starting at ${markBlue(formatClockTime(startMin))}. Each takes ${markPink(lessonMin)} minutes. Between one lesson and the next is a break of ${markPurple(breakMin)} minutes. What time does the last lesson end?`,
     picture: {
       shapes: stackHorizontally([
         buildCaptionedClock({ id: 'start', timeMin: startMin, caption: 'Start', tone: 'blue' }),

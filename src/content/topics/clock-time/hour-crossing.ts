@@ -1,7 +1,7 @@
 import { formatClockTime, getTimeMin, MINUTES_PER_HOUR, MINUTES_PER_NUMERAL } from '../../../diagrams/clock';
 import type { ClockTimeline, TimelineJump, TimelineMark } from '../../../diagrams/clock-timeline';
 import type { Mistake } from '../../../domain/template';
-import { markGreen, markPink, markTone, type Shape, type Step } from '../../../scene';
+import { markGreen, markOrange, markPink, markPurple, type Shape, type Step } from '../../../scene';
 import { buildClockScene } from './clock-scene';
 import { createTimeMistake } from './time-choices';
 
@@ -70,7 +70,7 @@ export function buildCrossingStart(crossing: HourCrossing): Shape[] {
 export function buildFullHourStep(crossing: HourCrossing): Step {
   const { isForward, firstJumpMin, fullHourMin } = crossing;
   return {
-    text: `First jump ${isForward ? 'forward' : 'back'} ${markTone('orange', firstJumpMin)} minutes to the full hour, ${formatClockTime(fullHourMin)}.`,
+    text: `First jump ${isForward ? 'forward' : 'back'} ${markOrange(firstJumpMin)} minutes to the full hour, ${formatClockTime(fullHourMin)}.`,
     shapes: buildClockScene({
       ...getCrossingTimeline(crossing, 1),
       timeMin: fullHourMin,
@@ -81,8 +81,8 @@ export function buildFullHourStep(crossing: HourCrossing): Step {
 
 export function buildCrossingSteps(crossing: HourCrossing, conclusion: string): Step[] {
   const { isForward, firstJumpMin, secondJumpMin, durationMin, fullHourMin, toMin } = crossing;
-  const remainder = markTone('purple', secondJumpMin);
-  const equation = `${markPink(durationMin)} − ${markTone('orange', firstJumpMin)} = ${remainder}`;
+  const remainder = markPurple(secondJumpMin);
+  const equation = `${markPink(durationMin)} − ${markOrange(firstJumpMin)} = ${remainder}`;
   return [
     buildFullHourStep(crossing),
     {

@@ -4,6 +4,7 @@ import { buildCard, buildPill } from '../../../diagrams/card';
 import { buildCharacter } from '../../../diagrams/character';
 import { buildClock, getTimeMin, MINUTES_PER_HOUR, MINUTES_PER_NUMERAL } from '../../../diagrams/clock';
 import { appendEquation } from '../../../diagrams/equation';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import {
   createLabel,
   createSprite,
@@ -47,7 +48,7 @@ function buildClockRow(durationsMin: readonly number[], sweptCount: number): Sha
         sequenceIndex: index,
       }),
     ];
-    return translateShapes(shapes, { x: (index - (durationsMin.length - 1) / 2) * pitch });
+    return translateShapes(shapes, { x: getCenteredOffset(index, durationsMin.length, pitch) });
   });
 }
 

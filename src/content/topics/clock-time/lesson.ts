@@ -6,8 +6,9 @@ import {
   createSprite,
   markBlue,
   markGreen,
+  markOrange,
   markPink,
-  markTone,
+  markPurple,
   stackHorizontally,
   translateShapes,
   type Shape,
@@ -80,7 +81,7 @@ const wrongScene = buildClockScene({
   cardTone: 'red',
   syncWord: 510,
 });
-const icingEquation = `${markTone('orange', 10)} + ${markTone('purple', 10)} = ${markGreen(20)}`;
+const icingEquation = `${markOrange(10)} + ${markPurple(10)} = ${markGreen(20)}`;
 
 const mistake: NarratedSection = {
   kind: 'mistake',
@@ -97,7 +98,7 @@ const mistake: NarratedSection = {
       ],
     },
     {
-      text: `An hour has 60 minutes, not 100. So 5:00 is only ${markTone('orange', 10)} minutes away.`,
+      text: `An hour has 60 minutes, not 100. So 5:00 is only ${markOrange(10)} minutes away.`,
       shapes: buildClockScene({
         ...icingEnd,
         jumps: icingEnd.jumps.slice(0, 1),
@@ -106,7 +107,7 @@ const mistake: NarratedSection = {
       }),
     },
     {
-      text: `Then come ${markTone('purple', 10)} more. That makes just ${markGreen(20)} minutes.`,
+      text: `Then come ${markPurple(10)} more. That makes just ${markGreen(20)} minutes.`,
       shapes: buildClockScene({ ...icingEnd, cardText: icingEquation, syncWord: 'more' }),
     },
   ],

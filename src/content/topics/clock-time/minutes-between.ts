@@ -4,8 +4,9 @@ import {
   createSprite,
   markBlue,
   markGreen,
+  markOrange,
   markPink,
-  markTone,
+  markPurple,
   stackHorizontally,
   type Step,
 } from '../../../scene';
@@ -15,8 +16,8 @@ import { createHourCrossing, getCrossingTimeline, type HourCrossing } from './ho
 
 function buildSteps(crossing: HourCrossing): Step[] {
   const { fromMin, fullHourMin, toMin, firstJumpMin, secondJumpMin, durationMin } = crossing;
-  const firstJump = markTone('orange', firstJumpMin);
-  const secondJump = markTone('purple', secondJumpMin);
+  const firstJump = markOrange(firstJumpMin);
+  const secondJump = markPurple(secondJumpMin);
   const equation = `${firstJump} + ${secondJump} = ${markGreen(durationMin)}`;
   const marks: TimelineMark[] = [
     { timeMin: fromMin, tone: 'blue' },

@@ -4,7 +4,7 @@ import { buildCard } from '../../../diagrams/card';
 import { buildCharacter, buildCharacterHead } from '../../../diagrams/character';
 import { formatClockTime, getTimeMin, MINUTES_PER_NUMERAL } from '../../../diagrams/clock';
 import { getTimelineX, type TimelineJump, type TimelineMark } from '../../../diagrams/clock-timeline';
-import { createSprite, markBlue, markGreen, markPink, markTone, stackHorizontally } from '../../../scene';
+import { createSprite, markBlue, markGreen, markPink, markPurple, stackHorizontally } from '../../../scene';
 import type { Shape, Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildClockScene } from './clock-scene';
@@ -53,7 +53,7 @@ function buildSteps({ firstBusMin, intervalMin, arrivalMin, nextBusMin }: Timeta
       shapes: buildScene(firstBusMin),
     },
     {
-      text: `Keep jumping ${markTone('purple', intervalMin)} minutes. Dog is too late for the bus at ${markBlue(formatClockTime(missedBusMin))}.`,
+      text: `Keep jumping ${markPurple(intervalMin)} minutes. Dog is too late for the bus at ${markBlue(formatClockTime(missedBusMin))}.`,
       frames: busTimesMin.slice(1, -2).map((busMin) => buildScene(busMin)),
       shapes: buildScene(missedBusMin),
     },
@@ -89,7 +89,7 @@ export const nextBus = defineTemplate({
   computeAnswer: ({ waitMin }) => waitMin,
   buildQuestion: ({ firstBusMin, intervalMin, arrivalMin }) => {
     const firstTime = markBlue(formatClockTime(firstBusMin));
-    const interval = markTone('purple', intervalMin);
+    const interval = markPurple(intervalMin);
     return {
       text: `The first bus comes at ${firstTime}. Then a bus comes every ${interval} minutes. Dog gets to the stop at ${markPink(formatClockTime(arrivalMin))}. How many minutes does Dog wait for the next bus?`,
       picture: {

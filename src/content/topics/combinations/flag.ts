@@ -2,6 +2,7 @@ import { range, zip } from 'es-toolkit';
 
 import { buildCard } from '../../../diagrams/card';
 import { buildFigure } from '../../../diagrams/figure';
+import { getCenteredOffset, getSlotCenter } from '../../../diagrams/spacing';
 import { arrangeRow } from '../../../diagrams/token-row';
 import { getCyclicItem } from '../../../domain/lists';
 import { createEllipse, createGroup, createRect, INK, TONES, translateShapes, WHITE } from '../../../scene';
@@ -20,7 +21,7 @@ export interface Flag {
 }
 
 function getStripeX({ stripeCount }: Flag, stripeIndex: number): number {
-  return ((stripeIndex + 0.5) / stripeCount - 0.5) * FLAG_SIZE.width;
+  return getSlotCenter(stripeIndex, stripeCount, FLAG_SIZE.width);
 }
 
 /** The paint of each stripe after turnCount turns of one valid colouring. A white stripe has null. */
@@ -83,7 +84,7 @@ export function buildOptionFigures(flag: Flag): Shape[][] {
       buildFigure({
         id: `option-${stripeIndex}-${tone}`,
         x: getStripeX(flag, stripeIndex),
-        y: (index - (paints.length - 1) / 2) * pitch,
+        y: getCenteredOffset(index, paints.length, pitch),
         name: figureName,
         tone,
         size: pitch * 0.85,

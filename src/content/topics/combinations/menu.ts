@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { cartesianProduct, range } from 'es-toolkit';
 
 import { getTreeNodeId, type ChoiceTree } from '../../../diagrams/choice-tree';
 import { buildHighlight } from '../../../diagrams/marks';
@@ -57,9 +57,7 @@ export function buildMenu({ dishCount, drinkCount, fruitCount }: Menu): Shape[] 
 export function createTree(menu: Menu): ChoiceTree {
   const { dishCount, drinkCount } = menu;
   return {
-    paths: range(dishCount).flatMap((dishIndex) =>
-      range(drinkCount).map((drinkIndex) => [dishIndex, drinkIndex]),
-    ),
+    paths: cartesianProduct(range(dishCount), range(drinkCount)),
     buildNode: (id, prefix) => {
       const isDish = prefix.length === 1;
       return createSprite({

@@ -1,6 +1,7 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { buildCharacter } from '../../../diagrams/character';
 import { buildBadge } from '../../../diagrams/marks';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { getItem } from '../../../domain/lists';
 import { createRect, createSprite, markBlue, markGreen, markPink } from '../../../scene';
 import type { Shape, SpriteName, Step, Tone } from '../../../scene';
@@ -28,7 +29,7 @@ function buildShelf(names: SpriteName[], tone: Tone, y: number): Shelf {
       id: name,
       name,
       size: pitch,
-      x: SHELF.x + (index - (names.length - 1) / 2) * pitch,
+      x: SHELF.x + getCenteredOffset(index, names.length, pitch),
       y: y - pitch / 2,
     }),
   );

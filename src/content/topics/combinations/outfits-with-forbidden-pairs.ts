@@ -4,7 +4,7 @@ import { appendEquation } from '../../../diagrams/equation';
 import { FIGURE_NAMES } from '../../../diagrams/figure';
 import { buildVerdict } from '../../../diagrams/marks';
 import { getItem } from '../../../domain/lists';
-import { dimShapes, getShape, markBlue, markGreen, markPink, markTone } from '../../../scene';
+import { dimShapes, getShape, markBlue, markGreen, markPink, markRed, markTone } from '../../../scene';
 import type { Shape, Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { HAT_SWATCHES, SCARF_SWATCHES, type Outfit } from './clothes';
@@ -85,7 +85,7 @@ export const outfitsWithForbiddenPairs = defineTemplate({
   }),
   buildHint: (model) => buildOpeningSteps(model),
   buildExplanation: (model) => {
-    const expression = `${model.pairCount} − ${markTone('red', model.forbiddenCount)}`;
+    const expression = `${model.pairCount} − ${markRed(model.forbiddenCount)}`;
     const result = model.pairCount - model.forbiddenCount;
     const { clothes, lines, badges } = buildWardrobe(model, model.forbiddenOutfits);
     return [

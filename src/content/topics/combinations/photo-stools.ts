@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { buildArrow } from '../../../diagrams/arrow';
 import { buildCard } from '../../../diagrams/card';
 import { buildCharacter, type CharacterName } from '../../../diagrams/character';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { getItem } from '../../../domain/lists';
 import { createGroup, createPolyline, createRect, createSprite, TONES, type Shape } from '../../../scene';
 
@@ -21,7 +22,7 @@ export interface Photo {
 }
 
 function getColumnX({ friendCount }: Photo, index: number): number {
-  return (index - (friendCount - 1) / 2) * STOOL_PITCH;
+  return getCenteredOffset(index, friendCount, STOOL_PITCH);
 }
 
 function buildStool(photo: Photo, index: number): Shape {

@@ -1,7 +1,7 @@
 import { buildChoiceTree } from '../../../diagrams/choice-tree';
 import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
-import { markBlue, markGreen, markPink, markTone, type Shape, type Step } from '../../../scene';
+import { markBlue, markGreen, markOrange, markPink, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildFruitColumns, buildMenu, createTree, type Menu } from './menu';
 
@@ -25,7 +25,7 @@ export const threePartMeals = defineTemplate({
   satisfiesConstraint: ({ pairCount }) => pairCount <= MAX_PAIR_COUNT,
   computeAnswer: ({ pairCount, fruitCount }) => pairCount * fruitCount,
   buildQuestion: ({ dishCount, drinkCount, fruitCount }) => ({
-    text: `The ski hut has ${markBlue(dishCount)} dishes, ${markPink(drinkCount)} drinks and ${markTone('orange', fruitCount)} fruits. A lunch is one dish, one drink and one fruit. How many different lunches are there?`,
+    text: `The ski hut has ${markBlue(dishCount)} dishes, ${markPink(drinkCount)} drinks and ${markOrange(fruitCount)} fruits. A lunch is one dish, one drink and one fruit. How many different lunches are there?`,
     picture: {
       shapes: buildMenu({ dishCount, drinkCount, fruitCount }),
       description: 'A row of dishes, a row of drinks and a row of fruits.',
@@ -44,12 +44,12 @@ export const threePartMeals = defineTemplate({
   buildExplanation: (model) => {
     const tree = buildChoiceTree(createTree(model));
     const lunches = [...tree, ...buildFruitColumns(model, tree)];
-    const expression = `${model.pairCount} × ${markTone('orange', model.fruitCount)}`;
+    const expression = `${model.pairCount} × ${markOrange(model.fruitCount)}`;
     const result = model.pairCount * model.fruitCount;
     return [
       buildPairStep(model, tree),
       {
-        text: `Each pair makes ${markTone('orange', model.fruitCount)} lunches, one with each fruit.`,
+        text: `Each pair makes ${markOrange(model.fruitCount)} lunches, one with each fruit.`,
         shapes: lunches,
       },
       {

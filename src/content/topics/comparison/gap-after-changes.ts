@@ -1,8 +1,8 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
-import { markGreen, stripMarks, type Shape, type Step } from '../../../scene';
+import { markGreen, markOrange, stripMarks, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { formatChange, formatDifference, markGap, type Amount } from './gap-bars';
+import { formatChange, formatDifference, type Amount } from './gap-bars';
 import { buildPairedGraph } from './gap-graph';
 import { buildOwnerRow } from './owner-row';
 
@@ -33,7 +33,7 @@ function buildCookies({ gap, catChange, dogChange }: Changes, appliedChangeCount
 }
 
 function formatGapChange(gapChange: number, newGap: number): string {
-  return `so the gap ${gapChange > 0 ? 'grows' : 'shrinks'} to ${markGap(newGap)}`;
+  return `so the gap ${gapChange > 0 ? 'grows' : 'shrinks'} to ${markOrange(newGap)}`;
 }
 
 function buildOpeningSteps(changes: Changes): Step[] {

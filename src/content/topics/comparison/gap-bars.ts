@@ -1,6 +1,6 @@
 import { buildBarModel, type BarSegment } from '../../../diagrams/bar-model';
 import { buildCharacterHead, type CharacterName } from '../../../diagrams/character';
-import { markTone, type Shape, type Tone } from '../../../scene';
+import { markOrange, type Shape, type Tone } from '../../../scene';
 
 export interface Amount {
   name: CharacterName;
@@ -10,19 +10,14 @@ export interface Amount {
   label?: string | number;
 }
 
-/** A difference is orange in every sentence and picture of the topic. */
-export function markGap(text: string | number): string {
-  return markTone('orange', text);
-}
-
 /** Returns "4 more" for 4 and "4 fewer" for -4. */
 export function formatDifference(difference: number): string {
-  return markGap(`${Math.abs(difference)} ${difference > 0 ? 'more' : 'fewer'}`);
+  return markOrange(`${Math.abs(difference)} ${difference > 0 ? 'more' : 'fewer'}`);
 }
 
 /** Returns "+ 4" for 4 and "− 4" for -4. */
 export function formatChange(change: number): string {
-  return `${change > 0 ? '+' : '−'} ${markGap(Math.abs(change))}`;
+  return `${change > 0 ? '+' : '−'} ${markOrange(Math.abs(change))}`;
 }
 
 /** One bar per amount. With gapLabel, a dashed segment extends the shorter bar to the longer one. */

@@ -13,13 +13,14 @@ import {
   getWidth,
   markBlue,
   markGreen,
+  markOrange,
   markPink,
   padBounds,
   TONES,
 } from '../../../scene';
 import type { Shape, Step, Tone } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { markGap, type Amount } from './gap-bars';
+import type { Amount } from './gap-bars';
 
 const NAMES: CharacterName[] = ['Lion', 'Frog', 'Pig', 'Koala'];
 const BAR_TONES: Tone[] = ['blue', 'pink', 'purple', 'yellow'];
@@ -103,7 +104,7 @@ export const gapInBarChart = defineTemplate({
   buildHint: (model) => [
     buildReadingStep(model),
     {
-      text: `Do the same for Frog. How big is the ${markGap('gap')}?`,
+      text: `Do the same for Frog. How big is the ${markOrange('gap')}?`,
       shapes: addGap(buildChart(model, ['Lion'])),
     },
   ],
@@ -115,7 +116,10 @@ export const gapInBarChart = defineTemplate({
     return [
       buildReadingStep(model),
       { text: `Do the same for Frog. Frog has ${markPink(frogCount)}.`, shapes: chart },
-      { text: `The part that sticks up above Frog’s bar is the ${markGap('gap')}.`, shapes: addGap(chart) },
+      {
+        text: `The part that sticks up above Frog’s bar is the ${markOrange('gap')}.`,
+        shapes: addGap(chart),
+      },
       {
         text: `Lion has ${expression} = ${markGreen(result)} more.`,
         shapes: appendEquation(addGap(chart), { expression, result }),

@@ -3,11 +3,19 @@ import { range } from 'es-toolkit';
 import { appendEquation } from '../../../diagrams/equation';
 import { arrangeRow } from '../../../diagrams/token-row';
 import { getItem, getPermutation } from '../../../domain/lists';
-import { createLabel, createSprite, markBlue, markGreen, markPink, stackVertically } from '../../../scene';
+import {
+  createLabel,
+  createSprite,
+  markBlue,
+  markGreen,
+  markOrange,
+  markPink,
+  stackVertically,
+} from '../../../scene';
 import type { Shape, Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
-import { markGap, type Amount } from './gap-bars';
+import type { Amount } from './gap-bars';
 import { buildAmountGraph, buildPairedGraph } from './gap-graph';
 
 const ICON_VALUES = [2, 5, 10];
@@ -90,11 +98,11 @@ export const gapInPictureGraph = defineTemplate({
     const { extraCount, iconValue, answer } = model;
     const comparison = buildComparison(model, `${extraCount} extra`);
     const expression = range(extraCount)
-      .map(() => markGap(iconValue))
+      .map(() => markOrange(iconValue))
       .join(' + ');
     return [
       buildPairingStep(model),
-      { text: `Tiger has ${markGap(extraCount)} extra stars.`, shapes: comparison },
+      { text: `Tiger has ${markOrange(extraCount)} extra stars.`, shapes: comparison },
       {
         text: `Each star means ${iconValue} points. So Tiger has ${markGreen(answer)} more points.`,
         shapes: appendEquation(comparison, { expression, result: answer }),

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { buildCharacter, buildCharacterHead } from '../../../diagrams/character';
+import { listPilePositions } from '../../../diagrams/spacing';
 import { buildSpeechBubble, buildStandingSprite } from '../../../diagrams/story';
 import {
   applyMotion,
@@ -23,14 +24,9 @@ function buildApple(owner: string, index: number, position: Point): Shape {
   return createSprite({ id: `${owner}-icon-${index}`, name: 'red-apple', size: 38, ...position });
 }
 
-/** (x, y) is the centre of the bottom row. */
-export function buildMousePile({ x, y }: Point): Shape[] {
-  const positions = PILE_ROW_LENGTHS.flatMap((length, rowIndex) =>
-    range(length).map((index) => ({
-      x: x + (index - (length - 1) / 2) * PILE_PITCH,
-      y: y - rowIndex * PILE_PITCH,
-    })),
-  );
+/** base is the centre of the bottom row. */
+export function buildMousePile(base: Point): Shape[] {
+  const positions = listPilePositions(PILE_ROW_LENGTHS, PILE_PITCH, base);
   return positions.map((position, index) => buildApple('Mouse', index, position));
 }
 

@@ -1,10 +1,11 @@
-import { buildPill } from '../../../diagrams/card';
 import { buildCharacterHead } from '../../../diagrams/character';
 import { appendEquation, buildEquation } from '../../../diagrams/equation';
 import { buildVerdict } from '../../../diagrams/marks';
+import { appendNote } from '../../../diagrams/note';
 import {
   markBlue,
   markGreen,
+  markOrange,
   markPink,
   stackHorizontally,
   stackVertically,
@@ -13,7 +14,7 @@ import {
 import { buildExample } from '../../build-example';
 import type { LessonScript, NarratedSection } from '../../lesson-script';
 import { gapAfterChanges } from './gap-after-changes';
-import { buildGapBars, markGap, type Amount } from './gap-bars';
+import { buildGapBars, type Amount } from './gap-bars';
 import { buildAmountGraph, buildPairedGraph } from './gap-graph';
 import { buildAppleRow, buildMousePile, ending, PIG_APPLE_COUNT, story } from './lesson-story';
 import { missingPart } from './missing-part';
@@ -30,7 +31,7 @@ const gapEquation = {
   result: 3,
   tone: 'orange',
 } as const;
-const wholeEquation = { expression: `${markPink(5)} + ${markGap(3)}`, result: 8, tone: 'blue' } as const;
+const wholeEquation = { expression: `${markPink(5)} + ${markOrange(3)}`, result: 8, tone: 'blue' } as const;
 
 const unsortedApples = [
   buildCharacterHead({ id: 'Mouse', name: 'Mouse', x: -130, y: -20, size: 56 }),
@@ -40,10 +41,7 @@ const unsortedApples = [
 ];
 
 function appendGapNote(shapes: readonly Shape[], text: string, syncWord?: string): Shape[] {
-  return stackVertically(
-    [shapes, [buildPill({ id: `note-${text}`, text, fontSize: 22, tone: 'orange', syncWord })]],
-    10,
-  );
+  return appendNote(shapes, { text, tone: 'orange', syncWord }, 10);
 }
 
 const idea: NarratedSection = {
@@ -53,11 +51,11 @@ const idea: NarratedSection = {
     { text: 'So line the apples up. Start both rows at the same place.', shapes: buildAmountGraph(graph) },
     { text: 'Now give each of Pig’s apples a partner.', shapes: buildPairedGraph(graph) },
     {
-      text: `${markGap(3)} apples have no partner. We call that the ${markGap('gap')}.`,
+      text: `${markOrange(3)} apples have no partner. We call that the ${markOrange('gap')}.`,
       shapes: buildPairedGraph(graph, 'the gap'),
     },
     {
-      text: `Mouse has ${markGap('3 more')}. Pig has ${markGap('3 fewer')}. It is the same gap!`,
+      text: `Mouse has ${markOrange('3 more')}. Pig has ${markOrange('3 fewer')}. It is the same gap!`,
       shapes: appendGapNote(
         appendGapNote(buildPairedGraph(graph, 3), 'Mouse has 3 more'),
         'Pig has 3 fewer',
@@ -65,7 +63,7 @@ const idea: NarratedSection = {
       ),
     },
     {
-      text: `Bars are quicker to draw than apples. The gap is ${gapEquation.expression} = ${markGap(3)}.`,
+      text: `Bars are quicker to draw than apples. The gap is ${gapEquation.expression} = ${markOrange(3)}.`,
       shapes: appendEquation(bars, gapEquation),
     },
     {
@@ -80,7 +78,12 @@ const owners = buildOwnerRow('red-apple', [
   { ...pig, note: '?' },
 ]);
 const wrongSum = stackHorizontally([
-  buildEquation({ id: 'wrong-sum', expression: `${markBlue(10)} + ${markGap(4)}`, result: 14, tone: 'red' }),
+  buildEquation({
+    id: 'wrong-sum',
+    expression: `${markBlue(10)} + ${markOrange(4)}`,
+    result: 14,
+    tone: 'red',
+  }),
   [buildVerdict({ id: 'verdict', isCorrect: false, syncWord: 14 })],
 ]);
 
@@ -96,11 +99,11 @@ const mistake: NarratedSection = {
   kind: 'mistake',
   steps: [
     {
-      text: `The next day, Mouse has ${markBlue(10)} apples. She has ${markGap('4 more')} than Pig.`,
+      text: `The next day, Mouse has ${markBlue(10)} apples. She has ${markOrange('4 more')} than Pig.`,
       shapes: appendGapNote(owners, 'Mouse has 4 more', 'She'),
     },
     {
-      text: `Pig hears the word more, and adds. ${markBlue(10)} + ${markGap(4)} = 14. Is that right?`,
+      text: `Pig hears the word more, and adds. ${markBlue(10)} + ${markOrange(4)} = 14. Is that right?`,
       shapes: stackVertically([owners, wrongSum]),
     },
     {
@@ -108,9 +111,9 @@ const mistake: NarratedSection = {
       shapes: buildNextDayBars('?'),
     },
     {
-      text: `Take the gap away. Pig has ${markBlue(10)} − ${markGap(4)} = ${markGreen(6)}.`,
+      text: `Take the gap away. Pig has ${markBlue(10)} − ${markOrange(4)} = ${markGreen(6)}.`,
       shapes: appendEquation(buildNextDayBars(6), {
-        expression: `${markBlue(10)} − ${markGap(4)}`,
+        expression: `${markBlue(10)} − ${markOrange(4)}`,
         result: 6,
       }),
     },

@@ -1,5 +1,6 @@
 import { buildPill } from '../../../diagrams/card';
 import { buildCharacter, type CharacterName } from '../../../diagrams/character';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { createSprite, SCENE_WIDTH, type Shape, type SpriteName, type Tone } from '../../../scene';
 
 const DEFAULT_CHARACTER_SIZE = 66;
@@ -18,7 +19,7 @@ export function buildOwnerRow(
 ): Shape[] {
   const pitch = SCENE_WIDTH / owners.length - 4;
   return owners.flatMap(({ name, note, tone }, index) => {
-    const x = (index - (owners.length - 1) / 2) * pitch;
+    const x = getCenteredOffset(index, owners.length, pitch);
     const shapes = [
       buildCharacter({ id: `${name}-owner`, name, x, size }),
       createSprite({ id: `${name}-item`, name: item, x: x + size / 2, y: -size / 3, size: 0.55 * size }),

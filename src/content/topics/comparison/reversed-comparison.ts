@@ -1,7 +1,7 @@
 import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, markGreen, stackVertically, type Shape, type Step } from '../../../scene';
+import { markBlue, markGreen, markOrange, stackVertically, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildGapBars, formatChange, formatDifference, markGap, type Amount } from './gap-bars';
+import { buildGapBars, formatChange, formatDifference, type Amount } from './gap-bars';
 import { buildOwnerRow } from './owner-row';
 
 interface Comparison {
@@ -30,7 +30,7 @@ function buildOpeningSteps(comparison: Comparison): Step[] {
       : 'Monkey does, so Monkey’s bar is longer.';
   return [
     { text: `Who has more? ${conclusion}`, shapes: buildBars(comparison, '?') },
-    { text: `The gap between the bars is ${markGap(gap)}.`, shapes: buildBars(comparison, '?', gap) },
+    { text: `The gap between the bars is ${markOrange(gap)}.`, shapes: buildBars(comparison, '?', gap) },
   ];
 }
 

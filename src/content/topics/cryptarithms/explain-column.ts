@@ -2,13 +2,13 @@ import { sum } from 'es-toolkit';
 
 import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
-import { markTone, type Step } from '../../../scene';
+import { markOrange, markTone, type Step } from '../../../scene';
 import { revealDigits, type Puzzle } from './covers';
 import { COLUMN_NAMES } from './digits';
 import { buildColumnWork } from './sum-pictures';
 import type { DotGroup } from './ten-frames';
 
-export const CARRY_TEXT = markTone('orange', 1);
+export const CARRY_TEXT = markOrange(1);
 
 interface Column {
   hiddenCharacter: string;

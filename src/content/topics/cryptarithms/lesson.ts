@@ -2,7 +2,7 @@ import { attachVerdict } from '../../../diagrams/choice-review';
 import { buildColumnSum } from '../../../diagrams/column-sum';
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
-import { markBlue, markGreen, markTone } from '../../../scene';
+import { markBlue, markGreen, markRed } from '../../../scene';
 import { buildExample } from '../../build-example';
 import type { LessonScript, NarratedSection } from '../../lesson-script';
 import { additionWithCarry } from './addition-with-carry';
@@ -78,17 +78,17 @@ const mistake: NarratedSection = {
   kind: 'mistake',
   steps: [
     {
-      text: `Now the tens. Panda thinks: 4 + ${markTone('red', 4)} = 8, so the beetle hides ${markTone('red', 4)}.`,
+      text: `Now the tens. Panda thinks: 4 + ${markRed(4)} = 8, so the beetle hides ${markRed(4)}.`,
       shapes: appendEquation(
         buildColumnWork({ ...wrongPuzzle, carries: [] }, TENS, [visibleTens, wrongTens]),
-        { expression: `4 + ${markTone('red', 4)}`, result: 8, tone: 'grey' },
+        { expression: `4 + ${markRed(4)}`, result: 8, tone: 'grey' },
       ),
     },
     {
       text: 'Oops! He lost the carry. With it, the tens make 9. That is too many.',
       shapes: appendEquation(
         attachVerdict(buildColumnWork(wrongPuzzle, TENS, [visibleTens, wrongTens, carriedTen]), false),
-        { expression: `${CARRY_TEXT} + 4 + ${markTone('red', 4)}`, result: 9, tone: 'red' },
+        { expression: `${CARRY_TEXT} + 4 + ${markRed(4)}`, result: 9, tone: 'red' },
       ),
     },
     {

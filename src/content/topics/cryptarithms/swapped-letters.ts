@@ -2,6 +2,7 @@ import { buildColumnSum } from '../../../diagrams/column-sum';
 import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
 import { defineTemplate } from '../../define-template';
+import { joinDigits } from '../../digits';
 import type { Puzzle } from './covers';
 import { ONES } from './digits';
 import { buildSumPicture } from './sum-pictures';
@@ -17,7 +18,7 @@ import {
 const GOALS = ['biggest', 'smallest'] as const;
 
 function substituteDigits(word: string, digitA: number, digitB: number): number {
-  return Number([...word].map((letter) => (letter === 'A' ? digitA : digitB)).join(''));
+  return joinDigits([...word].map((letter) => (letter === 'A' ? digitA : digitB)));
 }
 
 export const swappedLetters = defineTemplate({

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import {
   createCircle,
   createGroup,
@@ -54,7 +55,7 @@ export function buildTenFrames(id: string, groups: readonly DotGroup[]): Shape[]
   const frameCount = Math.max(1, Math.ceil(dots.length / 10));
 
   function getFrameX(frameIndex: number): number {
-    return (frameIndex - (frameCount - 1) / 2) * FRAME_PITCH;
+    return getCenteredOffset(frameIndex, frameCount, FRAME_PITCH);
   }
 
   const frames = range(frameCount).map((frameIndex) =>

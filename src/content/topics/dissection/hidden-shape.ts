@@ -1,6 +1,8 @@
 import { sortBy } from 'es-toolkit';
 
 import { attachVerdict, sortChoices } from '../../../diagrams/choice-review';
+import { listSides } from '../../../diagrams/segments';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { getItem, getPermutation } from '../../../domain/lists';
 import { centerShapes, createGroup, scaleShapes, TONES, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
@@ -11,11 +13,10 @@ import {
   describeSegment,
   isSlanted,
   listMissingSegments,
-  listSegments,
   OUTLINE_COLUMNS,
   parseOutline,
 } from './lattice-drawing';
-import type { Outline, Segment } from './lattice-drawing';
+import type { LatticeSegment, Outline } from './lattice-drawing';
 
 const FIGURES = [
   { id: 'house', digits: '158763' },
@@ -32,10 +33,10 @@ const FIGURES = [
 interface BestFit {
   id: string;
   outline: Outline;
-  missingSegments: Segment[];
+  missingSegments: LatticeSegment[];
 }
 
-function buildSlantStep(lines: Segment[]): Step {
+function buildSlantStep(lines: LatticeSegment[]): Step {
   const slants = buildSegments(lines.filter(isSlanted), {
     id: 'slants',
     stroke: TONES.purple.main,
@@ -48,11 +49,11 @@ function buildSlantStep(lines: Segment[]): Step {
   };
 }
 
-function buildMismatches(lines: Segment[], mismatches: BestFit[]): Shape[] {
+function buildMismatches(lines: LatticeSegment[], mismatches: BestFit[]): Shape[] {
   return mismatches.flatMap(({ id, outline, missingSegments }, index) => {
     const gaps = buildSegments(missingSegments, { id: 'gaps', stroke: TONES.red.bright, strokeWidth: 14 });
     const children = scaleShapes([...buildGate(lines), buildOutlineShape(outline), gaps], 0.33);
-    const x = (index - (mismatches.length - 1) / 2) * 106;
+    const x = getCenteredOffset(index, mismatches.length, 106);
     return attachVerdict(
       [createGroup({ id, x, y: 116, children, sequenceIndex: index })],
       false,
@@ -75,7 +76,7 @@ export const hiddenShape = defineTemplate({
     const distractors = distractorColumns.map((distractorColumn, index) =>
       parseOutline(getItem(figures, index + 1).digits, distractorColumn),
     );
-    const lines = [hidden.outline, ...distractors].flatMap(listSegments);
+    const lines = [hidden.outline, ...distractors].flatMap(listSides);
     const lineDescriptions = new Set(lines.map(describeSegment));
     const bestFits = figures.slice(OUTLINE_COLUMNS.length).map((figure): BestFit => {
       const fits = OUTLINE_COLUMNS.map((fitColumn) => parseOutline(figure.digits, fitColumn)).map(

@@ -1,8 +1,9 @@
-import { getCellCorner, type Cell } from '../../../diagrams/grid';
+import { getCellByIndex, getCellCorner, type Cell } from '../../../diagrams/grid';
 import { translateCells } from '../../../diagrams/polyomino';
-import { getCyclicItem } from '../../../domain/lists';
+import { listSides, type Segment } from '../../../diagrams/segments';
 import { createPath, createPolygon, createRect, formatPoint, TONES } from '../../../scene';
 import type { PathStyle, Shape, ShapeProps } from '../../../scene';
+import { splitDigits } from '../../digits';
 
 const layout = { rowCount: 2, columnCount: 4, cellSize: 66 };
 
@@ -12,34 +13,27 @@ export const OUTLINE_COLUMNS = [0, 1, 2];
 /** A closed path through neighbouring grid points. */
 export type Outline = Cell[];
 
-export interface Segment {
-  from: Cell;
-  to: Cell;
-}
+export type LatticeSegment = Segment<Cell>;
 
 /** Each digit is a point of a 3 x 3 lattice, numbered from 0 in reading order. */
 export function parseOutline(digits: string, column: number): Outline {
-  const points = [...digits].map(Number).map((digit) => ({ row: Math.floor(digit / 3), column: digit % 3 }));
+  const points = splitDigits(digits).map((digit) => getCellByIndex(digit, 3));
   return translateCells(points, { column });
 }
 
-export function listSegments(outline: Outline): Segment[] {
-  return outline.map((from, index) => ({ from, to: getCyclicItem(outline, index + 1) }));
-}
-
-export function isSlanted({ from, to }: Segment): boolean {
+export function isSlanted({ from, to }: LatticeSegment): boolean {
   return from.row !== to.row && from.column !== to.column;
 }
 
 /** The same text for both directions of a segment, such as "A1 to B2". */
-export function describeSegment({ from, to }: Segment): string {
+export function describeSegment({ from, to }: LatticeSegment): string {
   return [from, to]
     .map(({ row, column }) => `${'ABCDE'.charAt(column)}${row + 1}`)
     .sort()
     .join(' to ');
 }
 
-function isOnBorder({ from, to }: Segment): boolean {
+function isOnBorder({ from, to }: LatticeSegment): boolean {
   return (
     (from.row === to.row && from.row % layout.rowCount === 0) ||
     (from.column === to.column && from.column % layout.columnCount === 0)
@@ -47,13 +41,16 @@ function isOnBorder({ from, to }: Segment): boolean {
 }
 
 /** Lists the sides of outline that lie neither on the border nor on one of the described lines. */
-export function listMissingSegments(outline: Outline, lineDescriptions: ReadonlySet<string>): Segment[] {
-  return listSegments(outline).filter(
+export function listMissingSegments(
+  outline: Outline,
+  lineDescriptions: ReadonlySet<string>,
+): LatticeSegment[] {
+  return listSides(outline).filter(
     (segment) => !isOnBorder(segment) && !lineDescriptions.has(describeSegment(segment)),
   );
 }
 
-export function buildSegments(segments: readonly Segment[], props: ShapeProps & PathStyle): Shape {
+export function buildSegments(segments: readonly LatticeSegment[], props: ShapeProps & PathStyle): Shape {
   const subpaths = segments.map(
     ({ from, to }) =>
       `M${formatPoint(getCellCorner(layout, from))}L${formatPoint(getCellCorner(layout, to))}`,
@@ -61,7 +58,7 @@ export function buildSegments(segments: readonly Segment[], props: ShapeProps & 
   return createPath({ data: subpaths.join(''), entrance: 'fade', ...props });
 }
 
-export function buildGate(lines: readonly Segment[]): Shape[] {
+export function buildGate(lines: readonly LatticeSegment[]): Shape[] {
   const style = { stroke: TONES.orange.main, strokeWidth: 4, entrance: 'fade' } as const;
   const size = { width: layout.columnCount * layout.cellSize, height: layout.rowCount * layout.cellSize };
   return [

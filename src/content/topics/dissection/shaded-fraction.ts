@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import { buildPill } from '../../../diagrams/card';
+import { buildCountBadges } from '../../../diagrams/marks';
 import { getItem } from '../../../domain/lists';
 import {
   markGreen,
@@ -12,7 +13,6 @@ import {
   type Step,
 } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildCountBadges } from './count-badges';
 import { buildCake, buildCopies } from './sliced-cake';
 
 const FRACTION_NAMES = ['half', 'third', 'quarter', 'fifth', 'sixth', 'seventh', 'eighth'].map(

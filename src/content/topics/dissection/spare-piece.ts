@@ -9,7 +9,7 @@ import {
 } from '../../../diagrams/polyomino';
 import { buildPiece, buildPieceChoice } from '../../../diagrams/polyomino-piece';
 import { getItem } from '../../../domain/lists';
-import { markGreen, markTone, sequenceShapes, translateShapes, type Shape } from '../../../scene';
+import { markGreen, markOrange, markTone, sequenceShapes, translateShapes, type Shape } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import {
   buildCheckedTrayPiece,
@@ -91,7 +91,7 @@ export const sparePiece = defineTemplate({
     const scene = [frame, areaPill, ...trayPieces];
     const total = frameArea + spare.length;
     const sum = tray.map(({ tone, cells }) => markTone(tone, cells.length)).join(' + ');
-    const difference = `${total} − ${markTone('orange', frameArea)}`;
+    const difference = `${total} − ${markOrange(frameArea)}`;
     const sumEquation = translateShapes(
       buildEquation({ id: 'sum', expression: sum, result: total, tone: 'grey' }),
       { y: EQUATION_Y },
@@ -107,7 +107,7 @@ export const sparePiece = defineTemplate({
     );
     return [
       {
-        text: `Count before you try! The box holds ${markTone('orange', frameArea)} squares.`,
+        text: `Count before you try! The box holds ${markOrange(frameArea)} squares.`,
         shapes: scene,
       },
       {

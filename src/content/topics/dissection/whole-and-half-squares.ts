@@ -1,9 +1,9 @@
 import { appendEquation } from '../../../diagrams/equation';
+import { buildCountBadges } from '../../../diagrams/marks';
 import { getItem } from '../../../domain/lists';
 import { dimShapes, getBounds, markBlue, markGreen, markPink, type Shape } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
-import { buildCountBadges } from './count-badges';
 import { buildMosaic, pairHalves, type Mosaic } from './mosaic';
 
 /** The character in brackets is repeated to stretch a design. */

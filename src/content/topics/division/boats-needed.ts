@@ -1,5 +1,5 @@
 import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, markGreen, markPink, markTone, type Step } from '../../../scene';
+import { markBlue, markGreen, markOrange, markPink, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildBoats, type Crossing } from './boats';
 
@@ -23,7 +23,7 @@ export const boatsNeeded = defineTemplate({
   satisfiesConstraint: ({ seatCount, remainder }) => remainder < seatCount,
   computeAnswer: ({ boatCount }) => boatCount,
   buildQuestion: (crossing) => ({
-    text: `${markTone('purple', crossing.animalCount)} animals all want to cross the river at the same time. Each boat has ${markBlue(crossing.seatCount)} seats. What is the smallest number of boats they need?`,
+    text: `${markPurple(crossing.animalCount)} animals all want to cross the river at the same time. Each boat has ${markBlue(crossing.seatCount)} seats. What is the smallest number of boats they need?`,
     picture: {
       shapes: buildBoats(crossing, 0),
       description: 'The animals wait beside the first empty boat.',
@@ -36,11 +36,11 @@ export const boatsNeeded = defineTemplate({
   buildExplanation: (crossing) => {
     const { animalCount, fullBoatCount, remainder, boatCount } = crossing;
     const allBoats = buildBoats(crossing, boatCount);
-    const expression = `${markTone('orange', fullBoatCount)} + ${markPink(1)}`;
+    const expression = `${markOrange(fullBoatCount)} + ${markPink(1)}`;
     return [
       buildFirstStep(crossing),
       {
-        text: `${markTone('orange', fullBoatCount)} full boats carry ${animalCount - remainder} animals. That leaves ${markPink(remainder)} still waiting.`,
+        text: `${markOrange(fullBoatCount)} full boats carry ${animalCount - remainder} animals. That leaves ${markPink(remainder)} still waiting.`,
         shapes: buildBoats(crossing, fullBoatCount),
       },
       { text: 'Nobody may be left behind! Bring one more boat.', shapes: allBoats },

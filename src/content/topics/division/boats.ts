@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import { buildCharacterHead, CHARACTER_NAMES } from '../../../diagrams/character';
 import { buildHighlight } from '../../../diagrams/marks';
+import { getSlotCenter } from '../../../diagrams/spacing';
 import { arrangeArray } from '../../../diagrams/token-row';
 import { getCyclicItem, getItem } from '../../../domain/lists';
 import {
@@ -28,7 +29,7 @@ const HEAD_SIZE = 29;
 const FLEET_LAYOUT = { columnCount: 2, pitch: 160, rowPitch: 50 };
 
 function getSeatX(seatIndex: number, seatCount: number): number {
-  return ((seatIndex + 0.5) / seatCount - 0.5) * SEATS_WIDTH;
+  return getSlotCenter(seatIndex, seatCount, SEATS_WIDTH);
 }
 
 function buildBoat(boatIndex: number, { animalCount, seatCount }: Crossing, isNumbered: boolean): Shape {

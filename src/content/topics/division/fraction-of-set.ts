@@ -5,15 +5,8 @@ import { buildCharacter } from '../../../diagrams/character';
 import { buildDealing, buildRingHeadings, type Dealing } from '../../../diagrams/counter-rings';
 import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
-import {
-  markBlue,
-  markGreen,
-  markPink,
-  markTone,
-  stackVertically,
-  type Shape,
-  type Step,
-} from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, stackVertically } from '../../../scene';
+import type { Shape, Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildLargePile } from './dealing-pictures';
 
@@ -65,7 +58,7 @@ export const fractionOfSet = defineTemplate({
   satisfiesConstraint: ({ total }) => total >= 6 && total <= 30,
   computeAnswer: ({ remainingCount }) => remainingCount,
   buildQuestion: ({ total, dealing, fractionName }) => ({
-    text: `Rabbit has ${markTone('purple', total)} carrots and eats one ${fractionName} of them. How many carrots are left?`,
+    text: `Rabbit has ${markPurple(total)} carrots and eats one ${fractionName} of them. How many carrots are left?`,
     picture: {
       shapes: stackVertically(
         [[buildCharacter({ id: 'Rabbit', name: 'Rabbit', size: 48 })], buildLargePile(dealing)],
@@ -82,8 +75,8 @@ export const fractionOfSet = defineTemplate({
     },
   ],
   buildExplanation: ({ total, partCount, partSize, remainingCount, dealing, fractionName }) => {
-    const quotient = `${markTone('purple', total)} ÷ ${markBlue(partCount)}`;
-    const difference = `${markTone('purple', total)} − ${markPink(partSize)}`;
+    const quotient = `${markPurple(total)} ÷ ${markBlue(partCount)}`;
+    const difference = `${markPurple(total)} − ${markPink(partSize)}`;
     const parts = buildLabeledParts(dealing, partSize);
     return [
       buildFirstStep(dealing, fractionName),

@@ -9,7 +9,7 @@ import {
   markBlue,
   markGreen,
   markPink,
-  markTone,
+  markPurple,
   stackVertically,
 } from '../../../scene';
 import type { Shape } from '../../../scene';
@@ -71,10 +71,10 @@ export const largestTotal = defineTemplate({
     const verdict = { id: 'verdict', x: getBounds([mat]).right + 18, y: mat.y };
     const largest = [...buildOpenBags(dealing, maxRemainder), buildVerdict({ ...verdict, isCorrect: true })];
     const product = `${bagCount} × ${markBlue(bagSize)}`;
-    const sum = `${markTone('purple', packedCount)} + ${markPink(maxRemainder)}`;
+    const sum = `${markPurple(packedCount)} + ${markPink(maxRemainder)}`;
     return [
       {
-        text: `The bags hold ${product} = ${markTone('purple', packedCount)} nuts.`,
+        text: `The bags hold ${product} = ${markPurple(packedCount)} nuts.`,
         shapes: appendEquation(buildOpenBags(dealing, 0), {
           id: 'product',
           expression: product,

@@ -1,6 +1,7 @@
 import { animateDealing, buildDealing, type Dealing } from '../../../diagrams/counter-rings';
 import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, markGreen, markPink, markTone, stackVertically, type Step } from '../../../scene';
+import { markBlue, markGreen, markOrange, markPink, markPurple, stackVertically } from '../../../scene';
+import type { Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildFriends, buildLargePile } from './dealing-pictures';
 
@@ -29,7 +30,7 @@ function buildExtraSteps(dealing: Dealing, remainder: number): Step[] {
 }
 
 function buildRemainderStep(dealing: Dealing, remainder: number): Step {
-  const expression = `${markTone('purple', dealing.counterCount)} − ${markTone('orange', dealing.counterCount - remainder)}`;
+  const expression = `${markPurple(dealing.counterCount)} − ${markOrange(dealing.counterCount - remainder)}`;
   return {
     text: `That leaves ${expression} = ${markGreen(remainder)}, too few for another round.`,
     shapes: appendEquation([...buildFriends(dealing), ...buildDealing(dealing)], {
@@ -69,7 +70,7 @@ export const leftoverOrExtra = defineTemplate({
       ? 'They want equal shares of whole cookies, with none left over. What is the smallest number of extra cookies they need?'
       : 'They take equal shares of whole cookies, as many as they can. How many cookies are left over?';
     return {
-      text: `${markBlue(friendCount)} friends have ${markTone('purple', total)} cookies. ${prompt}`,
+      text: `${markBlue(friendCount)} friends have ${markPurple(total)} cookies. ${prompt}`,
       picture: {
         shapes: stackVertically([buildFriends(dealing), buildLargePile(dealing)]),
         description: `${friendCount} friends above ${total} cookies.`,
@@ -91,7 +92,7 @@ export const leftoverOrExtra = defineTemplate({
       buildFirstStep(dealing),
       { text: 'Keep going until there are too few for a whole round.', frames, shapes },
       {
-        text: `The whole rounds use ${product} = ${markTone('orange', dealtCount)} cookies.`,
+        text: `The whole rounds use ${product} = ${markOrange(dealtCount)} cookies.`,
         shapes: appendEquation(shapes, {
           id: 'product',
           expression: product,

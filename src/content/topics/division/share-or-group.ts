@@ -1,14 +1,7 @@
 import { animateDealing, buildDealing, type Dealing } from '../../../diagrams/counter-rings';
 import { appendEquation } from '../../../diagrams/equation';
-import {
-  fitShapes,
-  markBlue,
-  markGreen,
-  markTone,
-  stackVertically,
-  type Shape,
-  type Step,
-} from '../../../scene';
+import { fitShapes, markBlue, markGreen, markPurple, stackVertically } from '../../../scene';
+import type { Shape, Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildFriends, buildLargePile, buildRingCounts } from './dealing-pictures';
 
@@ -55,8 +48,8 @@ export const shareOrGroup = defineTemplate({
   computeAnswer: ({ quotient }) => quotient,
   buildQuestion: ({ total, divisor, isSharing, dealing, friends }) => ({
     text: isSharing
-      ? `${markBlue(divisor)} friends share ${markTone('purple', total)} apples equally. How many apples does each friend get?`
-      : `There are ${markTone('purple', total)} apples. Each plate holds ${markBlue(divisor)} apples. How many plates can you fill?`,
+      ? `${markBlue(divisor)} friends share ${markPurple(total)} apples equally. How many apples does each friend get?`
+      : `There are ${markPurple(total)} apples. Each plate holds ${markBlue(divisor)} apples. How many plates can you fill?`,
     picture: {
       shapes: stackVertically([isSharing ? friends : buildSamplePlate(dealing), buildLargePile(dealing)], 8),
       description: isSharing ? 'The friends above rows of apples.' : 'One empty plate above rows of apples.',
@@ -65,13 +58,13 @@ export const shareOrGroup = defineTemplate({
   buildHint: ({ total, divisor, dealing, friends }) => [
     buildFirstRound(dealing),
     {
-      text: `Do it again. How many times can you take ${markBlue(divisor)} from ${markTone('purple', total)}?`,
+      text: `Do it again. How many times can you take ${markBlue(divisor)} from ${markPurple(total)}?`,
       shapes: [...friends, ...buildDealing(dealing, 2)],
     },
   ],
   buildExplanation: ({ total, divisor, quotient, isSharing, dealing, friends }) => {
     const counted = [...(isSharing ? friends : buildRingCounts(dealing, 1)), ...buildDealing(dealing)];
-    const expression = `${markTone('purple', total)} ÷ ${markBlue(divisor)}`;
+    const expression = `${markPurple(total)} ÷ ${markBlue(divisor)}`;
     const conclusion = isSharing
       ? `Each friend gets ${markGreen(quotient)} apples.`
       : `You fill ${markGreen(quotient)} plates.`;

@@ -1,14 +1,7 @@
 import { buildDealing, buildPile, type Dealing } from '../../../diagrams/counter-rings';
 import { appendEquation } from '../../../diagrams/equation';
-import {
-  markBlue,
-  markGreen,
-  markPink,
-  markTone,
-  scaleShapes,
-  stackVertically,
-  type Step,
-} from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, scaleShapes, stackVertically } from '../../../scene';
+import type { Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildBags } from './bags';
 import { buildRingCounts } from './dealing-pictures';
@@ -59,11 +52,11 @@ export const totalFromGroups = defineTemplate({
     const counts = buildRingCounts(dealing, bagSize);
     const allOranges = [...counts, ...buildDealing(dealing)];
     const product = `${bagCount} × ${markBlue(bagSize)}`;
-    const sum = `${markTone('purple', packedCount)} + ${markPink(remainder)}`;
+    const sum = `${markPurple(packedCount)} + ${markPink(remainder)}`;
     return [
       firstStep,
       {
-        text: `The bags hold ${product} = ${markTone('purple', packedCount)} oranges.`,
+        text: `The bags hold ${product} = ${markPurple(packedCount)} oranges.`,
         shapes: appendEquation([...counts, ...firstStep.shapes], {
           id: 'product',
           expression: product,

@@ -1,5 +1,5 @@
 import { appendEquation } from '../../../diagrams/equation';
-import { fitShapes, markBlue, markGreen, markPink, markTone, type Step } from '../../../scene';
+import { fitShapes, markBlue, markGreen, markOrange, markPink, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildPies, buildRecipeRow } from './pies';
 
@@ -26,7 +26,7 @@ export const unitRate = defineTemplate({
   satisfiesConstraint: ({ knownPieCount, targetPieCount }) => targetPieCount > knownPieCount,
   computeAnswer: ({ targetTotal }) => targetTotal,
   buildQuestion: ({ knownPieCount, targetPieCount, knownTotal }) => ({
-    text: `Bear needs ${markTone('purple', knownTotal)} apples for ${markBlue(knownPieCount)} pies. All the pies are the same. How many apples does Bear need for ${markPink(targetPieCount)} pies?`,
+    text: `Bear needs ${markPurple(knownTotal)} apples for ${markBlue(knownPieCount)} pies. All the pies are the same. How many apples does Bear need for ${markPink(targetPieCount)} pies?`,
     picture: {
       shapes: fitShapes(
         [
@@ -58,8 +58,8 @@ export const unitRate = defineTemplate({
     },
   ],
   buildExplanation: ({ knownPieCount, targetPieCount, applesPerPie, knownTotal, targetTotal }) => {
-    const quotient = `${markTone('purple', knownTotal)} ÷ ${markBlue(knownPieCount)}`;
-    const rate = markTone('orange', applesPerPie);
+    const quotient = `${markPurple(knownTotal)} ÷ ${markBlue(knownPieCount)}`;
+    const rate = markOrange(applesPerPie);
     const product = `${markPink(targetPieCount)} × ${rate}`;
     const allPies = buildPies({ pieCount: targetPieCount, applesPerPie });
     return [

@@ -3,7 +3,7 @@ import { groupBy, range, sum } from 'es-toolkit';
 import { buildCharacter } from '../../../diagrams/character';
 import { appendEquation } from '../../../diagrams/equation';
 import { getItem, listPermutations } from '../../../domain/lists';
-import { markBlue, markPink, markTone, stackHorizontally, type Shape, type Step } from '../../../scene';
+import { markBlue, markPink, markPurple, stackHorizontally, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
 import { buildPiles, formatSplit } from './piles';
@@ -57,7 +57,7 @@ export const differentPiles = defineTemplate({
     const tiger = buildCharacter({ id: 'Tiger', name: 'Tiger', size: 56 });
     const heap = buildPiles([total], { sprite: 'red-apple', columnCount: 8, pitch: 27 });
     return {
-      text: `Tiger splits ${markTone('purple', total)} apples into ${markBlue(pileCount)} piles. No two piles are the same size. Each pile has at least ${markPink(formatCount(minSize, 'apple'))}. Swapping piles does not make a new way. How many ways are there?`,
+      text: `Tiger splits ${markPurple(total)} apples into ${markBlue(pileCount)} piles. No two piles are the same size. Each pile has at least ${markPink(formatCount(minSize, 'apple'))}. Swapping piles does not make a new way. How many ways are there?`,
       picture: {
         shapes: stackHorizontally([[tiger], heap]),
         description: 'Tiger stands beside a pile of apples that all look the same.',

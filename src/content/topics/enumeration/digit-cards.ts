@@ -1,12 +1,11 @@
 import { range } from 'es-toolkit';
 
 import { buildCard } from '../../../diagrams/card';
-import { appendEquation } from '../../../diagrams/equation';
 import { buildOutline } from '../../../diagrams/marks';
 import { arrangeRow } from '../../../diagrams/token-row';
-import { getItem, getPermutation } from '../../../domain/lists';
+import { getPermutation } from '../../../domain/lists';
 import type { Picture } from '../../../domain/template';
-import { markGreen, translateShapes, type Shape, type Step } from '../../../scene';
+import { translateShapes, type Shape } from '../../../scene';
 import { formatList } from '../../text';
 import { buildListRows, getRowTone } from './ordered-list';
 
@@ -67,23 +66,4 @@ export function listCardFrames({ digits, rowDigits, rows }: CardNumbers): Shape[
     ...cardRow,
     ...listRows.flatMap((row, index) => (index < rowCount ? row : [buildEmptyRow(row, index)])),
   ]);
-}
-
-/** Fills the rows after the first and counts the list. `frames` is the result of listCardFrames. */
-export function buildClosingSteps({ rows }: CardNumbers, frames: Shape[][]): Step[] {
-  const fullList = getItem(frames, -1);
-  const rowLength = getItem(rows, 0).length;
-  const expression = `${rows.length} × ${rowLength}`;
-  const result = rows.length * rowLength;
-  return [
-    {
-      text: `Keep going in order. Every row gets ${rowLength} numbers.`,
-      frames: frames.slice(2, -1),
-      shapes: fullList,
-    },
-    {
-      text: `The list has ${expression} = ${markGreen(result)} numbers.`,
-      shapes: appendEquation(fullList, { expression, result }),
-    },
-  ];
 }

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { buildCard } from '../../../diagrams/card';
 import { appendEquation } from '../../../diagrams/equation';
 import { buildOutline } from '../../../diagrams/marks';
-import { markBlue, markGreen, markPink, markTone, stackVertically, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, stackVertically, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildCableCars, buildNumberGroup } from './cable-cars';
 
@@ -42,7 +42,7 @@ export const digitOccurrences = defineTemplate({
     tensNumbers.length >= 2 && lastNumber - 10 * digit <= MAX_TENS_OFFSET,
   computeAnswer: ({ total }) => total,
   buildQuestion: ({ digit, lastNumber }) => ({
-    text: `Rabbit paints the numbers 1, 2, 3 and so on, one on each cable car. The last car is number ${lastNumber}. How many times does Rabbit paint the digit ${markTone('purple', digit)}?`,
+    text: `Rabbit paints the numbers 1, 2, 3 and so on, one on each cable car. The last car is number ${lastNumber}. How many times does Rabbit paint the digit ${markPurple(digit)}?`,
     picture: {
       shapes: buildCableCars(lastNumber),
       description: `Cable cars with the numbers from 1 to ${lastNumber}.`,

@@ -5,7 +5,7 @@ import { buildCharacter } from '../../../diagrams/character';
 import { buildStrike } from '../../../diagrams/marks';
 import { buildStandingSprite } from '../../../diagrams/story';
 import { getItem } from '../../../domain/lists';
-import { markBlue, markGreen, markPink, markTone, type Shape, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildCardNumbers } from './numbered-list';
 import { buildLayoutColumn, buildTallField, buildWideField, type RowLayout } from './tree-rows';
@@ -50,7 +50,7 @@ export const equalRows = defineTemplate({
   satisfiesConstraint: ({ wideLayouts }) => wideLayouts.length >= 2,
   computeAnswer: ({ layoutCount }) => layoutCount,
   buildQuestion: ({ treeCount, minRowSize }) => ({
-    text: `Bear plants all ${markTone('purple', treeCount)} trees in equal rows. How many ways are there?`,
+    text: `Bear plants all ${markPurple(treeCount)} trees in equal rows. How many ways are there?`,
     clues: [
       `There are at least ${markBlue(2)} rows, with at least ${markPink(minRowSize)} trees in each.`,
       'A different number of rows is a different way.',

@@ -1,17 +1,11 @@
 import { without } from 'es-toolkit';
 
 import { getItem } from '../../../domain/lists';
-import { markBlue, type Shape, type Step } from '../../../scene';
+import { markBlue } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import {
-  buildCardsPicture,
-  buildClosingSteps,
-  DIGITS_INDEX_RANGE,
-  listCardClues,
-  listCardFrames,
-  selectDigits,
-  type CardNumbers,
-} from './digit-cards';
+import { buildListingExplanation, buildListingHint, type ListingScript } from './digit-card-steps';
+import { buildCardsPicture, DIGITS_INDEX_RANGE, listCardClues, selectDigits } from './digit-cards';
+import type { CardNumbers } from './digit-cards';
 
 const MAX_NUMBER_COUNT = 25;
 
@@ -23,17 +17,11 @@ function listEndings(digits: readonly number[], length: number): string[] {
   );
 }
 
-function buildOpeningSteps({ rowDigits }: CardNumbers, frames: Shape[][]): Step[] {
-  return [
-    {
-      text: 'A number cannot start with 0. Make a row for each of the other cards.',
-      shapes: getItem(frames, 0),
-    },
-    {
-      text: `List the numbers that start with ${markBlue(getItem(rowDigits, 0))}, from smallest to biggest.`,
-      shapes: getItem(frames, 1),
-    },
-  ];
+function createScript({ rowDigits }: CardNumbers): ListingScript {
+  return {
+    emptyRowsText: 'A number cannot start with 0. Make a row for each of the other cards.',
+    firstRowText: `List the numbers that start with ${markBlue(getItem(rowDigits, 0))}, from smallest to biggest.`,
+  };
 }
 
 export const numbersWithZero = defineTemplate({
@@ -56,11 +44,8 @@ export const numbersWithZero = defineTemplate({
     clues: listCardClues(digits),
     picture: buildCardsPicture(digits, digitCount),
   }),
-  buildHint: (model) => buildOpeningSteps(model, listCardFrames(model)),
-  buildExplanation: (model) => {
-    const frames = listCardFrames(model);
-    return [...buildOpeningSteps(model, frames), ...buildClosingSteps(model, frames)];
-  },
+  buildHint: (model) => buildListingHint(model, createScript(model)),
+  buildExplanation: (model) => buildListingExplanation(model, createScript(model)),
   listMistakes: ({ rowDigits, digitCount, rowLength, numberCount }) => [
     { answer: numberCount + rowLength, feedback: 'That lets 0 go first. A number cannot start with 0.' },
     {

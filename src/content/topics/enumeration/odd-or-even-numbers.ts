@@ -1,32 +1,17 @@
 import { without } from 'es-toolkit';
 
 import { getItem } from '../../../domain/lists';
-import { markBlue, markTone, type Shape, type Step } from '../../../scene';
+import { markBlue, markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import {
-  buildCardsPicture,
-  buildClosingSteps,
-  DIGITS_INDEX_RANGE,
-  listCardClues,
-  listCardFrames,
-  selectDigits,
-  type CardNumbers,
-} from './digit-cards';
+import { buildListingExplanation, buildListingHint, type ListingScript } from './digit-card-steps';
+import { buildCardsPicture, DIGITS_INDEX_RANGE, listCardClues, selectDigits } from './digit-cards';
+import type { CardNumbers } from './digit-cards';
 
-function buildOpeningSteps(
-  { rowDigits, parity }: CardNumbers & { parity: string },
-  frames: Shape[][],
-): Step[] {
-  return [
-    {
-      text: `An ${parity} number ends with an ${parity} digit. Make a row for each ${parity} card.`,
-      shapes: getItem(frames, 0),
-    },
-    {
-      text: `Keep ${markBlue(getItem(rowDigits, 0))} at the end. Put each of the other cards in front.`,
-      shapes: getItem(frames, 1),
-    },
-  ];
+function createScript({ rowDigits, parity }: CardNumbers & { parity: string }): ListingScript {
+  return {
+    emptyRowsText: `An ${parity} number ends with an ${parity} digit. Make a row for each ${parity} card.`,
+    firstRowText: `Keep ${markBlue(getItem(rowDigits, 0))} at the end. Put each of the other cards in front.`,
+  };
 }
 
 export const oddOrEvenNumbers = defineTemplate({
@@ -52,15 +37,12 @@ export const oddOrEvenNumbers = defineTemplate({
   satisfiesConstraint: ({ cardCount, rows }) => rows.length >= 2 && rows.length < cardCount,
   computeAnswer: ({ numberCount }) => numberCount,
   buildQuestion: ({ digits, parity }) => ({
-    text: `Put 2 of these cards side by side to make a number. How many different ${markTone('purple', parity)} numbers can you make?`,
+    text: `Put 2 of these cards side by side to make a number. How many different ${markPurple(parity)} numbers can you make?`,
     clues: listCardClues(digits),
     picture: buildCardsPicture(digits, 2),
   }),
-  buildHint: (model) => buildOpeningSteps(model, listCardFrames(model)),
-  buildExplanation: (model) => {
-    const frames = listCardFrames(model);
-    return [...buildOpeningSteps(model, frames), ...buildClosingSteps(model, frames)];
-  },
+  buildHint: (model) => buildListingHint(model, createScript(model)),
+  buildExplanation: (model) => buildListingExplanation(model, createScript(model)),
   listMistakes: ({ cardCount, rows }) => [
     {
       answer: cardCount * (cardCount - 1),

@@ -1,5 +1,6 @@
 import { chunk, sum } from 'es-toolkit';
 
+import { getCenteredOffset, getSlotCenter } from '../../../diagrams/spacing';
 import { createSpriteTokens } from '../../../diagrams/token-row';
 import { createRect, SCENE_WIDTH, TONES, type Shape, type SpriteName } from '../../../scene';
 
@@ -11,7 +12,7 @@ export interface PileStyle {
 }
 
 export function getPileX(pileIndex: number, pileCount: number): number {
-  return ((pileIndex + 0.5) / pileCount - 0.5) * SCENE_WIDTH;
+  return getSlotCenter(pileIndex, pileCount, SCENE_WIDTH);
 }
 
 export function formatSplit(sizes: readonly number[], separator = ', '): string {
@@ -30,7 +31,7 @@ export function buildPiles(sizes: readonly number[], { sprite, columnCount, pitc
     const stack = chunk(pile, columnCount).flatMap((row, rowIndex) =>
       row.map((item, index) => ({
         ...item,
-        x: x + (index - (columnCount - 1) / 2) * pitch,
+        x: x + getCenteredOffset(index, columnCount, pitch),
         y: -6 - (rowIndex + 0.5) * pitch,
         arcHeight: 16,
       })),

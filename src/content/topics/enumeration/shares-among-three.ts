@@ -2,15 +2,8 @@ import { range, uniqBy } from 'es-toolkit';
 
 import { buildCharacter, type CharacterName } from '../../../diagrams/character';
 import { arrangeRow } from '../../../diagrams/token-row';
-import {
-  markBlue,
-  markPink,
-  markTone,
-  stackVertically,
-  translateShapes,
-  type Shape,
-  type Step,
-} from '../../../scene';
+import { markBlue, markPink, markPurple, stackVertically, translateShapes } from '../../../scene';
+import type { Shape, Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
 import { buildPiles, getPileX } from './piles';
@@ -60,7 +53,7 @@ export const sharesAmongThree = defineTemplate({
   },
   computeAnswer: ({ rows }) => rows.flat().length,
   buildQuestion: ({ total, minShare }) => ({
-    text: `Cat, Dog and Pig share all ${markTone('purple', total)} cookies. Each gets at least ${markPink(formatCount(minShare, 'cookie'))}. The shares can be different sizes. It matters who gets which share. How many ways are there?`,
+    text: `Cat, Dog and Pig share all ${markPurple(total)} cookies. Each gets at least ${markPink(formatCount(minShare, 'cookie'))}. The shares can be different sizes. It matters who gets which share. How many ways are there?`,
     picture: {
       shapes: stackVertically(
         [

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { buildCharacterHead, type CharacterName } from '../../../diagrams/character';
 import { getItem } from '../../../domain/lists';
 import { createRect, TONES } from '../../../scene';
-import type { Motion, Point, Shape, Tone } from '../../../scene';
+import type { Motion, Point, Shape } from '../../../scene';
 import { buildAcorn, buildSack, type AcornProps } from './acorn';
 
 export const ROW_TONES = ['blue', 'pink', 'purple'] as const;

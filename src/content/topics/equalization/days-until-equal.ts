@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
 
-import { createCalculation, markChange, markGap } from '../../../diagrams/calculation';
+import { createCalculation } from '../../../diagrams/calculation';
 import { buildPill } from '../../../diagrams/card';
 import { appendEquation } from '../../../diagrams/equation';
-import { getShape, markBlue, markPink, type Shape, type Step } from '../../../scene';
+import { getShape, markBlue, markOrange, markPink, markPurple, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildAcornRows, type AcornRows } from './acorn-rows';
 import { buildGiftPicture } from './gift-scene';
@@ -48,7 +48,7 @@ function buildDay({ mouseCount, dailyCount, dayCount }: DailyGift, dayNumber: nu
 function buildOpeningSteps(gift: DailyGift): Step[] {
   const { lionCount, mouseCount, gap, dailyCount } = gift;
   const difference = createCalculation(`${markBlue(lionCount)} − ${markPink(mouseCount)}`, gap, 'orange');
-  const dailyTerm = markChange(dailyCount);
+  const dailyTerm = markPurple(dailyCount);
   const dailyChange = createCalculation(`${dailyTerm} + ${dailyTerm}`, 2 * dailyCount, 'purple');
   return [
     {
@@ -73,7 +73,7 @@ export const daysUntilEqual = defineTemplate({
   },
   computeAnswer: ({ dayCount }) => dayCount,
   buildQuestion: ({ lionCount, mouseCount, dailyCount }) => ({
-    text: `Lion has ${markBlue(lionCount)} acorns and Mouse has ${markPink(mouseCount)}. Each day, Lion gives Mouse ${markChange(dailyCount)} acorns. How many days pass until both have the same number?`,
+    text: `Lion has ${markBlue(lionCount)} acorns and Mouse has ${markPink(mouseCount)}. Each day, Lion gives Mouse ${markPurple(dailyCount)} acorns. How many days pass until both have the same number?`,
     picture: buildGiftPicture({
       giver: { name: 'Lion', sackLabel: lionCount },
       receiver: { name: 'Mouse', sackLabel: mouseCount },
@@ -84,7 +84,7 @@ export const daysUntilEqual = defineTemplate({
   buildHint: (model) => buildOpeningSteps(model),
   buildExplanation: (model) => {
     const { gap, dailyCount, dayCount } = model;
-    const days = createCalculation(`${markGap(gap)} ÷ ${markChange(2 * dailyCount)}`, dayCount);
+    const days = createCalculation(`${markOrange(gap)} ÷ ${markPurple(2 * dailyCount)}`, dayCount);
     const lastDay = buildDay(model, dayCount);
     return [
       ...buildOpeningSteps(model),

@@ -1,7 +1,7 @@
-import { createCalculation, markChange } from '../../../diagrams/calculation';
+import { createCalculation } from '../../../diagrams/calculation';
 import type { CharacterName } from '../../../diagrams/character';
 import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, markGreen, markPink, type Shape, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, type Shape, type Step } from '../../../scene';
 import { buildAcornRows, type AcornRows } from './acorn-rows';
 import { buildSpanBracket } from './row-spans';
 
@@ -60,8 +60,8 @@ export function buildUndoStep(gift: EqualizingGift): Step {
   const askedRole = isGiverAsked ? 'giver' : 'receiver';
   const startCounts = { giver: equalCount + giftCount, receiver: equalCount - giftCount };
   const start = isGiverAsked
-    ? createCalculation(`${markBlue(equalCount)} + ${markChange(giftCount)}`, startCounts.giver)
-    : createCalculation(`${markPink(equalCount)} − ${markChange(giftCount)}`, startCounts.receiver);
+    ? createCalculation(`${markBlue(equalCount)} + ${markPurple(giftCount)}`, startCounts.giver)
+    : createCalculation(`${markPink(equalCount)} − ${markPurple(giftCount)}`, startCounts.receiver);
   const labels = { ...startCounts, [askedRole]: markGreen(start.result) };
   return {
     text: `Send the gift back. At first, ${gift[askedRole]} had ${start.text}.`,

@@ -1,7 +1,7 @@
-import { createCalculation, markGap } from '../../../diagrams/calculation';
+import { createCalculation } from '../../../diagrams/calculation';
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
-import { markBlue, markPink, type Shape, type Step } from '../../../scene';
+import { markBlue, markOrange, markPink, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildAcornRows, type AcornRows } from './acorn-rows';
 import { buildGiftPicture } from './gift-scene';
@@ -72,7 +72,7 @@ export const fairGift = defineTemplate({
   buildExplanation: (model) => {
     const { gap, giftCount } = model;
     const rows = createRows(model, giftCount);
-    const half = createCalculation(`${markGap(gap)} ÷ 2`, giftCount);
+    const half = createCalculation(`${markOrange(gap)} ÷ 2`, giftCount);
     const halfSpan = { rowIndex: 0, count: giftCount, syncWord: 'Split' };
     const keptBox = buildSpanBox(rows, { ...halfSpan, id: 'kept', tone: 'blue' });
     const giftSpan = { ...halfSpan, id: 'gift', tone: 'green' } as const;

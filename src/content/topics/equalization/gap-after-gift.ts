@@ -1,6 +1,6 @@
-import { createCalculation, markChange, markGap } from '../../../diagrams/calculation';
+import { createCalculation } from '../../../diagrams/calculation';
 import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, type Step } from '../../../scene';
+import { markBlue, markOrange, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildAcornRows, type AcornRows } from './acorn-rows';
 import { buildGiftPicture } from './gift-scene';
@@ -19,7 +19,7 @@ function createRows(gap: number, giftCount: number): AcornRows {
 function buildGapStep(gap: number): Step {
   const rows = createRows(gap, 0);
   return {
-    text: `Draw two equal sacks, and ${markGap(gap)} extra acorns for Cat.`,
+    text: `Draw two equal sacks, and ${markOrange(gap)} extra acorns for Cat.`,
     shapes: [...buildAcornRows(rows), ...buildGapBracket(rows, { count: gap, label: gap, syncWord: gap })],
   };
 }
@@ -37,7 +37,7 @@ export const gapAfterGift = defineTemplate({
   satisfiesConstraint: ({ keptCount, endGap }) => keptCount >= 1 && endGap > 0 && endGap !== keptCount,
   computeAnswer: ({ endGap }) => endGap,
   buildQuestion: ({ gap, giftCount, hasCatMore }) => ({
-    text: `Cat has ${markGap(`${gap} more`)} acorns than Dog. Then Cat gives Dog ${markChange(giftCount)} acorns. How many more does ${hasCatMore ? 'Cat have than Dog' : 'Dog have than Cat'} now?`,
+    text: `Cat has ${markOrange(`${gap} more`)} acorns than Dog. Then Cat gives Dog ${markPurple(giftCount)} acorns. How many more does ${hasCatMore ? 'Cat have than Dog' : 'Dog have than Cat'} now?`,
     picture: buildGiftPicture({
       giver: { name: 'Cat', sackLabel: '' },
       receiver: { name: 'Dog', sackLabel: '' },
@@ -54,8 +54,8 @@ export const gapAfterGift = defineTemplate({
   ],
   buildExplanation: ({ gap, giftCount, keptCount, endGap, hasCatMore }) => {
     const rows = createRows(gap, giftCount);
-    const kept = createCalculation(`${markGap(gap)} − ${markChange(giftCount)}`, keptCount, 'blue');
-    const terms = [markBlue(keptCount), markChange(giftCount)];
+    const kept = createCalculation(`${markOrange(gap)} − ${markPurple(giftCount)}`, keptCount, 'blue');
+    const terms = [markBlue(keptCount), markPurple(giftCount)];
     const difference = createCalculation((hasCatMore ? terms : terms.reverse()).join(' − '), endGap);
     const movedRows = [
       ...buildAcornRows(rows, giftCount),
@@ -83,7 +83,7 @@ export const gapAfterGift = defineTemplate({
         text: `The gift hops across. Cat keeps ${kept.text} extra.`,
         shapes: appendEquation(movedRows, kept),
       },
-      { text: `But Dog’s row has grown by ${markChange(giftCount)} too!`, shapes: countedRows },
+      { text: `But Dog’s row has grown by ${markPurple(giftCount)} too!`, shapes: countedRows },
       {
         text: `The sacks are equal, so now ${hasCatMore ? 'Cat' : 'Dog'} has ${difference.text} more.`,
         shapes: appendEquation([...countedRows, gapBox], difference),

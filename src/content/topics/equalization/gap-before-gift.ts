@@ -1,7 +1,7 @@
-import { createCalculation, markChange } from '../../../diagrams/calculation';
+import { createCalculation } from '../../../diagrams/calculation';
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
-import type { Step } from '../../../scene';
+import { markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildAcornRows, type AcornRows } from './acorn-rows';
 import { buildGiftPicture } from './gift-scene';
@@ -27,7 +27,7 @@ function createRows({ equalCount, giftCount }: Gift): AcornRows {
 function buildEqualRowsStep(gift: Gift): Step {
   const { equalCount, giftCount } = gift;
   return {
-    text: `Now each has ${equalCount}. Line up ${markChange(giftCount)} from each sack. Frog’s golden ones were the gift.`,
+    text: `Now each has ${equalCount}. Line up ${markPurple(giftCount)} from each sack. Frog’s golden ones were the gift.`,
     shapes: appendNote(buildAcornRows(createRows(gift)), { text: `Now: ${equalCount} each`, tone: 'yellow' }),
   };
 }
@@ -39,7 +39,7 @@ export const gapBeforeGift = defineTemplate({
   params: { equalCount: { min: 13, max: 45 }, giftCount: { min: 2, max: 6 } },
   computeAnswer: ({ giftCount }) => 2 * giftCount,
   buildQuestion: ({ equalCount, giftCount }) => ({
-    text: `Rabbit gives Frog ${markChange(giftCount)} acorns. Now they each have ${equalCount}. How many more acorns did Rabbit have than Frog at first?`,
+    text: `Rabbit gives Frog ${markPurple(giftCount)} acorns. Now they each have ${equalCount}. How many more acorns did Rabbit have than Frog at first?`,
     picture: buildGiftPicture({
       giver: { name: 'Rabbit', sackLabel: '' },
       receiver: { name: 'Frog', sackLabel: '' },
@@ -57,7 +57,7 @@ export const gapBeforeGift = defineTemplate({
   buildExplanation: (model) => {
     const { giftCount } = model;
     const rows = createRows(model);
-    const gap = createCalculation(`${markChange(giftCount)} + ${markChange(giftCount)}`, 2 * giftCount);
+    const gap = createCalculation(`${markPurple(giftCount)} + ${markPurple(giftCount)}`, 2 * giftCount);
     const span = { count: giftCount, label: giftCount, tone: 'purple' } as const;
     const changedRows = [
       ...buildAcornRows(rows, giftCount),
@@ -72,7 +72,7 @@ export const gapBeforeGift = defineTemplate({
         shapes: appendNote(buildAcornRows(rows, giftCount), { text: 'At first', tone: 'yellow' }),
       },
       {
-        text: `Frog’s row gets ${markChange(giftCount)} shorter, and Rabbit’s row gets ${markChange(giftCount)} longer.`,
+        text: `Frog’s row gets ${markPurple(giftCount)} shorter, and Rabbit’s row gets ${markPurple(giftCount)} longer.`,
         shapes: changedRows,
       },
       {

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import { buildCard } from '../../../diagrams/card';
 import { buildCharacter } from '../../../diagrams/character';
+import { listPilePositions } from '../../../diagrams/spacing';
 import { buildSpeechBubble, buildStandingSprite } from '../../../diagrams/story';
 import { getItem } from '../../../domain/lists';
 import type { Point, Shape } from '../../../scene';
@@ -16,21 +17,16 @@ const BEAR_PILE_X = -60;
 const MOUSE_PILE_X = 76;
 const PILE_BASE_Y = 22;
 
-function listPilePositions(centerX: number): Point[] {
-  return PILE_ROW_LENGTHS.flatMap((length, rowIndex) =>
-    range(length).map((index) => ({
-      x: centerX + (index - (length - 1) / 2) * ACORN_SIZE,
-      y: PILE_BASE_Y - rowIndex * ACORN_SIZE,
-    })),
-  );
+function listAcornPositions(centerX: number): Point[] {
+  return listPilePositions(PILE_ROW_LENGTHS, ACORN_SIZE, { x: centerX, y: PILE_BASE_Y });
 }
 
 /** Both piles and their counts after a gift from Bear. The acorns have the same ids as in buildAcornRows. */
 function buildPiles(giftCount: number, syncWord?: string): Shape[] {
   const bearCount = BEAR_COUNT - giftCount;
   const mouseCount = MOUSE_COUNT + giftCount;
-  const bearPositions = listPilePositions(BEAR_PILE_X).slice(0, bearCount);
-  const mousePositions = listPilePositions(MOUSE_PILE_X).slice(0, mouseCount);
+  const bearPositions = listAcornPositions(BEAR_PILE_X).slice(0, bearCount);
+  const mousePositions = listAcornPositions(MOUSE_PILE_X).slice(0, mouseCount);
   const giftPositions = mousePositions.slice(MOUSE_COUNT).reverse();
   const acornProps = { size: ACORN_SIZE, entrance: 'drop', arcHeight: 70, syncWord } as const;
   const cardProps = { y: -116, width: 52, height: 44, syncWord, sequenceIndex: 3 };

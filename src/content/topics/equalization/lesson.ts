@@ -1,9 +1,9 @@
 import { buildBarModel, type BarSegment } from '../../../diagrams/bar-model';
-import { createCalculation, markChange, markGap } from '../../../diagrams/calculation';
+import { createCalculation } from '../../../diagrams/calculation';
 import { buildCharacterHead } from '../../../diagrams/character';
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
-import type { Motion, Shape } from '../../../scene';
+import { markOrange, markPurple, type Motion, type Shape } from '../../../scene';
 import { buildExample } from '../../build-example';
 import type { LessonScript, NarratedSection } from '../../lesson-script';
 import { buildAcornRows, type AcornRows } from './acorn-rows';
@@ -31,23 +31,23 @@ function buildStoryRows(giftCount: number, motion: Motion = {}): Shape[] {
   return [...rows, ...buildGapBracket(model, { startIndex, count, label: `gap ${count}`, ...motion })];
 }
 
-const halfGap = createCalculation(`${markGap(6)} ÷ 2`, 3);
+const halfGap = createCalculation(`${markOrange(6)} ÷ 2`, 3);
 const rule = { text: 'Give 1: the gap closes by 2' };
 
 const idea: NarratedSection = {
   kind: 'idea',
   steps: [
-    { text: `Line the acorns up. The gap between the rows is ${markGap(6)}.`, shapes: buildStoryRows(0) },
+    { text: `Line the acorns up. The gap between the rows is ${markOrange(6)}.`, shapes: buildStoryRows(0) },
     {
       text: 'Let just one acorn hop. Bear’s row shrinks, and Mouse’s row grows.',
       shapes: buildStoryRows(1, { syncWord: 'hop' }),
     },
     {
-      text: `Both rows change, so one hop closes the gap by ${markChange(2)}.`,
+      text: `Both rows change, so one hop closes the gap by ${markPurple(2)}.`,
       shapes: appendNote(buildStoryRows(1), rule),
     },
     {
-      text: `Hop again, and the gap is only ${markGap(2)}.`,
+      text: `Hop again, and the gap is only ${markOrange(2)}.`,
       shapes: appendNote(buildStoryRows(2, { sequenceIndex: 0 }), rule),
     },
     {

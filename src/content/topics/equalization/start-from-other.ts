@@ -1,6 +1,6 @@
-import { createCalculation, markChange } from '../../../diagrams/calculation';
+import { createCalculation } from '../../../diagrams/calculation';
 import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, markPink, type Step } from '../../../scene';
+import { markBlue, markPink, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import {
   buildRowsAfterGift,
@@ -18,15 +18,15 @@ interface Exchange extends EqualizingGift {
 function buildOpeningSteps(exchange: Exchange): Step[] {
   const { giverCount, receiverCount, equalCount, giftCount, isGiverAsked } = exchange;
   const afterGift = isGiverAsked
-    ? createCalculation(`${markPink(receiverCount)} + ${markChange(giftCount)}`, equalCount, 'pink')
-    : createCalculation(`${markBlue(giverCount)} − ${markChange(giftCount)}`, equalCount, 'blue');
+    ? createCalculation(`${markPink(receiverCount)} + ${markPurple(giftCount)}`, equalCount, 'pink')
+    : createCalculation(`${markBlue(giverCount)} − ${markPurple(giftCount)}`, equalCount, 'blue');
   const knownRole = isGiverAsked ? 'receiver' : 'giver';
   const knownCount = isGiverAsked ? receiverCount : giverCount;
   const unknownLabels = { giver: '?', receiver: '?' };
   const equalRows = buildRowsAfterGift(exchange, { ...unknownLabels, [knownRole]: equalCount });
   return [
     {
-      text: `Monkey starts with more. The ${markChange(giftCount)} golden acorns are the gift.`,
+      text: `Monkey starts with more. The ${markPurple(giftCount)} golden acorns are the gift.`,
       shapes: buildRowsBeforeGift(exchange, { ...unknownLabels, [knownRole]: knownCount }),
     },
     {
@@ -57,7 +57,7 @@ export const startFromOther = defineTemplate({
       ? `Koala has ${markPink(receiverCount)}`
       : `Monkey has ${markBlue(giverCount)}`;
     return {
-      text: `${knownAmount} acorns. Then Monkey gives Koala ${markChange(giftCount)} acorns. Now both have the same number. How many did ${isGiverAsked ? giver : receiver} have at first?`,
+      text: `${knownAmount} acorns. Then Monkey gives Koala ${markPurple(giftCount)} acorns. Now both have the same number. How many did ${isGiverAsked ? giver : receiver} have at first?`,
       picture: buildGiftPicture({
         giver: { name: giver, sackLabel: isGiverAsked ? '?' : giverCount },
         receiver: { name: receiver, sackLabel: isGiverAsked ? receiverCount : '?' },

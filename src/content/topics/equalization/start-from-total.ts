@@ -1,7 +1,7 @@
-import { createCalculation, markChange } from '../../../diagrams/calculation';
+import { createCalculation } from '../../../diagrams/calculation';
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
-import type { Step } from '../../../scene';
+import { markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import {
   buildRowsAfterGift,
@@ -16,7 +16,7 @@ function buildOpeningSteps(gift: EqualizingGift, total: number): Step[] {
   const note = { text: `${total} together`, tone: 'yellow' } as const;
   return [
     {
-      text: `Tiger starts with more. The ${markChange(gift.giftCount)} golden acorns are the gift.`,
+      text: `Tiger starts with more. The ${markPurple(gift.giftCount)} golden acorns are the gift.`,
       shapes: appendNote(buildRowsBeforeGift(gift, labels), note),
     },
     {
@@ -44,7 +44,7 @@ export const startFromTotal = defineTemplate({
   }),
   computeAnswer: ({ giverCount, receiverCount, isGiverAsked }) => (isGiverAsked ? giverCount : receiverCount),
   buildQuestion: ({ giver, receiver, total, giftCount, isGiverAsked }) => ({
-    text: `Tiger and Rabbit have ${total} acorns together. Tiger gives Rabbit ${markChange(giftCount)} acorns. Now both have the same number. How many did ${isGiverAsked ? giver : receiver} have at first?`,
+    text: `Tiger and Rabbit have ${total} acorns together. Tiger gives Rabbit ${markPurple(giftCount)} acorns. Now both have the same number. How many did ${isGiverAsked ? giver : receiver} have at first?`,
     picture: buildGiftPicture({
       giver: { name: giver, sackLabel: isGiverAsked ? '?' : '' },
       receiver: { name: receiver, sackLabel: isGiverAsked ? '' : '?' },

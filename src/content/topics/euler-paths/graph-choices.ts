@@ -2,6 +2,7 @@ import { without } from 'es-toolkit';
 
 import { buildVerdict } from '../../../diagrams/marks';
 import { animateRouteTrace } from '../../../diagrams/route-trace';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { getItem } from '../../../domain/lists';
 import type { Choice } from '../../../domain/template';
 import {
@@ -70,7 +71,7 @@ function addThumbnails(
       shapes.push(buildVerdict({ id: `verdict-${index}`, isCorrect, ...VERDICT_POSE, sequenceIndex: 9 }));
     }
     return translateShapes(shapes, {
-      x: (index - (graphs.length - 1) / 2) * THUMBNAIL_PITCH,
+      x: getCenteredOffset(index, graphs.length, THUMBNAIL_PITCH),
       y: THUMBNAIL_Y,
     });
   });

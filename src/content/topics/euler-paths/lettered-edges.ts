@@ -1,8 +1,9 @@
 import { without } from 'es-toolkit';
 
 import { buildCard } from '../../../diagrams/card';
+import { getDistance, getMidpoint } from '../../../diagrams/segments';
 import { getItem } from '../../../domain/lists';
-import { createPolyline, interpolatePoint, TONES, type Point, type Shape, type Tone } from '../../../scene';
+import { createPolyline, interpolatePoint, TONES, type Shape, type Tone } from '../../../scene';
 import type { Edge, Graph } from './euler-graph';
 import { CHOICE_LETTERS } from './graph-picture';
 import { buildRingedFigure } from './graph-steps';
@@ -11,15 +12,11 @@ import { buildRingedFigure } from './graph-steps';
 const MIN_LETTER_CLEARANCE = 29;
 const HIGHLIGHT_INSET = 13;
 
-function getMidpoint({ from, to }: Edge): Point {
-  return interpolatePoint(from, to, 0.5);
-}
-
 export function hasLetterClearance({ edges }: Graph, edge: Edge): boolean {
   const midpoint = getMidpoint(edge);
   return without(edges, edge)
     .map(getMidpoint)
-    .every(({ x, y }) => Math.hypot(x - midpoint.x, y - midpoint.y) >= MIN_LETTER_CLEARANCE);
+    .every((otherMidpoint) => getDistance(midpoint, otherMidpoint) >= MIN_LETTER_CLEARANCE);
 }
 
 /** A square tag, which cannot be mistaken for a vertex. */
@@ -38,7 +35,7 @@ export function buildTag(letter: string, edge: Edge, tone: Tone): Shape {
 /** Highlights an edge between its vertices, and tags it. */
 function buildLetteredEdge(letter: string, edge: Edge, tone: Tone): Shape[] {
   const { from, to } = edge;
-  const inset = HIGHLIGHT_INSET / Math.hypot(to.x - from.x, to.y - from.y);
+  const inset = HIGHLIGHT_INSET / getDistance(from, to);
   const points = [inset, 1 - inset].map((fraction) => interpolatePoint(from, to, fraction));
   return [
     createPolyline({ id: `edge-${letter}`, points, stroke: TONES[tone].bright, strokeWidth: 7 }),

@@ -1,6 +1,8 @@
+import { combinations } from 'es-toolkit';
+
 import { appendNote } from '../../../diagrams/note';
 import { getTurnDeg } from '../../../diagrams/route-trace';
-import { getItem, listCombinations } from '../../../domain/lists';
+import { getItem } from '../../../domain/lists';
 import { createRandom } from '../../../domain/random';
 import { markGreen, markPink, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
@@ -56,7 +58,7 @@ export const linesAtPoint = defineTemplate({
     },
   ],
   listMistakes: ({ graph, vertex }) => {
-    const collinearPairs = listCombinations(listNeighbors(graph, vertex), 2).filter(
+    const collinearPairs = combinations(listNeighbors(graph, vertex), 2).filter(
       (pair) => Math.abs(getTurnDeg([getItem(pair, 0), vertex, getItem(pair, 1)], 1)) < 1,
     );
     return [

@@ -7,7 +7,7 @@ import {
   markBlue,
   markGreen,
   markPink,
-  markTone,
+  markPurple,
   sequenceShapes,
   translateShapes,
   type Shape,
@@ -61,7 +61,7 @@ export const flowersBetweenTrees = defineTemplate({
       y: -13,
     });
     return {
-      text: `${markBlue(treeCount)} trees stand in a row. Rabbit plants ${markTone('purple', flowersPerGap)} flowers between each tree and the next. How many flowers does Rabbit plant?`,
+      text: `${markBlue(treeCount)} trees stand in a row. Rabbit plants ${markPurple(flowersPerGap)} flowers between each tree and the next. How many flowers does Rabbit plant?`,
       picture: {
         shapes: [...sketch, ...flowers],
         description: 'A row of trees, with flowers between the first two.',
@@ -71,7 +71,7 @@ export const flowersBetweenTrees = defineTemplate({
   buildHint: ({ flowersPerGap, row, firstStep }) => [
     firstStep,
     {
-      text: `Each gap gets ${markTone('purple', flowersPerGap)} flowers. How many gaps are there?`,
+      text: `Each gap gets ${markPurple(flowersPerGap)} flowers. How many gaps are there?`,
       shapes: [
         ...row.shapes,
         ...row.gapBadges.slice(0, 1),
@@ -80,7 +80,7 @@ export const flowersBetweenTrees = defineTemplate({
     },
   ],
   buildExplanation: ({ flowersPerGap, gapCount, flowerCount, row, firstStep }) => {
-    const expression = `${markPink(gapCount)} × ${markTone('purple', flowersPerGap)}`;
+    const expression = `${markPink(gapCount)} × ${markPurple(flowersPerGap)}`;
     const countedRow = [...row.shapes, ...sequenceShapes(row.gapBadges)];
     const plantedRow = [...countedRow, ...buildFlowerGroups(row.gaps, flowersPerGap)];
     return [
@@ -89,7 +89,7 @@ export const flowersBetweenTrees = defineTemplate({
         text: `No gap comes after the last tree. So there are only ${markPink(gapCount)} gaps.`,
         shapes: countedRow,
       },
-      { text: `Each gap gets ${markTone('purple', flowersPerGap)} flowers.`, shapes: plantedRow },
+      { text: `Each gap gets ${markPurple(flowersPerGap)} flowers.`, shapes: plantedRow },
       {
         text: `So Rabbit plants ${expression} = ${markGreen(flowerCount)} flowers.`,
         shapes: appendEquation(plantedRow, { expression, result: flowerCount }),

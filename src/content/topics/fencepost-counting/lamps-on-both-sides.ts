@@ -1,5 +1,6 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { buildPostRow } from '../../../diagrams/post-row';
+import { copyShapes } from '../../../diagrams/shape-ids';
 import {
   createGroup,
   createPath,
@@ -11,7 +12,6 @@ import {
   TONES,
   translateShapes,
   WHITE,
-  type Shape,
 } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { createLamp } from './post-factories';
@@ -32,10 +32,6 @@ const road = createGroup({
     createPath({ id: 'center-line', data: 'M-132 0H132', stroke: WHITE, isDashed: true }),
   ],
 });
-
-function copyShapes(shapes: readonly Shape[], y: number): Shape[] {
-  return translateShapes(shapes, { y }).map((shape) => ({ ...shape, id: `${shape.id}-copy` }));
-}
 
 export const lampsOnBothSides = defineTemplate({
   id: 'fencepost-counting/lamps-on-both-sides',
@@ -58,7 +54,7 @@ export const lampsOnBothSides = defineTemplate({
     return {
       text: `A road is ${formatLength(length)} long. Each side has a row of lamps ${formatSpacing(spacing)} apart, with a lamp at each end. How many lamps are there in all?`,
       picture: {
-        shapes: [road, ...copyShapes(lampsAndDots, FAR_SIDE_Y), ...sketch],
+        shapes: [road, ...copyShapes(translateShapes(lampsAndDots, { y: FAR_SIDE_Y })), ...sketch],
         description: 'A road with the first two lamps and the last lamp on each side.',
       },
     };
@@ -73,7 +69,9 @@ export const lampsOnBothSides = defineTemplate({
           road,
           ...endLamps,
           ...row.gaps,
-          ...sequenceShapes(copyShapes([...row.gaps, ...endLamps], FAR_SIDE_Y), { syncWord: 'other' }),
+          ...sequenceShapes(copyShapes(translateShapes([...row.gaps, ...endLamps], { y: FAR_SIDE_Y })), {
+            syncWord: 'other',
+          }),
         ],
       },
     ];
@@ -83,7 +81,10 @@ export const lampsOnBothSides = defineTemplate({
     const totalSum = `${markBlue(lampsPerSide)} + ${markBlue(lampsPerSide)}`;
     const countedLamps = [...sequenceShapes(row.posts), ...sequenceShapes(row.postBadges)];
     const nearSide = [road, ...row.gaps, ...row.gapBadges, ...countedLamps];
-    const bothSides = [...nearSide, ...copyShapes(sequenceShapes(row.posts), FAR_SIDE_Y)];
+    const bothSides = [
+      ...nearSide,
+      ...copyShapes(translateShapes(sequenceShapes(row.posts), { y: FAR_SIDE_Y })),
+    ];
     return [
       buildGapCountStep(row, spacing, [road]),
       {
@@ -97,7 +98,7 @@ export const lampsOnBothSides = defineTemplate({
       },
       {
         text: 'The other side has just as many.',
-        frames: [[...nearSide, ...copyShapes(row.posts, 0)]],
+        frames: [[...nearSide, ...copyShapes(row.posts)]],
         shapes: bothSides,
       },
       {

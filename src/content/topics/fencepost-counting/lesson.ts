@@ -10,7 +10,7 @@ import {
   markBlue,
   markGreen,
   markPink,
-  markTone,
+  markPurple,
   sequenceShapes,
   stackHorizontally,
   stackVertically,
@@ -98,8 +98,8 @@ const walkingFrames = row.posts.map(({ x }, gapCount) => [
   ...row.gapBadges.slice(0, gapCount),
   buildCharacter({ id: 'walker', name: 'Pig', x, y: -54, size: 44, arcHeight: 24 }),
 ]);
-const wrongProduct = `${markBlue(4)} × ${markTone('purple', 5)}`;
-const correctProduct = `${markPink(3)} × ${markTone('purple', 5)}`;
+const wrongProduct = `${markBlue(4)} × ${markPurple(5)}`;
+const correctProduct = `${markPink(3)} × ${markPurple(5)}`;
 const wrongEquation = stackHorizontally([
   buildEquation({ id: 'wrong-product', expression: wrongProduct, result: 20, tone: 'red' }),
   [buildVerdict({ id: 'verdict', isCorrect: false, syncWord: 'long' })],

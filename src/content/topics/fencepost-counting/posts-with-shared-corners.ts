@@ -3,15 +3,8 @@ import { appendEquation } from '../../../diagrams/equation';
 import { buildOutline } from '../../../diagrams/marks';
 import { buildPostPolygon } from '../../../diagrams/post-polygon';
 import { getItem } from '../../../domain/lists';
-import {
-  markBlue,
-  markGreen,
-  markPink,
-  markTone,
-  sequenceShapes,
-  applyMotion,
-  type Step,
-} from '../../../scene';
+import { applyMotion, markBlue, markGreen, markPink, markPurple, sequenceShapes } from '../../../scene';
+import type { Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 
 const dog = buildCharacter({ id: 'Dog', name: 'Dog', y: 28, size: 44 });
@@ -39,7 +32,7 @@ export const postsWithSharedCorners = defineTemplate({
   satisfiesConstraint: ({ postCount }) => postCount <= 32,
   computeAnswer: ({ postCount }) => postCount,
   buildQuestion: ({ sideCount, postsPerSide, garden, givenPosts }) => ({
-    text: `Dog’s garden has ${markTone('purple', sideCount)} sides, with one post at each corner. Each side gets ${markBlue(postsPerSide)} posts, including its corner posts. How many posts in all?`,
+    text: `Dog’s garden has ${markPurple(sideCount)} sides, with one post at each corner. Each side gets ${markBlue(postsPerSide)} posts, including its corner posts. How many posts in all?`,
     picture: {
       shapes: [...garden, ...givenPosts],
       description: 'A garden seen from above. Only the corners and one side have their posts so far.',
@@ -60,7 +53,7 @@ export const postsWithSharedCorners = defineTemplate({
       (posts, sequenceIndex) => applyMotion(posts, { sequenceIndex }),
     );
     const difference = `${markBlue(postsPerSide)} − 1`;
-    const product = `${markTone('purple', sideCount)} × ${markPink(gapsPerSide)}`;
+    const product = `${markPurple(sideCount)} × ${markPink(gapsPerSide)}`;
     return [
       cornerStep,
       {

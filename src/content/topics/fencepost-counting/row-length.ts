@@ -1,7 +1,7 @@
 import { buildBracket } from '../../../diagrams/bracket';
 import { appendEquation } from '../../../diagrams/equation';
 import { buildGapLabels, buildPostRow } from '../../../diagrams/post-row';
-import { markBlue, markGreen, markPink, markTone, sequenceShapes, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, sequenceShapes, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { createTree } from './post-factories';
 import { formatSpacing } from './row-steps';
@@ -62,7 +62,7 @@ export const rowLength = defineTemplate({
     },
   ],
   buildExplanation: ({ spacing, gapCount, length, row, firstStep }) => {
-    const expression = `${markPink(gapCount)} × ${markTone('purple', spacing)}`;
+    const expression = `${markPink(gapCount)} × ${markPurple(spacing)}`;
     const countedRow = [...row.shapes, ...row.postBadges, ...sequenceShapes(row.gapBadges)];
     const labels = sequenceShapes(buildGapLabels(row, formatSpacing(spacing)));
     return [

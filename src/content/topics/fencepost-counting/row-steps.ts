@@ -2,14 +2,14 @@ import { appendEquation } from '../../../diagrams/equation';
 import { buildBadge } from '../../../diagrams/marks';
 import { buildGapLabels, type PostRow } from '../../../diagrams/post-row';
 import { getItem } from '../../../domain/lists';
-import { markPink, markTone, sequenceShapes, type Shape, type Step } from '../../../scene';
+import { markOrange, markPink, markPurple, sequenceShapes, type Shape, type Step } from '../../../scene';
 
 export function formatSpacing(spacing: number): string {
-  return markTone('purple', `${spacing} m`);
+  return markPurple(`${spacing} m`);
 }
 
 export function formatLength(length: number): string {
-  return markTone('orange', `${length} m`);
+  return markOrange(`${length} m`);
 }
 
 /** Marks the first post, which no gap is paired with. */
@@ -31,7 +31,7 @@ export function buildFirstGapStep(row: PostRow, spacing: number, scenery: Shape[
 /** Divides the length into numbered gaps. `scenery` is painted behind the row. */
 export function buildGapCountStep(row: PostRow, spacing: number, scenery: Shape[]): Step {
   const gapCount = row.gaps.length;
-  const expression = `${markTone('orange', gapCount * spacing)} ÷ ${markTone('purple', spacing)}`;
+  const expression = `${markOrange(gapCount * spacing)} ÷ ${markPurple(spacing)}`;
   const gapLayers = [row.gaps, row.gapBadges, buildGapLabels(row, formatSpacing(spacing))];
   const shapes = [...scenery, ...gapLayers.flatMap((layer) => sequenceShapes(layer))];
   return {

@@ -2,11 +2,12 @@ import { buildPill } from '../../../diagrams/card';
 import { buildCharacter } from '../../../diagrams/character';
 import { getItem } from '../../../domain/lists';
 import {
-  createLabel,
   centerShapes,
+  createLabel,
   markGreen,
+  markOrange,
   markPink,
-  markTone,
+  markPurple,
   sequenceShapes,
   type Shape,
   type Step,
@@ -81,7 +82,7 @@ export const treesRoundPond = defineTemplate({
     const row = buildBentRow(gapCount, 0);
     const ring = buildBentRow(gapCount, 1);
     const plantedRing = [pond, ...omitFirstPost(ring)];
-    const division = `${markTone('orange', length)} ÷ ${markTone('purple', spacing)} = ${markPink(gapCount)}`;
+    const division = `${markOrange(length)} ÷ ${markPurple(spacing)} = ${markPink(gapCount)}`;
     return [
       buildUnrollingStep(gapCount),
       buildGapCountStep(row, spacing, [frog]),

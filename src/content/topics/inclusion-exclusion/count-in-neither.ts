@@ -1,9 +1,8 @@
 import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, markGreen, markPink } from '../../../scene';
+import { markBlue, markGreen, markOrange, markPink, markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { createSetPair, REGION_PARAMS, type SetTheme } from './set-pair';
 import { buildSeparateRings, buildSetRings, buildSetSketch, RING_REGIONS } from './set-rings';
-import { markOrange, markPurple } from './set-steps';
 
 const THEME: SetTheme = {
   character: 'Bear',

@@ -1,9 +1,8 @@
 import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, markGreen, markPink, type Step } from '../../../scene';
+import { markBlue, markGreen, markOrange, markPink, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { createSetPair, REGION_PARAMS, type SetPair, type SetTheme } from './set-pair';
 import { buildSetRings, buildSetSketch, buildFirstRing } from './set-rings';
-import { markOrange } from './set-steps';
 
 const THEME: SetTheme = {
   character: 'Panda',

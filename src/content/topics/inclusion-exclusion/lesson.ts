@@ -7,6 +7,7 @@ import {
   createCircle,
   markBlue,
   markGreen,
+  markOrange,
   markPink,
   sequenceShapes,
   stackHorizontally,
@@ -20,7 +21,6 @@ import { buildBadges, buildHeads, buildRings, SKATERS, SKIERS, TITLES } from './
 import { ending, story } from './lesson-story';
 import { overlapFromTotal } from './overlap-from-total';
 import { overlapWithNeither } from './overlap-with-neither';
-import { markOrange } from './set-steps';
 
 const apartRings = buildVenn({ titles: TITLES, isApart: true });
 const skiers = buildHeads(SKIERS, 'apart');

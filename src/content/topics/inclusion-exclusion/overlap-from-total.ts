@@ -1,10 +1,10 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
-import { markBlue, markGreen, markPink, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { createSetPair, REGION_PARAMS, type SetPair, type SetTheme } from './set-pair';
 import { buildSetSketch, buildMergedRings, buildSeparateRings } from './set-rings';
-import { buildGroupSumStep, markPurple } from './set-steps';
+import { buildGroupSumStep } from './set-steps';
 
 const THEME: SetTheme = {
   character: 'Pig',

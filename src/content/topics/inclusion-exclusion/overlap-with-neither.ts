@@ -1,5 +1,5 @@
 import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, markGreen, markPink, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { createSetPair, REGION_PARAMS, type SetPair, type SetTheme } from './set-pair';
 import {
@@ -9,7 +9,7 @@ import {
   buildSeparateRings,
   RING_REGIONS,
 } from './set-rings';
-import { buildGroupSumStep, markPurple } from './set-steps';
+import { buildGroupSumStep } from './set-steps';
 
 const THEME: SetTheme = {
   character: 'Monkey',

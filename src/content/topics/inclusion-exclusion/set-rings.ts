@@ -1,6 +1,7 @@
 import { mapValues, pick, pickBy, range } from 'es-toolkit';
 
 import { buildCharacterHead } from '../../../diagrams/character';
+import { copyShapes } from '../../../diagrams/shape-ids';
 import { buildVenn, type Venn, type VennRegion } from '../../../diagrams/venn';
 import { createCircle, createGroup, createSprite, TONES, type Shape } from '../../../scene';
 import type { SetPair } from './set-pair';
@@ -91,7 +92,7 @@ export function buildSeparateRings(
 ): Shape[] {
   const { first, both, second, neither } = buildMembers(sets);
   const sharedMembers = view.isMarked ? both.map(addHalo) : both;
-  const copies = sharedMembers.map((member) => ({ ...member, id: `${member.id}-copy` }));
+  const copies = copyShapes(sharedMembers);
   const outsideMembers = view.hidesNeither ? [] : neither;
   return buildVenn({
     ...getTitles(sets, view.hasFrame),

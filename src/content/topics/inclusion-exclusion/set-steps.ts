@@ -1,15 +1,7 @@
 import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, markPink, markTone, type Step } from '../../../scene';
+import { markBlue, markPink, type Step } from '../../../scene';
 import type { SetPair } from './set-pair';
 import { buildSeparateRings } from './set-rings';
-
-export function markOrange(value: string | number): string {
-  return markTone('orange', value);
-}
-
-export function markPurple(value: string | number): string {
-  return markTone('purple', value);
-}
 
 export function buildGroupSumStep(sets: SetPair, view: { hasFrame?: boolean } = {}): Step {
   const expression = `${markBlue(sets.firstCount)} + ${markPink(sets.secondCount)}`;

@@ -2,9 +2,8 @@ import { buildBracket } from '../../../diagrams/bracket';
 import { createCalculation } from '../../../diagrams/calculation';
 import { appendEquation } from '../../../diagrams/equation';
 import { buildHighlight } from '../../../diagrams/marks';
-import { markBlue, markPink, sequenceShapes, type Step } from '../../../scene';
+import { markBlue, markOrange, markPink, markPurple, sequenceShapes, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { markOrange, markPurple } from './set-steps';
 import { buildSnackRows, buildSnackSketch, type SnackCounts } from './snack-rows';
 
 function buildOpeningSteps(counts: SnackCounts): Step[] {

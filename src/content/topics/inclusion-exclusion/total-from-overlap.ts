@@ -1,10 +1,10 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
-import { markBlue, markGreen, markPink } from '../../../scene';
+import { markBlue, markGreen, markOrange, markPink } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { createSetPair, REGION_PARAMS, type SetTheme } from './set-pair';
 import { buildSetSketch, buildMergedRings, buildSeparateRings } from './set-rings';
-import { buildGroupSumStep, markOrange } from './set-steps';
+import { buildGroupSumStep } from './set-steps';
 
 const THEME: SetTheme = {
   character: 'Frog',

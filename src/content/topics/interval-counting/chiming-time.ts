@@ -1,7 +1,8 @@
 import { buildBracket } from '../../../diagrams/bracket';
 import { appendEquation } from '../../../diagrams/equation';
 import { buildGapLabels } from '../../../diagrams/post-row';
-import { markBlue, markGreen, markPink, markTone, sequenceShapes, type Step } from '../../../scene';
+import { markBlue, markGreen, markOrange, markPink, markPurple, sequenceShapes } from '../../../scene';
+import type { Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildChimeRow } from './chime-row';
 
@@ -47,7 +48,7 @@ export const chimingTime = defineTemplate({
   },
   computeAnswer: ({ totalSeconds }) => totalSeconds,
   buildQuestion: ({ knownChimeCount, chimeCount, knownSeconds, knownRow, timeBracket }) => ({
-    text: `A bell chimes with a steady beat. ${markBlue(knownChimeCount)} chimes take ${markTone('orange', knownSeconds)} seconds, from the first chime to the last. How many seconds do ${markBlue(chimeCount)} chimes take?`,
+    text: `A bell chimes with a steady beat. ${markBlue(knownChimeCount)} chimes take ${markOrange(knownSeconds)} seconds, from the first chime to the last. How many seconds do ${markBlue(chimeCount)} chimes take?`,
     picture: {
       shapes: [...knownRow.shapes, ...timeBracket],
       description: 'A row of bells, one for each chime, with the time from the first to the last.',
@@ -91,12 +92,12 @@ export const chimingTime = defineTemplate({
       ...sequenceShapes(buildGapLabels(knownRow, gapLabel), { syncWord: '=' }),
     ];
     const countedRow = [...row.shapes, ...row.postBadges, ...row.gapBadges];
-    const division = `${markTone('orange', knownSeconds)} ÷ ${markPink(knownChimeCount - 1)}`;
-    const product = `${markPink(chimeCount - 1)} × ${markTone('purple', secondsPerGap)}`;
+    const division = `${markOrange(knownSeconds)} ÷ ${markPink(knownChimeCount - 1)}`;
+    const product = `${markPink(chimeCount - 1)} × ${markPurple(secondsPerGap)}`;
     return [
       gapCountStep,
       {
-        text: `So one gap takes ${division} = ${markTone('purple', secondsPerGap)} seconds.`,
+        text: `So one gap takes ${division} = ${markPurple(secondsPerGap)} seconds.`,
         shapes: appendEquation(timedKnownRow, {
           id: 'gap-time',
           expression: division,

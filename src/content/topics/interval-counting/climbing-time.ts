@@ -1,5 +1,5 @@
 import { buildCharacter } from '../../../diagrams/character';
-import { markBlue, markGreen, markPink, markTone, type Shape, type Step } from '../../../scene';
+import { markBlue, markGreen, markOrange, markPink, markPurple, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import {
   animateClimb,
@@ -44,7 +44,7 @@ export const climbingTime = defineTemplate({
   },
   computeAnswer: ({ totalSeconds }) => totalSeconds,
   buildQuestion: ({ knownFloor, endFloor, knownSeconds }) => ({
-    text: `Tiger climbs from floor 1 to floor ${markBlue(knownFloor)} in ${markTone('orange', knownSeconds)} seconds. He always climbs at this speed. How many seconds does he need from floor 1 to floor ${markBlue(endFloor)}?`,
+    text: `Tiger climbs from floor 1 to floor ${markBlue(knownFloor)} in ${markOrange(knownSeconds)} seconds. He always climbs at this speed. How many seconds does he need from floor 1 to floor ${markBlue(endFloor)}?`,
     picture: {
       shapes: appendSideNotes(buildQuestionBuilding(endFloor), [
         { text: `floor 1 to ${knownFloor}\n${knownSeconds} seconds`, tone: 'orange' },
@@ -72,8 +72,8 @@ export const climbingTime = defineTemplate({
     climb,
     knownNote,
   }) => {
-    const division = `${markTone('orange', knownSeconds)} ÷ ${markPink(knownFloor - 1)} = ${markTone('purple', secondsPerFlight)}`;
-    const product = `${markPink(endFloor - 1)} × ${markTone('purple', secondsPerFlight)} = ${markGreen(totalSeconds)}`;
+    const division = `${markOrange(knownSeconds)} ÷ ${markPink(knownFloor - 1)} = ${markPurple(secondsPerFlight)}`;
+    const product = `${markPink(endFloor - 1)} × ${markPurple(secondsPerFlight)} = ${markGreen(totalSeconds)}`;
     const notes: SideNote[] = [knownNote, { text: `${division}\nfor 1 flight`, tone: 'purple' }];
     const countNote: SideNote = { text: `${endFloor - 1} flights`, tone: 'pink' };
     return [

@@ -3,7 +3,7 @@ import { buildCharacter } from '../../../diagrams/character';
 import { buildCutBar, buildCuttingFrame, listCuttingFrames } from '../../../diagrams/cut-bar';
 import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
-import { createSprite, markBlue, markGreen, markTone, sequenceShapes } from '../../../scene';
+import { createSprite, markBlue, markGreen, markOrange, markPurple, sequenceShapes } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 
 export const cutsForLength = defineTemplate({
@@ -17,7 +17,7 @@ export const cutsForLength = defineTemplate({
   }),
   computeAnswer: ({ pieceCount }) => pieceCount - 1,
   buildQuestion: ({ length, pieceLength, wholeRope }) => ({
-    text: `Mouse has a straight rope ${markTone('orange', `${length} m`)} long. She cuts it into pieces that are each ${markTone('purple', `${pieceLength} m`)} long. How many cuts does she make?`,
+    text: `Mouse has a straight rope ${markOrange(`${length} m`)} long. She cuts it into pieces that are each ${markPurple(`${pieceLength} m`)} long. How many cuts does she make?`,
     picture: {
       shapes: [
         buildCharacter({ id: 'Mouse', name: 'Mouse', x: -24, y: -10, size: 60 }),
@@ -36,7 +36,7 @@ export const cutsForLength = defineTemplate({
   }),
   buildHint: ({ pieceCount, pieceLength, length, wholeRope }) => [
     {
-      text: `Count the pieces first. How many pieces of ${markTone('purple', `${pieceLength} m`)} fit into ${markTone('orange', `${length} m`)}?`,
+      text: `Count the pieces first. How many pieces of ${markPurple(`${pieceLength} m`)} fit into ${markOrange(`${length} m`)}?`,
       shapes: [
         ...wholeRope.pieces,
         getItem(wholeRope.cutMarks, 0),
@@ -59,7 +59,7 @@ export const cutsForLength = defineTemplate({
   buildExplanation: ({ pieceCount, pieceLength, length, wholeRope }) => {
     const { pieces, pieceBadges, cutMarks, cutBadges } = buildCutBar({ material: 'rope', pieceCount });
     const cutRope = [...pieces, ...cutMarks, ...cutBadges];
-    const division = `${markTone('orange', length)} ÷ ${markTone('purple', pieceLength)}`;
+    const division = `${markOrange(length)} ÷ ${markPurple(pieceLength)}`;
     const difference = `${markBlue(pieceCount)} − 1`;
     return [
       {

@@ -1,15 +1,8 @@
 import { buildCutBar } from '../../../diagrams/cut-bar';
 import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
-import {
-  markBlue,
-  markGreen,
-  markPink,
-  markTone,
-  sequenceShapes,
-  translateShapes,
-  type Shape,
-} from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, sequenceShapes, translateShapes } from '../../../scene';
+import type { Shape } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
 import { buildFoldedRope } from './folded-rope';
@@ -32,7 +25,7 @@ export const piecesOfFoldedRope = defineTemplate({
   satisfiesConstraint: ({ cutCount }) => cutCount <= 20,
   computeAnswer: ({ cutCount }) => cutCount + 1,
   buildQuestion: ({ layerCount, snipCount }) => ({
-    text: `Monkey folds one long rope into ${markBlue(layerCount)} layers. He makes ${markTone('purple', formatCount(snipCount, 'snip'))} right through all the layers. How many pieces of rope does he get?`,
+    text: `Monkey folds one long rope into ${markBlue(layerCount)} layers. He makes ${markPurple(formatCount(snipCount, 'snip'))} right through all the layers. How many pieces of rope does he get?`,
     picture: {
       shapes: buildFoldedRope(layerCount, snipCount).shapes,
       description: 'One rope folded back and forth, with a dashed line for each snip.',
@@ -55,7 +48,7 @@ export const piecesOfFoldedRope = defineTemplate({
   },
   buildExplanation: ({ layerCount, snipCount, cutCount }) => {
     const rope = buildFoldedRope(layerCount, snipCount);
-    const product = `${markTone('purple', snipCount)} × ${markBlue(layerCount)}`;
+    const product = `${markPurple(snipCount)} × ${markBlue(layerCount)}`;
     const sum = `${markPink(cutCount)} + 1`;
     return [
       {

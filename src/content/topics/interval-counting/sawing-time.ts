@@ -7,7 +7,7 @@ import {
   markBlue,
   markGreen,
   markPink,
-  markTone,
+  markPurple,
   sequenceShapes,
   TONES,
   type Step,
@@ -33,7 +33,7 @@ export const sawingTime = defineTemplate({
   }),
   computeAnswer: ({ totalMinutes }) => totalMinutes,
   buildQuestion: ({ pieceCount, minutesPerCut }) => ({
-    text: `Bear saws a log into ${markBlue(pieceCount)} pieces. Each cut takes ${markTone('purple', minutesPerCut)} minutes. How many minutes does the whole job take?`,
+    text: `Bear saws a log into ${markBlue(pieceCount)} pieces. Each cut takes ${markPurple(minutesPerCut)} minutes. How many minutes does the whole job take?`,
     picture: {
       shapes: [
         ...buildCuttingFrame({ material: 'log', pieceCount, cutCount: 0 }),
@@ -46,7 +46,7 @@ export const sawingTime = defineTemplate({
   buildHint: ({ pieceCount, minutesPerCut }) => [
     buildMarkingStep(pieceCount),
     {
-      text: `Each cut takes ${markTone('purple', minutesPerCut)} minutes. How many cuts does Bear need?`,
+      text: `Each cut takes ${markPurple(minutesPerCut)} minutes. How many cuts does Bear need?`,
       frames: [buildCuttingFrame({ material: 'log', pieceCount, cutCount: 0 })],
       shapes: buildCuttingFrame({ material: 'log', pieceCount, cutCount: 1 }),
     },
@@ -64,7 +64,7 @@ export const sawingTime = defineTemplate({
         color: TONES.purple.main,
       }),
     );
-    const expression = `${markPink(cutCount)} × ${markTone('purple', minutesPerCut)}`;
+    const expression = `${markPink(cutCount)} × ${markPurple(minutesPerCut)}`;
     return [
       buildMarkingStep(pieceCount),
       {

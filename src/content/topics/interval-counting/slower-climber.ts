@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { markBlue, markGreen, markPink, markTone, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
 import {
@@ -25,7 +25,7 @@ function createRace({
 function buildFirstRoundStep(race: StairRace): Step {
   const { fastFlightCount, slowFlightCount } = race;
   return {
-    text: `Count flights of stairs, not floors. Rabbit climbs ${markTone('purple', fastFlightCount)} flights while Pig climbs ${markPink(slowFlightCount)}.`,
+    text: `Count flights of stairs, not floors. Rabbit climbs ${markPurple(fastFlightCount)} flights while Pig climbs ${markPink(slowFlightCount)}.`,
     frames: [appendSideNotes(buildStairRace(race, 0), [])],
     shapes: appendSideNotes(buildStairRace(race, 1), [
       { text: `Rabbit\n${fastFlightCount} flights`, tone: 'purple' },
@@ -81,7 +81,7 @@ export const slowerClimber = defineTemplate({
     const { fastFlightCount, slowFlightCount, roundCount, topFloor, slowFlightTotal } = model;
     const race = createRace(model);
     const finish = buildStairRace(race, roundCount);
-    const fastProduct = `${roundCount} × ${markTone('purple', fastFlightCount)} = ${markTone('purple', topFloor - 1)}`;
+    const fastProduct = `${roundCount} × ${markPurple(fastFlightCount)} = ${markPurple(topFloor - 1)}`;
     const slowProduct = `${roundCount} × ${markPink(slowFlightCount)} = ${markPink(slowFlightTotal)}`;
     const sum = `1 + ${markPink(slowFlightTotal)} = ${markGreen(slowFlightTotal + 1)}`;
     const notes: SideNote[] = [
@@ -92,7 +92,7 @@ export const slowerClimber = defineTemplate({
     return [
       buildFirstRoundStep(race),
       {
-        text: `Floor ${markBlue(topFloor)} is ${markTone('purple', topFloor - 1)} flights up. That is ${roundCount} times as far for Rabbit.`,
+        text: `Floor ${markBlue(topFloor)} is ${markPurple(topFloor - 1)} flights up. That is ${roundCount} times as far for Rabbit.`,
         frames: range(2, roundCount).map((round) => appendSideNotes(buildStairRace(race, round), [])),
         shapes: appendSideNotes(finish, notes.slice(0, 1)),
       },

@@ -1,4 +1,4 @@
-import { markBlue, markGreen, markPink, markTone, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import {
   animateClimb,
@@ -48,7 +48,7 @@ export const stepsBetweenFloors = defineTemplate({
   satisfiesConstraint: ({ flightCount }) => flightCount >= 2,
   computeAnswer: ({ stepCount }) => stepCount,
   buildQuestion: ({ startFloor, endFloor, stepsPerFlight }) => ({
-    text: `There are ${markTone('purple', stepsPerFlight)} steps from each floor to the next. Frog climbs from floor ${markBlue(startFloor)} to floor ${markBlue(endFloor)}. How many steps does Frog climb?`,
+    text: `There are ${markPurple(stepsPerFlight)} steps from each floor to the next. Frog climbs from floor ${markBlue(startFloor)} to floor ${markBlue(endFloor)}. How many steps does Frog climb?`,
     picture: {
       shapes: appendSideNotes(
         buildClimb(
@@ -77,7 +77,7 @@ export const stepsBetweenFloors = defineTemplate({
   buildExplanation: ({ startFloor, endFloor, stepsPerFlight, flightCount, stepCount }) => {
     const { climb, flightNote, startStep } = buildClimbStart({ startFloor, endFloor, stepsPerFlight });
     const difference = `${markBlue(endFloor)} − ${markBlue(startFloor)} = ${markPink(flightCount)}`;
-    const product = `${markPink(flightCount)} × ${markTone('purple', stepsPerFlight)} = ${markGreen(stepCount)}`;
+    const product = `${markPink(flightCount)} × ${markPurple(stepsPerFlight)} = ${markGreen(stepCount)}`;
     const countNote: SideNote = { text: `${difference}\nflights`, tone: 'pink' };
     return [
       startStep,

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { buildBadge } from '../../../diagrams/marks';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { createPath, createSprite, getBounds, TONES, type Point, type Shape } from '../../../scene';
 import { buildStringPieces, listArcPoints, type StringPoint } from './string-pieces';
 
@@ -30,7 +31,7 @@ interface WindingString {
 
 function listWindingPoints({ strandCount, shortTurnIndex }: WindingStringProps): StringPoint[] {
   return range(strandCount).flatMap((index) => {
-    const x = (index - (strandCount - 1) / 2) * STRAND_PITCH;
+    const x = getCenteredOffset(index, strandCount, STRAND_PITCH);
     const isDownward = index % 2 === 0;
     const isShort = Math.floor(index / 2) === shortTurnIndex;
     const top = { x, y: TOP_TURN_Y };

@@ -2,8 +2,7 @@ import { range } from 'es-toolkit';
 
 import { buildPill } from '../../../diagrams/card';
 import { getItem } from '../../../domain/lists';
-import { markBlue, markPink, markTone, translateShapes } from '../../../scene';
-import type { Shape, Step } from '../../../scene';
+import { markBlue, markPink, markPurple, translateShapes, type Shape, type Step } from '../../../scene';
 import { buildChain, type Chain } from './chain';
 import { applyOperation, formatOperation, invertOperation, listValues, type Operation } from './operations';
 import { buildGroupedPile, type PileGroup } from './pile';
@@ -66,7 +65,7 @@ export function buildStartScene(chain: Chain): Shape[] {
 export function buildOpeningStep(chain: Chain): Step {
   const end = chain.operations.reduce(applyOperation, chain.start);
   return {
-    text: `Draw the steps. Start at the end, with ${markTone('purple', end)}.`,
+    text: `Draw the steps. Start at the end, with ${markPurple(end)}.`,
     shapes: buildEndScene(chain),
   };
 }

@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { buildBaseTenBlock, PLACE_VALUE_TONES } from '../../../diagrams/base-ten-blocks';
 import { buildBracket } from '../../../diagrams/bracket';
 import { buildPill } from '../../../diagrams/card';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { dimShapes, type Shape } from '../../../scene';
 import { formatCount } from '../../text';
 
@@ -34,7 +35,7 @@ export function buildDigitBlocks(error: DigitError, isCorrected: boolean): Shape
     buildBaseTenBlock({
       id: `block-${placeValue}-${index}`,
       placeValue,
-      x: BLOCK_ROW.x + (index - (blockCount - 1) / 2) * pitch,
+      x: BLOCK_ROW.x + getCenteredOffset(index, blockCount, pitch),
       y: BLOCK_ROW.y,
       ...(placeValue === 10 ? ROD_SCALE : { scaleX: scale, scaleY: scale }),
     }),

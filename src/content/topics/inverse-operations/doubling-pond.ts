@@ -2,8 +2,9 @@ import { range } from 'es-toolkit';
 
 import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
-import { markBlue, markGreen, markTone, stackVertically, type Shape, type Step } from '../../../scene';
+import { markBlue, markGreen, markPurple, stackVertically, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { keepEnterableMistakes } from '../../enterable-mistakes';
 import { buildPond, buildPondHistory, buildPondSnapshot } from './pond';
 
 /** Indexed by the number of days before the pond is full. */
@@ -26,7 +27,7 @@ export const doublingPond = defineTemplate({
   deriveModel: ({ fullDay, halvingCount }) => ({ askedDay: fullDay - halvingCount }),
   computeAnswer: ({ askedDay }) => askedDay,
   buildQuestion: ({ fullDay, halvingCount }) => ({
-    text: `The lily pads on a pond double every day. On day ${markTone('purple', fullDay)} they exactly fill the pond. Which day did they cover ${markBlue(getItem(COVERAGE_NAMES, halvingCount))} of the pond?`,
+    text: `The lily pads on a pond double every day. On day ${markPurple(fullDay)} they exactly fill the pond. Which day did they cover ${markBlue(getItem(COVERAGE_NAMES, halvingCount))} of the pond?`,
     picture: {
       shapes: [
         ...buildPondSnapshot({ halvingCount, day: '?', tone: 'green', x: -82, scale: 0.66 }),
@@ -38,7 +39,7 @@ export const doublingPond = defineTemplate({
   buildHint: ({ fullDay }) => [
     buildGrowthStep(),
     {
-      text: `Start at the end, on day ${markTone('purple', fullDay)}. What did the pond look like one day before?`,
+      text: `Start at the end, on day ${markPurple(fullDay)}. What did the pond look like one day before?`,
       shapes: stackVertically([buildPond(0), buildPondHistory(fullDay, 0, COVERAGE_NAMES.length)]),
     },
   ],
@@ -56,14 +57,14 @@ export const doublingPond = defineTemplate({
     return [
       buildGrowthStep(),
       {
-        text: `Start at the end, on day ${markTone('purple', fullDay)}. Halving undoes doubling.`,
+        text: `Start at the end, on day ${markPurple(fullDay)}. Halving undoes doubling.`,
         shapes: buildScene(0),
       },
       ...backwardSteps,
     ];
   },
   listMistakes: ({ fullDay, halvingCount }) =>
-    [
+    keepEnterableMistakes([
       {
         answer: fullDay / 2 ** halvingCount,
         feedback: 'That shares out the days. But the pads need only one day to double.',
@@ -76,5 +77,5 @@ export const doublingPond = defineTemplate({
         answer: fullDay - 1,
         feedback: 'On that day the pads covered half of the pond. Keep going backwards.',
       },
-    ].filter(({ answer }) => Number.isInteger(answer) && answer > 0),
+    ]),
 });

@@ -1,7 +1,7 @@
 import { buildPill } from '../../../diagrams/card';
 import { buildCharacter, type CharacterName } from '../../../diagrams/character';
 import { arrangeArray, createSpriteTokens } from '../../../diagrams/token-row';
-import { markBlue, markGreen, markTone, translateShapes, type Shape, type Step } from '../../../scene';
+import { markBlue, markGreen, markPurple, translateShapes, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import type { Chain } from './chain';
 import { buildEndScene, buildStartScene, listUndoHintSteps, listUndoSteps } from './chain-steps';
@@ -57,7 +57,7 @@ export const halfAndMore = defineTemplate({
   satisfiesConstraint: ({ start }) => start <= 40,
   computeAnswer: ({ start }) => start,
   buildQuestion: ({ firstExtra, secondExtra, end }) => ({
-    text: `Bear eats half of the cookies, and then ${markBlue(firstExtra)} more. Pig eats half of the rest, and then ${markBlue(secondExtra)} more. Now ${markTone('purple', end)} cookies are left. How many cookies were there at first?`,
+    text: `Bear eats half of the cookies, and then ${markBlue(firstExtra)} more. Pig eats half of the rest, and then ${markBlue(secondExtra)} more. Now ${markPurple(end)} cookies are left. How many cookies were there at first?`,
     picture: {
       shapes: [
         ...buildEater('Bear', firstExtra, -108),

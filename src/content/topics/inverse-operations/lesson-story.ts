@@ -13,7 +13,7 @@ import {
   markBlue,
   markGreen,
   markPink,
-  markTone,
+  markPurple,
   sequenceShapes,
   translateShapes,
   WHITE,
@@ -112,7 +112,7 @@ export const story: NarratedSection = {
       ],
     },
     {
-      text: `At last Mouse looks in his basket. He has ${markTone('purple', 6)} nuts.`,
+      text: `At last Mouse looks in his basket. He has ${markPurple(6)} nuts.`,
       shapes: [
         ...scenery,
         ...owlNuts,

@@ -5,7 +5,7 @@ import {
   createGroup,
   markGreen,
   markPink,
-  markTone,
+  markPurple,
   sequenceShapes,
   stackVertically,
   type Shape,
@@ -33,7 +33,7 @@ const idea: NarratedSection = {
   kind: 'idea',
   steps: [
     {
-      text: `Draw the story with arrows. We know the end: ${markTone('purple', 6)} nuts.`,
+      text: `Draw the story with arrows. We know the end: ${markPurple(6)} nuts.`,
       shapes: buildEndScene(chain),
     },
     {

@@ -1,12 +1,12 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
-import { markBlue, markGreen, markPink, markTone, type Step } from '../../../scene';
+import { markBlue, markGreen, markOrange, markPink, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildBars, buildSubtractionCards, type Subtraction } from './subtraction-pictures';
 
 function buildOpeningStep(subtraction: Subtraction): Step {
   const subtrahend = markPink(subtraction.copiedSubtrahend);
-  const result = markTone('purple', subtraction.wrongResult);
+  const result = markPurple(subtraction.wrongResult);
   return {
     text: `Draw what Cat did. She took ${subtrahend} away, and had ${result} left.`,
     shapes: appendNote(buildBars(subtraction, '?'), {
@@ -31,7 +31,7 @@ export const miscopiedDifference = defineTemplate({
     tensDigit !== onesDigit && minuend <= 99 && result >= 13,
   computeAnswer: ({ result }) => result,
   buildQuestion: (model) => ({
-    text: `Cat should take ${markBlue(model.subtrahend)} away from a number. By mistake she takes away ${markPink(model.copiedSubtrahend)} instead, and gets ${markTone('purple', model.wrongResult)}. What answer should she get?`,
+    text: `Cat should take ${markBlue(model.subtrahend)} away from a number. By mistake she takes away ${markPink(model.copiedSubtrahend)} instead, and gets ${markPurple(model.wrongResult)}. What answer should she get?`,
     picture: {
       shapes: buildSubtractionCards(model),
       description: 'The wrong subtraction above the correct one. Both start from the same number.',
@@ -46,8 +46,8 @@ export const miscopiedDifference = defineTemplate({
   ],
   buildExplanation: (model) => {
     const { minuend, subtrahend, copiedSubtrahend, wrongResult, result } = model;
-    const addition = `${markTone('purple', wrongResult)} + ${markPink(copiedSubtrahend)}`;
-    const start = markTone('orange', minuend);
+    const addition = `${markPurple(wrongResult)} + ${markPink(copiedSubtrahend)}`;
+    const start = markOrange(minuend);
     return [
       buildOpeningStep(model),
       {

@@ -1,5 +1,5 @@
 import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, markGreen, markPink, markTone } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildDigitBlocks, getCorrection, type DigitError } from './digit-error';
 import {
@@ -32,7 +32,7 @@ export const miscopiedSum = defineTemplate({
     [tens, ones].every((error) => Math.abs(error.correctDigit - error.copiedDigit) >= 2),
   computeAnswer: ({ correctSum }) => correctSum,
   buildQuestion: ({ tens, ones, wrongSum }) => ({
-    text: `Panda copies two digits wrongly. In the tens he writes ${markBlue(tens.copiedDigit)} instead of ${markBlue(tens.correctDigit)}. In the ones he writes ${markPink(ones.copiedDigit)} instead of ${markPink(ones.correctDigit)}. Then he adds and gets ${markTone('purple', wrongSum)}. What answer should he get?`,
+    text: `Panda copies two digits wrongly. In the tens he writes ${markBlue(tens.copiedDigit)} instead of ${markBlue(tens.correctDigit)}. In the ones he writes ${markPink(ones.copiedDigit)} instead of ${markPink(ones.correctDigit)}. Then he adds and gets ${markPurple(wrongSum)}. What answer should he get?`,
     picture: {
       shapes: buildBothPages({ tens, ones, wrongSum }, '?'),
       description: 'Panda’s sum beside the correct sum. Ink hides the digits that he copied correctly.',
@@ -50,7 +50,7 @@ export const miscopiedSum = defineTemplate({
   },
   buildExplanation: ({ tens, ones, wrongSum, partlyCorrectedSum, correctSum }) => {
     const partlyCorrectedCopy = buildCopy(tens.correctDigit, ones.copiedDigit, partlyCorrectedSum);
-    const expression = `${markTone('purple', wrongSum)} ${formatCorrection(tens)} ${formatCorrection(ones)}`;
+    const expression = `${markPurple(wrongSum)} ${formatCorrection(tens)} ${formatCorrection(ones)}`;
     return [
       buildErrorStep(tens, buildCopy(tens.copiedDigit, ones.copiedDigit, wrongSum)),
       buildCorrectionStep(tens, wrongSum, partlyCorrectedCopy),

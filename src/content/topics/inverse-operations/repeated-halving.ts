@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, markGreen, markPink, markTone, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildHalvingTray } from './halving-tray';
 
@@ -16,7 +16,7 @@ function buildDoublingStep(day: number, half: number): Step {
   const halves = buildHalvingTray({ dayCount: day, remainingText: `${half}`, lastDayText: `${half}` });
   const equation = {
     id: `sum-${day}`,
-    expression: `${markPink(half)} + ${markTone('purple', half)}`,
+    expression: `${markPink(half)} + ${markPurple(half)}`,
     result: 2 * half,
   };
   return {
@@ -34,7 +34,7 @@ export const repeatedHalving = defineTemplate({
   satisfiesConstraint: ({ start }) => start <= 200,
   computeAnswer: ({ start }) => start,
   buildQuestion: ({ dayCount, end }) => ({
-    text: `Every day, Mouse eats half of the nuts that he still has. After ${markBlue(dayCount)} days, ${markTone('purple', end)} nuts are left. How many nuts did he have at first?`,
+    text: `Every day, Mouse eats half of the nuts that he still has. After ${markBlue(dayCount)} days, ${markPurple(end)} nuts are left. How many nuts did he have at first?`,
     picture: {
       shapes: buildHalvingTray({ dayCount, remainingText: `${end} left` }),
       description: 'A box is cut in half again and again, once for each day.',
@@ -53,7 +53,7 @@ export const repeatedHalving = defineTemplate({
     {
       text: `Doubling undoes each half. Mouse had ${markGreen(start)} nuts at first.`,
       shapes: appendEquation(buildHalvingTray({ dayCount, remainingText: `${end} left`, start }), {
-        expression: `${markTone('purple', end)}${' × 2'.repeat(dayCount)}`,
+        expression: `${markPurple(end)}${' × 2'.repeat(dayCount)}`,
         result: start,
       }),
     },

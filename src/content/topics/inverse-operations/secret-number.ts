@@ -4,7 +4,7 @@ import {
   createSprite,
   markBlue,
   markGreen,
-  markTone,
+  markPurple,
   scaleShapes,
   stackHorizontally,
   type Shape,
@@ -66,7 +66,7 @@ export const secretNumber = defineTemplate({
     Math.max(...values) <= 36,
   computeAnswer: ({ start }) => start,
   buildQuestion: ({ chain, end }) => ({
-    text: `Frog thinks of a secret number. He ${chain.operations.map(describeOperation).join('. Then he ')}. He ends with ${markTone('purple', end)}. What is the secret number?`,
+    text: `Frog thinks of a secret number. He ${chain.operations.map(describeOperation).join('. Then he ')}. He ends with ${markPurple(end)}. What is the secret number?`,
     picture: {
       shapes: stackHorizontally(
         [buildMagician(), scaleShapes(buildChain(chain, { undoneCount: 0 }), 0.84)],

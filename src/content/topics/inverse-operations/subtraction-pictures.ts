@@ -3,7 +3,7 @@ import { buildBracket } from '../../../diagrams/bracket';
 import { buildCard } from '../../../diagrams/card';
 import { buildCharacter } from '../../../diagrams/character';
 import { buildVerdict } from '../../../diagrams/marks';
-import { getShape, markBlue, markGreen, markPink, markTone, type Shape } from '../../../scene';
+import { getShape, markBlue, markGreen, markPink, markPurple, type Shape } from '../../../scene';
 
 export interface Subtraction {
   minuend: number;
@@ -59,7 +59,7 @@ export function buildSubtractionCards({ subtrahend, copiedSubtrahend, wrongResul
     buildCharacter({ id: 'Cat', name: 'Cat', size: 68, x: -122, y: 82 }),
     buildCard({
       id: 'copy',
-      text: `Start − ${markPink(copiedSubtrahend)} = ${markTone('purple', wrongResult)}`,
+      text: `Start − ${markPink(copiedSubtrahend)} = ${markPurple(wrongResult)}`,
       ...style,
     }),
     buildVerdict({ id: 'wrong', isCorrect: false, x: 140 }),

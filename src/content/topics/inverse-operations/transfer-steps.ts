@@ -1,12 +1,12 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
-import { markBlue, markTone, type Step } from '../../../scene';
+import { markBlue, markPurple, type Step } from '../../../scene';
 import { buildAppleRows, OWNER_NAMES, type Exchange } from './transfers';
 
 export function buildSharingStep(exchange: Exchange): Step {
   const { share } = exchange;
-  const equation = { id: 'share', expression: `${markTone('purple', 3 * share)} ÷ 3`, result: share };
+  const equation = { id: 'share', expression: `${markPurple(3 * share)} ÷ 3`, result: share };
   return {
     text: `Start at the end. No apples were lost, so each friend has ${equation.expression} = ${share}.`,
     shapes: appendEquation(buildAppleRows(exchange, 0), { ...equation, tone: 'purple' }),

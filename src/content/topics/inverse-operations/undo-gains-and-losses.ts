@@ -2,7 +2,7 @@ import { buildArrow } from '../../../diagrams/arrow';
 import { buildPill } from '../../../diagrams/card';
 import { buildCharacter } from '../../../diagrams/character';
 import { getItem } from '../../../domain/lists';
-import { createSprite, markBlue, markGreen, markTone, type Shape } from '../../../scene';
+import { createSprite, markBlue, markGreen, markPurple, type Shape } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import type { Chain } from './chain';
 import { buildOpeningStep, buildStartScene, listUndoHintSteps, listUndoSteps } from './chain-steps';
@@ -59,7 +59,7 @@ export const undoGainsAndLosses = defineTemplate({
     new Set(values).size === values.length && values.every((value) => value >= 3 && value <= 30),
   computeAnswer: ({ start }) => start,
   buildQuestion: ({ chain, end }) => ({
-    text: `Rabbit has some strawberries. She ${chain.operations.map(describeOperation).join('. Then she ')}. Now she has ${markTone('purple', end)}. How many strawberries did she have at first?`,
+    text: `Rabbit has some strawberries. She ${chain.operations.map(describeOperation).join('. Then she ')}. Now she has ${markPurple(end)}. How many strawberries did she have at first?`,
     picture: {
       shapes: buildBaskets(end),
       description: 'Rabbit, with her basket at first and her basket now.',

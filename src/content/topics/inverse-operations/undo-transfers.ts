@@ -1,7 +1,7 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
 import { getCyclicItem, getItem } from '../../../domain/lists';
-import { markBlue, markGreen, markTone } from '../../../scene';
+import { markBlue, markGreen, markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildReturnStep, buildSharingStep } from './transfer-steps';
 import {
@@ -44,7 +44,7 @@ export const undoTransfers = defineTemplate({
     Math.max(...starts, share + secondGift, share + thirdGift) <= MAX_APPLE_COUNT,
   computeAnswer: ({ start }) => start,
   buildQuestion: ({ share, firstGift, secondGift, thirdGift, transfers, name }) => ({
-    text: `Three friends have ${markTone('purple', 3 * share)} apples in all. Koala gives ${markBlue(firstGift)} to Dog. Dog gives ${markBlue(secondGift)} to Tiger. Tiger gives ${markBlue(thirdGift)} to Koala. Now they all have the same number. How many did ${name} have at first?`,
+    text: `Three friends have ${markPurple(3 * share)} apples in all. Koala gives ${markBlue(firstGift)} to Dog. Dog gives ${markBlue(secondGift)} to Tiger. Tiger gives ${markBlue(thirdGift)} to Koala. Now they all have the same number. How many did ${name} have at first?`,
     picture: {
       shapes: buildTransferSketch(transfers),
       description: 'Arrows lead from Koala to Dog, from Dog to Tiger and from Tiger to Koala.',

@@ -3,6 +3,7 @@ import { range, zipObject } from 'es-toolkit';
 import { getItem, getPermutation, listPermutations } from '../../../domain/lists';
 import { markGreen, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { joinDigits } from '../../digits';
 import { ORDER_OF_3, ORDER_OF_4 } from './cast';
 import { buildGuesses, buildLock, SCORE_TEXTS } from './lock-pictures';
 import { LOCK_PUZZLE_FACTORIES, type Digits, type LockPuzzle } from './lock-puzzles';
@@ -46,7 +47,7 @@ export const lockCode = defineTemplate({
       code: getPermutation([digits.a, digits.b, digits.c], positionOrderIndex),
     };
   },
-  computeAnswer: ({ code }) => Number(code.join('')),
+  computeAnswer: ({ code }) => joinDigits(code),
   buildQuestion: ({ guesses }) => ({
     text: 'The rocket’s lock has a code of 3 different digits. Here are four tries, each with a clue. What is the code?',
     picture: {
@@ -75,7 +76,7 @@ export const lockCode = defineTemplate({
   ],
   listMistakes: ({ code }) =>
     listPermutations(code).map((digits) => ({
-      answer: Number(digits.join('')),
+      answer: joinDigits(digits),
       feedback: 'Those are the right digits, but their places do not fit every clue.',
     })),
 });

@@ -1,7 +1,7 @@
 import { sortChoices } from '../../../diagrams/choice-review';
 import { animateLogicTable, buildLogicTable } from '../../../diagrams/logic-table';
 import { getItem, getPermutation } from '../../../domain/lists';
-import { markGreen, markTone, scaleShapes } from '../../../scene';
+import { markGreen, markPurple, markTone, scaleShapes } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { ORDER_OF_3, ORDER_OF_4 } from './cast';
 import { listPilotDeductions, listRocketClues, listSnackClues, type Pilot } from './pilot-clues';
@@ -57,7 +57,7 @@ export const matchTwoFeatures = defineTemplate({
       })),
     ),
   buildQuestion: ({ clues, clueOrderIndex, pilot }) => ({
-    text: `Each pilot has a different rocket and snack. Which rocket and snack does ${markTone('purple', pilot.name)} have?`,
+    text: `Each pilot has a different rocket and snack. Which rocket and snack does ${markPurple(pilot.name)} have?`,
     clues: getPermutation(clues, clueOrderIndex).map(({ clue }) => clue),
     picture: {
       shapes: scaleShapes(buildLogicTable(createRocketTable()), 0.66),

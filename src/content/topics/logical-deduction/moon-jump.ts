@@ -4,6 +4,7 @@ import { buildArrow } from '../../../diagrams/arrow';
 import { buildAstronaut } from '../../../diagrams/astronaut';
 import { buildPill } from '../../../diagrams/card';
 import type { CharacterName } from '../../../diagrams/character';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { createEllipse, createGroup, createRect, TONES, type Shape } from '../../../scene';
 import { formatOrdinal } from '../../text';
 
@@ -27,7 +28,7 @@ const CRATERS = [
 const getAstronaut = memoize((name: CharacterName): Shape => buildAstronaut({ id: name, name, size: 52 }));
 
 function getSlotX(slotIndex: number): number {
-  return (slotIndex - (JUMPERS.length - 1) / 2) * PITCH;
+  return getCenteredOffset(slotIndex, JUMPERS.length, PITCH);
 }
 
 function buildGround(): Shape {

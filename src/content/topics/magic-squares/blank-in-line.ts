@@ -1,5 +1,5 @@
 import { getItem } from '../../../domain/lists';
-import { markTone, type Step } from '../../../scene';
+import { markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildBlankCount } from './blank-count-note';
 import { buildLineStep } from './calculation-steps';
@@ -57,7 +57,7 @@ export const blankInLine = defineTemplate({
     other < first + second && other !== first && other !== second && total <= 20,
   computeAnswer: ({ target }) => target,
   buildQuestion: ({ total, figure }) => ({
-    text: `The three numbers on each straight line add up to ${markTone('purple', total)}. What number goes in the circle with the question mark?`,
+    text: `The three numbers on each straight line add up to ${markPurple(total)}. What number goes in the circle with the question mark?`,
     picture: {
       shapes: buildNumberFigure(figure),
       description: `Two lines share a circle. ${describeLines(figure, [OPEN_LINE, SOLVABLE_LINE])}`,

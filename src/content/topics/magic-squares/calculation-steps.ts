@@ -8,11 +8,12 @@ import {
   createLabel,
   dimShapes,
   getShape,
+  markPurple,
   markTone,
   scaleShapes,
   translateShapes,
 } from '../../../scene';
-import type { Shape, Step } from '../../../scene';
+import type { Step } from '../../../scene';
 import { buildNumberFigure, type FigureState, type Line, type NumberFigure } from './number-figure';
 
 const CALCULATION_Y = 122;
@@ -61,7 +62,7 @@ export function buildCalculationStep(
   const filling = applyMotion([{ ...blank, opacity: 0 }, resultCell], { syncWord: '=', sequenceIndex: 1 });
 
   const operandTexts = [
-    ...totals.map((value) => markTone('purple', value)),
+    ...totals.map((value) => markPurple(value)),
     ...operandIndexes.map((index) => getItem(figure.values, index)),
   ];
   const resultText = markTone(

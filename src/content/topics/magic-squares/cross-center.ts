@@ -3,7 +3,7 @@ import { sum, uniq } from 'es-toolkit';
 import { createCalculation } from '../../../diagrams/calculation';
 import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
-import { markBlue, markPink, markTone, sequenceShapes } from '../../../scene';
+import { markBlue, markOrange, markPink, markPurple, sequenceShapes } from '../../../scene';
 import type { Shape, Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatList } from '../../text';
@@ -50,7 +50,7 @@ export const crossCenter = defineTemplate({
     cross.bottom >= 1 && cross.bottom <= 9 && uniq(numbers).length === numbers.length,
   computeAnswer: ({ center }) => center,
   buildQuestion: ({ cross, numbers }) => ({
-    text: `Put these five numbers in the cross, one in each circle. Each line of three must add up to ${markTone('purple', cross.total)}. Which number goes in the middle?`,
+    text: `Put these five numbers in the cross, one in each circle. Each line of three must add up to ${markPurple(cross.total)}. Which number goes in the middle?`,
     picture: {
       shapes: buildPuzzle(cross),
       description: `The numbers ${formatList(numbers)}, beside a cross of five empty circles.`,
@@ -66,12 +66,12 @@ export const crossCenter = defineTemplate({
   buildExplanation: ({ cross, numbers, center }) => {
     const numberSum = sum(numbers);
     const hoppingSupply = sequenceShapes(buildSupply(cross), { emphasis: 'hop' });
-    const expression = `${markTone('purple', 2 * cross.total)} − ${markTone('orange', numberSum)}`;
+    const expression = `${markPurple(2 * cross.total)} − ${markOrange(numberSum)}`;
     const answer = createCalculation(expression, center);
     return [
       buildSplitStep(cross),
       {
-        text: `But the five numbers add up to only ${markTone('orange', numberSum)}.`,
+        text: `But the five numbers add up to only ${markOrange(numberSum)}.`,
         shapes: appendEquation([...buildSplitCross(cross.total), ...hoppingSupply], {
           id: 'numbers',
           expression: numbers.join(' + '),

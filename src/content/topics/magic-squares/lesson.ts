@@ -2,7 +2,7 @@ import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
 import { createDotTokens } from '../../../diagrams/pairs';
 import { arrangeRow } from '../../../diagrams/token-row';
-import { markBlue, markTone, sequenceShapes, stackVertically, type Shape } from '../../../scene';
+import { markBlue, markOrange, sequenceShapes, stackVertically, type Shape } from '../../../scene';
 import { buildExample } from '../../build-example';
 import type { LessonScript, NarratedSection } from '../../lesson-script';
 import { additionPyramid } from './addition-pyramid';
@@ -55,7 +55,7 @@ const idea: NarratedSection = {
     },
     { text: 'The line going across has only one blank. Start there!', shapes: oneBlankLine },
     {
-      text: `${markBlue(2)} and ${markBlue(5)} make ${markBlue(7)}. We need ${markTone('orange', 3)} more to reach 10.`,
+      text: `${markBlue(2)} and ${markBlue(5)} make ${markBlue(7)}. We need ${markOrange(3)} more to reach 10.`,
       frames: [stackVertically([buildNumberFigure(lock, { litLines: [ACROSS_LINE] }), dots.slice(0, 7)])],
       shapes: stackVertically([
         buildNumberFigure(lock, { filledIndexes: [MIDDLE_INDEX], litLines: [ACROSS_LINE] }),
@@ -86,7 +86,7 @@ const mistake: NarratedSection = {
       frames: [sharedMiddle],
       shapes: appendEquation(buildGuess(3, 9), {
         id: 'excess',
-        expression: `1 + ${markTone('orange', 3)} + 9`,
+        expression: `1 + ${markOrange(3)} + 9`,
         result: 13,
         tone: 'red',
       }),

@@ -2,7 +2,7 @@ import { chunk, range, uniq } from 'es-toolkit';
 
 import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
-import { markTone } from '../../../scene';
+import { markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildBlankCount } from './blank-count-note';
 import { buildLineStep } from './calculation-steps';
@@ -48,7 +48,7 @@ export const magicSquareCell = defineTemplate({
     const figureWithTotal = { ...figure, total };
     return [
       {
-        text: `The full line tells us the total: ${expression} = ${markTone('purple', total)}.`,
+        text: `The full line tells us the total: ${expression} = ${markPurple(total)}.`,
         shapes: appendEquation(buildNumberFigure(figureWithTotal, { litLines: [fullLine] }), {
           expression,
           result: total,

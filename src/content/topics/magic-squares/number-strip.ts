@@ -5,6 +5,7 @@ import { buildBracket } from '../../../diagrams/bracket';
 import { buildCard, buildPill } from '../../../diagrams/card';
 import { buildCharacter } from '../../../diagrams/character';
 import { buildOutline } from '../../../diagrams/marks';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import type { Shape, Tone } from '../../../scene';
 
 export const STRIP_LENGTH = 9;
@@ -20,7 +21,7 @@ export interface Strip {
 }
 
 function getStripX(index: number): number {
-  return (index - (STRIP_LENGTH - 1) / 2) * CELL_PITCH;
+  return getCenteredOffset(index, STRIP_LENGTH, CELL_PITCH);
 }
 
 /** One card per cell, from left to right. The target shows `answer` when that is defined. */

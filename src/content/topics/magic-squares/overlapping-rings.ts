@@ -1,6 +1,6 @@
 import { createCalculation } from '../../../diagrams/calculation';
 import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, markPink, markTone, type Step } from '../../../scene';
+import { markBlue, markOrange, markPink, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildRings, type Rings, type RingsState } from './number-rings';
 
@@ -54,7 +54,7 @@ export const overlappingRings = defineTemplate({
     const { first, second, third, target, sharedSum, blueTotal, pinkTotal } = rings;
     const block = createCalculation(markBlue(`${blueTotal} − ${first} − ${second}`), sharedSum, 'orange');
     const answer = createCalculation(
-      `${markPink(pinkTotal)} − ${markTone('orange', sharedSum)} − ${markPink(third)}`,
+      `${markPink(pinkTotal)} − ${markOrange(sharedSum)} − ${markPink(third)}`,
       target,
     );
     const blueRing = buildRings(rings, { litRegions: ['first', 'both'], sharedText: sharedSum });

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 
-import { markTone } from '../../../scene';
+import { markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildRuleSign, buildStrip, STRIP_LENGTH, WINDOW_LENGTH, type Strip } from './number-strip';
 import {
@@ -42,7 +42,7 @@ export const repeatingStrip = defineTemplate({
   },
   computeAnswer: ({ target }) => target,
   buildQuestion: ({ strip, first, second, firstIndex, secondIndex, targetIndex }) => ({
-    text: `Each card has a number. Any three cards side by side add up to ${markTone('purple', strip.total)}. What number goes on the card with the question mark?`,
+    text: `Each card has a number. Any three cards side by side add up to ${markPurple(strip.total)}. What number goes on the card with the question mark?`,
     picture: {
       shapes: [...buildRuleSign(strip.total), ...buildStrip(strip)],
       description: `A row of ${STRIP_LENGTH} cards. Card ${firstIndex + 1} shows ${first}, card ${secondIndex + 1} shows ${second}, and card ${targetIndex + 1} shows a question mark.`,

@@ -3,7 +3,7 @@ import { clamp } from 'es-toolkit';
 import { createCalculation } from '../../../diagrams/calculation';
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
-import { applyMotion, markGreen, markTone, type Shape, type Step } from '../../../scene';
+import { applyMotion, markGreen, markPurple, markTone, type Shape, type Step } from '../../../scene';
 import {
   buildCopies,
   buildRepeatArrow,
@@ -19,7 +19,7 @@ export function buildSlidingSteps(strip: Strip): Step[] {
   const slidWindow = buildWindow(cells, 1, strip.total);
   return [
     {
-      text: `These three cards add up to ${markTone('purple', strip.total)}.`,
+      text: `These three cards add up to ${markPurple(strip.total)}.`,
       shapes: [...cells, ...buildWindow(cells, 0, strip.total)],
     },
     {
@@ -63,7 +63,7 @@ export function buildSubtractionStep(strip: Strip, answer: number): Step {
   const { total, givens, targetIndex } = strip;
   const cells = buildStrip(strip, answer);
   const startIndex = clamp(targetIndex - 1, 0, STRIP_LENGTH - WINDOW_LENGTH);
-  const terms = [markTone('purple', total), ...givens.map(({ tone, value }) => markTone(tone, value))];
+  const terms = [markPurple(total), ...givens.map(({ tone, value }) => markTone(tone, value))];
   const calculation = createCalculation(terms.join(' − '), answer);
   const shapes = [
     ...applyMotion(cells, { syncWord: '=' }),

@@ -1,7 +1,7 @@
 import { chunk, without } from 'es-toolkit';
 
 import { getItem } from '../../../domain/lists';
-import { markGreen, markTone, type Shape, type Step } from '../../../scene';
+import { markGreen, markOrange, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatList } from '../../text';
 import { describeLines } from './describe-lines';
@@ -39,7 +39,7 @@ function buildDeductionSteps(sudoku: Sudoku, rank: number): Step[] {
       shapes: buildLitBoard(sudoku, rank, index),
     },
     {
-      text: `So it can only be ${isTarget ? markGreen(value) : markTone('orange', value)}.`,
+      text: `So it can only be ${isTarget ? markGreen(value) : markOrange(value)}.`,
       shapes: buildLitBoard(sudoku, rank + 1, index),
     },
   ];

@@ -1,6 +1,6 @@
 import { difference, range, sortBy } from 'es-toolkit';
 
-import type { Cell } from '../../../diagrams/grid';
+import { getCellByIndex, type Cell } from '../../../diagrams/grid';
 import { getItem, getPermutation } from '../../../domain/lists';
 
 export const SUDOKU_SIZE = 4;
@@ -38,7 +38,7 @@ type SudokuParams = Record<
 >;
 
 export function getSudokuCell(index: number): Cell {
-  return { row: Math.floor(index / SUDOKU_SIZE), column: index % SUDOKU_SIZE };
+  return getCellByIndex(index, SUDOKU_SIZE);
 }
 
 function getBoxIndex({ row, column }: Cell): number {

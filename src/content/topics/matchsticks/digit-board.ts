@@ -3,6 +3,7 @@ import { once } from 'es-toolkit';
 import { buildOutline } from '../../../diagrams/marks';
 import { buildMatchstick, layOutMatchstickPile } from '../../../diagrams/matchstick';
 import { countGlyphSticks, getGlyphX, layOutMatchstickText } from '../../../diagrams/matchstick-text';
+import { filterByIdPrefix } from '../../../diagrams/shape-ids';
 import { createRect, markBlue, markGreen, markPink, TONES } from '../../../scene';
 import type { Shape, Step, Tone } from '../../../scene';
 import { buildStickCountStrip, buildStripHighlight } from './digit-chart';
@@ -106,6 +107,6 @@ export function outlineCards(
   board: readonly Shape[],
   { startIndex, endIndex, tone }: { startIndex?: number; endIndex?: number; tone: Tone },
 ): Shape[] {
-  const around = board.filter(({ id }) => id.startsWith('card')).slice(startIndex, endIndex);
+  const around = filterByIdPrefix(board, 'card').slice(startIndex, endIndex);
   return [...board, buildOutline({ id: 'cards-outline', around, tone, padding: 3 })];
 }

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import { buildBadge } from '../../../diagrams/marks';
 import { buildMatchstickText, countGlyphSticks } from '../../../diagrams/matchstick-text';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { arrangeArray } from '../../../diagrams/token-row';
 import type { Picture } from '../../../domain/template';
 import { createGroup, createRect, TONES, type Shape } from '../../../scene';
@@ -41,7 +42,7 @@ export function buildStickCountStrip(y: number): Shape {
 
 /** A panel behind one digit of the strip that is centred on (0, y). */
 export function buildStripHighlight(digit: number, y: number): Shape {
-  const x = (digit - (DIGITS.length - 1) / 2) * STRIP_PITCH;
+  const x = getCenteredOffset(digit, DIGITS.length, STRIP_PITCH);
   const size = { width: STRIP_PITCH, height: 74, radius: 8 };
   return createRect({ id: 'strip-highlight', x, y, ...size, fill: TONES.green.tint });
 }

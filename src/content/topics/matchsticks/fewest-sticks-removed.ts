@@ -1,5 +1,5 @@
 import { appendEquation } from '../../../diagrams/equation';
-import { markPink, markTone } from '../../../scene';
+import { markOrange, markPink, markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { listPathCells, PATH_COUNT, PATH_LAYOUT } from './cell-path';
 import { buildRemovalSteps, buildSharedStickStep, buildPathSticks } from './removal-steps';
@@ -17,7 +17,7 @@ export const fewestSticksRemoved = defineTemplate({
   satisfiesConstraint: ({ brokenCount }) => brokenCount >= 3,
   computeAnswer: ({ brokenCount }) => Math.ceil(brokenCount / 2),
   buildQuestion: ({ cells, keptCount }) => ({
-    text: `Tiger takes sticks away to leave exactly ${markTone('purple', keptCount)} squares. Bits of broken squares may stay. What is the smallest number of sticks Tiger can take?`,
+    text: `Tiger takes sticks away to leave exactly ${markPurple(keptCount)} squares. Bits of broken squares may stay. What is the smallest number of sticks Tiger can take?`,
     picture: {
       shapes: [...buildCellFills(PATH_LAYOUT, cells, 'orange'), buildPathSticks(cells)],
       description: `A winding chain of ${cells.length} joined matchstick squares.`,
@@ -32,7 +32,7 @@ export const fewestSticksRemoved = defineTemplate({
   ],
   buildExplanation: ({ cells, keptCount, brokenCount }) => {
     const counted = [...buildCountedCells(PATH_LAYOUT, cells, 'orange'), buildPathSticks(cells)];
-    const expression = `${markTone('orange', cells.length)} − ${markTone('purple', keptCount)}`;
+    const expression = `${markOrange(cells.length)} − ${markPurple(keptCount)}`;
     return [
       {
         text: `Count the squares. ${expression} = ${markPink(brokenCount)} of them must go.`,

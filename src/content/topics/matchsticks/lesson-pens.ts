@@ -1,5 +1,6 @@
 import { buildMatchstick, type Matchstick } from '../../../diagrams/matchstick';
-import { listRectangleCorners, listSides } from '../../../diagrams/polygon-regions';
+import { listRectangleCorners } from '../../../diagrams/polygon-regions';
+import { listSides } from '../../../diagrams/segments';
 import { getItem } from '../../../domain/lists';
 import { createSprite, type Motion, type Point, type Shape, type SpriteName } from '../../../scene';
 

@@ -2,7 +2,7 @@ import { buildPill } from '../../../diagrams/card';
 import type { Cell } from '../../../diagrams/grid';
 import { buildMatchstick, buildMatchstickGroup, layOutMatchstickPile } from '../../../diagrams/matchstick';
 import { listCellSticks, subtractSticks } from '../../../diagrams/matchstick-figure';
-import { getBounds, markBlue, markGreen, markPink, markTone, sequenceShapes } from '../../../scene';
+import { getBounds, markBlue, markGreen, markPink, markPurple, sequenceShapes } from '../../../scene';
 import type { Shape, Step } from '../../../scene';
 import { formatCount } from '../../text';
 import { listBreakingSticks, PATH_LAYOUT } from './cell-path';
@@ -60,7 +60,7 @@ export function buildRemovalSteps(cells: readonly Cell[], brokenCount: number): 
     ],
   };
   const answerStep = {
-    text: `Now ${markTone('purple', cells.length - brokenCount)} squares are left. Tiger needs to take only ${markGreen(sticks.length)} sticks.`,
+    text: `Now ${markPurple(cells.length - brokenCount)} squares are left. Tiger needs to take only ${markGreen(sticks.length)} sticks.`,
     shapes: [
       ...buildCountedCells(PATH_LAYOUT, cells.slice(brokenCount), 'purple'),
       ...buildFigure(sticks.length),

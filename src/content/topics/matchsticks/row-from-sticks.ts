@@ -3,7 +3,15 @@ import { buildBadge } from '../../../diagrams/marks';
 import { buildMatchstickGroup, layOutMatchstickPile } from '../../../diagrams/matchstick';
 import { arrangeArray, arrangeRow } from '../../../diagrams/token-row';
 import { getItem } from '../../../domain/lists';
-import { centerShapes, markBlue, markGreen, markPink, markTone, sequenceShapes } from '../../../scene';
+import {
+  centerShapes,
+  markBlue,
+  markGreen,
+  markOrange,
+  markPink,
+  markPurple,
+  sequenceShapes,
+} from '../../../scene';
 import type { Shape, Tone } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildRowPicture, buildRowRuleSteps, ROW_WORDS } from './row-steps';
@@ -41,14 +49,14 @@ export const rowFromSticks = defineTemplate({
   satisfiesConstraint: ({ spareCount, groupSize, stickCount }) => spareCount < groupSize && stickCount <= 39,
   computeAnswer: ({ shapeCount }) => shapeCount,
   buildQuestion: ({ pattern, stickCount }) => ({
-    text: `Bear has ${markTone('purple', stickCount)} sticks in all. Bear makes this row as long as possible. How many whole ${pattern.name}s will the row have?`,
+    text: `Bear has ${markPurple(stickCount)} sticks in all. Bear makes this row as long as possible. How many whole ${pattern.name}s will the row have?`,
     picture: buildRowPicture(pattern, 'Bear'),
   }),
   buildHint: ({ pattern }) => buildRowRuleSteps(pattern),
   buildExplanation: ({ pattern, shapeCount, spareCount, groupSize, stickCount }) => {
     const laterCount = shapeCount - 1;
     const remainingCount = stickCount - pattern.sideCount;
-    const difference = `${markTone('purple', stickCount)} − ${markBlue(pattern.sideCount)}`;
+    const difference = `${markPurple(stickCount)} − ${markBlue(pattern.sideCount)}`;
     const bundles = buildBundles(pattern.sideCount, shapeCount, spareCount);
     const groups = centerShapes(arrangeArray(bundles, { columnCount: 6, pitch: 53, rowPitch: 84 }));
     const groupBadges = groups
@@ -62,7 +70,7 @@ export const rowFromSticks = defineTemplate({
     return [
       ...buildRowRuleSteps(pattern),
       {
-        text: `After the first ${pattern.name}, Bear has ${difference} = ${markTone('orange', remainingCount)} sticks left.`,
+        text: `After the first ${pattern.name}, Bear has ${difference} = ${markOrange(remainingCount)} sticks left.`,
         shapes: appendEquation(arrangeRow(bundles, 0.9), {
           id: 'remaining',
           expression: difference,

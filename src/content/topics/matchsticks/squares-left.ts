@@ -4,7 +4,7 @@ import { appendEquation } from '../../../diagrams/equation';
 import { listCells, type GridLayout } from '../../../diagrams/grid';
 import { listCellSticks, subtractSticks } from '../../../diagrams/matchstick-figure';
 import { getCyclicItem, getItem } from '../../../domain/lists';
-import { markBlue, markGreen, markPink, markTone } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
 import { buildCountedCells, buildSquareFill } from './square-marks';
@@ -68,11 +68,11 @@ export const squaresLeft = defineTemplate({
     const kept = buildKeptSticks(grid);
     const counted = [...buildCountedCells(grid.layout, smallSquares, 'purple'), kept];
     const summary = buildSummary(grid, counted, bigSquares);
-    const expression = `${markTone('purple', smallSquares.length)} + ${markPink(bigSquares.length)}`;
+    const expression = `${markPurple(smallSquares.length)} + ${markPink(bigSquares.length)}`;
     return [
       buildRemovalStep(grid),
       {
-        text: `You can still see ${markTone('purple', formatCount(smallSquares.length, 'small square'))}.`,
+        text: `You can still see ${markPurple(formatCount(smallSquares.length, 'small square'))}.`,
         shapes: counted,
       },
       {

@@ -1,5 +1,6 @@
 import { buildBadge } from '../../../diagrams/marks';
-import { getMatchstickCenter, type Matchstick } from '../../../diagrams/matchstick';
+import type { Matchstick } from '../../../diagrams/matchstick';
+import { getMidpoint } from '../../../diagrams/segments';
 import type { Shape, Tone } from '../../../scene';
 
 /** Numbers the sticks from 1, with badges that enter one by one. */
@@ -7,7 +8,7 @@ export function buildStickBadges(sticks: readonly Matchstick[], tone: Tone): Sha
   return sticks.map((stick, index) =>
     buildBadge({
       id: `badge-${stick.id}`,
-      ...getMatchstickCenter(stick),
+      ...getMidpoint(stick),
       text: index + 1,
       tone,
       sequenceIndex: index + 2,

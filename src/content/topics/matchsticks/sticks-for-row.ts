@@ -1,6 +1,6 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
-import { markBlue, markGreen, markPink, markTone } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildRowPicture, buildRowRuleSteps, ROW_WORDS } from './row-steps';
 import { buildCountedRow, ROW_PATTERNS } from './shape-row';
@@ -18,7 +18,7 @@ export const sticksForRow = defineTemplate({
   },
   computeAnswer: ({ stickCount }) => stickCount,
   buildQuestion: ({ pattern, shapeCount }) => ({
-    text: `Pig joins ${pattern.name}s in a row, like this. How many sticks are in a row of ${markTone('purple', shapeCount)} ${pattern.name}s?`,
+    text: `Pig joins ${pattern.name}s in a row, like this. How many sticks are in a row of ${markPurple(shapeCount)} ${pattern.name}s?`,
     picture: buildRowPicture(pattern, 'Pig'),
   }),
   buildHint: ({ pattern }) => buildRowRuleSteps(pattern),

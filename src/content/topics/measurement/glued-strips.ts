@@ -1,11 +1,11 @@
 import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, markGreen, markPink, markTone, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildStrips, type Strips } from './strips';
 
 function buildGluingStep(strips: Strips): Step {
   return {
-    text: `Slide them together. Now ${markTone('purple', strips.overlapCm)} cm of the blue strip hides under the pink one.`,
+    text: `Slide them together. Now ${markPurple(strips.overlapCm)} cm of the blue strip hides under the pink one.`,
     shapes: buildStrips(strips, '?'),
   };
 }
@@ -21,7 +21,7 @@ export const gluedStrips = defineTemplate({
   }),
   computeAnswer: ({ totalCm }) => totalCm,
   buildQuestion: (strips) => ({
-    text: `Two strips are ${markBlue(strips.blueCm)} cm and ${markPink(strips.pinkCm)} cm long. Frog glues them so they overlap by ${markTone('purple', strips.overlapCm)} cm. How many centimetres long is the new strip?`,
+    text: `Two strips are ${markBlue(strips.blueCm)} cm and ${markPink(strips.pinkCm)} cm long. Frog glues them so they overlap by ${markPurple(strips.overlapCm)} cm. How many centimetres long is the new strip?`,
     picture: {
       shapes: buildStrips(strips, '?'),
       description: 'The end of a pink strip lies on the end of a blue strip.',
@@ -36,7 +36,7 @@ export const gluedStrips = defineTemplate({
   ],
   buildExplanation: (strips) => {
     const { blueCm, pinkCm, overlapCm, sumCm, totalCm } = strips;
-    const expression = `${sumCm} − ${markTone('purple', overlapCm)}`;
+    const expression = `${sumCm} − ${markPurple(overlapCm)}`;
     return [
       {
         text: `End to end, the strips make ${markBlue(blueCm)} + ${markPink(pinkCm)} = ${sumCm} cm.`,

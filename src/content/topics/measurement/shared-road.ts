@@ -1,6 +1,6 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
-import { markBlue, markGreen, markPink, markTone, type Shape, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildRoad, type Road } from './road';
 
@@ -40,7 +40,7 @@ export const sharedRoad = defineTemplate({
   satisfiesConstraint: ({ firstTens, sharedTens, lastTens }) => ![firstTens, lastTens].includes(sharedTens),
   computeAnswer: ({ sharedM }) => sharedM,
   buildQuestion: (road) => ({
-    text: `The whole path is ${markTone('purple', road.totalM)} m long. From hut to tent is ${markBlue(road.blueM)} m. From tree to boat is ${markPink(road.pinkM)} m. How many metres is it from the tree to the tent?`,
+    text: `The whole path is ${markPurple(road.totalM)} m long. From hut to tent is ${markBlue(road.blueM)} m. From tree to boat is ${markPink(road.pinkM)} m. How many metres is it from the tree to the tent?`,
     picture: {
       shapes: buildRoad(road, '?'),
       description: 'A hut, a tree, a tent and a boat stand along a path, in that order.',
@@ -55,7 +55,7 @@ export const sharedRoad = defineTemplate({
   ],
   buildExplanation: (road) => {
     const { sharedM, totalM, sumM, sumExpression } = road;
-    const expression = `${sumM} − ${markTone('purple', totalM)}`;
+    const expression = `${sumM} − ${markPurple(totalM)}`;
     const sumShapes = appendEquation(buildRoad(road, '?'), {
       id: 'sum',
       expression: sumExpression,

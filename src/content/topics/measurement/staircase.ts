@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { buildLitSegment } from '../../../diagrams/line-figure';
-import { listSides } from '../../../diagrams/polygon-regions';
+import { listSides } from '../../../diagrams/segments';
 import { createLabel, createPolygon, TONES, type Shape } from '../../../scene';
 
 const MAX_SIZE = { width: 200, height: 125 };

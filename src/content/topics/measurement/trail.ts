@@ -2,7 +2,9 @@ import { range } from 'es-toolkit';
 
 import { buildGrid, getCellCorner, type Cell, type GridLayout } from '../../../diagrams/grid';
 import { buildBadge } from '../../../diagrams/marks';
-import { createRect, TONES, translateShapes, type Shape, type Tone } from '../../../scene';
+import { copyShapes } from '../../../diagrams/shape-ids';
+import { applyMotion, createRect, TONES, translateShapes, type Shape, type Tone } from '../../../scene';
+import { splitDigits } from '../../digits';
 
 const SMALL_CELL_SIZE = 14;
 const ROW_PITCH = 54;
@@ -22,7 +24,7 @@ interface Edge extends Cell {
 }
 
 export function listEdges({ pattern }: Trail): Edge[] {
-  const rows = [...pattern].map(Number);
+  const rows = splitDigits(pattern);
   return rows.flatMap((row, column) => {
     const rowChange = (rows[column + 1] ?? row) - row;
     const verticalEdges = range(Math.abs(rowChange)).map((index) => ({
@@ -68,7 +70,7 @@ function straightenEdges(edges: Shape[], tone: Tone): Shape[] {
 export function buildTrailRows(trails: Trail[], straightCount: number): Shape[][] {
   return trails.map((trail, index) => {
     const { grid, edges } = buildTrail(trail, SMALL_CELL_SIZE);
-    const copies = edges.map((edge): Shape => ({ ...edge, id: `${edge.id}-copy`, entrance: 'fade' }));
+    const copies = applyMotion(copyShapes(edges), { entrance: 'fade' });
     const shapes = index < straightCount ? [...copies, ...straightenEdges(edges, trail.tone)] : edges;
     return translateShapes([...grid, ...shapes], { x: GRID_X, y: index * ROW_PITCH });
   });

@@ -2,33 +2,25 @@ import { sum } from 'es-toolkit';
 
 import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
-import { markBlue, markGreen, markPink, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { buildTermPairingSteps, type PairingScript } from './pairing-steps';
 import {
   addCharacter,
   buildExpressionQuestion,
   buildTermBracket,
   buildTermRow,
   createTerms,
-  type Term,
 } from './term-row';
 
 /** Indexes into the displayed terms that put each subtraction after its matching addition. */
 const PAIRED_ORDER = [0, 3, 1, 4, 2];
 
-function buildMatchingSteps(terms: readonly Term[], pairedTerms: readonly Term[]): Step[] {
-  return [
-    {
-      text: 'Look for numbers that end the same way.',
-      frames: [addCharacter('Cat', buildTermRow(terms.map(({ id, value }) => ({ id, value }))))],
-      shapes: addCharacter('Cat', buildTermRow(terms)),
-    },
-    {
-      text: 'Move them together. Each number keeps the sign in front of it.',
-      shapes: addCharacter('Cat', buildTermRow(pairedTerms)),
-    },
-  ];
-}
+const PAIRING_SCRIPT: PairingScript = {
+  name: 'Cat',
+  highlightText: 'Look for numbers that end the same way.',
+  reorderText: 'Move them together. Each number keeps the sign in front of it.',
+};
 
 export const cancelTerms = defineTemplate({
   id: 'mental-arithmetic/cancel-terms',
@@ -56,14 +48,14 @@ export const cancelTerms = defineTemplate({
     new Set([0, ending % 10, canceled % 10, spare % 10]).size === 4,
   computeAnswer: ({ total }) => total,
   buildQuestion: ({ values }) => buildExpressionQuestion('Cat', values),
-  buildHint: ({ terms, pairedTerms }) => buildMatchingSteps(terms, pairedTerms),
+  buildHint: ({ terms, pairedTerms }) => buildTermPairingSteps(PAIRING_SCRIPT, terms, pairedTerms),
   buildExplanation: ({ terms, pairedTerms, roundNumber, ending, canceled, spare, total }) => {
     const row = addCharacter('Cat', buildTermRow(pairedTerms));
     const onePair = [...row, ...buildTermBracket(row, pairedTerms.slice(0, 2), roundNumber)];
     const bothPairs = [...onePair, ...buildTermBracket(row, pairedTerms.slice(2, 4), 0)];
     const expression = `${markBlue(roundNumber)} + ${spare}`;
     return [
-      ...buildMatchingSteps(terms, pairedTerms),
+      ...buildTermPairingSteps(PAIRING_SCRIPT, terms, pairedTerms),
       {
         text: `One pair makes ${roundNumber + ending} − ${ending} = ${markBlue(roundNumber)}.`,
         shapes: onePair,

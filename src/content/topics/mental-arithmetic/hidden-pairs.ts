@@ -2,15 +2,15 @@ import { sum } from 'es-toolkit';
 
 import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
-import { markBlue, markGreen, markPink, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { buildTermPairingSteps, type PairingScript } from './pairing-steps';
 import {
   addCharacter,
   buildExpressionQuestion,
   buildTermBracket,
   buildTermRow,
   createTerms,
-  type Term,
 } from './term-row';
 
 /** Orders of the five paired terms in which no two partners are adjacent. */
@@ -21,20 +21,11 @@ const DISPLAY_ORDERS = [
   [0, 2, 4, 3, 1],
 ];
 
-function buildPairingSteps(displayedTerms: readonly Term[], pairedTerms: readonly Term[]): Step[] {
-  const plainTerms = displayedTerms.map(({ id, value }) => ({ id, value }));
-  return [
-    {
-      text: 'Look for friends. Their ones digits make 10.',
-      frames: [addCharacter('Panda', buildTermRow(plainTerms))],
-      shapes: addCharacter('Panda', buildTermRow(displayedTerms)),
-    },
-    {
-      text: 'You can add in any order, so move the friends together.',
-      shapes: addCharacter('Panda', buildTermRow(pairedTerms)),
-    },
-  ];
-}
+const PAIRING_SCRIPT: PairingScript = {
+  name: 'Panda',
+  highlightText: 'Look for friends. Their ones digits make 10.',
+  reorderText: 'You can add in any order, so move the friends together.',
+};
 
 export const hiddenPairs = defineTemplate({
   id: 'mental-arithmetic/hidden-pairs',
@@ -62,7 +53,8 @@ export const hiddenPairs = defineTemplate({
       'Panda',
       displayedTerms.map(({ value }) => value),
     ),
-  buildHint: ({ displayedTerms, pairedTerms }) => buildPairingSteps(displayedTerms, pairedTerms),
+  buildHint: ({ displayedTerms, pairedTerms }) =>
+    buildTermPairingSteps(PAIRING_SCRIPT, displayedTerms, pairedTerms),
   buildExplanation: ({ displayedTerms, pairedTerms, firstSum, spare, total }) => {
     const row = addCharacter('Panda', buildTermRow(pairedTerms));
     const shapes = [
@@ -72,7 +64,7 @@ export const hiddenPairs = defineTemplate({
     ];
     const expression = `${markBlue(firstSum)} + ${markPink(100)} + ${spare}`;
     return [
-      ...buildPairingSteps(displayedTerms, pairedTerms),
+      ...buildTermPairingSteps(PAIRING_SCRIPT, displayedTerms, pairedTerms),
       { text: `One pair makes ${markBlue(firstSum)}. The other pair makes ${markPink(100)}.`, shapes },
       {
         text: `Now it is easy. ${expression} = ${markGreen(total)}.`,

@@ -1,6 +1,7 @@
 import { buildBarModel, type BarSegment } from '../../../diagrams/bar-model';
 import { buildBracket } from '../../../diagrams/bracket';
 import { appendEquation } from '../../../diagrams/equation';
+import { filterByIdPrefix } from '../../../diagrams/shape-ids';
 import { markBlue, markGreen, markPink, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildExpressionQuestion } from './term-row';
@@ -43,7 +44,7 @@ function buildBars(
     bars: [{ segments: [rest, hole] }, { startValue: remainder, segments: listParts(model) }],
     maxValue: start,
   });
-  const around = splitBars.filter(({ id }) => id.startsWith('part'));
+  const around = filterByIdPrefix(splitBars, 'part');
   return [
     ...splitBars,
     ...startBracket,

@@ -5,8 +5,7 @@ import { buildCoin } from '../../../diagrams/coins';
 import { appendEquation } from '../../../diagrams/equation';
 import { buildPricedItem } from '../../../diagrams/price-tag';
 import { arrangeRow } from '../../../diagrams/token-row';
-import { markBlue, markGreen, markPink, markTone, stackVertically } from '../../../scene';
-import type { Step } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, stackVertically, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildBars, PAYMENT, type Item } from './change-bars';
 
@@ -61,7 +60,7 @@ export const changeFromItems = defineTemplate({
   buildExplanation: ({ pencilCount, pencilPrice, balloonPrice, pencilCost, items, cost, change }) => {
     const product = `${pencilCount} × ${markBlue(pencilPrice)}`;
     const sum = `${markBlue(pencilCost)} + ${markPink(balloonPrice)}`;
-    const difference = `${PAYMENT} − ${markTone('purple', cost)}`;
+    const difference = `${PAYMENT} − ${markPurple(cost)}`;
     return [
       buildFirstStep(items),
       {
@@ -74,7 +73,7 @@ export const changeFromItems = defineTemplate({
         }),
       },
       {
-        text: `With the balloon, Cat spends ${sum} = ${markTone('purple', cost)} cents.`,
+        text: `With the balloon, Cat spends ${sum} = ${markPurple(cost)} cents.`,
         shapes: appendEquation(buildBars(items), {
           id: 'sum',
           expression: sum,

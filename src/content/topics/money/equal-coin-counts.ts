@@ -2,7 +2,7 @@ import { appendEquation } from '../../../diagrams/equation';
 import { buildBadge } from '../../../diagrams/marks';
 import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
-import { getBounds, markBlue, markGreen, markPink, markTone, type Step } from '../../../scene';
+import { getBounds, markBlue, markGreen, markPink, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildCountedPairs, buildPairs, buildSamplePurse, type CoinPair } from './coin-pairs';
 
@@ -41,7 +41,7 @@ export const equalCoinCounts = defineTemplate({
   },
   computeAnswer: ({ coinCount }) => coinCount,
   buildQuestion: ({ largeValue, smallValue, total }) => ({
-    text: `Panda has only ${largeValue}-cent coins and ${smallValue}-cent coins, the same number of each. They are worth ${markTone('purple', total)} cents together. How many coins does Panda have in all?`,
+    text: `Panda has only ${largeValue}-cent coins and ${smallValue}-cent coins, the same number of each. They are worth ${markPurple(total)} cents together. How many coins does Panda have in all?`,
     picture: {
       shapes: appendNote(buildSamplePurse({ largeValue, smallValue }), { text: `${total}¢ together` }),
       description: 'A purse that shows one coin of each kind. More are hidden.',
@@ -50,7 +50,7 @@ export const equalCoinCounts = defineTemplate({
   buildHint: (model) => [
     buildFirstStep(model),
     {
-      text: `Add pairs until you reach ${markTone('purple', model.total)} cents. Then count every coin.`,
+      text: `Add pairs until you reach ${markPurple(model.total)} cents. Then count every coin.`,
       shapes: buildCountedPairs(model, 2),
     },
   ],
@@ -71,7 +71,7 @@ export const equalCoinCounts = defineTemplate({
     const expression = `${markPink(pairCount)} × 2`;
     return [
       buildFirstStep(model),
-      { text: `Add pairs until you reach ${markTone('purple', total)} cents.`, shapes: countedPairs },
+      { text: `Add pairs until you reach ${markPurple(total)} cents.`, shapes: countedPairs },
       { text: `That takes ${markPink(pairCount)} pairs.`, shapes: [...countedPairs, ...badges] },
       {
         text: `Each pair has two coins, so Panda has ${expression} = ${markGreen(coinCount)} coins.`,

@@ -11,7 +11,7 @@ import {
   markBlue,
   markGreen,
   markPink,
-  markTone,
+  markPurple,
   sequenceShapes,
   TONES,
 } from '../../../scene';
@@ -64,7 +64,7 @@ export const freeItemOffer = defineTemplate({
     freeCount >= 2 && itemCount <= MAX_ROW_COUNT * rowSize && itemCount % rowSize !== requiredCount,
   computeAnswer: ({ cost }) => cost,
   buildQuestion: (offer) => ({
-    text: `Doughnuts cost ${offer.price} cents each. For every ${offer.requiredCount} doughnuts you buy, you get one more free. Dog takes home ${markTone('purple', offer.itemCount)} doughnuts in all. How many cents does Dog pay?`,
+    text: `Doughnuts cost ${offer.price} cents each. For every ${offer.requiredCount} doughnuts you buy, you get one more free. Dog takes home ${markPurple(offer.itemCount)} doughnuts in all. How many cents does Dog pay?`,
     picture: {
       shapes: fitShapes(buildFirstStep(offer).shapes, { width: 316, height: 96 }),
       description: `${offer.requiredCount} doughnuts with prices, and one that is free.`,
@@ -73,18 +73,18 @@ export const freeItemOffer = defineTemplate({
   buildHint: (offer) => [
     buildFirstStep(offer),
     {
-      text: `Keep going until Dog has ${markTone('purple', offer.itemCount)} doughnuts. Which ones must Dog pay for?`,
+      text: `Keep going until Dog has ${markPurple(offer.itemCount)} doughnuts. Which ones must Dog pay for?`,
       shapes: buildDoughnuts(offer, offer.itemCount),
     },
   ],
   buildExplanation: (offer) => {
     const { price, itemCount, freeCount, paidCount, cost } = offer;
     const doughnuts = buildDoughnuts(offer, itemCount);
-    const difference = `${markTone('purple', itemCount)} − ${markPink(freeCount)}`;
+    const difference = `${markPurple(itemCount)} − ${markPink(freeCount)}`;
     const product = `${markBlue(paidCount)} × ${price}`;
     return [
       buildFirstStep(offer),
-      { text: `Keep going until Dog has ${markTone('purple', itemCount)} doughnuts.`, shapes: doughnuts },
+      { text: `Keep going until Dog has ${markPurple(itemCount)} doughnuts.`, shapes: doughnuts },
       {
         text: `${markPink(freeCount)} are free, so Dog pays for ${difference} = ${markBlue(paidCount)} doughnuts.`,
         shapes: appendEquation(doughnuts, {

@@ -3,7 +3,7 @@ import { buildCharacter } from '../../../diagrams/character';
 import { buildPricedItem } from '../../../diagrams/price-tag';
 import { getCyclicItem } from '../../../domain/lists';
 import type { Mistake } from '../../../domain/template';
-import { markBlue, markPink, markTone } from '../../../scene';
+import { markBlue, markPink, markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { MIN_SEGMENT_FRACTION, type Shortfalls } from './shortfall-bars';
 import { buildExactExplanation, buildJointShortfallExplanation, buildShortfallHint } from './shortfall-steps';
@@ -20,7 +20,7 @@ function getJointShortfall(catShortfall: number, dogShortfall: number): number {
 
 function describePooledMoney(jointShortfall: number): string {
   if (jointShortfall === 0) return 'Together they have exactly enough for one crown.';
-  return `They put their money together, but still need ${markTone('purple', jointShortfall)} more cents for one crown.`;
+  return `They put their money together, but still need ${markPurple(jointShortfall)} more cents for one crown.`;
 }
 
 function listExactMistakes({ catShortfall, dogShortfall, price }: Shortfalls): Mistake<number>[] {

@@ -1,5 +1,5 @@
 import { appendEquation } from '../../../diagrams/equation';
-import { getShape, markBlue, markGreen, markPink, markTone, type Step } from '../../../scene';
+import { getShape, markBlue, markGreen, markPink, markPurple, type Step } from '../../../scene';
 import { buildBars, outlineSegments, type Shortfalls } from './shortfall-bars';
 
 function buildOpeningSteps(shortfalls: Shortfalls): Step[] {
@@ -12,7 +12,7 @@ function buildOpeningSteps(shortfalls: Shortfalls): Step[] {
   }));
   const outcome =
     jointShortfall > 0
-      ? `They still need ${markTone('purple', jointShortfall)} more cents.`
+      ? `They still need ${markPurple(jointShortfall)} more cents.`
       : 'It makes the price exactly.';
   return [
     {
@@ -27,7 +27,7 @@ function buildOpeningSteps(shortfalls: Shortfalls): Step[] {
 }
 
 function describePartialShare({ jointShortfall }: Shortfalls): string {
-  return `Dog’s money is ${markTone('purple', jointShortfall)} cents less than Cat needs.`;
+  return `Dog’s money is ${markPurple(jointShortfall)} cents less than Cat needs.`;
 }
 
 export function buildShortfallHint(shortfalls: Shortfalls): Step[] {
@@ -68,7 +68,7 @@ export function buildExactExplanation(shortfalls: Shortfalls): Step[] {
 export function buildJointShortfallExplanation(shortfalls: Shortfalls): Step[] {
   const { catShortfall, dogShortfall, jointShortfall, price } = shortfalls;
   const dogAmount = catShortfall - jointShortfall;
-  const difference = `${markPink(catShortfall)} − ${markTone('purple', jointShortfall)}`;
+  const difference = `${markPink(catShortfall)} − ${markPurple(jointShortfall)}`;
   const total = `${markPink(dogAmount)} + ${markBlue(dogShortfall)}`;
   const labeledBars = buildBars(shortfalls, 'dog-known');
   return [

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { buildCounterArray } from '../../../diagrams/counter-array';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { createGroup, createLabel, createPath, createSprite, sequenceShapes, TONES } from '../../../scene';
 import type { Shape, SpriteName, Tone } from '../../../scene';
 
@@ -38,7 +39,7 @@ export function buildAnimals({ sprite, count, y, legShapes = [] }: AnimalGroup):
       id: `${sprite}-${index}`,
       origin: { x: 0, y: 0 },
       children,
-      x: -53 + (index - (count - 1) / 2) * 42,
+      x: -53 + getCenteredOffset(index, count, 42),
       y,
     }),
   );

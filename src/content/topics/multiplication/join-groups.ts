@@ -3,8 +3,7 @@ import { appendEquation } from '../../../diagrams/equation';
 import { buildStrike } from '../../../diagrams/marks';
 import { arrangeRow } from '../../../diagrams/token-row';
 import { getItem } from '../../../domain/lists';
-import { createLabel, dimShapes, markBlue, markGreen, markPink, markTone } from '../../../scene';
-import type { Step } from '../../../scene';
+import { createLabel, dimShapes, markBlue, markGreen, markPink, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildTowers, labelTowers, RESULT_TOWER_COUNT, type Products } from './towers';
 
@@ -15,7 +14,7 @@ function buildSteps(products: Products): Step[] {
   const first = separated.slice(0, -secondCount);
   const second = separated.slice(-secondCount);
   const openingText = `${markBlue(firstCount)} × ${groupSize} is ${markBlue(firstCount)} towers of ${groupSize}.`;
-  const resultText = `${markTone('purple', RESULT_TOWER_COUNT)} towers of ${groupSize}.`;
+  const resultText = `${markPurple(RESULT_TOWER_COUNT)} towers of ${groupSize}.`;
   if (isRemoval) {
     return [
       { text: openingText, shapes: labelTowers(joined, firstCount, 'blue') },
@@ -74,7 +73,7 @@ export const joinGroups = defineTemplate({
   buildHint: (products) => buildSteps(products).slice(0, 2),
   buildExplanation: (products) => {
     const steps = buildSteps(products);
-    const expression = `${markTone('purple', RESULT_TOWER_COUNT)} × ${products.groupSize}`;
+    const expression = `${markPurple(RESULT_TOWER_COUNT)} × ${products.groupSize}`;
     return [
       ...steps,
       {

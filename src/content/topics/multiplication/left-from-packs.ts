@@ -12,7 +12,7 @@ import {
   markBlue,
   markGreen,
   markPink,
-  markTone,
+  markPurple,
   TONES,
 } from '../../../scene';
 import type { Shape, Step } from '../../../scene';
@@ -80,11 +80,11 @@ export const leftFromPacks = defineTemplate({
   ],
   buildExplanation: ({ jarCount, jarSize, eatenCount, cookies, total, remainingCount }) => {
     const product = `${jarCount} × ${markBlue(jarSize)}`;
-    const difference = `${markTone('purple', total)} − ${markPink(eatenCount)}`;
+    const difference = `${markPurple(total)} − ${markPink(eatenCount)}`;
     return [
       buildOpeningStep(cookies),
       {
-        text: `Pig buys ${product} = ${markTone('purple', total)} cookies.`,
+        text: `Pig buys ${product} = ${markPurple(total)} cookies.`,
         shapes: appendEquation([buildCounterArray(cookies), ...buildRowTotals(cookies)], {
           id: 'product',
           expression: product,

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import { buildCharacter } from '../../../diagrams/character';
 import { buildBadge, buildHighlight } from '../../../diagrams/marks';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { buildSpeechBubble } from '../../../diagrams/story';
 import { arrangeArray } from '../../../diagrams/token-row';
 import {
@@ -37,7 +38,7 @@ const heap = HEAP_ROW_SIZES.flatMap((rowSize, rowIndex) =>
     createSprite({
       id: `apple-${rowIndex}-${index}`,
       name: 'red-apple',
-      x: (index - (rowSize - 1) / 2) * 31,
+      x: getCenteredOffset(index, rowSize, 31),
       y: -124 + rowIndex * 27,
       size: 36,
       entrance: 'drop',
@@ -49,7 +50,7 @@ const rows = translateShapes(arrangeArray(heap, { columnCount: 5, pitch: 34, row
 const crate = buildHighlight({ id: 'crate', around: rows, padding: 4, entrance: 'fade' });
 const cheeringFriends = [MONKEY, RABBIT].map((friend) => buildCharacter({ ...friend, isCheering: true }));
 
-function buildCountBadges(count: number): Shape[] {
+function buildHeapBadges(count: number): Shape[] {
   return sequenceShapes(
     heap
       .slice(0, count)
@@ -68,7 +69,7 @@ export const story: NarratedSection = {
     { text: 'Hello! Monkey has picked a big heap of apples. How many are there?', shapes: [monkey, ...heap] },
     {
       text: 'Monkey counts them one by one. It takes a long time.',
-      shapes: [monkey, ...heap, ...buildCountBadges(9), distantBee, buildRaisedBubble(monkey, '7, 8, 9…')],
+      shapes: [monkey, ...heap, ...buildHeapBadges(9), distantBee, buildRaisedBubble(monkey, '7, 8, 9…')],
     },
     {
       text: 'Buzz! A bee tickles his ear, and Monkey loses count.',
@@ -76,7 +77,7 @@ export const story: NarratedSection = {
     },
     {
       text: 'He starts again. Buzz! Back comes the bee.',
-      frames: [[monkey, ...heap, ...buildCountBadges(4), distantBee]],
+      frames: [[monkey, ...heap, ...buildHeapBadges(4), distantBee]],
       shapes: [{ ...monkey, emphasis: 'shake' }, ...heap, bee, buildRaisedBubble(monkey, 'Not again!')],
     },
     {

@@ -4,6 +4,7 @@ import { appendNote } from '../../../diagrams/note';
 import { markBlue, markGreen } from '../../../scene';
 import { buildExample } from '../../build-example';
 import type { LessonScript, NarratedSection } from '../../lesson-script';
+import { playFrames } from '../../play-frames';
 import { alternatingJumps, listAlternatingJumps } from './alternating-jumps';
 import { equalJumps } from './equal-jumps';
 import { buildSplitRows, interleavedSequences, listRowJumps } from './interleaved-sequences';
@@ -16,7 +17,7 @@ import {
   emphasizeJumps,
   listKnownJumps,
 } from './sequence-steps';
-import { animateJumps, buildSteppingStones, type Sequence } from './stepping-stones';
+import { buildSteppingStones, listJumpFrames, type Sequence } from './stepping-stones';
 
 const counts = [3, 6, 9, 12, 15];
 const pearlJumps = listJumps(counts);
@@ -72,10 +73,10 @@ const mistake: NarratedSection = {
         { text: '2 + 1 is not 4', tone: 'red' },
       ),
     },
-    {
-      text: `The real jumps are ${markBlue(1)}, then ${markBlue(2)}, then ${markBlue(3)}.`,
-      ...animateJumps(STORY_SEQUENCE, listKnownJumps(STORY_SEQUENCE)),
-    },
+    playFrames(
+      `The real jumps are ${markBlue(1)}, then ${markBlue(2)}, then ${markBlue(3)}.`,
+      listJumpFrames(STORY_SEQUENCE, listKnownJumps(STORY_SEQUENCE)),
+    ),
     {
       text: `Each jump is one bigger than the jump before. So the next jump is ${markBlue(4)}.`,
       shapes: buildUnsolvedStones(STORY_SEQUENCE, emphasizeJumps(storyJumps)),

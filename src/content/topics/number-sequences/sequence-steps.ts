@@ -3,7 +3,8 @@ import { listJumps, type Jump } from '../../../diagrams/jump-row';
 import { getItem } from '../../../domain/lists';
 import { createSprite, markGreen, markTone, type Shape, type Step, type Tone } from '../../../scene';
 import type { QuestionContent } from '../../define-template';
-import { animateJumps, buildSteppingStones, type Sequence } from './stepping-stones';
+import { playFrames } from '../../play-frames';
+import { buildSteppingStones, listJumpFrames, type Sequence } from './stepping-stones';
 
 export function buildSequenceQuestion(sequence: Sequence): QuestionContent {
   const labels = sequence.terms.map((term, index) => (index === sequence.unknownIndex ? 'a gap' : term));
@@ -36,10 +37,10 @@ export function buildSolvedStones(sequence: Sequence, jumps = listJumps(sequence
 }
 
 export function buildJumpsStep(sequence: Sequence): Step {
-  return {
-    text: 'Hop along the stones, and write down each jump.',
-    ...animateJumps(sequence, listKnownJumps(sequence)),
-  };
+  return playFrames(
+    'Hop along the stones, and write down each jump.',
+    listJumpFrames(sequence, listKnownJumps(sequence)),
+  );
 }
 
 /** Shows the known jumps, then asks `prompt` about the jump to the unknown. */

@@ -1,7 +1,7 @@
 import { buildCharacter, type CharacterName } from '../../../diagrams/character';
 import { buildCardRow, buildJumps, type Jump } from '../../../diagrams/jump-row';
 import { getItem } from '../../../domain/lists';
-import { createRect, getBounds, SCENE_WIDTH, TONES, type Shape, type Step, type Tone } from '../../../scene';
+import { createRect, getBounds, SCENE_WIDTH, TONES, type Shape, type Tone } from '../../../scene';
 
 export interface Sequence {
   name: CharacterName;
@@ -53,9 +53,8 @@ export function buildSteppingStones(sequence: Sequence, view: SequenceView = {})
 }
 
 /** One frame per jump: the character hops and the jump's arc is drawn. */
-export function animateJumps(sequence: Sequence, jumps: readonly Jump[]): Omit<Step, 'text'> {
-  const frames = jumps.map((jump, index) =>
+export function listJumpFrames(sequence: Sequence, jumps: readonly Jump[]): Shape[][] {
+  return jumps.map((jump, index) =>
     buildSteppingStones(sequence, { jumps: jumps.slice(0, index + 1), characterIndex: jump.to }),
   );
-  return { frames: frames.slice(0, -1), shapes: getItem(frames, -1) };
 }

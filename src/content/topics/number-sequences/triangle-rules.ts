@@ -1,4 +1,4 @@
-import { markBlue, markPink, markTone } from '../../../scene';
+import { markBlue, markOrange, markPink } from '../../../scene';
 import type { Corners } from './triangle-row';
 
 interface TriangleRule {
@@ -11,20 +11,17 @@ export const TRIANGLE_RULES: TriangleRule[] = [
   {
     description: 'The middle is bigger than any two corners together. So add all three corners.',
     computeCenter: ({ top, left, right }) => top + left + right,
-    formatExpression: ({ top, left, right }) =>
-      `${markTone('orange', top)} + ${markBlue(left)} + ${markPink(right)}`,
+    formatExpression: ({ top, left, right }) => `${markOrange(top)} + ${markBlue(left)} + ${markPink(right)}`,
   },
   {
     description: 'All three corners make too much. Add the bottom two, and take away the top.',
     computeCenter: ({ top, left, right }) => left + right - top,
-    formatExpression: ({ top, left, right }) =>
-      `${markBlue(left)} + ${markPink(right)} − ${markTone('orange', top)}`,
+    formatExpression: ({ top, left, right }) => `${markBlue(left)} + ${markPink(right)} − ${markOrange(top)}`,
   },
   {
     description: 'All three corners make too much. Add the top and the left, and take away the right.',
     computeCenter: ({ top, left, right }) => top + left - right,
-    formatExpression: ({ top, left, right }) =>
-      `${markTone('orange', top)} + ${markBlue(left)} − ${markPink(right)}`,
+    formatExpression: ({ top, left, right }) => `${markOrange(top)} + ${markBlue(left)} − ${markPink(right)}`,
   },
 ];
 

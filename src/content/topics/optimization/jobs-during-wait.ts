@@ -1,7 +1,15 @@
 import { buildBracket } from '../../../diagrams/bracket';
 import { appendEquation } from '../../../diagrams/equation';
 import { arrangeRow } from '../../../diagrams/token-row';
-import { applyMotion, markBlue, markGreen, markPink, markTone, sequenceShapes } from '../../../scene';
+import {
+  applyMotion,
+  markBlue,
+  markGreen,
+  markOrange,
+  markPink,
+  markPurple,
+  sequenceShapes,
+} from '../../../scene';
 import type { Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildIdleGap, buildPendingChores, buildPieLanes, type PiePlan } from './pie-plan';
@@ -45,7 +53,7 @@ export const jobsDuringWait = defineTemplate({
   satisfiesConstraint: ({ bakeMin, sweepMin }) => sweepMin < bakeMin,
   computeAnswer: ({ totalMin }) => totalMin,
   buildQuestion: ({ mixMin, bakeMin, sweepMin, readMin, plan }) => ({
-    text: `Bear mixes a pie for ${markBlue(mixMin)} minutes. Then it bakes by itself for ${markPink(bakeMin)} minutes. Bear must also sweep for ${markTone('purple', sweepMin)} minutes and read for ${markTone('orange', readMin)} minutes. He does one job at a time. How many minutes does the quickest plan take?`,
+    text: `Bear mixes a pie for ${markBlue(mixMin)} minutes. Then it bakes by itself for ${markPink(bakeMin)} minutes. Bear must also sweep for ${markPurple(sweepMin)} minutes and read for ${markOrange(readMin)} minutes. He does one job at a time. How many minutes does the quickest plan take?`,
     picture: {
       shapes: arrangeRow([plan.mix, plan.bake, ...plan.chores].map(buildTaskCard), 6),
       description: 'Four job cards with their minutes: mix, bake, sweep and read.',
@@ -67,9 +75,7 @@ export const jobsDuringWait = defineTemplate({
     const lanes = [...buildPieLanes(plan), ...sequenceShapes(choreBars, { syncWord: 'sweeps' })];
     const wholeBar = buildLane(plan.axis, { laneIndex: 0, tasks: [{ ...plan.mix, durationMin: totalMin }] });
     const isOvenLast = choresMin <= bakeMin;
-    const laterTerms = isOvenLast
-      ? markPink(bakeMin)
-      : `${markTone('purple', sweepMin)} + ${markTone('orange', readMin)}`;
+    const laterTerms = isOvenLast ? markPink(bakeMin) : `${markPurple(sweepMin)} + ${markOrange(readMin)}`;
     const expression = `${markBlue(mixMin)} + ${laterTerms}`;
     const reason = isOvenLast ? 'the pie alone needs' : 'Bear’s own jobs need';
     const bracket = { id: 'span', side: 'above' } as const;

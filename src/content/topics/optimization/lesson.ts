@@ -7,8 +7,8 @@ import {
   createSprite,
   markBlue,
   markGreen,
+  markOrange,
   markPink,
-  markTone,
   sequenceShapes,
   stackHorizontally,
   stackVertically,
@@ -40,7 +40,7 @@ const enlargedQuickPlan = [
   ...buildLane(quickAxis, { laneIndex: 0, heading: rocket, tasks: [fuelTask] }),
   ...buildLane(quickAxis, { laneIndex: 1, heading: panda, tasks: chores }),
 ];
-const slowSum = `${markPink(8)} + ${markBlue(3)} + ${markTone('orange', 4)}`;
+const slowSum = `${markPink(8)} + ${markBlue(3)} + ${markOrange(4)}`;
 
 function buildTotalBracket(durationMin: number, tone: Tone): Shape[] {
   const around = buildLane(slowAxis, { laneIndex: 1, tasks: [{ id: 'total', durationMin, tone }] });

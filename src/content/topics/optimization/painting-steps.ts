@@ -1,5 +1,5 @@
 import { appendEquation } from '../../../diagrams/equation';
-import { markBlue, markGreen, markPink, markTone, type Shape, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, type Shape, type Step } from '../../../scene';
 import { formatCount } from '../../text';
 import { buildPaint, buildPainter, buildWall, type PainterName, type Work } from './tile-wall';
 
@@ -47,11 +47,11 @@ export function buildSharedSteps(dog: Work, monkey: Work, togetherMin: number): 
     ];
   }
   const rateSum = `${markBlue(dog.rate)} + ${markPink(monkey.rate)}`;
-  const expression = `${tileCount} ÷ ${markTone('purple', sharedRate)}`;
+  const expression = `${tileCount} ÷ ${markPurple(sharedRate)}`;
   const paintedWall = buildSharedWall(togetherMin);
   return [
     {
-      text: `Together they paint ${rateSum} = ${markTone('purple', sharedRate)} tiles each minute.`,
+      text: `Together they paint ${rateSum} = ${markPurple(sharedRate)} tiles each minute.`,
       shapes: appendEquation(buildSharedWall(1), {
         id: 'shared-rate',
         expression: rateSum,

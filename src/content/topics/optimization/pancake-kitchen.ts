@@ -1,6 +1,7 @@
 import { chunk, memoize, range } from 'es-toolkit';
 
 import { buildBadge } from '../../../diagrams/marks';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { arrangeArray } from '../../../diagrams/token-row';
 import { createGroup, createPath, createRect, INK, TONES, WHITE, type Shape } from '../../../scene';
 
@@ -95,7 +96,7 @@ function buildPancakes(
   return arrangeArray(pancakes, plateLayout).map((pancake, index) => {
     const slotIndex = panIndexes.indexOf(index);
     if (slotIndex < 0) return { ...pancake, y: pancake.y + PLATE_Y - SIDE_HEIGHT - 1 };
-    return { ...pancake, x: (slotIndex - (kitchen.panCapacity - 1) / 2) * PANCAKE_PITCH, y: 2 };
+    return { ...pancake, x: getCenteredOffset(slotIndex, kitchen.panCapacity, PANCAKE_PITCH), y: 2 };
   });
 }
 
@@ -128,7 +129,7 @@ export function buildRoundTally(kitchen: Kitchen): Shape[] {
       }),
     );
     const children = [buildBadge({ id: 'badge', text: roundIndex + 1, y: -17, tone: 'purple' }), ...slots];
-    const x = (roundIndex - (rounds.length - 1) / 2) * 44;
+    const x = getCenteredOffset(roundIndex, rounds.length, 44);
     return createGroup({ id: `round-${roundIndex}`, origin: { x: 0, y: 0 }, x, y: TALLY_Y, children });
   });
 }

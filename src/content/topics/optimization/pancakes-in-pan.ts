@@ -1,6 +1,6 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
-import { markBlue, markGreen, markPink, markTone, type Step } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { playFrames } from '../../play-frames';
 import { formatCount } from '../../text';
@@ -61,7 +61,7 @@ export const pancakesInPan = defineTemplate({
   buildExplanation: ({ panCapacity, pancakeCount, sideMin, kitchen, roundCount, totalMin }) => {
     const frames = listCookingFrames(kitchen);
     const finishedKitchen = [...buildKitchen(kitchen, roundCount), ...buildRoundTally(kitchen)];
-    const expression = `${markTone('purple', roundCount)} × ${markPink(sideMin)}`;
+    const expression = `${markPurple(roundCount)} × ${markPink(sideMin)}`;
     return [
       buildSideCountStep(kitchen),
       playFrames(`The pan cooks ${panCapacity} sides in one round.`, frames.slice(0, FRAMES_PER_ROUND)),
@@ -70,7 +70,7 @@ export const pancakesInPan = defineTemplate({
         frames.slice(FRAMES_PER_ROUND, -FRAMES_PER_ROUND),
       ),
       {
-        text: `${roundCount - 1} rounds can cook only ${(roundCount - 1) * panCapacity} sides. So ${2 * pancakeCount} sides need ${markTone('purple', roundCount)} rounds.`,
+        text: `${roundCount - 1} rounds can cook only ${(roundCount - 1) * panCapacity} sides. So ${2 * pancakeCount} sides need ${markPurple(roundCount)} rounds.`,
         frames: frames.slice(-FRAMES_PER_ROUND),
         shapes: finishedKitchen,
       },

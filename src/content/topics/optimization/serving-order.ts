@@ -3,7 +3,7 @@ import { sortBy, sum, uniq } from 'es-toolkit';
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
-import { markBlue, markGreen, markPink, markTone, type Step } from '../../../scene';
+import { markBlue, markGreen, markOrange, markPink, markTone, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildTapScene, buildTurnLanes, buildWeightedLanes, listWaitsMin, type Customer } from './tap-queue';
 
@@ -40,7 +40,7 @@ export const servingOrder = defineTemplate({
   satisfiesConstraint: ({ pigMin, rabbitMin, koalaMin }) => uniq([pigMin, rabbitMin, koalaMin]).length === 3,
   computeAnswer: ({ totalWaitMin }) => totalWaitMin,
   buildQuestion: ({ pigMin, rabbitMin, koalaMin, customers }) => ({
-    text: `Three animals take turns at one tap. Pig needs ${markBlue(pigMin)} minutes, Rabbit needs ${markPink(rabbitMin)} and Koala needs ${markTone('orange', koalaMin)}. You choose the order. Add up the minutes that each animal waits before its turn. What is the smallest total?`,
+    text: `Three animals take turns at one tap. Pig needs ${markBlue(pigMin)} minutes, Rabbit needs ${markPink(rabbitMin)} and Koala needs ${markOrange(koalaMin)}. You choose the order. Add up the minutes that each animal waits before its turn. What is the smallest total?`,
     picture: {
       shapes: buildTapScene(customers),
       description: 'Pig, Rabbit and Koala stand at a tap with their buckets.',

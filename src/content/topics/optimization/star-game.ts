@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import { buildCharacter } from '../../../diagrams/character';
 import { buildHighlight } from '../../../diagrams/marks';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { arrangeArray, createSpriteTokens } from '../../../diagrams/token-row';
 import { createCircle, TONES, type Shape } from '../../../scene';
 
@@ -97,7 +98,7 @@ export function buildPlayedStars(turns: readonly Turn[], playedCount: number): S
     const y = 76 + Math.floor(turnIndex / 2) * 20;
     return stars.map((star, index) => ({
       ...star,
-      x: pileX + (index - (stars.length - 1) / 2) * 6,
+      x: pileX + getCenteredOffset(index, stars.length, 6),
       y,
       scaleX: 0.75,
       scaleY: 0.75,

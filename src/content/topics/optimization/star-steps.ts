@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 
 import { buildOutline } from '../../../diagrams/marks';
 import { appendNote } from '../../../diagrams/note';
-import { markGreen, markTone, type Step } from '../../../scene';
+import { markGreen, markPurple, type Step } from '../../../scene';
 import { playFrames } from '../../play-frames';
 import { formatCount } from '../../text';
 import {
@@ -24,7 +24,7 @@ export function buildEndgameSteps({ rowSize }: StarGame): Step[] {
   const replyDiscs = buildOwnerDiscs(replies.rows.flatMap((row, index) => splitRow(row, index + 1)));
   return [
     {
-      text: `Think about the end. If Cat leaves ${markTone('purple', rowSize)} stars, Tiger cannot take them all.`,
+      text: `Think about the end. If Cat leaves ${markPurple(rowSize)} stars, Tiger cannot take them all.`,
       shapes: [...players, ...lastRow.panels, ...lastRow.rows.flat()],
     },
     {
@@ -43,7 +43,7 @@ export function buildSampleGameSteps(game: StarGame): Step[] {
   ]);
   return [
     playFrames(
-      `So make rows of ${markTone('purple', game.rowSize)}. That leaves ${markGreen(game.extraCount)} extra.`,
+      `So make rows of ${markPurple(game.rowSize)}. That leaves ${markGreen(game.extraCount)} extra.`,
       [buildStarPile(game), ...frames.slice(0, 1)],
     ),
     playFrames('Cat takes the short row, and leaves only full rows.', frames.slice(1, 2)),

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { appendNote } from '../../../diagrams/note';
-import { markTone } from '../../../scene';
+import { markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildStarPile, type StarGame } from './star-game';
 import {
@@ -32,7 +32,7 @@ export const takeAwayGame = defineTemplate({
   buildHint: ({ game }) => [
     ...buildEndgameSteps(game),
     {
-      text: `So make rows of ${markTone('purple', game.rowSize)}. How many are left over?`,
+      text: `So make rows of ${markPurple(game.rowSize)}. How many are left over?`,
       shapes: appendNote(buildStarPile(game), { text: `Make rows of ${game.rowSize}`, syncWord: 'rows' }),
     },
   ],

@@ -1,6 +1,6 @@
 import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
-import { markBlue, markPink, markTone } from '../../../scene';
+import { markBlue, markPink, markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
 import { EMPTY_VOLUMES, listJugMoves, MAX_MOVE_COUNT, type Volumes } from './jug-plans';
@@ -38,7 +38,7 @@ export const twoJugs = defineTemplate({
     bestMoves.length < slowMoves.length,
   computeAnswer: ({ bestMoves }) => bestMoves.length,
   buildQuestion: ({ smallCapacity, bigCapacity, targetVolume, capacities }) => ({
-    text: `Two empty jugs with no marks can hold ${markPink(smallCapacity)} litres and ${markTone('purple', bigCapacity)} litres. You want exactly ${markBlue(formatCount(targetVolume, 'litre'))} ${targetVolume > bigCapacity ? 'in the two jugs together' : 'in one of the jugs'}. What is the smallest number of moves?`,
+    text: `Two empty jugs with no marks can hold ${markPink(smallCapacity)} litres and ${markPurple(bigCapacity)} litres. You want exactly ${markBlue(formatCount(targetVolume, 'litre'))} ${targetVolume > bigCapacity ? 'in the two jugs together' : 'in one of the jugs'}. What is the smallest number of moves?`,
     clues: [
       'Filling a jug at the tap is one move.',
       'Emptying a jug is one move.',

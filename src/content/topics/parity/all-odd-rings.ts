@@ -12,7 +12,7 @@ import {
 } from '../../../scene';
 import type { Shape, Step } from '../../../scene';
 import { buildNumberPairs } from './number-pairs';
-import { describeRemainder, formatParity, getParityTone, isOdd } from './parity';
+import { describeRemainder, formatParity, getParityTone } from './parity';
 import type { ScorePuzzle, TargetVariant } from './target-game';
 
 const REMAINDERS_OFFSET = { x: 36, y: 74 };

@@ -3,7 +3,7 @@ import { buildBadge } from '../../../diagrams/marks';
 import { appendNote } from '../../../diagrams/note';
 import { arrangeArray } from '../../../diagrams/token-row';
 import { getPermutation } from '../../../domain/lists';
-import { DIMMED_OPACITY, getShape, markGreen, markTone, type Shape, type Step } from '../../../scene';
+import { DIMMED_OPACITY, getShape, markGreen, markOrange, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { getBit, isOdd } from './parity';
 
@@ -11,7 +11,7 @@ import { getBit, isOdd } from './parity';
 const OFFSETS = [-14, -6, 2, 8, 16, 24, 32];
 
 function markLastDigit(value: number): string {
-  return `${Math.floor(value / 10)}${markTone('orange', value % 10)}`;
+  return `${Math.floor(value / 10)}${markOrange(value % 10)}`;
 }
 
 function buildCards(

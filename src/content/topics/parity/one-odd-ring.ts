@@ -11,7 +11,6 @@ import {
   markGreen,
   markPink,
   sequenceShapes,
-  stackVertically,
   TONES,
   translateShapes,
 } from '../../../scene';
@@ -66,7 +65,7 @@ function buildHint(puzzle: ScorePuzzle): Step[] {
 }
 
 function buildExplanation(puzzle: ScorePuzzle): Step[] {
-  const { ringScores, balls, totals, impossibleTotal } = puzzle;
+  const { ringScores, balls, impossibleTotal } = puzzle;
   const scores = balls.map((_, index) => getItem(ringScores, index === 0 ? 2 : 0));
   const minOddTotal = sum(scores);
   const shapes = appendEquation(buildRingPanels(puzzle, 2), {

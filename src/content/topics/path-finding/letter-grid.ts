@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { buildCard } from '../../../diagrams/card';
 import { buildCells, buildGrid, getCellCenter, listCells } from '../../../diagrams/grid';
 import type { Cell, CellContent } from '../../../diagrams/grid';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { getItem } from '../../../domain/lists';
 import { createLabel, markBlue, markPink, TONES, type Point, type Shape, type Step } from '../../../scene';
 
@@ -73,7 +74,7 @@ function buildLetterCard({ word }: GridCipher, letterIndex: number, position: Po
 /** One labelled slot per code, below the grid. The first decodedCount slots hold their letters. */
 export function buildWordSlots(cipher: GridCipher, decodedCount: number): Shape[] {
   return listCodes(cipher).flatMap((code, index) => {
-    const position = { x: (index - (cipher.word.length - 1) / 2) * 56, y: 98 };
+    const position = { x: getCenteredOffset(index, cipher.word.length, 56), y: 98 };
     const card =
       index < decodedCount
         ? buildLetterCard(cipher, index, position)

@@ -1,6 +1,6 @@
 import { difference } from 'es-toolkit';
 
-import type { Cell } from '../../../diagrams/grid';
+import { getCellByIndex, type Cell } from '../../../diagrams/grid';
 import { getItem } from '../../../domain/lists';
 import type { Random } from '../../../domain/random';
 
@@ -29,7 +29,7 @@ export interface Maze {
 }
 
 export function getMazeCell(cellIndex: number): Cell {
-  return { row: Math.floor(cellIndex / MAZE_SIZE.columnCount), column: cellIndex % MAZE_SIZE.columnCount };
+  return getCellByIndex(cellIndex, MAZE_SIZE.columnCount);
 }
 
 function listNeighbors(cellIndex: number): number[] {

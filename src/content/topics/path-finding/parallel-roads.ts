@@ -2,6 +2,7 @@ import { range, sortBy } from 'es-toolkit';
 
 import { buildCharacterHead } from '../../../diagrams/character';
 import { buildBadge } from '../../../diagrams/marks';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import {
   createCircle,
   createPath,
@@ -28,7 +29,10 @@ function getRoadMiddle(counts: RoadCounts, leg: Leg, index: number): Point {
     const side = index % 2 === 0 ? -1 : 1;
     return { x: 0, y: side * (DIRECT_ROAD_Y + Math.floor(index / 2) * DIRECT_ROAD_PITCH) };
   }
-  return { x: ((leg === 'first' ? -1 : 1) * END_X) / 2, y: (index - (counts[leg] - 1) / 2) * ROAD_PITCH };
+  return {
+    x: ((leg === 'first' ? -1 : 1) * END_X) / 2,
+    y: getCenteredOffset(index, counts[leg], ROAD_PITCH),
+  };
 }
 
 function formatRoadData(leg: Leg, { x, y }: Point): string {

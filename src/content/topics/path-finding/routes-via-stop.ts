@@ -1,9 +1,10 @@
 import { range } from 'es-toolkit';
 
 import { appendEquation } from '../../../diagrams/equation';
-import { getItem } from '../../../domain/lists';
-import { applyMotion, markBlue, markGreen, markPink, markTone, type Shape, type Step } from '../../../scene';
+import { applyMotion, markBlue, markGreen, markOrange, markPink, markPurple } from '../../../scene';
+import type { Shape, Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { playFrames } from '../../play-frames';
 import { buildParallelRoads, buildRoadBadges, type RoadCounts } from './parallel-roads';
 
 function buildRoutesFromRoad(counts: RoadCounts, roadIndex: number): Shape[] {
@@ -28,11 +29,7 @@ function buildOtherRoadsStep(counts: RoadCounts): Step {
     ...buildRoutesFromRoad(counts, roadIndex),
     ...applyMotion(buildRoadBadges(counts, 'second'), { emphasis: 'pulse' }),
   ]);
-  return {
-    text: 'It is the same for every road to the tent.',
-    frames: frames.slice(0, -1),
-    shapes: getItem(frames, -1),
-  };
+  return playFrames('It is the same for every road to the tent.', frames);
 }
 
 function buildDirectRoadStep(counts: RoadCounts): Step {
@@ -70,7 +67,7 @@ export const routesViaStop = defineTemplate({
   ],
   buildExplanation: ({ counts, viaCount }) => {
     const product = `${markBlue(counts.first)} × ${markPink(counts.second)}`;
-    const sum = `${markTone('purple', viaCount)} + ${markTone('orange', counts.direct)}`;
+    const sum = `${markPurple(viaCount)} + ${markOrange(counts.direct)}`;
     const total = viaCount + counts.direct;
     const viaRoads = buildParallelRoads(counts, (leg) => leg !== 'direct');
     const viaBadges = [...buildRoadBadges(counts, 'first'), ...buildRoadBadges(counts, 'second')];
@@ -79,7 +76,7 @@ export const routesViaStop = defineTemplate({
       buildFirstRoadStep(counts),
       buildOtherRoadsStep(counts),
       {
-        text: `So ${product} = ${markTone('purple', viaCount)} ways visit the tent.`,
+        text: `So ${product} = ${markPurple(viaCount)} ways visit the tent.`,
         shapes: appendEquation([...viaRoads, ...viaBadges], {
           expression: product,
           result: viaCount,

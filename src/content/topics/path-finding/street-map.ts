@@ -1,6 +1,7 @@
 import { buildArrow } from '../../../diagrams/arrow';
 import { buildCharacterHead } from '../../../diagrams/character';
 import { buildGraphNode } from '../../../diagrams/graph';
+import { getDistance } from '../../../diagrams/segments';
 import { getItem } from '../../../domain/lists';
 import {
   createCircle,
@@ -54,7 +55,7 @@ export function buildObstacles(junctions: readonly Junction[], isBesideCount: bo
 
 /** An arrow along the street between two adjacent junctions, clear of their counts. */
 export function buildStreetArrow(from: Junction, to: Junction, tone: Tone): Shape[] {
-  const inset = (COUNT_RADIUS + 2) / Math.hypot(to.point.x - from.point.x, to.point.y - from.point.y);
+  const inset = (COUNT_RADIUS + 2) / getDistance(from.point, to.point);
   return buildArrow({
     id: `arrow-${from.row}-${from.column}-${to.row}-${to.column}`,
     from: interpolatePoint(from.point, to.point, inset),

@@ -2,7 +2,8 @@ import { differenceBy } from 'es-toolkit';
 
 import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
-import { markGreen, markTone, sequenceShapes, type Shape, type Step, type Tone } from '../../../scene';
+import { markGreen, markPurple, markTone, sequenceShapes } from '../../../scene';
+import type { Shape, Step, Tone } from '../../../scene';
 import { countRoutes, type Junction } from './street-grid';
 import { buildObstacles, buildRouteCount, buildStreetArrow, buildStreets } from './street-map';
 
@@ -63,7 +64,7 @@ export function buildOpeningSteps(junctions: readonly Junction[]): Step[] {
       shapes: buildCountedStreets(junctions, 0, mergeIndex),
     },
     {
-      text: `Pig comes here from above or from the left. So add: ${formatSum(merge)} = ${markTone('purple', merge.routeCount)} ways.`,
+      text: `Pig comes here from above or from the left. So add: ${formatSum(merge)} = ${markPurple(merge.routeCount)} ways.`,
       shapes: buildAddition(junctions, mergeIndex, 'purple'),
     },
   ];

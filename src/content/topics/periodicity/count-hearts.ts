@@ -1,7 +1,7 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
-import { markGreen, markPink, markTone } from '../../../scene';
+import { markGreen, markPink, markRed } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
 import {
@@ -62,7 +62,7 @@ export const countHearts = defineTemplate({
     },
   ],
   buildExplanation: ({ block, cycle, heartsPerBlock, subtotal, extraCount }) => {
-    const blockLabel = markTone('red', heartsPerBlock);
+    const blockLabel = markRed(heartsPerBlock);
     const hearts = buildCycle({ ...cycle, block: highlightHearts(block) }, { blockLabel });
     const product = `${cycle.blockCount} × ${blockLabel}`;
     const expression = `${subtotal} + ${markPink(extraCount)}`;

@@ -2,6 +2,7 @@ import { chunk, range } from 'es-toolkit';
 
 import { repeatBeads } from '../../../diagrams/bead-string';
 import { buildHighlight, buildOutline } from '../../../diagrams/marks';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { arrangeArray, arrangeRow } from '../../../diagrams/token-row';
 import { getCyclicItem } from '../../../domain/lists';
 import {
@@ -69,7 +70,7 @@ export function buildPairCards(
   activeRowIndex?: number,
 ): Shape[] {
   const cards = range(CARD_COUNT).flatMap((index) => {
-    const x = (index - (CARD_COUNT - 1) / 2) * PITCH;
+    const x = getCenteredOffset(index, CARD_COUNT, PITCH);
     return [
       createRect({
         id: `card-${index}`,

@@ -3,7 +3,7 @@ import { range, sum } from 'es-toolkit';
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
 import { getCyclicItem, getPermutation } from '../../../domain/lists';
-import { markGreen, markPink, markTone } from '../../../scene';
+import { markGreen, markOrange, markPink } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildNecklaceScene, listVisibleBeads } from './beads';
 import { buildCloseUp, buildCycle, createCycle } from './cycle';
@@ -56,7 +56,7 @@ export const sumOfCycle = defineTemplate({
   },
   buildExplanation: ({ digits, beadCount, blockSum, extraDigits, subtotal, total }) => {
     const cycle = createCycle(buildDigitBeads(digits), beadCount);
-    const blockLabel = markTone('orange', blockSum);
+    const blockLabel = markOrange(blockSum);
     const blocks = buildCycle(cycle, { blockLabel });
     const product = `${cycle.blockCount} × ${blockLabel}`;
     const expression = [subtotal, ...extraDigits.map(markPink)].join(' + ');

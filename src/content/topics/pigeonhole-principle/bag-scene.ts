@@ -1,6 +1,7 @@
 import { clamp, range } from 'es-toolkit';
 
 import { buildCharacter, type CharacterName } from '../../../diagrams/character';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import type { Picture } from '../../../domain/template';
 import {
   createCircle,
@@ -53,7 +54,7 @@ function buildBaggedBalls(bag: readonly BallGroup[]): Shape[] {
     const centerX = (groupIndex % groupsPerRow) * 4.3 * PITCH;
     const y = Math.floor(groupIndex / groupsPerRow) * PITCH;
     return range(count).map((index) =>
-      buildBall(color, { id: `${color}-${index}`, x: centerX + (index - (count - 1) / 2) * PITCH, y }),
+      buildBall(color, { id: `${color}-${index}`, x: centerX + getCenteredOffset(index, count, PITCH), y }),
     );
   });
   return translateShapes(fitShapes(balls, SACK_CONTENT_SIZE), { x: SACK_X });

@@ -1,6 +1,6 @@
 import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
-import { markTone } from '../../../scene';
+import { markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildBagPicture, type Draw } from './bag-scene';
 import { BALL_COLORS, createBag, formatBalls } from './balls';
@@ -57,7 +57,7 @@ export const certainOrImpossible = defineTemplate({
     draw.pickCount < redCount + blueCount && (goal.acceptsColors?.(colors) ?? true),
   computeAnswer: ({ outcome }) => outcome,
   buildQuestion: ({ draw, goal, colors }) => ({
-    text: `A bag has ${formatBalls(draw.bag)}. Cat takes ${markTone('purple', draw.pickCount)} without looking. She hopes to get ${goal.formatText(colors)}. Which is that: certain, possible or impossible?`,
+    text: `A bag has ${formatBalls(draw.bag)}. Cat takes ${markPurple(draw.pickCount)} without looking. She hopes to get ${goal.formatText(colors)}. Which is that: certain, possible or impossible?`,
     picture: buildBagPicture(draw),
   }),
   buildChoices: () => Object.entries(OUTCOMES).map(([id, { label }]) => ({ id, label })),

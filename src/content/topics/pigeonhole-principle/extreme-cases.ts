@@ -1,6 +1,6 @@
 import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
-import { markTone, type Step } from '../../../scene';
+import { markPurple, markTone, type Step } from '../../../scene';
 import { buildDrawScene, type Draw } from './bag-scene';
 import { formatGroups, type BallGroup } from './balls';
 
@@ -25,7 +25,7 @@ function describeOrder({ heading, picks }: ExtremeCase): string {
 export function buildCaseHintStep(draw: Draw, extremeCase: ExtremeCase): Step {
   const firstPick = { ...getItem(extremeCase.picks, 0), count: 1 };
   return {
-    text: `${describeOrder(extremeCase)} Which ${markTone('purple', draw.pickCount)} balls does ${draw.picker} get then?`,
+    text: `${describeOrder(extremeCase)} Which ${markPurple(draw.pickCount)} balls does ${draw.picker} get then?`,
     frames: [buildDrawScene(draw, [])],
     shapes: appendNote(buildDrawScene(draw, [firstPick]), { text: extremeCase.heading }),
   };

@@ -3,7 +3,7 @@ import { appendEquation } from '../../../diagrams/equation';
 import {
   markBlue,
   markGreen,
-  markTone,
+  markPurple,
   scaleShapes,
   stackHorizontally,
   stackVertically,
@@ -37,7 +37,7 @@ export const fullestRocket = defineTemplate({
   satisfiesConstraint: ({ rocketCount, remainder }) => remainder < rocketCount,
   computeAnswer: ({ share }) => share + 1,
   buildQuestion: (fleet) => ({
-    text: `There are ${markTone('purple', fleet.alienCount)} aliens, and they all climb into ${markBlue(fleet.rocketCount)} rockets. They spread out as evenly as they can. What is the biggest number of aliens in one rocket?`,
+    text: `There are ${markPurple(fleet.alienCount)} aliens, and they all climb into ${markBlue(fleet.rocketCount)} rockets. They spread out as evenly as they can. What is the biggest number of aliens in one rocket?`,
     picture: { shapes: buildLaunchPad(fleet), description: 'Empty rockets wait for the aliens.' },
   }),
   buildHint: (fleet) => [
@@ -56,7 +56,7 @@ export const fullestRocket = defineTemplate({
     };
     const rest = {
       id: 'rest',
-      expression: `${markTone('purple', alienCount)} − ${product.result}`,
+      expression: `${markPurple(alienCount)} − ${product.result}`,
       result: remainder,
     };
     return [

@@ -5,7 +5,7 @@ import {
   getShape,
   markBlue,
   markGreen,
-  markTone,
+  markRed,
   sequenceShapes,
   translateShapes,
 } from '../../../scene';
@@ -15,7 +15,7 @@ import { buildBall } from './balls';
 import { bag, bubbles, flame, rocket } from './lesson-props';
 
 const MONKEY = { id: 'Monkey', name: 'Monkey', size: 84, x: 126 } as const;
-const RED = markTone('red', 'red');
+const RED = markRed('red');
 const LARGE_BALL = { scaleX: 2.2, scaleY: 2.2 };
 
 const monkey = buildAstronaut(MONKEY);
@@ -56,7 +56,7 @@ export const story: NarratedSection = {
       ],
     },
     {
-      text: `This bag has ${markTone('red', '2 red')} and ${markBlue('3 blue')} balls. But Monkey cannot look inside.`,
+      text: `This bag has ${markRed('2 red')} and ${markBlue('3 blue')} balls. But Monkey cannot look inside.`,
       shapes: [
         rocket,
         monkey,

@@ -1,6 +1,6 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
-import { markBlue, markGreen, markTone, type Shape } from '../../../scene';
+import { markBlue, markGreen, markRed, type Shape } from '../../../scene';
 import { buildExample } from '../../build-example';
 import type { LessonScript, NarratedSection } from '../../lesson-script';
 import { buildDrawScene, type Draw } from './bag-scene';
@@ -36,7 +36,7 @@ const idea: NarratedSection = {
       shapes: appendNote(buildBluePicks(3), { text: 'More bad luck!', tone: 'blue' }),
     },
     {
-      text: `But now the bad luck has run out. The next ball must be ${markTone('red', 'red')}.`,
+      text: `But now the bad luck has run out. The next ball must be ${markRed('red')}.`,
       shapes: appendNote(guaranteedScene, { text: 'It must be red!', tone: 'green', syncWord: 'must' }),
     },
     {

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { arrangeArray } from '../../../diagrams/token-row';
 import {
   createCircle,
@@ -60,7 +61,7 @@ export function buildAlien(props: ShapeProps): Shape {
 }
 
 function getRocketX(rocketCount: number, rocketIndex: number): number {
-  return (rocketIndex - (rocketCount - 1) / 2) * Math.min(MAX_ROCKET_PITCH, WIDTH / rocketCount);
+  return getCenteredOffset(rocketIndex, rocketCount, Math.min(MAX_ROCKET_PITCH, WIDTH / rocketCount));
 }
 
 /** A rocket 62 wide and 136 tall that stands on (x, y). Its window has room for 8 aliens. */

@@ -2,7 +2,7 @@ import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
 import type { Mistake } from '../../../domain/template';
-import { markGreen, markTone, type Shape, type Step } from '../../../scene';
+import { markGreen, markPurple, markTone, type Shape, type Step } from '../../../scene';
 import type { QuestionContent } from '../../define-template';
 import { buildBagPicture, buildDrawScene, type BagSetup } from './bag-scene';
 import { countBalls, formatBalls, type BallGroup } from './balls';
@@ -45,7 +45,7 @@ function buildScene(
 
 /** Returns "4 + 2 = 6", or only the total when there is one group or one ball per group. */
 function formatTotal(groups: readonly BallGroup[]): string {
-  const total = markTone('purple', countBalls(groups));
+  const total = markPurple(countBalls(groups));
   if (groups.length === 1 || groups.length === countBalls(groups)) return total;
   return `${groups.map(({ color, count }) => markTone(color, count)).join(' + ')} = ${total}`;
 }
@@ -73,7 +73,7 @@ export function listWorstCaseSteps(worstCase: WorstCase): Step[] {
   const failingCount = countBalls(failingPicks);
   const failingScene = buildScene(worstCase, failingPicks);
   const finalScene = buildScene(worstCase, failingPicks, [finalPick]);
-  const expression = `${markTone('purple', failingCount)} + ${finalPick.count}`;
+  const expression = `${markPurple(failingCount)} + ${finalPick.count}`;
   const result = countRequiredPicks(worstCase);
   return [
     buildOpeningStep(worstCase),

@@ -1,10 +1,11 @@
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import {
   createEllipse,
   createGroup,
   createLabel,
   createPath,
   markBlue,
-  markTone,
+  markPurple,
   TONES,
 } from '../../../scene';
 import type { Shape, Tone } from '../../../scene';
@@ -30,7 +31,7 @@ function buildBalloon({ value, tone }: Balloon, x: number): Shape {
 
 function formatDigitValue(value: number, digitIndex: number): string {
   const digit = String(value).charAt(digitIndex);
-  return digitIndex === 0 ? markTone('purple', `${digit}00`) : markBlue(`${digit}0`);
+  return digitIndex === 0 ? markPurple(`${digit}00`) : markBlue(`${digit}0`);
 }
 
 export function getHundredsDigit({ value }: Balloon): number {
@@ -43,7 +44,7 @@ export function getHundredsDigit({ value }: Balloon): number {
  */
 export function buildBalloons(balloons: readonly Balloon[], digitIndex?: 0 | 1): Shape[] {
   return balloons.flatMap((balloon, index) => {
-    const x = (index - (balloons.length - 1) / 2) * PITCH;
+    const x = getCenteredOffset(index, balloons.length, PITCH);
     const hasTie = balloons.some(
       (other) => other !== balloon && getHundredsDigit(other) === getHundredsDigit(balloon),
     );

@@ -2,7 +2,7 @@ import { buildPill } from '../../../diagrams/card';
 import { appendEquation } from '../../../diagrams/equation';
 import { markBlue, markGreen, markPink, stackVertically, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { joinDigits } from './digit-cards';
+import { joinDigits } from '../../digits';
 import { buildSwapChart, buildSwapScene, type Digits } from './swap-pictures';
 
 function buildSwapSteps({ tens, ones }: Digits): Step[] {

@@ -7,10 +7,12 @@ import { buildCharacter } from '../../../diagrams/character';
 import { buildStrike } from '../../../diagrams/marks';
 import { arrangeRow } from '../../../diagrams/token-row';
 import { getItem, getPermutation } from '../../../domain/lists';
-import { createSprite, markBlue, markGreen, markPink, markTone, type Shape, type Step } from '../../../scene';
+import { createSprite, markBlue, markGreen, markPink, markPurple } from '../../../scene';
+import type { Shape, Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { joinDigits } from '../../digits';
 import { formatList } from '../../text';
-import { buildDigitCard, joinDigits } from './digit-cards';
+import { buildDigitCard } from './digit-cards';
 
 const CARD_COUNT = 6;
 const KEPT_COUNT = 3;
@@ -92,7 +94,7 @@ export const crossOutDigits = defineTemplate({
   buildExplanation: ({ digits, keptDigits, answer }) => [
     ...buildOpeningSteps(digits),
     {
-      text: `Keep the biggest of them: ${markTone('purple', getItem(keptDigits, 0))}.`,
+      text: `Keep the biggest of them: ${markPurple(getItem(keptDigits, 0))}.`,
       shapes: buildSelection(digits, keptDigits.slice(0, 1)),
     },
     {

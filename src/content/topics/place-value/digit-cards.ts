@@ -4,10 +4,6 @@ import { buildPlaceValueChart, CHART_CARD_HEIGHT } from '../../../diagrams/place
 import { arrangeRow } from '../../../diagrams/token-row';
 import { translateShapes, type Motion, type Shape, type Tone } from '../../../scene';
 
-export function joinDigits(digits: readonly number[]): number {
-  return Number(digits.join(''));
-}
-
 /** The default id derives from digit, so a picture with equal digits must pass ids. */
 export function buildDigitCard(digit: number, props: Motion & { id?: string; tone?: Tone } = {}): Shape {
   return buildCard({

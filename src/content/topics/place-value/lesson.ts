@@ -15,9 +15,10 @@ import {
   type Shape,
 } from '../../../scene';
 import { buildExample } from '../../build-example';
+import { joinDigits } from '../../digits';
 import type { LessonScript, NarratedSection } from '../../lesson-script';
 import { buildBlockColumns, formatExpandedForm } from './block-pictures';
-import { buildDigitCard, joinDigits } from './digit-cards';
+import { buildDigitCard } from './digit-cards';
 import { buildCarrotCrate } from './lesson-props';
 import { ending, story } from './lesson-story';
 import { numberFromBlocks } from './number-from-blocks';

@@ -4,9 +4,9 @@ import { buildPill } from '../../../diagrams/card';
 import { getItem, getPermutation, listPermutations } from '../../../domain/lists';
 import { markGreen, type Shape, type Step, type Tone } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { joinDigits } from '../../digits';
 import { formatList, formatOrdinal } from '../../text';
 import { buildBalloons, getHundredsDigit, type Balloon } from './balloons';
-import { joinDigits } from './digit-cards';
 
 const BALLOON_TONES: Tone[] = ['red', 'yellow', 'blue', 'orange', 'purple'];
 

@@ -11,6 +11,7 @@ import {
   type Step,
 } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { joinDigits } from '../../digits';
 import { formatList } from '../../text';
 import {
   buildBlockChart,
@@ -19,7 +20,6 @@ import {
   listBlockGroups,
   type BlockGroup,
 } from './block-pictures';
-import { joinDigits } from './digit-cards';
 
 function buildUnsortedBlocks(groups: readonly BlockGroup[]): Shape[] {
   const mouse = buildCharacter({ id: 'Mouse', name: 'Mouse', size: 54 });

@@ -2,18 +2,12 @@ import { range } from 'es-toolkit';
 
 import { buildPill } from '../../../diagrams/card';
 import { getItem, getPermutation } from '../../../domain/lists';
-import {
-  markBlue,
-  markGreen,
-  markPink,
-  markTone,
-  stackVertically,
-  type Shape,
-  type Step,
-} from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, stackVertically } from '../../../scene';
+import type { Shape, Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { joinDigits } from '../../digits';
 import { formatList } from '../../text';
-import { buildCardTable, joinDigits } from './digit-cards';
+import { buildCardTable } from './digit-cards';
 
 const GOALS = ['smallest', 'biggest'] as const;
 type Goal = (typeof GOALS)[number];
@@ -44,7 +38,7 @@ function buildHundredsSteps(digits: readonly number[], goal: Goal, hundreds: num
     },
     ...(goal === 'smallest' ? [zeroStep] : []),
     {
-      text: `So the hundreds place gets the ${markTone('purple', hundreds)}.`,
+      text: `So the hundreds place gets the ${markPurple(hundreds)}.`,
       shapes: buildTable(digits, [hundreds]),
     },
   ];

@@ -1,18 +1,10 @@
 import { buildPill } from '../../../diagrams/card';
 import { buildCharacter } from '../../../diagrams/character';
 import { buildPlaceValueChart } from '../../../diagrams/place-value-chart';
-import {
-  createSprite,
-  markBlue,
-  markGreen,
-  markPink,
-  markTone,
-  stackVertically,
-  type Shape,
-  type Step,
-} from '../../../scene';
+import { createSprite, markBlue, markGreen, markPink, markRed, stackVertically } from '../../../scene';
+import type { Shape, Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { joinDigits } from './digit-cards';
+import { joinDigits } from '../../digits';
 import { buildDigitCounters } from './digit-counters';
 
 interface Clues {
@@ -37,7 +29,7 @@ function buildClueSteps({ digits, digitSum, difference, largerName }: Clues): St
       shapes: buildDigitCounters(digits, 'pooled'),
     },
     {
-      text: `The ${largerName} digit is bigger. Give it its ${markTone('red', difference)} extra first.`,
+      text: `The ${largerName} digit is bigger. Give it its ${markRed(difference)} extra first.`,
       shapes: buildDigitCounters(digits, 'extra-moved'),
     },
   ];
@@ -62,7 +54,7 @@ export const numberFromClues = defineTemplate({
     text: 'Dog has two clues about a secret two-digit number. What is the number?',
     clues: [
       `The digits add up to ${digitSum}.`,
-      `The ${largerName} digit is ${markTone('red', difference)} more than the ${smallerName} digit.`,
+      `The ${largerName} digit is ${markRed(difference)} more than the ${smallerName} digit.`,
     ],
     picture: {
       shapes: buildDetectiveScene(),

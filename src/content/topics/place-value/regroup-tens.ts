@@ -1,6 +1,7 @@
 import { BLOCK_CELL_SIZE, buildBaseTenBlock } from '../../../diagrams/base-ten-blocks';
 import { buildBracket } from '../../../diagrams/bracket';
 import { appendEquation } from '../../../diagrams/equation';
+import { filterByIdPrefix } from '../../../diagrams/shape-ids';
 import { getItem } from '../../../domain/lists';
 import {
   getBounds,
@@ -12,6 +13,7 @@ import {
   type Step,
 } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { joinDigits } from '../../digits';
 import { formatList } from '../../text';
 import {
   buildBlockChart,
@@ -20,11 +22,10 @@ import {
   formatExpandedForm,
   listBlockGroups,
 } from './block-pictures';
-import { joinDigits } from './digit-cards';
 
 function buildBlockRow(counts: readonly number[]): { blocks: Shape[]; rods: Shape[] } {
   const blocks = translateShapes(stackHorizontally(buildBlockColumns(counts), 13), { y: 125 });
-  return { blocks, rods: blocks.filter((block) => block.id.startsWith('block-10-')) };
+  return { blocks, rods: filterByIdPrefix(blocks, 'block-10-') };
 }
 
 function buildQuestionShapes(counts: readonly number[]): Shape[] {

@@ -14,8 +14,9 @@ import {
   type Step,
 } from '../../../scene';
 import { defineTemplate } from '../../define-template';
+import { joinDigits } from '../../digits';
 import { formatList } from '../../text';
-import { buildCardTable, joinDigits } from './digit-cards';
+import { buildCardTable } from './digit-cards';
 
 const GOALS = ['biggest', 'smallest'] as const;
 const TABLE_SCALE = 0.86;

@@ -1,7 +1,7 @@
 import { buildCharacter } from '../../../diagrams/character';
 import { appendEquation } from '../../../diagrams/equation';
 import { buildQueue, type Queue, type QueueSpan } from '../../../diagrams/queue';
-import { createLabel, markBlue, markGreen, markPink, markTone, TONES } from '../../../scene';
+import { createLabel, markBlue, markGreen, markOrange, markPink, markPurple, TONES } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatOrdinal } from '../../text';
 import { formatBackNote, formatFrontNote } from './rank-notes';
@@ -26,7 +26,7 @@ export const countBetweenCrossedRanks = defineTemplate({
     frontRank < total && backRank < total && betweenCount >= 2,
   computeAnswer: ({ betweenCount }) => betweenCount,
   buildQuestion: ({ total, frontRank, backRank }) => ({
-    text: `There are ${markTone('purple', total)} animals in a line. Koala is ${markBlue(formatOrdinal(frontRank))} from the front. Monkey is ${markPink(formatOrdinal(backRank))} from the back. How many animals stand between Koala and Monkey?`,
+    text: `There are ${markPurple(total)} animals in a line. Koala is ${markBlue(formatOrdinal(frontRank))} from the front. Monkey is ${markPink(formatOrdinal(backRank))} from the back. How many animals stand between Koala and Monkey?`,
     picture: {
       // One above the other, because their order in the line is part of the puzzle.
       shapes: [
@@ -52,7 +52,7 @@ export const countBetweenCrossedRanks = defineTemplate({
   }),
   buildHint: ({ total, backRank, queue, frontSpan, backSpan }) => [
     {
-      text: `Draw all ${markTone('purple', total)} animals. Count from the front to find Koala.`,
+      text: `Draw all ${markPurple(total)} animals. Count from the front to find Koala.`,
       shapes: buildQueue(queue, { spans: [{ ...frontSpan, syncWord: 'Count' }] }),
     },
     {
@@ -80,8 +80,8 @@ export const countBetweenCrossedRanks = defineTemplate({
       label: overlapCount,
     };
     const betweenSpan: QueueSpan = { from: monkeyRank + 1, to: frontRank - 1, side: 'below', tone: 'green' };
-    const overlap = `${markBlue(frontRank)} + ${markPink(backRank)} − ${markTone('purple', total)}`;
-    const between = `${markTone('orange', overlapCount)} − 2`;
+    const overlap = `${markBlue(frontRank)} + ${markPink(backRank)} − ${markPurple(total)}`;
+    const between = `${markOrange(overlapCount)} − 2`;
     return [
       {
         text: `Count to Koala from the front: ${markBlue(frontRank)} animals.`,
@@ -92,7 +92,7 @@ export const countBetweenCrossedRanks = defineTemplate({
         shapes: countedLine,
       },
       {
-        text: `The counts cross, so ${overlap} = ${markTone('orange', overlapCount)} animals were counted two times.`,
+        text: `The counts cross, so ${overlap} = ${markOrange(overlapCount)} animals were counted two times.`,
         shapes: appendEquation(countedLine, { expression: overlap, result: overlapCount, tone: 'orange' }),
       },
       {

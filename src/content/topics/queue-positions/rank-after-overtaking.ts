@@ -1,7 +1,7 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { buildQueue } from '../../../diagrams/queue';
 import { buildQueueSketch } from '../../../diagrams/queue-sketch';
-import { markBlue, markGreen, markPink, markTone, type Shape } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple, type Shape } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatOrdinal } from '../../text';
 import { formatFrontNote } from './rank-notes';
@@ -28,7 +28,7 @@ export const rankAfterOvertaking = defineTemplate({
     bestRank >= 1 && endRank <= 9 && endRank !== startRank,
   computeAnswer: ({ endRank }) => endRank,
   buildQuestion: ({ startRank, gainCount, lossCount }) => ({
-    text: `Tiger is ${markBlue(formatOrdinal(startRank))} in a race. Tiger passes ${markPink(gainCount)} runners. Then ${markTone('purple', lossCount)} runners pass Tiger. What place is Tiger in now?`,
+    text: `Tiger is ${markBlue(formatOrdinal(startRank))} in a race. Tiger passes ${markPink(gainCount)} runners. Then ${markPurple(lossCount)} runners pass Tiger. What place is Tiger in now?`,
     picture: {
       shapes: buildQueueSketch({ names: ['Tiger'], frontNote: formatFrontNote(startRank) }),
       description: 'Tiger runs in a line of runners, before anyone is passed.',
@@ -46,7 +46,7 @@ export const rankAfterOvertaking = defineTemplate({
   ],
   buildExplanation: ({ startRank, gainCount, lossCount, bestRank, endRank, runnerCount }) => {
     const gain = `${markBlue(startRank)} − ${markPink(gainCount)}`;
-    const loss = `${markBlue(bestRank)} + ${markTone('purple', lossCount)}`;
+    const loss = `${markBlue(bestRank)} + ${markPurple(lossCount)}`;
     const bestRace = buildRace({ runnerCount, tigerRank: bestRank, isCounted: true });
     const endRace = buildRace({ runnerCount, tigerRank: endRank, isCounted: true });
     return [

@@ -1,7 +1,7 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { buildQueue, type Queue, type QueueSpan } from '../../../diagrams/queue';
 import { buildQueueSketch } from '../../../diagrams/queue-sketch';
-import { markBlue, markGreen, markPink, markTone } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatOrdinal } from '../../text';
 import { formatFrontNote } from './rank-notes';
@@ -27,7 +27,7 @@ export const rankFromOtherEnd = defineTemplate({
   satisfiesConstraint: ({ frontRank, backRank }) => backRank >= 3 && backRank !== frontRank,
   computeAnswer: ({ backRank }) => backRank,
   buildQuestion: ({ total, frontRank }) => ({
-    text: `There are ${markTone('purple', total)} animals in a line. Rabbit is ${markBlue(formatOrdinal(frontRank))} from the front. Now count from the back. What number does Rabbit get?`,
+    text: `There are ${markPurple(total)} animals in a line. Rabbit is ${markBlue(formatOrdinal(frontRank))} from the front. Now count from the back. What number does Rabbit get?`,
     picture: {
       shapes: buildQueueSketch({
         names: ['Rabbit'],

@@ -1,7 +1,7 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { buildQueue, type Queue, type QueueSpan } from '../../../diagrams/queue';
 import { buildQueueSketch } from '../../../diagrams/queue-sketch';
-import { markBlue, markGreen, markPink, markTone } from '../../../scene';
+import { markBlue, markGreen, markPink, markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatOrdinal } from '../../text';
 import { formatBackNote, formatFrontNote } from './rank-notes';
@@ -26,7 +26,7 @@ export const totalFromTwoRanks = defineTemplate({
   },
   computeAnswer: ({ total }) => total,
   buildQuestion: ({ frontRank, backRank, betweenCount }) => ({
-    text: `Bear is ${markBlue(formatOrdinal(frontRank))} from the front. Mouse is further back, and ${markPink(formatOrdinal(backRank))} from the back. There are ${markTone('purple', betweenCount)} animals between them. How many animals are in the line?`,
+    text: `Bear is ${markBlue(formatOrdinal(frontRank))} from the front. Mouse is further back, and ${markPink(formatOrdinal(backRank))} from the back. There are ${markPurple(betweenCount)} animals between them. How many animals are in the line?`,
     picture: {
       shapes: buildQueueSketch({
         names: ['Bear', 'Mouse'],
@@ -43,7 +43,7 @@ export const totalFromTwoRanks = defineTemplate({
       shapes: buildQueue(queue, { spans: [frontSpan], lastVisibleRank: frontRank }),
     },
     {
-      text: `Now draw the ${markTone('purple', betweenCount)} in between. How many animals are there from Mouse to the back?`,
+      text: `Now draw the ${markPurple(betweenCount)} in between. How many animals are there from Mouse to the back?`,
       shapes: buildQueue(queue, { spans: [frontSpan, betweenSpan], lastVisibleRank: mouseRank }),
     },
   ],
@@ -59,14 +59,14 @@ export const totalFromTwoRanks = defineTemplate({
     backSpan,
   }) => {
     const wholeLine = buildQueue(queue, { spans: [frontSpan, betweenSpan, backSpan] });
-    const expression = `${markBlue(frontRank)} + ${markTone('purple', betweenCount)} + ${markPink(backRank)}`;
+    const expression = `${markBlue(frontRank)} + ${markPurple(betweenCount)} + ${markPink(backRank)}`;
     return [
       {
         text: `Count to Bear from the front: ${markBlue(frontRank)} animals.`,
         shapes: buildQueue(queue, { spans: [frontSpan], lastVisibleRank: frontRank }),
       },
       {
-        text: `Here are the ${markTone('purple', betweenCount)} animals between Bear and Mouse.`,
+        text: `Here are the ${markPurple(betweenCount)} animals between Bear and Mouse.`,
         shapes: buildQueue(queue, { spans: [frontSpan, betweenSpan], lastVisibleRank: mouseRank }),
       },
       { text: `Count to Mouse from the back: ${markPink(backRank)} animals.`, shapes: wholeLine },

@@ -1,10 +1,6 @@
 import { buildLineFigure } from '../../../diagrams/line-figure';
-import {
-  cutPolygon,
-  listRectangleCorners,
-  listSides,
-  listTriangles,
-} from '../../../diagrams/polygon-regions';
+import { cutPolygon, listRectangleCorners, listTriangles } from '../../../diagrams/polygon-regions';
+import { listSides } from '../../../diagrams/segments';
 import { getCyclicItem, getItem } from '../../../domain/lists';
 import { interpolatePoint } from '../../../scene';
 import { defineTemplate } from '../../define-template';

@@ -3,10 +3,10 @@ import { range, sortBy } from 'es-toolkit';
 import { appendEquation } from '../../../diagrams/equation';
 import { buildFigure, type FigureName } from '../../../diagrams/figure';
 import { getCellCenter, listCells, type GridLayout } from '../../../diagrams/grid';
-import { buildBadge } from '../../../diagrams/marks';
+import { buildCountBadges } from '../../../diagrams/marks';
 import { getCyclicItem, getItem } from '../../../domain/lists';
 import { createRandom, shuffleItems } from '../../../domain/random';
-import { dimShapes, markBlue, markGreen, markPink, sequenceShapes } from '../../../scene';
+import { dimShapes, markBlue, markGreen, markPink, translateShapes } from '../../../scene';
 import type { Shape, Step, Tone } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 
@@ -26,12 +26,8 @@ interface Collection {
   others: Shape[];
 }
 
-function buildCountBadges(shapes: Shape[], tone: Tone): Shape[] {
-  return sequenceShapes(
-    sortBy(shapes, ['y', 'x']).map(({ id, x, y }, index) =>
-      buildBadge({ id: `${id}-count`, text: index + 1, tone, x: x + 19, y: y - 13 }),
-    ),
-  );
+function buildCornerBadges(shapes: Shape[], tone: Tone): Shape[] {
+  return buildCountBadges(translateShapes(sortBy(shapes, ['y', 'x']), { x: 19, y: -13 }), tone);
 }
 
 function buildOpeningSteps({ kind, upright, turned, others }: Collection): Step[] {
@@ -44,7 +40,7 @@ function buildOpeningSteps({ kind, upright, turned, others }: Collection): Step[
     },
     {
       text: `These ${markBlue(upright.length)} stand up straight.`,
-      shapes: [...shapes, ...buildCountBadges(upright, 'blue')],
+      shapes: [...shapes, ...buildCornerBadges(upright, 'blue')],
     },
   ];
 }
@@ -94,7 +90,7 @@ export const oneKindOfShape = defineTemplate({
   buildHint: ({ kind, figures }) => [
     {
       text: `${kind.rule} Its size and colour do not matter.`,
-      shapes: [...figures, ...buildCountBadges(figures.slice(0, 1), 'blue')],
+      shapes: [...figures, ...buildCornerBadges(figures.slice(0, 1), 'blue')],
     },
     {
       text: 'A turned shape is still the same shape. Count row by row.',
@@ -105,8 +101,13 @@ export const oneKindOfShape = defineTemplate({
     const { kind, upright, turned, others, total } = model;
     const expression = `${markBlue(upright.length)} + ${markPink(turned.length)}`;
     const straightened = turned.map((figure) => ({ ...figure, rotation: 0 }));
-    const figures = [...upright, ...straightened, ...dimShapes(others), ...buildCountBadges(upright, 'blue')];
-    const shapes = [...figures, ...buildCountBadges(turned, 'pink')];
+    const figures = [
+      ...upright,
+      ...straightened,
+      ...dimShapes(others),
+      ...buildCornerBadges(upright, 'blue'),
+    ];
+    const shapes = [...figures, ...buildCornerBadges(turned, 'pink')];
     return [
       ...buildOpeningSteps(model),
       {

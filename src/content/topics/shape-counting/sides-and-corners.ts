@@ -1,7 +1,7 @@
 import { buildPill } from '../../../diagrams/card';
 import { buildLineFigure, buildLitSegment } from '../../../diagrams/line-figure';
 import { buildBadge } from '../../../diagrams/marks';
-import { listSides, type Segment } from '../../../diagrams/polygon-regions';
+import { listSides, type Segment } from '../../../diagrams/segments';
 import { getItem } from '../../../domain/lists';
 import { interpolatePoint, markGreen, stackVertically, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';

@@ -3,7 +3,7 @@ import { sum } from 'es-toolkit';
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
-import { markBlue, markGreen, markTone, type Step } from '../../../scene';
+import { markBlue, markGreen, markOrange, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { playFrames } from '../../play-frames';
 import { formatCount } from '../../text';
@@ -21,7 +21,7 @@ function formatEmpties({ emptyIds, fullIds }: BottleRound): string {
 function buildRoundSteps(deal: BottleDeal, rounds: readonly BottleRound[]): Step[] {
   return listBottleFrames(deal).map((frames, index) => {
     const { emptyIds, fullIds } = getItem(rounds, index);
-    const drinkCount = markTone('orange', fullIds.length);
+    const drinkCount = markOrange(fullIds.length);
     const swappedCount = markBlue(fullIds.length * deal.swapPrice);
     const swapText =
       emptyIds.length > 0 ? `He swaps ${swappedCount}, keeps ${emptyIds.length}` : 'He swaps them';
@@ -52,7 +52,7 @@ export const bottleSwaps = defineTemplate({
   buildQuestion: ({ fullCount, emptyCount, swapPrice, deal }) => {
     const empties = emptyCount > 0 ? ` and ${formatCount(emptyCount, 'empty bottle')}` : '';
     return {
-      text: `Monkey has ${markTone('orange', fullCount)} full bottles of juice${empties}. The shop swaps any ${markBlue(swapPrice)} empty bottles for 1 full bottle. Monkey cannot borrow bottles. How many bottles can he drink in all?`,
+      text: `Monkey has ${markOrange(fullCount)} full bottles of juice${empties}. The shop swaps any ${markBlue(swapPrice)} empty bottles for 1 full bottle. Monkey cannot borrow bottles. How many bottles can he drink in all?`,
       picture: {
         shapes: buildBottleDeal(deal),
         description: `A sign shows ${swapPrice} empty bottles for a full one. Monkey’s bottles stand below it.`,
@@ -72,7 +72,7 @@ export const bottleSwaps = defineTemplate({
   buildExplanation: ({ deal, rounds, drinkCounts, drinkTotal }) => {
     const steps = buildRoundSteps(deal, rounds);
     const { shapes } = getItem(steps, -1);
-    const expression = drinkCounts.map((count) => markTone('orange', count)).join(' + ');
+    const expression = drinkCounts.map((count) => markOrange(count)).join(' + ');
     return [
       ...steps,
       {

@@ -1,7 +1,7 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
-import { markGreen, markTone, type Shape, type Step } from '../../../scene';
+import { markGreen, markOrange, markPurple, type Shape, type Step } from '../../../scene';
 import { playFrames } from '../../play-frames';
 import { buildGap, listHopFrames, type HopTrack } from './hop-track';
 
@@ -18,7 +18,7 @@ interface ClosingGap {
 }
 
 export function formatGap(gap: number): string {
-  return markTone('orange', `${gap} m`);
+  return markOrange(`${gap} m`);
 }
 
 function buildOpeningSteps({ gap, firstHopText }: ClosingGap, frames: readonly Shape[][]): Step[] {
@@ -42,11 +42,11 @@ export function buildGapHint(model: ClosingGap): Step[] {
 export function buildGapExplanation(model: ClosingGap): Step[] {
   const { track, gap, gainPerHop, gainExpression, hopCount } = model;
   const frames = listHopFrames(track, hopCount);
-  const expression = `${markTone('orange', gap)} ÷ ${markTone('purple', gainPerHop)}`;
+  const expression = `${markOrange(gap)} ÷ ${markPurple(gainPerHop)}`;
   return [
     ...buildOpeningSteps(model, frames),
     {
-      text: `So each time they hop, the gap shrinks by ${gainExpression} = ${markTone('purple', `${gainPerHop} m`)}.`,
+      text: `So each time they hop, the gap shrinks by ${gainExpression} = ${markPurple(`${gainPerHop} m`)}.`,
       shapes: appendEquation(getItem(frames, 1), {
         id: 'gain',
         expression: gainExpression,

@@ -1,6 +1,6 @@
 import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
-import { markBlue, markGreen, markPink, markTone, type Shape, type Step } from '../../../scene';
+import { markBlue, markGreen, markOrange, markPink, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { playFrames } from '../../play-frames';
 import { countClimbDays, listClimbFrames } from './snail-climb';
@@ -35,7 +35,7 @@ export const snailInWell = defineTemplate({
     dayCount < Math.ceil(depth / dailyGain),
   computeAnswer: ({ dayCount }) => dayCount,
   buildQuestion: ({ depth, dayRise, nightSlip, climb }) => ({
-    text: `Snail is at the bottom of a well that is ${markTone('orange', `${depth} m`)} deep. Each day he climbs ${markBlue(`${dayRise} m`)}. Each night he slips down ${markPink(`${nightSlip} m`)}. How many days does he need to reach the top?`,
+    text: `Snail is at the bottom of a well that is ${markOrange(`${depth} m`)} deep. Each day he climbs ${markBlue(`${dayRise} m`)}. Each night he slips down ${markPink(`${nightSlip} m`)}. How many days does he need to reach the top?`,
     picture: {
       shapes: buildClimbRules(climb),
       description:

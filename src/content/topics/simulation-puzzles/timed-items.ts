@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { createCircle, createGroup, createPath, createRect, INK, TONES, WHITE } from '../../../scene';
 import type { Shape, Tone } from '../../../scene';
 
@@ -80,7 +81,7 @@ export interface Batch {
 }
 
 function listItemXs(itemCount: number): number[] {
-  return range(itemCount).map((index) => (index - (itemCount - 1) / 2) * ITEM_PITCH);
+  return range(itemCount).map((index) => getCenteredOffset(index, itemCount, ITEM_PITCH));
 }
 
 /** A row of items on their holder. */

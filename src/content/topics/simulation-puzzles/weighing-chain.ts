@@ -1,6 +1,7 @@
 import { buildArrow } from '../../../diagrams/arrow';
 import { buildCard } from '../../../diagrams/card';
 import { buildBadge } from '../../../diagrams/marks';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import type { Shape } from '../../../scene';
 
 const CHAIN_Y = 96;
@@ -9,7 +10,7 @@ const CHAIN_PITCH = 68;
 /** Element n is the card of counts[n], with the numbered arrow of the weighing that leads to it. */
 export function listChainLinks(counts: readonly number[]): Shape[][] {
   return counts.map((count, index) => {
-    const x = (index - (counts.length - 1) / 2) * CHAIN_PITCH;
+    const x = getCenteredOffset(index, counts.length, CHAIN_PITCH);
     const card = buildCard({
       id: `candidates-${index}`,
       text: count,

@@ -2,6 +2,7 @@ import { range, sumBy } from 'es-toolkit';
 
 import type { Position } from '../../../diagrams/cube-layout';
 import type { Cell } from '../../../diagrams/grid';
+import { rotateCells } from '../../../diagrams/polyomino';
 import { getItem } from '../../../domain/lists';
 
 /** The 11 nets of a cube. */
@@ -88,12 +89,6 @@ export function getTopFace(faces: readonly NetFace[]): NetFace {
     faces.filter((face) => face.center.level === 1),
     0,
   );
-}
-
-/** Rotates cells clockwise about (0, 0), and keeps their order. */
-export function rotateCells(cells: readonly Cell[], quarterTurnCount: number): readonly Cell[] {
-  if (quarterTurnCount === 0) return cells;
-  return rotateCells(cells, quarterTurnCount - 1).map(({ row, column }) => ({ row: column, column: -row }));
 }
 
 /** Returns the quarter turns that put the faces between the base and the top face furthest from the viewer. */

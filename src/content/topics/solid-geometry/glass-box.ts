@@ -11,7 +11,7 @@ import { createBoxHeightMap, getTowerHeight } from './height-map';
 const EDGE_LENGTH = 3;
 const PANE_STYLE = { fill: TONES.blue.tint, stroke: TONES.blue.bright, strokeWidth: 1 };
 
-export const BOX_SIZE: StackSize = {
+const BOX_SIZE: StackSize = {
   rowCount: EDGE_LENGTH,
   columnCount: EDGE_LENGTH,
   levelCount: EDGE_LENGTH,

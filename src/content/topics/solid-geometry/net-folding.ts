@@ -2,6 +2,7 @@ import { range, sortBy } from 'es-toolkit';
 
 import { projectPosition, type StackLayout } from '../../../diagrams/cube-layout';
 import type { Cell } from '../../../diagrams/grid';
+import { rotateCells } from '../../../diagrams/polyomino';
 import { getItem } from '../../../domain/lists';
 import {
   createGroup,
@@ -14,8 +15,7 @@ import {
   TONES,
 } from '../../../scene';
 import type { Point, Shape } from '../../../scene';
-import { findClearestRotation, foldNet, getTopFace, movePosition, rotateCells } from './cube-net';
-import type { NetFace } from './cube-net';
+import { findClearestRotation, foldNet, getTopFace, movePosition, type NetFace } from './cube-net';
 import { getFaceStyle, type Net } from './net-pictures';
 
 const FOLDING_AREA = { width: 310, height: 215 };

@@ -3,7 +3,7 @@ import { CUBE_SIDES, layOutStack, type CubeSide } from '../../../diagrams/cube-l
 import { formatPolyomino } from '../../../diagrams/polyomino';
 import { buildPieceChoice } from '../../../diagrams/polyomino-piece';
 import { getItem } from '../../../domain/lists';
-import { markTone } from '../../../scene';
+import { markRed } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import {
   decodeHeightMap,
@@ -45,7 +45,7 @@ export const viewOfStack = defineTemplate({
   buildChoices: ({ views }) =>
     sortChoices(Object.values(views).map((cells) => buildPieceChoice(cells, 'yellow', 16))),
   buildQuestion: ({ heights, side }) => ({
-    text: `Panda looks at these cubes from ${markTone('red', SIDE_NAMES[side])}. What does Panda see?`,
+    text: `Panda looks at these cubes from ${markRed(SIDE_NAMES[side])}. What does Panda see?`,
     picture: { shapes: buildViewedStack(heights, side, 'Panda'), description: describeHeightMap(heights) },
   }),
   buildHint: ({ scene, lineLengths }) => [

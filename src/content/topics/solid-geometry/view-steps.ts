@@ -1,6 +1,7 @@
 import { buildPill } from '../../../diagrams/card';
+import { copyShapes } from '../../../diagrams/shape-ids';
 import { getItem } from '../../../domain/lists';
-import { markTone, stackVertically, translateShapes, type Shape, type Step } from '../../../scene';
+import { markTone, stackVertically, translateShapes, type Step } from '../../../scene';
 import { formatCount } from '../../text';
 import { listViewSquares } from './stack-view';
 import { buildFlatView, buildLitStack, buildViewedFaces, buildViewer, LINE_TONES } from './view-pictures';
@@ -20,10 +21,6 @@ export function buildLineStep(scene: ViewScene, lineLength: number, lineIndex: n
     text: `${lineName}, ${subject} ${markTone(getItem(LINE_TONES, lineIndex), formatCount(lineLength, 'square'))}.`,
     shapes: [...buildLitStack(scene, lineIndex + 1), ...buildViewer(scene, 'Panda')],
   };
-}
-
-function copyShapes(shapes: readonly Shape[]): Shape[] {
-  return shapes.map((shape) => ({ ...shape, id: `${shape.id}-copy` }));
 }
 
 /** Copies of the coloured faces leave the stack and form the flat view beside it. */

@@ -1,7 +1,7 @@
 import type { BarSegment } from '../../../diagrams/bar-model';
 import { buildBracket } from '../../../diagrams/bracket';
-import { createCalculation, markGap } from '../../../diagrams/calculation';
-import { getShape, markBlue, markPink, type Shape, type Step } from '../../../scene';
+import { createCalculation } from '../../../diagrams/calculation';
+import { getShape, markBlue, markOrange, markPink, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildCratePicture } from './crate-scene';
 import { appendCalculations, buildPartBadges, buildPlanks, createParts } from './planks';
@@ -44,7 +44,7 @@ function buildOpeningSteps(amounts: Amounts): Step[] {
       shapes: buildBars(createParts('Tiger', multiplier, { value: koalaCount, tone: 'blue' }), koalaCount),
     },
     {
-      text: `Tiger has ${multiplier - 1} extra parts. Together they make the gap of ${markGap(gap)}.`,
+      text: `Tiger has ${multiplier - 1} extra parts. Together they make the gap of ${markOrange(gap)}.`,
       shapes: buildGapParts(amounts),
     },
   ];
@@ -62,7 +62,7 @@ export const gapAndMultiple = defineTemplate({
   satisfiesConstraint: ({ tigerCount }) => tigerCount <= 70,
   computeAnswer: ({ tigerCount }) => tigerCount,
   buildQuestion: ({ multiplier, gap }) => ({
-    text: `Tiger has ${markBlue(multiplier)} times as many logs as Koala. That is ${markGap(`${gap} more`)} logs than Koala has. How many logs does Tiger have?`,
+    text: `Tiger has ${markBlue(multiplier)} times as many logs as Koala. That is ${markOrange(`${gap} more`)} logs than Koala has. How many logs does Tiger have?`,
     picture: buildCratePicture({
       leftName: 'Tiger',
       rightName: 'Koala',
@@ -74,7 +74,7 @@ export const gapAndMultiple = defineTemplate({
   buildHint: (model) => buildOpeningSteps(model),
   buildExplanation: (model) => {
     const { koalaCount, tigerCount, multiplier, gap } = model;
-    const share = createCalculation(`${markGap(gap)} ÷ ${multiplier - 1}`, koalaCount, 'pink');
+    const share = createCalculation(`${markOrange(gap)} ÷ ${multiplier - 1}`, koalaCount, 'pink');
     const product = createCalculation(`${markBlue(multiplier)} × ${markPink(koalaCount)}`, tigerCount);
     const shapes = buildGapParts(model, koalaCount);
     return [

@@ -1,6 +1,5 @@
-import type { BarSegment } from '../../../diagrams/bar-model';
-import { createCalculation, markChange, markGap } from '../../../diagrams/calculation';
-import { markBlue, type Step } from '../../../scene';
+import { createCalculation } from '../../../diagrams/calculation';
+import { markBlue, markOrange, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildCratePicture } from './crate-scene';
 import { buildGiftBars, createEndPuzzle, type GiftAmounts } from './gift-bars';
@@ -17,7 +16,7 @@ function buildDrawingSteps(amounts: GiftAmounts): Step[] {
       shapes: buildGiftBars(amounts, { giftOwner: 'Koala' }),
     },
     {
-      text: `After the gift, Dog’s bar is as long as Koala’s, plus an extra ${markGap(amounts.endGap)}.`,
+      text: `After the gift, Dog’s bar is as long as Koala’s, plus an extra ${markOrange(amounts.endGap)}.`,
       shapes: buildPuzzle(createEndPuzzle(amounts)),
     },
   ];
@@ -36,7 +35,7 @@ export const gapLeftAfterGift = defineTemplate({
   satisfiesConstraint: ({ endGap, giftCount }) => endGap !== giftCount,
   computeAnswer: ({ dogStartCount }) => dogStartCount,
   buildQuestion: ({ total, endGap, giftCount }) => ({
-    text: `Dog and Koala have ${total} carrots together. Dog gives Koala ${markChange(giftCount)} carrots. Dog still has ${markGap(`${endGap} more`)} than Koala. How many carrots did Dog have at first?`,
+    text: `Dog and Koala have ${total} carrots together. Dog gives Koala ${markPurple(giftCount)} carrots. Dog still has ${markOrange(`${endGap} more`)} than Koala. How many carrots did Dog have at first?`,
     picture: buildCratePicture({
       leftName: 'Dog',
       rightName: 'Koala',
@@ -50,7 +49,7 @@ export const gapLeftAfterGift = defineTemplate({
   buildExplanation: (model) => {
     const { puzzle, koalaEndCount, endGap, giftCount, dogStartCount } = model;
     const start = createCalculation(
-      `${markBlue(koalaEndCount)} + ${markGap(endGap)} + ${markChange(giftCount)}`,
+      `${markBlue(koalaEndCount)} + ${markOrange(endGap)} + ${markPurple(giftCount)}`,
       dogStartCount,
     );
     const calculations = listCalculations(puzzle, 'blue');

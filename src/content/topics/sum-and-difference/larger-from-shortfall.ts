@@ -1,6 +1,6 @@
 import type { BarSegment } from '../../../diagrams/bar-model';
-import { createCalculation, markGap } from '../../../diagrams/calculation';
-import { markGreen, type Shape, type Step } from '../../../scene';
+import { createCalculation } from '../../../diagrams/calculation';
+import { markGreen, markOrange, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildCratePicture } from './crate-scene';
 import { listHalfTotalMistakes } from './half-total-mistakes';
@@ -42,7 +42,7 @@ function buildBars(
 
 function buildDrawingStep(amounts: Amounts): Step {
   return {
-    text: `Draw their mushrooms as two bars. Dog’s bar is ${markGap(amounts.gap)} shorter than Cat’s.`,
+    text: `Draw their mushrooms as two bars. Dog’s bar is ${markOrange(amounts.gap)} shorter than Cat’s.`,
     shapes: buildBars(amounts),
   };
 }
@@ -55,7 +55,7 @@ export const largerFromShortfall = defineTemplate({
   deriveModel: ({ catCount, gap }) => ({ dogCount: catCount - gap, total: 2 * catCount - gap }),
   computeAnswer: ({ catCount }) => catCount,
   buildQuestion: ({ gap, total }) => ({
-    text: `Cat and Dog have ${total} mushrooms together. Dog needs to pick ${markGap(`${gap} more`)} to have as many as Cat. How many mushrooms does Cat have?`,
+    text: `Cat and Dog have ${total} mushrooms together. Dog needs to pick ${markOrange(`${gap} more`)} to have as many as Cat. How many mushrooms does Cat have?`,
     picture: buildCratePicture({
       leftName: 'Cat',
       rightName: 'Dog',
@@ -68,18 +68,18 @@ export const largerFromShortfall = defineTemplate({
   buildHint: (model) => [
     buildDrawingStep(model),
     {
-      text: `Pretend that Dog picks ${markGap(model.gap)} more. The total grows, and the two bars are equal.`,
+      text: `Pretend that Dog picks ${markOrange(model.gap)} more. The total grows, and the two bars are equal.`,
       shapes: buildBars(model, { isFilled: true }),
     },
   ],
   buildExplanation: (model) => {
     const { catCount, gap, total } = model;
-    const filledTotal = createCalculation(`${total} + ${markGap(gap)}`, total + gap, 'grey');
+    const filledTotal = createCalculation(`${total} + ${markOrange(gap)}`, total + gap, 'grey');
     const half = createCalculation(`${total + gap} ÷ 2`, catCount);
     return [
       buildDrawingStep(model),
       {
-        text: `Pretend that Dog picks ${markGap(gap)} more. The total grows to ${filledTotal.text}.`,
+        text: `Pretend that Dog picks ${markOrange(gap)} more. The total grows to ${filledTotal.text}.`,
         shapes: appendCalculations(buildBars(model, { isFilled: true }), [filledTotal]),
       },
       {

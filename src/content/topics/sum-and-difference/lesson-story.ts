@@ -1,4 +1,3 @@
-import { markGap } from '../../../diagrams/calculation';
 import { buildCharacter } from '../../../diagrams/character';
 import { buildSpeechBubble } from '../../../diagrams/story';
 import {
@@ -8,6 +7,7 @@ import {
   createRect,
   createSprite,
   markBlue,
+  markOrange,
   markPink,
   TONES,
   WHITE,
@@ -57,7 +57,7 @@ const note = createGroup({
     }),
     createLabel({
       id: 'text',
-      text: `${markBlue('Long plank:')}\n${markPink('Short plank:')}\n50 cm together\n${markGap('One is 10 cm longer')}`,
+      text: `${markBlue('Long plank:')}\n${markPink('Short plank:')}\n50 cm together\n${markOrange('One is 10 cm longer')}`,
       x: -108,
       y: NOTE_Y,
       fontSize: 22,
@@ -102,7 +102,7 @@ export const story: NarratedSection = {
       shapes: [pig, koala, ...noteScene, eatingSnail],
     },
     {
-      text: `The planks make 50 cm together. One is ${markGap('10 cm longer')}. How long is each?`,
+      text: `The planks make 50 cm together. One is ${markOrange('10 cm longer')}. How long is each?`,
       shapes: [
         { ...pig, emphasis: 'hop', syncWord: 'together' },
         { ...koala, emphasis: 'hop', syncWord: 'longer' },

@@ -1,7 +1,7 @@
-import { createCalculation, markGap } from '../../../diagrams/calculation';
+import { createCalculation } from '../../../diagrams/calculation';
 import { appendEquation } from '../../../diagrams/equation';
 import { appendNote } from '../../../diagrams/note';
-import { markBlue, markPink, type Shape } from '../../../scene';
+import { markBlue, markOrange, markPink, type Shape } from '../../../scene';
 import { buildExample } from '../../build-example';
 import type { LessonScript, NarratedSection } from '../../lesson-script';
 import { largerFromShortfall } from './larger-from-shortfall';
@@ -19,13 +19,13 @@ const puzzle: TrimPuzzle = {
   ],
   partSize: SHORT_LENGTH,
 };
-const longLength = createCalculation(`${markBlue(SHORT_LENGTH)} + ${markGap(GAP)}`, SHORT_LENGTH + GAP);
+const longLength = createCalculation(`${markBlue(SHORT_LENGTH)} + ${markOrange(GAP)}`, SHORT_LENGTH + GAP);
 
 const idea: NarratedSection = {
   kind: 'idea',
   steps: [
     {
-      text: `Line the planks up. They make 50 together. They match, except for one ${markGap('extra piece')}.`,
+      text: `Line the planks up. They make 50 together. They match, except for one ${markOrange('extra piece')}.`,
       shapes: buildPuzzle(puzzle),
     },
     ...buildTrimSteps(puzzle, 'blue'),
@@ -55,7 +55,7 @@ const mistake: NarratedSection = {
       shapes: appendEquation(halves, createCalculation('50 ÷ 2', 25, 'red')),
     },
     {
-      text: `Then Koala adds the extra ${markGap(GAP)}. Oops! That makes 60, not 50.`,
+      text: `Then Koala adds the extra ${markOrange(GAP)}. Oops! That makes 60, not 50.`,
       shapes: appendNote(appendCalculations(wrongPlanks, [wrongTotal]), {
         text: 'Too long!',
         tone: 'red',

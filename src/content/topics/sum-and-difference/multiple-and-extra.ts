@@ -1,5 +1,4 @@
-import { markGap } from '../../../diagrams/calculation';
-import { markBlue, markGreen, type Step } from '../../../scene';
+import { markBlue, markGreen, markOrange, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { keepEnterableMistakes } from '../../enterable-mistakes';
 import { buildCratePicture } from './crate-scene';
@@ -29,7 +28,7 @@ function createPuzzle({ frogCount, multiplier, extraCount }: Amounts): TrimPuzzl
 
 function buildDrawingStep(amounts: Amounts): Step {
   return {
-    text: `Draw one part for Frog. Rabbit has ${markBlue(amounts.multiplier)} parts just like it, and ${markGap(amounts.extraCount)} extra leaves.`,
+    text: `Draw one part for Frog. Rabbit has ${markBlue(amounts.multiplier)} parts just like it, and ${markOrange(amounts.extraCount)} extra leaves.`,
     shapes: buildPuzzle(createPuzzle(amounts)),
   };
 }
@@ -46,7 +45,7 @@ export const multipleAndExtra = defineTemplate({
   satisfiesConstraint: ({ frogCount, extraCount }) => frogCount !== extraCount,
   computeAnswer: ({ frogCount }) => frogCount,
   buildQuestion: ({ multiplier, extraCount, total }) => ({
-    text: `Rabbit has ${markBlue(multiplier)} times as many leaves as Frog. Then Rabbit finds ${markGap(`${extraCount} more`)}. Now they have ${total} leaves together. How many leaves does Frog have?`,
+    text: `Rabbit has ${markBlue(multiplier)} times as many leaves as Frog. Then Rabbit finds ${markOrange(`${extraCount} more`)}. Now they have ${total} leaves together. How many leaves does Frog have?`,
     picture: buildCratePicture({
       leftName: 'Rabbit',
       rightName: 'Frog',

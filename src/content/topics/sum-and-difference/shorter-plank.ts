@@ -1,6 +1,5 @@
-import { markGap } from '../../../diagrams/calculation';
 import { appendNote } from '../../../diagrams/note';
-import { markGreen, type Step } from '../../../scene';
+import { markGreen, markOrange, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { listHalfTotalMistakes } from './half-total-mistakes';
 import { buildPuzzle, buildWholePlanks, type TrimPuzzle } from './trim-puzzle';
@@ -18,7 +17,7 @@ function createPuzzle(shortLength: number, gap: number): TrimPuzzle {
 
 function buildDrawingStep(puzzle: TrimPuzzle, gap: number): Step {
   return {
-    text: `Bear’s plank is as long as Rabbit’s, plus an extra ${markGap(`${gap} cm`)}.`,
+    text: `Bear’s plank is as long as Rabbit’s, plus an extra ${markOrange(`${gap} cm`)}.`,
     shapes: buildPuzzle(puzzle),
   };
 }
@@ -35,7 +34,7 @@ export const shorterPlank = defineTemplate({
   satisfiesConstraint: ({ shortLength, gap }) => shortLength !== gap,
   computeAnswer: ({ shortLength }) => shortLength,
   buildQuestion: ({ puzzle, gap, total }) => ({
-    text: `Two planks are ${total} cm long together. Bear’s plank is ${markGap(`${gap} cm longer`)} than Rabbit’s. How many centimetres long is Rabbit’s plank?`,
+    text: `Two planks are ${total} cm long together. Bear’s plank is ${markOrange(`${gap} cm longer`)} than Rabbit’s. How many centimetres long is Rabbit’s plank?`,
     picture: {
       shapes: appendNote(buildWholePlanks(puzzle, 'Rabbit'), {
         text: `${total} cm together`,

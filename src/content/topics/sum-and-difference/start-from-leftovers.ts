@@ -1,5 +1,5 @@
-import { createCalculation, markChange, markGap } from '../../../diagrams/calculation';
-import { markBlue, type Step } from '../../../scene';
+import { createCalculation } from '../../../diagrams/calculation';
+import { markBlue, markOrange, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildCratePicture } from './crate-scene';
 import { listHalfTotalMistakes } from './half-total-mistakes';
@@ -46,7 +46,7 @@ export const startFromLeftovers = defineTemplate({
   satisfiesConstraint: ({ pigCount, frogCount }) => pigCount !== frogCount,
   computeAnswer: ({ pigCount }) => pigCount,
   buildQuestion: ({ total, pigLeftoverCount, frogLeftoverCount }) => ({
-    text: `Pig and Frog have ${total} strawberries together. They each eat the same number. Then Pig has ${markGap(pigLeftoverCount)} left and Frog has ${markChange(frogLeftoverCount)} left. How many did Pig have at first?`,
+    text: `Pig and Frog have ${total} strawberries together. They each eat the same number. Then Pig has ${markOrange(pigLeftoverCount)} left and Frog has ${markPurple(frogLeftoverCount)} left. How many did Pig have at first?`,
     picture: buildCratePicture({
       leftName: 'Pig',
       rightName: 'Frog',
@@ -58,7 +58,7 @@ export const startFromLeftovers = defineTemplate({
   }),
   buildHint: ({ puzzle }) => [buildDrawingStep(puzzle), buildTrimHintStep(puzzle)],
   buildExplanation: ({ puzzle, eatenCount, pigLeftoverCount, pigCount }) => {
-    const start = createCalculation(`${markBlue(eatenCount)} + ${markGap(pigLeftoverCount)}`, pigCount);
+    const start = createCalculation(`${markBlue(eatenCount)} + ${markOrange(pigLeftoverCount)}`, pigCount);
     return [
       buildDrawingStep(puzzle),
       ...buildTrimSteps(puzzle, 'blue'),

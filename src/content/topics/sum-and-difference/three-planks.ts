@@ -1,5 +1,4 @@
-import { markChange, markGap } from '../../../diagrams/calculation';
-import { markGreen, type Step } from '../../../scene';
+import { markGreen, markOrange, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { keepEnterableMistakes } from '../../enterable-mistakes';
 import { buildPuzzle, buildWholePlanks, type TrimPuzzle } from './trim-puzzle';
@@ -30,11 +29,11 @@ function buildDrawingSteps(lengths: Lengths): Step[] {
   const shapesWithoutBearPlank = shapes.filter(({ id }) => id === 'Bear-head' || !id.startsWith('Bear'));
   return [
     {
-      text: `Cat’s plank is as long as Mouse’s, plus an extra ${markGap(`${lengths.firstGap} cm`)}.`,
+      text: `Cat’s plank is as long as Mouse’s, plus an extra ${markOrange(`${lengths.firstGap} cm`)}.`,
       shapes: shapesWithoutBearPlank,
     },
     {
-      text: `Bear’s plank is as long as all of Cat’s, plus an extra ${markChange(`${lengths.secondGap} cm`)}.`,
+      text: `Bear’s plank is as long as all of Cat’s, plus an extra ${markPurple(`${lengths.secondGap} cm`)}.`,
       shapes,
     },
   ];
@@ -58,7 +57,7 @@ export const threePlanks = defineTemplate({
     firstGap !== secondGap && shortLength !== firstGap && shortLength !== secondGap,
   computeAnswer: ({ shortLength }) => shortLength,
   buildQuestion: ({ puzzle, firstGap, secondGap, total }) => ({
-    text: `Three planks are ${total} cm long together. Cat’s plank is ${markGap(`${firstGap} cm longer`)} than Mouse’s. Bear’s is ${markChange(`${secondGap} cm longer`)} than Cat’s. How many centimetres long is Mouse’s plank?`,
+    text: `Three planks are ${total} cm long together. Cat’s plank is ${markOrange(`${firstGap} cm longer`)} than Mouse’s. Bear’s is ${markPurple(`${secondGap} cm longer`)} than Cat’s. How many centimetres long is Mouse’s plank?`,
     picture: {
       shapes: buildWholePlanks(puzzle, 'Mouse'),
       description: `The planks of Mouse, Cat and Bear measure ${total} cm together.`,
