@@ -13,7 +13,7 @@ const UNIT_TOPICS = catalog.topics.filter(({ unitId }) => unitId === catalog.uni
 
 async function answerChallengeQuestions(page, questionNumbers) {
   for (const questionNumber of questionNumbers) {
-    await expect(page.getByRole('progressbar', { name: `Question ${questionNumber} of 10` })).toBeVisible();
+    await expect(getSetPosition(page, questionNumber, 10)).toBeVisible();
     await expect(getButton(page, 'Hint')).toBeHidden();
     await expect(page.getByRole('img', { name: /^Balance/ })).toBeHidden();
     await submitCorrectAnswer(page);

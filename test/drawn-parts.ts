@@ -1,5 +1,5 @@
 import type { Question } from '../src/domain/template';
-import type { Point, Shape } from '../src/scene';
+import { convertToRadians, type Point, type Shape } from '../src/scene';
 
 /** A shape that is not a group, in the coordinates of the whole picture. */
 interface DrawnPart extends Point {
@@ -10,7 +10,7 @@ interface DrawnPart extends Point {
 }
 
 function applyPose(shape: Shape, point: Point): Point {
-  const angleRad = (shape.rotation * Math.PI) / 180;
+  const angleRad = convertToRadians(shape.rotation);
   const x = (point.x - shape.origin.x) * shape.scaleX;
   const y = (point.y - shape.origin.y) * shape.scaleY;
   return {
@@ -31,8 +31,9 @@ function parsePolygons(data: string): Point[][] {
 function listLocalParts({ id, drawing, origin }: Shape, idPattern: RegExp): DrawnPart[] {
   if (drawing.kind === 'group') return listDrawnParts(drawing.children, idPattern);
   if (!idPattern.test(id)) return [];
-  if (drawing.kind === 'path')
+  if (drawing.kind === 'path') {
     return [{ id, ...origin, fill: drawing.fill, polygons: parsePolygons(drawing.data) }];
+  }
   return [{ id, ...origin, polygons: [] }];
 }
 

@@ -3,8 +3,6 @@ import { range } from 'es-toolkit';
 
 import { getPointBounds } from '../src/scene/geometry';
 
-const PORTABLE_ELEMENT_NAMES = ['svg', 'g', 'path', 'defs', 'linearGradient', 'stop'];
-
 const BYTES_PER_PIXEL = 4;
 
 /** Rasterizes svg at one RGBA pixel per unit. */
@@ -39,25 +37,9 @@ export async function measurePaintedBounds(svg: string) {
   return getPointBounds(await listPaintedPoints(svg));
 }
 
-export function listElementNames(svg: string) {
-  return Array.from(svg.matchAll(/<(\w+)/g), (match) => match[1]);
-}
-
-/** Elements that react-native-svg and @napi-rs/canvas may render differently. */
-export function listUnportableElementNames(svg: string) {
-  return listElementNames(svg).filter((name) => !PORTABLE_ELEMENT_NAMES.includes(name));
-}
-
-function getRelativeLuminance(color: string) {
-  const [red, green, blue] = Array.from(Buffer.from(color.slice(1), 'hex'), (byte) => {
-    const channel = byte / 255;
-    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-/** The WCAG contrast ratio of two "#RRGGBB" colours. */
-export function getContrastRatio(firstColor: string, secondColor: string) {
-  const luminances = [getRelativeLuminance(firstColor), getRelativeLuminance(secondColor)];
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+/** The smallest distance in pixels between a painted pixel and an edge of the image. */
+export async function measureMinMargin(svg: string) {
+  const { width, height } = await renderPixels(svg);
+  const { left, top, right, bottom } = await measurePaintedBounds(svg);
+  return Math.min(left, top, width - 1 - right, height - 1 - bottom);
 }

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { tapButton } from '../support/actions';
+import { hasPictureChoices, hasTextChoices } from '../support/content';
 import { drawTwoStrokes } from '../support/drawing';
 import { buildSet } from '../support/seed';
 import type { AppState } from './app-state';
@@ -21,13 +22,13 @@ export const DRAWING_STATES: AppState[] = [
   {
     name: 'drawing-picture-choices',
     isVariant: true,
-    matchesQuestion: ({ choices }) => Boolean(choices?.[0].shapes),
+    matchesQuestion: hasPictureChoices,
     ...EMPTY_DRAWING,
   },
   {
     name: 'drawing-text-choices',
     isVariant: true,
-    matchesQuestion: ({ choices }) => choices !== null && !choices[0].shapes,
+    matchesQuestion: hasTextChoices,
     ...EMPTY_DRAWING,
   },
   {

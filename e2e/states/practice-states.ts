@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { TOPIC_SET_SIZE } from '../../src/domain/practice-set';
 import { splitWords } from '../../src/scene/rich-text';
 import { submitCorrectAnswer, submitNumber, tapButton } from '../support/actions';
-import { getQuestion, TOPIC } from '../support/content';
+import { getQuestion, hasPictureChoices, hasTextChoices, TOPIC } from '../support/content';
 import { getButton, getVoicePlayer } from '../support/locators';
 import { setPlaybackRate, expectPlayback } from '../support/media';
 import { buildAttempt, buildSet } from '../support/seed';
@@ -13,10 +13,7 @@ import type { AppState } from './app-state';
 const activeSet = buildSet();
 const [knownMistake] = getQuestion(activeSet.questions[0]).mistakes;
 const NUMBER_QUESTION = { seed: { activeSet }, route: '/practice' };
-const PICTURE_QUESTION = {
-  matchesQuestion: ({ choices }) => Boolean(choices?.[0].shapes),
-  route: '/practice',
-};
+const PICTURE_QUESTION = { matchesQuestion: hasPictureChoices, route: '/practice' };
 
 function buildSummary(correctCount, attempts = []) {
   const overrides = range(TOPIC_SET_SIZE).map((index) => {
@@ -67,7 +64,7 @@ export const PRACTICE_STATES: AppState[] = [
   },
   {
     name: 'question-text-choices',
-    matchesQuestion: ({ choices }) => choices !== null && !choices[0].shapes,
+    matchesQuestion: hasTextChoices,
     route: '/practice',
     runActions: selectWrongChoice,
     expectedText: 'Submit',
@@ -75,7 +72,7 @@ export const PRACTICE_STATES: AppState[] = [
   {
     name: 'question-no-selection',
     isVariant: true,
-    matchesQuestion: ({ choices, picture }) => Boolean(choices?.[0].shapes) && picture === null,
+    matchesQuestion: (question) => hasPictureChoices(question) && question.picture === null,
     route: '/practice',
     buttonNames: ['Submit'],
     expectedText: 'Pick an answer',

@@ -27,12 +27,10 @@ export const APP_STATES = [
   ...TOPIC_DETAIL_STATES,
 ];
 
-function buildSeed({ name, seed, matchesQuestion }: AppState): Seed {
+function buildSeed({ seed, matchesQuestion }: AppState): Seed {
   const profile = { ...WIDEST_PROFILE, ...seed?.profile };
   if (!matchesQuestion) return { ...seed, profile };
-  const question = findQuestion(matchesQuestion);
-  test.skip(!question, `No template in assets/content.json matches state "${name}"`);
-  return { ...seed, profile, activeSet: buildSet([question]) };
+  return { ...seed, profile, activeSet: buildSet([findQuestion(matchesQuestion)]) };
 }
 
 /** Drops the long timeouts, so that a transient notice stays visible while it is inspected. */

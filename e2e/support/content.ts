@@ -27,11 +27,19 @@ export function drawTopicQuestions(topicId: string): SetQuestion[] {
   return drawQuestions(templates, {}, templates.length, createRandom(1));
 }
 
-/** Searches in course order, and loads no topic after the first match. */
-export function findQuestion(predicate: (question: PreparedQuestion) => boolean): SetQuestion | undefined {
+/** Searches in course order, and loads no topic after the first match. Throws when there is none. */
+export function findQuestion(predicate: (question: PreparedQuestion) => boolean): SetQuestion {
   for (const topic of catalog.topics) {
     const match = drawTopicQuestions(topic.id).find((stored) => predicate(getQuestion(stored)));
     if (match) return match;
   }
-  return undefined;
+  throw new Error(`No template in assets/content.json matches the predicate ${predicate}`);
+}
+
+export function hasPictureChoices({ choices }: PreparedQuestion): boolean {
+  return choices !== null && choices.some(({ shapes }) => shapes);
+}
+
+export function hasTextChoices(question: PreparedQuestion): boolean {
+  return question.choices !== null && !hasPictureChoices(question);
 }

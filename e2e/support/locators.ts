@@ -16,8 +16,8 @@ export function getReward(page: Page, coins: number): Locator {
   return page.getByRole('img', { name: `${coins} coins earned`, exact: true });
 }
 
-export function getSetPosition(page: Page, questionNumber: number): Locator {
-  return page.getByRole('progressbar', { name: `Question ${questionNumber} of 5` });
+export function getSetPosition(page: Page, questionNumber: number, questionCount = 5): Locator {
+  return page.getByRole('progressbar', { name: `Question ${questionNumber} of ${questionCount}` });
 }
 
 /** `name` has the form "Accuracy: 75%". */

@@ -3,6 +3,7 @@ import { keyBy, range, sumBy } from 'es-toolkit';
 
 import { catalog } from '../../src/content/catalog';
 import { buildHistory } from '../../src/domain/history';
+import { getCyclicItem } from '../../src/domain/lists';
 import { getSetKey, getTemplateTopicId, TOPIC_SET_SIZE } from '../../src/domain/practice-set';
 import type {
   Attempt,
@@ -46,13 +47,10 @@ export function buildAttempt(templateId: string, correct: boolean, date = new Da
 
 /** Cycles through the templates of the course. Every third attempt is wrong, and daily counts are uneven. */
 export function buildCourseAttempts(attemptCount: number): Attempt[] {
-  const cycleCount = Math.ceil(attemptCount / catalog.templates.length);
-  return range(cycleCount)
-    .flatMap(() => catalog.templates)
-    .slice(0, attemptCount)
-    .map(({ id }, index) =>
-      buildAttempt(id, index % 3 > 0, subDays(new Date(), index ** 2 % HISTORY_DAY_COUNT)),
-    );
+  return range(attemptCount).map((index) => {
+    const date = subDays(new Date(), index ** 2 % HISTORY_DAY_COUNT);
+    return buildAttempt(getCyclicItem(catalog.templates, index).id, index % 3 > 0, date);
+  });
 }
 
 /** Returns a set of TOPIC. Each element of `overrides` is merged into the question at its index. */

@@ -1,10 +1,6 @@
-import {
-  getContrastRatio,
-  listElementNames,
-  listRowColors,
-  listUnportableElementNames,
-  measurePaintedBounds,
-} from '../../test/svg-pixels';
+import { getContrastRatio } from '../../test/contrast-ratio';
+import { listElementNames, listUnportableElementNames } from '../../test/svg-elements';
+import { listRowColors, measurePaintedBounds } from '../../test/svg-pixels';
 import { TEACHER_BOUNDS } from '../scene/lesson-frame';
 import { INK, WHITE } from '../scene/palette';
 import { BACKDROP_IDS } from './backdrop-ids';

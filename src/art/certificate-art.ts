@@ -1,6 +1,6 @@
+import type { CertificateArtId } from './certificate-art-ids';
 import { BRIGHT_BEGINNER } from './certificates/bright-beginner';
 import {
-  MEDAL_SIZE,
   PAPER_SIZE,
   type CertificateColors,
   type CertificateDefinition,
@@ -10,7 +10,8 @@ import { LOGIC_STAR } from './certificates/logic-star';
 import { MATH_WIZARD } from './certificates/math-wizard';
 import { NUMBER_EXPLORER } from './certificates/number-explorer';
 import { PUZZLE_SOLVER } from './certificates/puzzle-solver';
-import { buildSvg, drawGroup } from './svg';
+import { buildMedalSvg } from './medal-svg';
+import { buildSvg } from './svg';
 
 export interface CertificateArt extends CertificateColors {
   medalSvg: string;
@@ -18,7 +19,7 @@ export interface CertificateArt extends CertificateColors {
   paperSvg: string;
 }
 
-const DEFINITIONS: Record<string, CertificateDefinition> = {
+const DEFINITIONS: Record<CertificateArtId, CertificateDefinition> = {
   'bright-beginner': BRIGHT_BEGINNER,
   'number-explorer': NUMBER_EXPLORER,
   'puzzle-solver': PUZZLE_SOLVER,
@@ -27,17 +28,13 @@ const DEFINITIONS: Record<string, CertificateDefinition> = {
   'grand-champion': GRAND_CHAMPION,
 };
 
-/** Each SVG is built when it is read, so the list does not build six papers. Throws for an unknown artAsset. */
-export function getCertificateArt(artAsset: string): CertificateArt {
-  const definition = DEFINITIONS[artAsset];
-  if (!definition) throw new Error(`No certificate art for artAsset "${artAsset}"`);
-  const { drawMedal, drawPaper, ...colors } = definition;
+/** Each SVG is built when it is read, so the list does not build six papers. */
+export function getCertificateArt(artAsset: CertificateArtId): CertificateArt {
+  const { drawMedal, drawPaper, ...colors } = DEFINITIONS[artAsset];
   return {
     ...colors,
     get medalSvg() {
-      return buildSvg(MEDAL_SIZE, [
-        drawGroup({ x: MEDAL_SIZE.width / 2, y: MEDAL_SIZE.height / 2 }, drawMedal()),
-      ]);
+      return buildMedalSvg(drawMedal());
     },
     get paperSvg() {
       return buildSvg(PAPER_SIZE, drawPaper());

@@ -2,9 +2,9 @@ import { memoize, range } from 'es-toolkit';
 
 import { getPointOnCircle } from '../scene/geometry';
 import { TONES, WHITE } from '../scene/palette';
-import { MEDAL_SIZE } from './certificates/certificate-definition';
 import { GOLD } from './certificates/ornaments';
 import { drawMapleLeaf } from './maple-leaf';
+import { buildMedalSvg } from './medal-svg';
 import {
   traceCircle,
   traceRect,
@@ -13,10 +13,10 @@ import {
   traceSparkle,
   traceStar,
 } from './path-data';
-import { buildSvg, drawGroup, drawMirroredPair, drawPath, drawRoundedPath, drawStroke } from './svg';
+import { drawGroup, drawMirroredPair, drawPath, drawRoundedPath, drawStroke } from './svg';
 
 export type Medal = 'bronze' | 'silver' | 'gold';
-/** The trophy stands for a challenge without a medal. */
+/** 'trophy' represents a challenge without a medal. */
 export type Award = Medal | 'trophy';
 
 type Metal = Record<'light' | 'main' | 'shade' | 'dark', string>;
@@ -142,16 +142,13 @@ function drawTrophy(): string[] {
   ];
 }
 
-const AWARD_DRAWERS: Record<Award, () => string[]> = {
+const AWARD_RENDERERS: Record<Award, () => string[]> = {
   bronze: drawBronzeMedal,
   silver: drawSilverMedal,
   gold: drawGoldMedal,
   trophy: drawTrophy,
 };
 
-function buildAwardSvg(award: Award): string {
-  const center = { x: MEDAL_SIZE.width / 2, y: MEDAL_SIZE.height / 2 };
-  return buildSvg(MEDAL_SIZE, [drawGroup(center, AWARD_DRAWERS[award]())]);
-}
-
-export const getAwardSvg: (award: Award) => string = memoize(buildAwardSvg);
+export const getAwardSvg: (award: Award) => string = memoize((award: Award) =>
+  buildMedalSvg(AWARD_RENDERERS[award]()),
+);

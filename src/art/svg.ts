@@ -1,7 +1,4 @@
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../scene/shape';
 
 /** Applied in the order translate, rotate, scale. isMirrored negates the x scale. */
 export interface Placement {

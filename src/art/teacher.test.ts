@@ -1,13 +1,10 @@
-import { listUnportableElementNames, measurePaintedBounds } from '../../test/svg-pixels';
-import { buildTeacherLayers, buildTeacherSvg, TEACHER_SIZE } from './teacher';
+import { listUnportableElementNames } from '../../test/svg-elements';
+import { measureMinMargin } from '../../test/svg-pixels';
+import { buildTeacherLayers, buildTeacherSvg, TEACHER_POSES } from './teacher';
 
-const POSES = ['idle', 'talk', 'think', 'cheer', 'wave'] as const;
-
-describe.each(POSES)('buildTeacherSvg with pose %s', (pose) => {
+describe.each(TEACHER_POSES)('buildTeacherSvg with pose %s', (pose) => {
   it('leaves a margin inside TEACHER_SIZE', async () => {
-    const { left, top, right, bottom } = await measurePaintedBounds(buildTeacherSvg({ pose }));
-    const margins = [left, top, TEACHER_SIZE.width - 1 - right, TEACHER_SIZE.height - 1 - bottom];
-    expect(Math.min(...margins)).toBeGreaterThan(0);
+    expect(await measureMinMargin(buildTeacherSvg({ pose }))).toBeGreaterThan(0);
   });
 
   it('uses only portable elements', () => {

@@ -4,7 +4,7 @@ import { drawBody, drawLeftArm, drawRightArm, drawTail } from './teacher-parts/b
 import { drawEyes, drawHead, drawMouth } from './teacher-parts/head';
 import type { TeacherMouth, TeacherPose } from './teacher-parts/teacher-types';
 
-export type { TeacherMouth, TeacherPose };
+export * from './teacher-parts/teacher-types';
 
 export const TEACHER_SIZE = { width: 240, height: 260 } as const;
 

@@ -51,6 +51,7 @@ function sampleTopic(templateIds: string[], count: number, random: Random): Rate
 export function selectChallengeTemplateIds(templateIds: readonly string[], random: Random): string[] {
   const topicGroups = shuffleItems(Object.values(groupBy(templateIds, getTemplateTopicId)), random);
   const selected = topicGroups.flatMap((topicTemplateIds, topicIndex) => {
+    // The first CHALLENGE_SET_SIZE % topicGroups.length topics get one more question than the others.
     const questionCount = Math.ceil((CHALLENGE_SET_SIZE - topicIndex) / topicGroups.length);
     return sampleTopic(topicTemplateIds, questionCount, random);
   });

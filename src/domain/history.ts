@@ -67,7 +67,8 @@ export function addAttempt(history: History, attempt: Attempt): void {
   topicStats[topicId] = updateTopicStat(topicStats[topicId] ?? EMPTY_TOPIC_STAT, attempt);
   addCompletedSet(history, attempt);
   dailyCounts[localDate] = (dailyCounts[localDate] ?? 0) + 1;
-  if (dailyCounts[localDate] === 1) {
+  const isNewDate = dailyCounts[localDate] === 1;
+  if (isNewDate) {
     // Evicts in insertion order, not date order, so that dates after a clock is set back are kept.
     history.dailyCounts = Object.fromEntries(Object.entries(dailyCounts).slice(-MAX_STORED_DAY_COUNT));
   }

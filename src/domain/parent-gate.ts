@@ -14,10 +14,7 @@ function computeProduct({ leftFactor, rightFactor }: GateQuestion): number {
 }
 
 /** Returns a question whose product differs from that of previousQuestion. */
-export function createGateQuestion(
-  random: Random,
-  previousQuestion: GateQuestion | null = null,
-): GateQuestion {
+export function createGateQuestion(random: Random, previousQuestion: GateQuestion | null): GateQuestion {
   const question = {
     leftFactor: random.drawInteger(MIN_FACTOR, MAX_FACTOR),
     rightFactor: random.drawInteger(MIN_FACTOR, MAX_FACTOR),

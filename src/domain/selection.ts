@@ -1,5 +1,6 @@
-import { partition, sortBy } from 'es-toolkit';
+import { partition, range, sortBy } from 'es-toolkit';
 
+import { getCyclicItem } from './lists';
 import { shuffleItems, type Random } from './random';
 import type { TemplateState, TemplateStats } from './records';
 import { getTemplateStat } from './template-stat';
@@ -22,6 +23,7 @@ export function selectTemplates<Item extends { id: string }>(
   count: number,
   random: Random,
 ): Item[] {
+  if (templates.length === 0) return [];
   const candidates = templates.map((template, difficulty) => {
     const { state, lastAt } = getTemplateStat(stats, template.id);
     return { template, difficulty, state, rank: -PRIORITY_BY_STATE[state], lastAt: lastAt ?? '' };
@@ -30,8 +32,5 @@ export function selectTemplates<Item extends { id: string }>(
   const selected = sortBy(shuffleItems(candidates, random), ['rank', 'lastAt']).slice(0, count);
   const [untried, tried] = partition(selected, ({ state }) => state === 'new');
   const ordered = sortBy([...tried, ...sortBy(untried, ['difficulty'])], ['rank']);
-  const distinctTemplates = ordered.map(({ template }) => template);
-  return Array.from({ length: count }, () => distinctTemplates)
-    .flat()
-    .slice(0, count);
+  return range(count).map((index) => getCyclicItem(ordered, index).template);
 }

@@ -3,10 +3,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { G, parse, Path, Text as SvgText, type PathProps } from 'react-native-svg';
 
 import { FONTS } from '../components/theme';
-import { getHeight, getPoseMatrix, getSpriteSvg, getWidth } from '../scene';
+import {
+  getDashPattern,
+  getHeight,
+  getPoseMatrix,
+  getSpriteSvg,
+  getWidth,
+  SPRITE_VIEW_BOX_SIZE,
+} from '../scene';
 import type { Bounds, Matrix, PathDrawing, Shape, SpriteName } from '../scene';
-
-const SPRITE_VIEW_BOX_SIZE = 32;
 
 const parseSprite = memoize((name: SpriteName) => parse(getSpriteSvg(name))?.children);
 
@@ -18,7 +23,7 @@ export function getPathProps({ data, fill, stroke, strokeWidth = 0, isDashed }: 
     strokeWidth,
     strokeLinecap: 'round',
     strokeLinejoin: 'round',
-    strokeDasharray: isDashed ? [2 * strokeWidth, 2.5 * strokeWidth] : undefined,
+    strokeDasharray: isDashed ? getDashPattern(strokeWidth) : undefined,
   };
 }
 

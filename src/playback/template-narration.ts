@@ -1,6 +1,7 @@
 import { SHARED_NARRATION } from '../../assets/shared-narration';
 import { TOPIC_MEDIA } from '../../assets/topic-media';
 import type { TopicMedia } from '../content/topic-media';
+import { getTemplateTopicId } from '../domain/practice-set';
 import type { Template } from '../domain/template';
 import { planClip, type ClipPlan, type ClipSegment } from '../narration/plan-clip';
 import type { Voice } from './voice-provider';
@@ -8,8 +9,7 @@ import type { Voice } from './voice-provider';
 export type NarratedTemplate = Pick<Template, 'id' | 'variableWords'>;
 
 function getTopicMedia(template: NarratedTemplate): TopicMedia {
-  const [topicId = ''] = template.id.split('/');
-  const media = TOPIC_MEDIA[topicId];
+  const media = TOPIC_MEDIA[getTemplateTopicId(template.id)];
   if (!media) throw new Error(`TOPIC_MEDIA has no entry for the topic of template ${template.id}`);
   return media;
 }

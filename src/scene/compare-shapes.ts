@@ -58,7 +58,7 @@ function isSameDrawing(first: Drawing, second: Drawing): boolean {
   }
 }
 
-/** True when the shapes look the same at the same pose. */
+/** True when the shapes render identically at the same pose. */
 export function hasSameDrawing(first: Shape, second: Shape): boolean {
   return (
     first.origin.x === second.origin.x &&

@@ -46,6 +46,11 @@ function createPathShape(props: PathProps & OriginProps, data: string, outlineBo
   return createShape(props, drawing, padBounds(outlineBounds, strokeWidth / 2));
 }
 
+/** Returns the dash length and the gap length of a path with isDashed. */
+export function getDashPattern(strokeWidth: number): number[] {
+  return [2 * strokeWidth, 2.5 * strokeWidth];
+}
+
 /** Formats a point for SVG path data, without exponent notation. */
 export function formatPoint({ x, y }: Point): string {
   return `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
@@ -115,7 +120,7 @@ export function createSprite(props: ShapeProps & { name: SpriteName; size: numbe
   return createShape(props, { kind: 'sprite', name }, createCenteredBounds(size, size));
 }
 
-/** The children enter, move, turn and flip as one shape. */
+/** The children are animated and transformed as one shape. */
 export function createGroup(props: ShapeProps & OriginProps & { children: Shape[] }): Shape {
   return createShape(props, { kind: 'group', children: props.children }, getBounds(props.children));
 }

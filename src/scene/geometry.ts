@@ -20,9 +20,13 @@ export function padBounds({ left, top, right, bottom }: Bounds, padding: number)
   return { left: left - padding, top: top - padding, right: right + padding, bottom: bottom + padding };
 }
 
+export function convertToRadians(angleDeg: number): number {
+  return (angleDeg * Math.PI) / 180;
+}
+
 /** angleDeg is measured clockwise from 12 o'clock. */
 export function getPointOnCircle(radius: number, angleDeg: number, center: Point = { x: 0, y: 0 }): Point {
-  const angleRad = (angleDeg * Math.PI) / 180;
+  const angleRad = convertToRadians(angleDeg);
   return { x: center.x + radius * Math.sin(angleRad), y: center.y - radius * Math.cos(angleRad) };
 }
 
@@ -45,7 +49,7 @@ export function getPointBounds(points: readonly Point[]): Bounds {
 
 function listRotatedCorners(shape: Shape): Point[] {
   const { left, top, right, bottom } = shape.localBounds;
-  const angleRad = (shape.rotation * Math.PI) / 180;
+  const angleRad = convertToRadians(shape.rotation);
   const cosine = Math.cos(angleRad);
   const sine = Math.sin(angleRad);
   function transformPoint(x: number, y: number): Point {
@@ -83,7 +87,7 @@ export type Matrix = [a: number, b: number, c: number, d: number, e: number, f: 
 
 /** Returns the transform from the coordinates of shape.drawing to those of its parent. */
 export function getPoseMatrix({ x, y, rotation, scaleX, scaleY, origin }: Shape): Matrix {
-  const angleRad = (rotation * Math.PI) / 180;
+  const angleRad = convertToRadians(rotation);
   const a = scaleX * Math.cos(angleRad);
   const b = scaleX * Math.sin(angleRad);
   const c = -scaleY * Math.sin(angleRad);

@@ -1,5 +1,5 @@
 import { getBounds, getCenter, getHeight, getWidth } from './geometry';
-import type { Motion, Point, Shape } from './shape';
+import type { Motion, Point, Shape, Size } from './shape';
 
 const DEFAULT_GAP = 14;
 export const DIMMED_OPACITY = 0.3;
@@ -25,13 +25,13 @@ export function centerShapes(shapes: readonly Shape[], { x = 0, y = 0 }: Partial
 }
 
 /** Scales shapes to the largest size that fits width and height, centred on (0, 0). */
-export function fitShapes(shapes: readonly Shape[], size: { width: number; height: number }): Shape[] {
+export function fitShapes(shapes: readonly Shape[], size: Size): Shape[] {
   const bounds = getBounds(shapes);
   const factor = Math.min(size.width / getWidth(bounds), size.height / getHeight(bounds));
   return centerShapes(scaleShapes(shapes, factor));
 }
 
-/** Keeps the first block where it is and moves each following block below the previous one. */
+/** Keeps the position of the first block and translates each following block below the previous one. */
 export function stackVertically(blocks: readonly (readonly Shape[])[], gap: number = DEFAULT_GAP): Shape[] {
   const stack: Shape[] = [];
   for (const block of blocks) {
@@ -69,7 +69,6 @@ export function getShape(shapes: readonly Shape[], id: string): Shape {
   return shape;
 }
 
-/** Fades shapes into the background, so that the others stand out. */
 export function dimShapes(shapes: readonly Shape[]): Shape[] {
   return shapes.map((shape) => ({ ...shape, opacity: DIMMED_OPACITY }));
 }

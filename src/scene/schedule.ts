@@ -8,7 +8,7 @@ import { MOVE_DURATION_SEC } from './transitions';
 const MIN_SEQUENCE_INTERVAL_SEC = 0.16;
 const MAX_SEQUENCE_INTERVAL_SEC = 0.34;
 const FRAME_HOLD_SEC = 0.15;
-const MAX_FRAME_STRETCH = 1.6;
+const MAX_DURATION_SCALE = 1.6;
 
 export interface ScheduledFrame {
   startSec: number;
@@ -42,12 +42,16 @@ export function getMinStepDurationSec(step: Step): number {
 export function scheduleStep(step: Step, timing: StepTiming): ScheduledFrame[] {
   const frames = listFrames(step);
   const minDurationsSec = frames.map(getMinFrameDurationSec);
-  const stretch = clamp((timing.endSec - timing.startSec) / sum(minDurationsSec), 1, MAX_FRAME_STRETCH);
+  const durationScale = clamp(
+    (timing.endSec - timing.startSec) / sum(minDurationsSec),
+    1,
+    MAX_DURATION_SCALE,
+  );
 
   return frames.map((shapes, frameIndex) => {
-    const startSec = timing.startSec + stretch * sum(minDurationsSec.slice(0, frameIndex));
+    const startSec = timing.startSec + durationScale * sum(minDurationsSec.slice(0, frameIndex));
     const isLastFrame = frameIndex === frames.length - 1;
-    const endSec = isLastFrame ? timing.endSec : startSec + stretch * getMinFrameDurationSec(shapes);
+    const endSec = isLastFrame ? timing.endSec : startSec + durationScale * getMinFrameDurationSec(shapes);
     const latestStartSec = endSec - MOVE_DURATION_SEC;
 
     const scheduleSequence = memoize((syncWord: Shape['syncWord']): Sequence => {

@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { icons } from '@iconify-json/ph';
@@ -6,6 +6,7 @@ import svg2ttf from 'svg2ttf';
 import svgpath from 'svgpath';
 
 import { FONTS } from '../../src/components/theme';
+import { writeJsonFile } from '../json-file';
 import { ASSETS_DIRECTORY } from '../paths';
 import { runCommand } from '../run-command';
 import { selectDrawings, type NamedDrawing } from './select-drawings';
@@ -34,11 +35,11 @@ function buildFont(drawings: readonly NamedDrawing[]): Uint8Array {
 }
 
 /** Adds the named Phosphor icons, such as play-fill or x-bold, to the icon font. */
-function addIcons(): void {
+async function addIcons(): Promise<void> {
   const drawings = selectDrawings(icons.icons, GLYPHS_PATH, process.argv.slice(2));
   const codePoints = Object.fromEntries(drawings.map(({ name }, index) => [name, FIRST_CODE_POINT + index]));
-  writeFileSync(FONT_PATH, buildFont(drawings));
-  writeFileSync(GLYPHS_PATH, `${JSON.stringify(codePoints, null, 1)}\n`);
+  await writeFile(FONT_PATH, buildFont(drawings));
+  await writeJsonFile(GLYPHS_PATH, codePoints);
 }
 
 void runCommand(addIcons);

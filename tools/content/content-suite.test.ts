@@ -1,6 +1,7 @@
+import { getTemplateTopicId } from '../../src/domain/practice-set';
 import { findLessonFaults } from './checks/lesson-faults';
 import { findTemplateFaults } from './checks/template-faults';
-import { getTopicId, listTopicIds, loadTemplates, loadTopicSource } from './topic-sources';
+import { listTopicIds, loadTemplates, loadTopicSource } from './topic-sources';
 
 describe.each(listTopicIds())('topic %s', (topicId) => {
   it('has 8 templates with distinct ids', () => {
@@ -10,7 +11,7 @@ describe.each(listTopicIds())('topic %s', (topicId) => {
   });
 
   it('prefixes each template id with the topic id', () => {
-    const prefixes = loadTemplates(topicId).map((template) => getTopicId(template.id));
+    const prefixes = loadTemplates(topicId).map((template) => getTemplateTopicId(template.id));
 
     expect(new Set(prefixes)).toEqual(new Set([topicId]));
   });

@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { chunk } from 'es-toolkit';
 
+import { getTemplateTopicId } from '../../src/domain/practice-set';
 import type { Template } from '../../src/domain/template';
 import { renderTile } from '../media/render-tile';
 import { OUTPUT_DIRECTORY } from '../paths';
@@ -15,12 +16,22 @@ import { formatMediaEstimate } from './media-estimate';
 import { parseIntegerOption } from './parse-options';
 import { findExtremeParams } from './sample-params';
 import { renderLessonCells, renderQuestionCell, renderStepCells } from './sheet-cells';
-import { getTopicId, loadTopicSource, resolveTemplates, type TopicSource } from './topic-sources';
+import { loadTopicSource, resolveTemplates, type TopicSource } from './topic-sources';
 
 const QUIZ_QUESTION_COUNT = 3;
+const QUIZ_PIXEL_RATIO = 1.1;
+const COLUMN_COUNTS = { template: 5, lesson: 6, quiz: 4 };
+const ROWS_PER_PAGE = 2;
 
 function getSheetPath(name: string): string {
   return path.join(OUTPUT_DIRECTORY, 'content', `${name}.png`);
+}
+
+/** Writes <name>-1.png, <name>-2.png and so on. */
+async function writePagedSheets(name: string, cells: SheetCell[], columnCount: number): Promise<void> {
+  for (const [pageIndex, pageCells] of chunk(cells, ROWS_PER_PAGE * columnCount).entries()) {
+    await writeContactSheet(getSheetPath(`${name}-${pageIndex + 1}`), pageCells, columnCount);
+  }
 }
 
 async function writeTemplateSheet(template: Template, includesFrames: boolean): Promise<void> {
@@ -31,7 +42,7 @@ async function writeTemplateSheet(template: Template, includesFrames: boolean): 
     cells.push(...(await renderStepCells(question.buildHint(), 'Hint', includesFrames)));
     cells.push(...(await renderStepCells(question.buildExplanation(), 'Step', includesFrames)));
   }
-  await writeContactSheet(getSheetPath(template.id), cells, 5);
+  await writeContactSheet(getSheetPath(template.id), cells, COLUMN_COUNTS.template);
 }
 
 async function writeLessonSheets(topic: TopicSource): Promise<void> {
@@ -39,25 +50,18 @@ async function writeLessonSheets(topic: TopicSource): Promise<void> {
     ...(await renderLessonCells(topic)),
     { image: await renderTile(topic.tile, 0.5), caption: 'Tile' },
   ];
-  for (const [index, sheetCells] of chunk(cells, 12).entries()) {
-    await writeContactSheet(getSheetPath(`${topic.id}/lesson-${index + 1}`), sheetCells, 6);
-  }
+  await writePagedSheets(`${topic.id}/lesson`, cells, COLUMN_COUNTS.lesson);
 }
 
 /** The questions of `content:print --count 3 --seed <seed>`, without their answers. */
 async function writeQuizSheets(id: string, seed: number): Promise<void> {
-  const cells = resolveTemplates(id).flatMap((template, templateIndex) =>
-    drawQuestions(template, { count: QUIZ_QUESTION_COUNT, seed }).map(({ question }, questionIndex) =>
-      renderQuestionCell(
-        question,
-        `QUESTION ${templateIndex * QUIZ_QUESTION_COUNT + questionIndex + 1}`,
-        1.1,
-      ),
-    ),
+  const questions = resolveTemplates(id).flatMap((template) =>
+    drawQuestions(template, { count: QUIZ_QUESTION_COUNT, seed }),
   );
-  for (const [index, sheetCells] of chunk(await Promise.all(cells), 8).entries()) {
-    await writeContactSheet(getSheetPath(`${getTopicId(id)}/quiz-${index + 1}`), sheetCells, 4);
-  }
+  const cells = questions.map(({ question }, index) =>
+    renderQuestionCell(question, `QUESTION ${index + 1}`, QUIZ_PIXEL_RATIO),
+  );
+  await writePagedSheets(`${getTemplateTopicId(id)}/quiz`, await Promise.all(cells), COLUMN_COUNTS.quiz);
 }
 
 /** Writes the sheets of a topic or template, and returns its faults. */
@@ -65,7 +69,7 @@ async function writeSheets(id: string, includesFrames: boolean): Promise<string[
   const templates = resolveTemplates(id);
   for (const template of templates) await writeTemplateSheet(template, includesFrames);
   const templateFaults = templates.flatMap(findTemplateFaults);
-  if (id !== getTopicId(id)) return templateFaults;
+  if (id !== getTemplateTopicId(id)) return templateFaults;
   const topic = loadTopicSource(id);
   await writeLessonSheets(topic);
   if (templateFaults.length === 0) console.log(formatMediaEstimate(topic));

@@ -1,17 +1,18 @@
 import { parseArgs } from 'node:util';
 
 import { findParamsError } from '../../src/domain/params';
+import { getTemplateTopicId } from '../../src/domain/practice-set';
 import type { Template } from '../../src/domain/template';
 import { stripMarks } from '../../src/scene';
 import { runCommand, UsageError } from '../run-command';
 import { drawQuestions, type DrawnQuestion } from './draw-questions';
 import { parseIntegerOption, parseParamsOption } from './parse-options';
-import { getTopicId, listTopicIds, resolveTemplates } from './topic-sources';
+import { listTopicIds, resolveTemplates } from './topic-sources';
 
 function formatQuestion(template: Template, { params, question }: DrawnQuestion): string {
   return JSON.stringify({
     templateId: template.id,
-    topicId: getTopicId(template.id),
+    topicId: getTemplateTopicId(template.id),
     kind: template.kind,
     params,
     text: stripMarks([question.text, ...question.clues].join('\n')),
@@ -42,8 +43,9 @@ function printContent(): void {
     if (paramsError) throw new UsageError(paramsError);
   }
   for (const template of templates) {
-    for (const drawn of drawQuestions(template, { count, seed, params }))
+    for (const drawn of drawQuestions(template, { count, seed, params })) {
       console.log(formatQuestion(template, drawn));
+    }
   }
 }
 

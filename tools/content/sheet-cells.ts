@@ -23,7 +23,7 @@ async function renderSceneCell(
   return { image: await renderShapes(shapes, viewport, pixelRatio), caption };
 }
 
-/** The question as the child gets it: picture, choices, text and clues. */
+/** Renders the picture and the choices, captioned with the text and the clues. */
 export function renderQuestionCell(question: Question, title: string, pixelRatio = 1): Promise<SheetCell> {
   const shapes = stackVertically([
     question.picture?.shapes ?? [],

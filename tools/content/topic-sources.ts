@@ -5,6 +5,7 @@ import path from 'node:path';
 import type { BackdropId } from '../../src/art/backdrop-ids';
 import { COURSE } from '../../src/content/course';
 import type { LessonScript } from '../../src/content/lesson-script';
+import { getTemplateTopicId } from '../../src/domain/practice-set';
 import type { Template } from '../../src/domain/template';
 import type { Shape } from '../../src/scene';
 import { TOPIC_SOURCE_DIRECTORY } from '../paths';
@@ -54,14 +55,10 @@ export function loadTopicSource(id: string): TopicSource {
   };
 }
 
-export function getTopicId(topicOrTemplateId: string): string {
-  return topicOrTemplateId.replace(/\/.*/, '');
-}
-
 /** Returns the templates of a topic id, or the one template of a template id. */
 export function resolveTemplates(id: string): Template[] {
-  const templates = loadTemplates(getTopicId(id));
-  if (id === getTopicId(id)) return templates;
+  const templates = loadTemplates(getTemplateTopicId(id));
+  if (id === getTemplateTopicId(id)) return templates;
   const template = templates.find((candidate) => candidate.id === id);
   if (template) return [template];
   throw new UsageError(

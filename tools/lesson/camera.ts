@@ -2,7 +2,7 @@ import { getBounds, getCenter, getHeight, getWidth, listFrames, SCENE_WIDTH } fr
 import type { Bounds, Step } from '../../src/scene';
 
 const MAX_ZOOM = 1.9;
-/** The camera stays still while each step keeps this fraction of the scale that it could have alone. */
+/** The camera is fixed while each step keeps this fraction of the scale that it could have alone. */
 const MIN_RELATIVE_SCALE = 0.8;
 const MAX_CENTER_OFFSET = 34;
 

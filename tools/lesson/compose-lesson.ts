@@ -9,11 +9,11 @@ import { fitSteps, groupStepsByCamera, type CameraGroup } from './camera';
 
 const STORY_GROUND_Y = 320;
 const PICTURE_MARGIN = 11;
-const PICTURE_SLACK = 16;
+const PICTURE_PADDING = 16;
 const MIN_BOARD_BOTTOM = 210;
 /** The board resizes within a section only when it would otherwise have this much empty height. */
 const MAX_UNUSED_HEIGHT = 60;
-/** An example's question leaves the board when it would shrink the solution below this scale. */
+/** An example's question is removed from the board when it would shrink the solution below this scale. */
 const MIN_SOLUTION_SCALE = 1;
 
 interface StepLayout {
@@ -22,7 +22,7 @@ interface StepLayout {
   camera: Point & { scale: number };
   /** In frame coordinates. */
   headerShapes: Shape[];
-  /** BOARD_TOP when the board is rolled up. */
+  /** BOARD_TOP when the board is hidden. */
   boardBottom: number;
   /** The largest boardBottom of the steps around this one. It positions the scenery. */
   maxBoardBottom: number;
@@ -44,7 +44,7 @@ function getMaxPictureHeight(header: BoardHeader): number {
 }
 
 function getFittedBoardBottom({ bounds, scale }: CameraGroup, pictureTop: number): number {
-  const bottom = pictureTop + getHeight(bounds) * scale + PICTURE_SLACK + PICTURE_MARGIN;
+  const bottom = pictureTop + getHeight(bounds) * scale + PICTURE_PADDING + PICTURE_MARGIN;
   return clamp(bottom, MIN_BOARD_BOTTOM, MAX_BOARD_BOTTOM);
 }
 
@@ -85,8 +85,9 @@ function layOutSection(section: LessonSection, script: LessonScript): StepLayout
     const examples = script.filter((candidate) => candidate.kind === 'example');
     return layOutExample(section, examples.indexOf(section) + 1);
   }
-  if (section.kind !== 'story')
+  if (section.kind !== 'story') {
     return layOutBoard({ kind: section.kind, heading: section.heading }, section.steps);
+  }
   const camera = { x: CENTER_X, y: STORY_GROUND_Y, scale: 1 };
   return section.steps.map((step) => ({
     step,

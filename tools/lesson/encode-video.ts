@@ -11,7 +11,7 @@ import { createIvfFrameHeader, createIvfHeader } from './ivf';
 import { convertToYuv, copyYuvImage, createYuvImage, type YuvImage } from './yuv-image';
 
 const FRAME_RATE = 30;
-/** An unchanged frame is omitted, but at least every this many are written, so that a seek lands near one. */
+/** Unchanged frames are omitted up to this distance between frame indexes, which bounds the error of a seek. */
 const MAX_FRAME_GAP = 6;
 const MAX_CACHED_PATCH_COUNT = 60;
 const INPUT_ARGS = `-f ivf -i pipe:0 -f s16le -ar ${SAMPLE_RATE} -ac 1 -i audio.pcm`;

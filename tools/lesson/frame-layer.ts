@@ -3,7 +3,7 @@ import type { Surface } from '../render/draw-shape';
 
 /** One element of a video frame. */
 export interface FrameLayer {
-  /** Equal in two frames exactly when the layer looks the same in both. */
+  /** Equal in two frames exactly when the layer has the same pixels in both. */
   key: string;
   /** In frame coordinates. */
   bounds: Bounds;

@@ -1,9 +1,10 @@
 // IVF is the simplest container in which ffmpeg accepts raw frames with timestamps.
+import type { Size } from '../../src/scene';
 
 const FILE_HEADER_LENGTH = 32;
 const FRAME_HEADER_LENGTH = 12;
 
-export function createIvfHeader(size: { width: number; height: number }, frameRate: number): Buffer {
+export function createIvfHeader(size: Size, frameRate: number): Buffer {
   const header = Buffer.alloc(FILE_HEADER_LENGTH);
   header.write('DKIF', 0);
   header.writeUInt16LE(FILE_HEADER_LENGTH, 6);

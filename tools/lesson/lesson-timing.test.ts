@@ -26,7 +26,7 @@ describe.each(cues)('cue %#', ({ cueSec, speechStartSec, nextStep }) => {
     expect(nextStep.speechStartSec - cueSec).toBeGreaterThanOrEqual(0.5);
   });
 
-  it('keeps the picture still for 0.5 s on both sides', () => {
+  it('keeps the layers unchanged for 0.5 s on both sides', () => {
     const listLayers = createShapeLayers(steps);
 
     const [keysBefore, keysAfter] = [-0.5, 0.5].map((offsetSec) =>

@@ -6,7 +6,7 @@ import type { LessonStep } from './compose-lesson';
 const SECTION_LEAD_IN_SEC = 0.6;
 const SENTENCE_PAUSE_SEC = 0.55;
 const SECTION_PAUSE_SEC = 1.2;
-/** Silence and stillness on each side of a cue, which absorbs a late time update. */
+/** The interval without speech or animation on each side of a cue. It allows for a late time update. */
 const CUE_MARGIN_SEC = 0.6;
 
 export interface SpeechTiming {

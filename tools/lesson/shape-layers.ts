@@ -38,7 +38,7 @@ function listTrackLayers(
   });
 }
 
-/** A section's lead-in is an empty step, so the old picture leaves before the board and the camera settle. */
+/** A section's lead-in is an empty step, so the previous picture exits during the board and camera transition. */
 function buildPictureTracks(steps: readonly TimedLessonStep[]): Track[] {
   const entries = steps.flatMap(({ step, timing, speechStartSec }) => {
     const entry = { step, timing: { ...timing, startSec: speechStartSec } };

@@ -13,7 +13,7 @@ import type { TimedLessonStep } from './lesson-timing';
 
 const { width, height } = LESSON_FRAME;
 const FRAME_BOUNDS: Bounds = { left: 0, top: 0, right: width, bottom: height };
-/** The scenery slides down until this row of it meets the bottom of the board. */
+/** The scenery is offset downwards to align this row of it with maxBoardBottom. */
 const LANDMARK_TOP = 160;
 const MAX_SCENERY_OFFSET = 170;
 
@@ -21,7 +21,7 @@ function getSceneryOffset({ maxBoardBottom }: TimedLessonStep): number {
   return clamp(maxBoardBottom - LANDMARK_TOP, 0, MAX_SCENERY_OFFSET);
 }
 
-/** The backdrop and the board that unrolls over it. */
+/** The backdrop, and the board in front of it with an animated height. */
 export async function createStageLayers(
   steps: readonly TimedLessonStep[],
   backdropId: BackdropId,

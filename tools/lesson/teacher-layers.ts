@@ -1,10 +1,10 @@
 import type { Image } from '@napi-rs/canvas';
 import { uniq } from 'es-toolkit';
 
-import { buildTeacherLayers, TEACHER_SIZE } from '../../src/art/teacher';
-import type { TeacherLayerId, TeacherMouth, TeacherPose } from '../../src/art/teacher';
+import { buildTeacherLayers, TEACHER_MOUTHS, TEACHER_POSES, TEACHER_SIZE } from '../../src/art/teacher';
+import type { TeacherLayerId, TeacherPose } from '../../src/art/teacher';
 import { getCyclicItem, getItem } from '../../src/domain/lists';
-import { findStepIndex, getWidth, padBounds, TEACHER_BOUNDS } from '../../src/scene';
+import { convertToRadians, findStepIndex, getWidth, padBounds, TEACHER_BOUNDS } from '../../src/scene';
 import type { Surface } from '../render/draw-shape';
 import { rasterizeSvg } from '../render/images';
 import type { MouthShape } from '../voice/mouth-shapes';
@@ -12,8 +12,6 @@ import { getAnimatedValue } from './animate-value';
 import type { LayerSource } from './frame-layer';
 import type { TimedLessonStep } from './lesson-timing';
 
-const POSES: TeacherPose[] = ['idle', 'talk', 'think', 'cheer', 'wave'];
-const MOUTHS: TeacherMouth[] = ['closed', 'small', 'wide', 'round'];
 const RASTER_SCALE = 2;
 const BLINK_INTERVAL_SEC = 3.7;
 const BLINK_DURATION_SEC = 0.13;
@@ -34,8 +32,8 @@ const GESTURE_ANGLES: Record<TeacherLayerId, number[]> = {
 };
 
 async function rasterizeLayers(): Promise<Map<string, Image>> {
-  const variants = POSES.flatMap((pose) =>
-    MOUTHS.flatMap((mouth) => [true, false].map((isBlinking) => ({ pose, mouth, isBlinking }))),
+  const variants = TEACHER_POSES.flatMap((pose) =>
+    TEACHER_MOUTHS.flatMap((mouth) => [true, false].map((isBlinking) => ({ pose, mouth, isBlinking }))),
   );
   const imagesBySvg = new Map<string, Image>();
   for (const svg of uniq(variants.flatMap(buildTeacherLayers).map((layer) => layer.svg))) {
@@ -50,12 +48,12 @@ async function rasterizeLayers(): Promise<Map<string, Image>> {
 /** The arms swing at the start of a wave or a cheer. */
 function getSwingAngle(layerId: TeacherLayerId, pose: TeacherPose, elapsedSec: number): number {
   if (elapsedSec > WAVE.durationSec) return 0;
-  const angle = WAVE.amplitudeDeg * Math.sin((2 * Math.PI * elapsedSec) / WAVE.periodSec);
-  if (layerId === 'rightArm' && (pose === 'wave' || pose === 'cheer')) return angle;
-  return layerId === 'leftArm' && pose === 'cheer' ? -angle : 0;
+  const angleDeg = WAVE.amplitudeDeg * Math.sin((2 * Math.PI * elapsedSec) / WAVE.periodSec);
+  if (layerId === 'rightArm' && (pose === 'wave' || pose === 'cheer')) return angleDeg;
+  return layerId === 'leftArm' && pose === 'cheer' ? -angleDeg : 0;
 }
 
-/** The teacher: she speaks mouthShapes, blinks, gestures with each step and thinks at a cue. */
+/** The teacher, with lip sync from mouthShapes, blinks, a gesture per step and the 'think' pose at a cue. */
 export async function createTeacherLayers(
   steps: readonly TimedLessonStep[],
   mouthShapes: readonly MouthShape[],
@@ -76,23 +74,23 @@ export async function createTeacherLayers(
       const gestureAngle = getAnimatedValue(steps, timeSec, (_, stepIndex) =>
         getCyclicItem(GESTURE_ANGLES[part.id], stepIndex),
       );
-      return { ...part, angle: gestureAngle + getSwingAngle(part.id, pose, timeSec - timing.startSec) };
+      return { ...part, angleDeg: gestureAngle + getSwingAngle(part.id, pose, timeSec - timing.startSec) };
     });
 
     function drawTeacher({ context }: Surface): void {
-      for (const { id, svg, pivot, angle } of parts) {
+      for (const { id, svg, pivot, angleDeg } of parts) {
         const image = imagesBySvg.get(svg);
         if (!image) throw new Error(`No image for teacher layer ${id} in pose ${pose}`);
         context.save();
         context.translate(TEACHER_BOUNDS.left + pivot.x * scale, TEACHER_BOUNDS.top + pivot.y * scale);
-        context.rotate((angle * Math.PI) / 180);
+        context.rotate(convertToRadians(angleDeg));
         context.scale(scale, scale);
         context.drawImage(image, -pivot.x, -pivot.y, TEACHER_SIZE.width, TEACHER_SIZE.height);
         context.restore();
       }
     }
 
-    const key = JSON.stringify([pose, mouth, isBlinking, parts.map((part) => part.angle)]);
+    const key = JSON.stringify([pose, mouth, isBlinking, parts.map((part) => part.angleDeg)]);
     return [{ key, bounds: padBounds(TEACHER_BOUNDS, 8), draw: drawTeacher }];
   };
 }

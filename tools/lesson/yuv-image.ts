@@ -1,5 +1,7 @@
 import type { Canvas } from '@napi-rs/canvas';
 
+import type { Size } from '../../src/scene';
+
 /** Planar YUV 4:2:0, BT.709, limited range. width and height are even. */
 export interface YuvImage {
   width: number;
@@ -14,7 +16,7 @@ const PLANES = [
   { start: 1.25, subsampling: 2 },
 ] as const;
 
-export function createYuvImage({ width, height }: { width: number; height: number }): YuvImage {
+export function createYuvImage({ width, height }: Size): YuvImage {
   return { width, height, bytes: new Uint8Array(width * height * 1.5) };
 }
 

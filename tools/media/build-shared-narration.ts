@@ -1,28 +1,25 @@
 import { existsSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
+import { readJsonFile, writeJsonFile } from '../json-file';
 import { ASSETS_DIRECTORY } from '../paths';
-import { synthesizeNarration } from '../voice/build-narration';
 import { collectSharedFragments } from '../voice/shared-fragments';
-import { hashJson, VOICE_SETTINGS_HASH } from '../voice/voice-settings';
-import { readJsonFile, writeJsonFile, type BuildRecord } from './build-record';
+import type { BuildRecord } from './build-record';
+import { hashNarrationInput, writeNarration } from './write-narration';
 
-const DIRECTORY = path.join(ASSETS_DIRECTORY, 'narration');
-const AUDIO_PATH = path.join(DIRECTORY, 'shared.mp3');
-const INDEX_PATH = path.join(DIRECTORY, 'shared.json');
-const RECORD_PATH = path.join(DIRECTORY, 'build.json');
+const NARRATION_DIRECTORY = path.join(ASSETS_DIRECTORY, 'narration');
+const BASE_PATH = path.join(NARRATION_DIRECTORY, 'shared');
+const RECORD_PATH = path.join(NARRATION_DIRECTORY, 'build.json');
 
 /** Writes the numbers and operators that every topic speaks, unless their input hash is unchanged. */
 export async function buildSharedNarration(): Promise<void> {
   const fragments = collectSharedFragments();
-  const narrationHash = hashJson([fragments, VOICE_SETTINGS_HASH]);
+  const narrationHash = hashNarrationInput(fragments);
   const previous = readJsonFile<Pick<BuildRecord, 'narrationHash'>>(RECORD_PATH);
-  if (previous?.narrationHash === narrationHash && [AUDIO_PATH, INDEX_PATH].every(existsSync)) return;
-  console.log(`shared: synthesizing ${fragments.length} narration fragments`);
-  const { audio, index } = await synthesizeNarration(fragments);
-  await mkdir(DIRECTORY, { recursive: true });
-  await writeFile(AUDIO_PATH, audio);
-  await writeJsonFile(INDEX_PATH, index);
+  const hasFiles = existsSync(`${BASE_PATH}.mp3`) && existsSync(`${BASE_PATH}.json`);
+  if (hasFiles && previous?.narrationHash === narrationHash) return;
+  await mkdir(NARRATION_DIRECTORY, { recursive: true });
+  await writeNarration('shared', BASE_PATH, fragments);
   await writeJsonFile(RECORD_PATH, { narrationHash });
 }

@@ -5,15 +5,16 @@ import { getBackdrop } from '../../src/art/backdrops';
 import { buildTeacherSvg } from '../../src/art/teacher';
 import type { Lesson } from '../../src/content/content-schema';
 import type { TopicSource } from '../content/topic-sources';
+import { writeJsonFile } from '../json-file';
 import { buildLessonVideo } from '../lesson/build-lesson-video';
 import { composeLesson } from '../lesson/compose-lesson';
 import { ENCODER_ARGS } from '../lesson/encode-video';
-import { synthesizeNarration } from '../voice/build-narration';
-import { collectTopicFragments, type FragmentSource } from '../voice/collect-fragments';
+import { collectTopicFragments } from '../voice/collect-fragments';
 import { hashJson, VOICE_SETTINGS_HASH } from '../voice/voice-settings';
-import { getTopicAssetPath, readBuildRecord, writeJsonFile, type BuildRecord } from './build-record';
+import { getTopicAssetPath, readBuildRecord, type BuildRecord } from './build-record';
 import { renderTile } from './render-tile';
 import { createTemplateRecord } from './template-records';
+import { hashNarrationInput, writeNarration } from './write-narration';
 
 /** Increment after a change to the timeline or the renderer that alters the video. */
 const RENDERER_REVISION = 1;
@@ -40,20 +41,13 @@ async function writeLesson({ id, lesson, backdropId }: TopicSource): Promise<Les
   };
 }
 
-async function writeNarration(topicId: string, fragments: readonly FragmentSource[]): Promise<void> {
-  console.log(`${topicId}: synthesizing ${fragments.length} narration fragments`);
-  const { audio, index } = await synthesizeNarration(fragments);
-  await writeFile(getTopicAssetPath(topicId, 'narration.mp3'), audio);
-  await writeJsonFile(getTopicAssetPath(topicId, 'narration.json'), index);
-}
-
 /** Writes assets/topics/<topic-id>/. A file is rebuilt when it is missing or the hash of its input changed. */
 export async function buildTopicMedia(topic: TopicSource): Promise<void> {
   const previous = readBuildRecord(topic.id);
   const fragments = collectTopicFragments(topic.templates);
   const hashes = {
     videoHash: hashVideoInput(topic),
-    narrationHash: hashJson([fragments, VOICE_SETTINGS_HASH]),
+    narrationHash: hashNarrationInput(fragments),
     tileHash: hashJson(topic.tile),
   };
 
@@ -67,8 +61,9 @@ export async function buildTopicMedia(topic: TopicSource): Promise<void> {
     const tile = await renderTile(topic.tile);
     await writeFile(getTopicAssetPath(topic.id, 'tile.png'), await tile.encode('png'));
   }
-  if (!isCurrent('narrationHash', ['narration.mp3', 'narration.json']))
-    await writeNarration(topic.id, fragments);
+  if (!isCurrent('narrationHash', ['narration.mp3', 'narration.json'])) {
+    await writeNarration(topic.id, getTopicAssetPath(topic.id, 'narration'), fragments);
+  }
   const isLessonCurrent = previous && isCurrent('videoHash', ['lesson.mp4', 'captions.json']);
   const lesson = isLessonCurrent ? previous.lesson : await writeLesson(topic);
   const record: BuildRecord = { ...hashes, lesson, templates: topic.templates.map(createTemplateRecord) };

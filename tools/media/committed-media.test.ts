@@ -6,10 +6,11 @@ import contentFile from '../../assets/content.json';
 import { LESSON_DURATION_SEC } from '../content/checks/lesson-faults';
 import { sampleFragmentKeys } from '../content/media-estimate';
 import { listTopicIds, loadTemplates, loadTopicSource } from '../content/topic-sources';
+import { readJsonFile } from '../json-file';
 import { splitCaptions } from '../lesson/captions';
 import { composeLesson } from '../lesson/compose-lesson';
 import { buildCatalog } from './build-catalog';
-import { getTopicAssetPath, readJsonFile } from './build-record';
+import { getTopicAssetPath } from './build-record';
 import { createTemplateRecord } from './template-records';
 
 function getMegabytes(topicId, fileName) {

@@ -1,7 +1,7 @@
 import { Path2D, type SKRSContext2D } from '@napi-rs/canvas';
 import { svgPathProperties } from 'svg-path-properties';
 
-import { getHeight, getRestingState, getWidth } from '../../src/scene';
+import { convertToRadians, getDashPattern, getHeight, getRestingState, getWidth } from '../../src/scene';
 import type { Bounds, LabelDrawing, PathDrawing, Shape, ShapeState, SpriteDrawing } from '../../src/scene';
 import type { SpriteImages } from './images';
 import { getCanvasFont } from './label-font';
@@ -22,7 +22,7 @@ function drawPath(context: SKRSContext2D, drawing: PathDrawing, strokeProgress: 
   }
   if (!stroke) return;
   if (isDashed) {
-    context.setLineDash([2 * strokeWidth, 2.5 * strokeWidth]);
+    context.setLineDash(getDashPattern(strokeWidth));
   } else if (strokeProgress < 1) {
     const length = new svgPathProperties(data).getTotalLength();
     context.globalAlpha = opacity;
@@ -55,10 +55,11 @@ function drawSprite({ context, spriteImages }: Surface, { name }: SpriteDrawing,
 export function drawShape(surface: Surface, shape: Shape, state: ShapeState = getRestingState(shape)): void {
   const { context } = surface;
   const { drawing, localBounds, origin } = shape;
-  if (state.opacity * state.strokeProgress * state.scaleX * state.scaleY === 0) return;
+  const isInvisible = [state.opacity, state.strokeProgress, state.scaleX, state.scaleY].includes(0);
+  if (isInvisible) return;
   context.save();
   context.translate(state.x, state.y);
-  context.rotate((state.rotation * Math.PI) / 180);
+  context.rotate(convertToRadians(state.rotation));
   context.scale(state.scaleX, state.scaleY);
   context.translate(-origin.x, -origin.y);
   context.globalAlpha *= drawing.kind === 'path' ? state.opacity : state.opacity * state.strokeProgress;

@@ -1,17 +1,16 @@
+import type { TeacherMouth } from '../../src/art/teacher';
 import type { Phone } from './utterance';
-
-export type Mouth = 'closed' | 'small' | 'wide' | 'round';
 
 export interface MouthShape {
   startSec: number;
-  mouth: Mouth;
+  mouth: TeacherMouth;
 }
 
 const CLOSED_PHONES = new Set(['m', 'b', 'p']);
 const WIDE_PHONES = new Set(['aa', 'ae', 'ah', 'aw', 'ay', 'eh', 'ey']);
 const ROUND_PHONES = new Set(['ao', 'ow', 'oy', 'uh', 'uw', 'w']);
 
-function getMouth(phoneName: string): Mouth {
+function getMouth(phoneName: string): TeacherMouth {
   if (CLOSED_PHONES.has(phoneName)) return 'closed';
   if (WIDE_PHONES.has(phoneName)) return 'wide';
   return ROUND_PHONES.has(phoneName) ? 'round' : 'small';

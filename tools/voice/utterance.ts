@@ -23,7 +23,7 @@ export interface TimeRange {
   endSec: number;
 }
 
-/** Returns when the words in [startWordIndex, endWordIndex) sound. */
+/** Returns the time range of the phones of the words in [startWordIndex, endWordIndex). */
 export function getWordsTimeRange(
   { phones }: Utterance,
   startWordIndex = 0,

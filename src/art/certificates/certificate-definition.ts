@@ -1,5 +1,4 @@
 export const PAPER_SIZE = { width: 340, height: 550 } as const;
-export const MEDAL_SIZE = { width: 170, height: 170 } as const;
 /** Where the medal is centred on the paper. */
 export const MEDAL_CENTER = { x: PAPER_SIZE.width / 2, y: 116 } as const;
 

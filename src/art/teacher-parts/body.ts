@@ -83,7 +83,7 @@ function drawChinArm(): string {
   return drawSleeve('M153 177q16 20 6 21q-8 0-15-16') + drawPaw({ x: 139, y: 169, rotationDeg: -22 });
 }
 
-const RIGHT_ARM_DRAWERS: Record<TeacherPose, () => string> = {
+const RIGHT_ARM_RENDERERS: Record<TeacherPose, () => string> = {
   idle: drawLoweredArm,
   talk: drawPointerArm,
   think: drawChinArm,
@@ -93,7 +93,7 @@ const RIGHT_ARM_DRAWERS: Record<TeacherPose, () => string> = {
 
 /** The arm on the viewer's right. */
 export function drawRightArm(pose: TeacherPose): string {
-  return RIGHT_ARM_DRAWERS[pose]();
+  return RIGHT_ARM_RENDERERS[pose]();
 }
 
 /** The arm on the viewer's left. */

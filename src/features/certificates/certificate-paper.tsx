@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { getCertificateArt } from '../../art/certificate-art';
-import { MEDAL_CENTER, MEDAL_SIZE, PAPER_SIZE } from '../../art/certificates/certificate-definition';
+import { MEDAL_CENTER, PAPER_SIZE } from '../../art/certificates/certificate-definition';
+import { MEDAL_SIZE } from '../../art/medal-svg';
 import { MotiView } from '../../components/moti-view';
 import { Teacher } from '../../components/teacher';
 import { CertificateWording, type CertificateWordingProps } from './certificate-wording';

@@ -12,7 +12,7 @@ it.each([
   ['has 0 examples', lesson.filter((section) => section.kind !== 'example')],
   ['has an example before its idea', [...lesson].reverse()],
   ['outside [150, 240]', lesson.slice(0, 2)],
-  ['picture leaves the frame', [OFFSCREEN_STORY, ...lesson]],
+  ['picture exceeds the frame', [OFFSCREEN_STORY, ...lesson]],
 ])('findLessonFaults reports "%s"', (expectedFault, script) => {
   expect(findLessonFaults(script).join('\n')).toContain(expectedFault);
 });

@@ -22,7 +22,7 @@ export const LESSON_DURATION_SEC = { min: 150, max: 240 };
 const EXAMPLE_COUNT = 3;
 const MAX_EXAMPLE_WORD_COUNT = 60;
 const MAX_CAPTION_LENGTH = 100;
-const MAX_STILL_STEP_SHARE = 0.1;
+const MAX_STATIC_STEP_FRACTION = 0.1;
 
 function findStructureFaults(script: LessonScript): string[] {
   const kinds = script.map((section) => section.kind);
@@ -49,14 +49,14 @@ function findStepFaults({ step, camera, endsAtCue }: LessonStep): string[] {
     ...findSentenceFaults(step.text, endsAtCue ? MAX_EXAMPLE_WORD_COUNT : MAX_STEP_WORD_COUNT),
     ...longCaptions.map((caption) => `sentence exceeds ${MAX_CAPTION_LENGTH} characters: "${caption}"`),
     ...frames.flatMap((shapes) => findFrameFaults(shapes, camera.scale)),
-    ...(isInFrame ? [] : [`picture leaves the frame: ${JSON.stringify(getBounds(frames.flat()))}`]),
+    ...(isInFrame ? [] : [`picture exceeds the frame: ${JSON.stringify(getBounds(frames.flat()))}`]),
   ]);
 }
 
 export function findLessonFaults(script: LessonScript): string[] {
   const steps = estimateLessonTiming(script);
   const durationSec = getLessonDurationSec(steps);
-  const stillSteps = steps.filter(
+  const staticSteps = steps.filter(
     ({ step }, index) => !step.frames && isEqual(step.shapes, steps[index - 1]?.step.shapes),
   );
   const faults = [
@@ -69,7 +69,8 @@ export function findLessonFaults(script: LessonScript): string[] {
       `lasts about ${durationSec} s, outside [${LESSON_DURATION_SEC.min}, ${LESSON_DURATION_SEC.max}]`,
     );
   }
-  if (stillSteps.length > MAX_STILL_STEP_SHARE * steps.length)
-    faults.push(`has ${stillSteps.length} steps in which nothing moves`);
+  if (staticSteps.length > MAX_STATIC_STEP_FRACTION * steps.length) {
+    faults.push(`has ${staticSteps.length} steps without animation`);
+  }
   return prefixFaults('lesson', faults);
 }

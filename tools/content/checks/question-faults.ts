@@ -1,5 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 
+import { parseNumberAnswer } from '../../../src/domain/grading';
 import type { Choice, Question } from '../../../src/domain/template';
 import {
   centerShapes,
@@ -19,7 +20,6 @@ const MAX_CHOICE_LENGTH = 30;
 const MAX_STEP_SIZE = { width: SCENE_WIDTH, height: MAX_SCENE_HEIGHT };
 const MAX_PICTURE_SIZE = { width: SCENE_WIDTH, height: 200 };
 const MAX_CHOICE_SIZE = { width: 136, height: 100 };
-const NUMBER_ANSWER_PATTERN = /^(0|[1-9]\d{0,3})$/;
 
 export function prefixFaults(prefix: string, faults: readonly string[]): string[] {
   return faults.map((fault) => `${prefix} ${fault}`);
@@ -37,13 +37,14 @@ function serializeAppearance({ label, shapes }: Choice): string {
   return serializedShapes.sort().join();
 }
 
-function findOptionFaults({ label, shapes }: Choice): string[] {
-  if (shapes)
+function findChoiceFaults({ label, shapes }: Choice): string[] {
+  if (shapes) {
     return [
       ...findLabelTextFaults(label),
       ...findFrameFaults(shapes),
       ...findSizeFaults(shapes, MAX_CHOICE_SIZE),
     ];
+  }
   const lengthFaults =
     stripMarks(label).length > MAX_CHOICE_LENGTH
       ? [`label exceeds ${MAX_CHOICE_LENGTH} characters: "${label}"`]
@@ -52,16 +53,21 @@ function findOptionFaults({ label, shapes }: Choice): string[] {
 }
 
 function findAnswerFaults({ answer, choices, listMistakes }: Question): string[] {
-  if (!choices)
-    return NUMBER_ANSWER_PATTERN.test(answer) ? [] : [`answer is not an integer in [0, 9999]: "${answer}"`];
-  const faults = prefixFaults('choice', choices.flatMap(findOptionFaults));
+  if (!choices) {
+    return parseNumberAnswer(answer) === answer ? [] : [`answer is not an integer in [0, 9999]: "${answer}"`];
+  }
+  const faults = prefixFaults('choice', choices.flatMap(findChoiceFaults));
   const choiceIds = choices.map((choice) => choice.id);
-  if (choices.length < 2 || choices.length > 4)
+  if (choices.length < 2 || choices.length > 4) {
     faults.push(`choice count is ${choices.length}, outside [2, 4]`);
+  }
   if (!choiceIds.includes(answer)) faults.push(`no choice has the answer id "${answer}"`);
-  if (uniqBy(choices, serializeAppearance).length < choices.length) faults.push('two choices look the same');
-  if (uniqBy(choices, (choice) => choice.label).length < choices.length)
+  if (uniqBy(choices, serializeAppearance).length < choices.length) {
+    faults.push('two choices render identically');
+  }
+  if (uniqBy(choices, (choice) => choice.label).length < choices.length) {
     faults.push('two choices have the same label');
+  }
   const unknownMistake = listMistakes().find((mistake) => !choiceIds.includes(mistake.answer));
   if (unknownMistake) faults.push(`no choice has the mistake id "${unknownMistake.answer}"`);
   return faults;

@@ -1,4 +1,4 @@
-import { memoize, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import { listCombinations } from '../../../src/domain/lists';
 import {
@@ -11,44 +11,20 @@ import {
   listFrames,
   MIN_FONT_SIZE,
 } from '../../../src/scene';
-import type { Bounds, Shape, Step } from '../../../src/scene';
+import type { Bounds, Shape, Size, Step } from '../../../src/scene';
+import { isValidPathData } from './path-syntax';
 import { findLabelTextFaults } from './text-faults';
 
-const TOLERANCE = 0.5;
+const SIZE_TOLERANCE = 0.5;
+const FONT_SIZE_TOLERANCE = 0.05;
 /** Glyphs leave about this fraction of the font size empty above and below them. */
 const GLYPH_MARGIN_RATIO = 0.14;
-const PATH_COMMAND_ARITIES: Record<string, number> = {
-  M: 2,
-  L: 2,
-  H: 1,
-  V: 1,
-  C: 6,
-  S: 4,
-  Q: 4,
-  T: 2,
-  A: 7,
-  Z: 0,
-};
-const PATH_NUMBER_PATTERN = /-?(\d+\.?\d*|\.\d+)(e-?\d+)?/g;
 
 interface PositionedLabel {
   text: string;
   bounds: Bounds;
   fontSize: number;
 }
-
-/** Path libraries skip an incomplete command, whereas react-native-svg crashes on it on Android. */
-function isValidPathCommand(command: string): boolean {
-  const arity = PATH_COMMAND_ARITIES[command.charAt(0).toUpperCase()];
-  const argumentCount = command.match(PATH_NUMBER_PATTERN)?.length ?? 0;
-  const hasOnlyNumbers = /^.[\s,]*$/.test(command.replace(PATH_NUMBER_PATTERN, ''));
-  if (arity === undefined || !hasOnlyNumbers) return false;
-  return arity === 0 ? argumentCount === 0 : argumentCount > 0 && argumentCount % arity === 0;
-}
-
-const isValidPathData = memoize(
-  (data: string): boolean => /^M/i.test(data) && data.split(/(?=[A-DF-Z])/i).every(isValidPathCommand),
-);
 
 function findValueFaults(shape: Shape): string[] {
   const { id, drawing, x, y, scaleX, scaleY, rotation, opacity, localBounds } = shape;
@@ -57,8 +33,9 @@ function findValueFaults(shape: Shape): string[] {
   }
   if (getWidth(localBounds) < 0 || getHeight(localBounds) < 0) return [`shape "${id}" has a negative size`];
   if (drawing.kind === 'group') return drawing.children.flatMap(findValueFaults);
-  if (drawing.kind === 'path' && !isValidPathData(drawing.data))
+  if (drawing.kind === 'path' && !isValidPathData(drawing.data)) {
     return [`shape "${id}" has malformed path data: "${drawing.data}"`];
+  }
   return [];
 }
 
@@ -89,7 +66,7 @@ export function findFrameFaults(shapes: readonly Shape[], displayScale = 1): str
   );
   const labels = shapes.flatMap(listLabels);
   const smallLabels = labels.filter(
-    (label) => label.fontSize * displayScale < MIN_FONT_SIZE - TOLERANCE / 10,
+    (label) => label.fontSize * displayScale < MIN_FONT_SIZE - FONT_SIZE_TOLERANCE,
   );
   const overlaps = listCombinations(labels, 2).filter(
     ([first, second]) => first && second && doBoundsOverlap(first.bounds, second.bounds),
@@ -107,13 +84,14 @@ export function findFrameFaults(shapes: readonly Shape[], displayScale = 1): str
   ];
 }
 
-export function findSizeFaults(
-  shapes: readonly Shape[],
-  maxSize: { width: number; height: number },
-): string[] {
+export function findSizeFaults(shapes: readonly Shape[], maxSize: Size): string[] {
   const bounds = getBounds(shapes);
-  if (getWidth(bounds) <= maxSize.width + TOLERANCE && getHeight(bounds) <= maxSize.height + TOLERANCE)
+  if (
+    getWidth(bounds) <= maxSize.width + SIZE_TOLERANCE &&
+    getHeight(bounds) <= maxSize.height + SIZE_TOLERANCE
+  ) {
     return [];
+  }
   const extent = `x from ${bounds.left.toFixed(0)} to ${bounds.right.toFixed(0)}, y from ${bounds.top.toFixed(0)} to ${bounds.bottom.toFixed(0)}`;
   return [`picture exceeds ${maxSize.width} x ${maxSize.height}: ${extent}`];
 }

@@ -66,7 +66,7 @@ describe('findTemplateFaults', () => {
       ],
     ],
     [
-      'two choices look the same',
+      'two choices render identically',
       [
         { id: 'a', label: 'Dot', shapes: [DOT] },
         { id: 'b', label: 'Disc', shapes: [{ ...DOT, id: 'disc' }] },
@@ -80,8 +80,8 @@ describe('findTemplateFaults', () => {
 
   it.each([
     ['distinct questions', { params: { value: { min: 2, max: 9 } } }],
-    ['one answer has a share', { computeAnswer: () => 7 }],
-    ['constraint passes a share', { satisfiesConstraint: ({ value }) => value === 2 }],
+    ['one answer has a relative frequency', { computeAnswer: () => 7 }],
+    ['constraint has a pass rate', { satisfiesConstraint: ({ value }) => value === 2 }],
     ['hint states the answer', { buildHint: ({ value }) => createSteps(2, `It is ${value + 100}.`) }],
     ['hint step count is 1', { buildHint: () => createSteps(1, 'Count on.') }],
     ['explanation does not end on the answer', { buildExplanation: () => createSteps(3, 'Count on.') }],

@@ -10,12 +10,12 @@ const SEED = 31415;
 const DETAIL_SAMPLE_COUNT = 50;
 const VARIETY_SAMPLE_COUNT = 150;
 const MIN_QUESTION_COUNT = 20;
-const MAX_ANSWER_SHARE = 0.6;
-const MAX_REVEALING_HINT_SHARE = 0.5;
-/** Below this share, 50 draws too often end in the fixed fallback parameters. */
-const MIN_CONSTRAINT_PASS_SHARE = 0.08;
+const MAX_ANSWER_FRACTION = 0.6;
+const MAX_REVEALING_HINT_FRACTION = 0.5;
+/** Below this fraction, 50 draws too often end in the fixed fallback parameters. */
+const MIN_CONSTRAINT_PASS_FRACTION = 0.08;
 
-function getShare<Item>(items: readonly Item[], predicate: (item: Item) => boolean): number {
+function getFraction<Item>(items: readonly Item[], predicate: (item: Item) => boolean): number {
   return items.filter(predicate).length / items.length;
 }
 
@@ -31,20 +31,27 @@ function findVarietyFaults(template: Template): string[] {
   const distinctCount = uniqBy(questions, ({ text, clues, picture, choices }) =>
     JSON.stringify([text, clues, picture, choices]),
   ).length;
-  const topAnswerShare =
+  const maxAnswerFraction =
     Math.max(...Object.values(countBy(questions, (question) => question.answer))) / questions.length;
   const random = createRandom(SEED);
-  const passShare = getShare(range(VARIETY_SAMPLE_COUNT), () =>
+  const passFraction = getFraction(range(VARIETY_SAMPLE_COUNT), () =>
     template.satisfiesConstraint(drawParams(template, random)),
   );
 
   const faults: string[] = [];
-  if (distinctCount < MIN_QUESTION_COUNT)
+  if (distinctCount < MIN_QUESTION_COUNT) {
     faults.push(`has ${distinctCount} distinct questions, below ${MIN_QUESTION_COUNT}`);
-  if (topAnswerShare > MAX_ANSWER_SHARE)
-    faults.push(`one answer has a share of ${topAnswerShare.toFixed(2)}, above ${MAX_ANSWER_SHARE}`);
-  if (passShare < MIN_CONSTRAINT_PASS_SHARE)
-    faults.push(`constraint passes a share of ${passShare.toFixed(2)}, below ${MIN_CONSTRAINT_PASS_SHARE}`);
+  }
+  if (maxAnswerFraction > MAX_ANSWER_FRACTION) {
+    faults.push(
+      `one answer has a relative frequency of ${maxAnswerFraction.toFixed(2)}, above ${MAX_ANSWER_FRACTION}`,
+    );
+  }
+  if (passFraction < MIN_CONSTRAINT_PASS_FRACTION) {
+    faults.push(
+      `constraint has a pass rate of ${passFraction.toFixed(2)}, below ${MIN_CONSTRAINT_PASS_FRACTION}`,
+    );
+  }
   return faults;
 }
 
@@ -58,8 +65,8 @@ export function findTemplateFaults(template: Template): string[] {
   const faults = uniqBy(occurrences, ({ fault }) => fault.replace(/".*"|[-\d.]+/gs, '')).map(
     ({ fault, params }) => `${fault} with ${JSON.stringify(params)}`,
   );
-  const revealingShare =
-    template.kind === 'number' ? getShare(samples, ({ question }) => doesHintRevealAnswer(question)) : 0;
-  if (revealingShare > MAX_REVEALING_HINT_SHARE) faults.push('hint states the answer');
+  const revealingFraction =
+    template.kind === 'number' ? getFraction(samples, ({ question }) => doesHintRevealAnswer(question)) : 0;
+  if (revealingFraction > MAX_REVEALING_HINT_FRACTION) faults.push('hint states the answer');
   return prefixFaults(`${template.id}:`, [...faults, ...findVarietyFaults(template)]);
 }
