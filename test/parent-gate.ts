@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from './render-app';
-import { pressButton, submitDigits } from './render-practice';
+import { pressButton, submitDigits } from './user-actions';
 
 export function readGateProduct() {
   const [leftFactor, rightFactor] = screen.getByText(/\d+ × \d+/).props.children.match(/\d+/g);

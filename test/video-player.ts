@@ -1,17 +1,13 @@
 import { act } from '@testing-library/react-native';
 import { createVideoPlayer } from 'expo-video';
-import { AppState, type AppStateStatus } from 'react-native';
+
+import { spyOnAppState } from './app-state';
 
 /** Drives expo-video's mock. Call it before rendering. Events go to the player of the latest playback session. */
 export function spyOnPlayback() {
   const addPlayerListener = jest
     .spyOn(Object.getPrototypeOf(createVideoPlayer(null)), 'addListener')
     .mockClear();
-  const appStateListeners = new Set<(appState: AppStateStatus) => void>();
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_eventName, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
 
   /** Returns the player of each session, in order. */
   function listPlayers() {
@@ -24,6 +20,7 @@ export function spyOnPlayback() {
   }
 
   return {
+    ...spyOnAppState(),
     listPlayers,
     getPlayer,
     emitTimeUpdates: (...timesSec: number[]) =>
@@ -35,7 +32,5 @@ export function spyOnPlayback() {
       }),
     emitError: () =>
       act(() => getPlayer().emit('statusChange', { status: 'error', error: { message: 'Invalid data' } })),
-    emitAppState: (appState: AppStateStatus) =>
-      act(() => appStateListeners.forEach((listener) => listener(appState))),
   };
 }

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { sortBy } from 'es-toolkit';
 
+import { findCurrentQuestion } from '../../src/domain/practice-set';
 import { attemptSchema, type Attempt, type SetQuestion } from '../../src/domain/records';
 import { snapshotSchema, type Snapshot } from '../../src/store/persistence/snapshot';
 import {
@@ -27,8 +28,7 @@ export async function readAttempts(page: Page): Promise<Attempt[]> {
 
 export async function readCurrentQuestion(page: Page): Promise<SetQuestion> {
   const { sets, activeSetKey } = (await readSnapshot(page)).practice;
-  const set = sets[activeSetKey ?? ''];
-  const stored = set?.questions[set.questionIndex];
+  const stored = findCurrentQuestion(sets[activeSetKey ?? '']);
   if (!stored) throw new Error(`No current question for activeSetKey "${activeSetKey}"`);
   return stored;
 }

@@ -1,10 +1,9 @@
 import { noop } from 'es-toolkit';
-import { VideoView } from 'expo-video';
 import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { SOUND_EFFECTS } from '../../assets/sound-effects';
 import { playHaptic, type FeedbackEvent } from './haptics';
+import { HiddenVideoView } from './hidden-video-view';
 import { useSoundChannel, type SoundChannel } from './use-sound-channel';
 
 type PlayFeedback = (event: FeedbackEvent) => void;
@@ -22,11 +21,11 @@ export function FeedbackProvider({
   children,
 }: PropsWithChildren<{ soundOn: boolean }>): ReactElement {
   const tapChannel = useSoundChannel(SOUND_EFFECTS.tap);
-  const resultChannel = useSoundChannel(SOUND_EFFECTS.right);
+  const resultChannel = useSoundChannel(SOUND_EFFECTS.correct);
   const rewardChannel = useSoundChannel(SOUND_EFFECTS.coin);
   const channelsByEvent: Record<FeedbackEvent, SoundChannel> = {
     tap: tapChannel,
-    right: resultChannel,
+    correct: resultChannel,
     wrong: resultChannel,
     coin: rewardChannel,
     star: rewardChannel,
@@ -44,16 +43,9 @@ export function FeedbackProvider({
   return (
     <FeedbackContext value={playFeedback}>
       {children}
-      {/* Backgrounding pauses only a player that is attached to a view. */}
-      <View aria-hidden style={styles.hidden}>
-        {[tapChannel, resultChannel, rewardChannel].map(({ player }, index) => (
-          <VideoView key={index} player={player} nativeControls={false} style={styles.hidden} />
-        ))}
-      </View>
+      {[tapChannel, resultChannel, rewardChannel].map(({ player }, index) => (
+        <HiddenVideoView key={index} player={player} />
+      ))}
     </FeedbackContext>
   );
 }
-
-const styles = StyleSheet.create({
-  hidden: { position: 'absolute', width: 0, height: 0, overflow: 'hidden' },
-});

@@ -7,7 +7,7 @@ export type FeedbackEvent = keyof typeof SOUND_EFFECTS;
 
 const HAPTIC_EFFECTS: Record<FeedbackEvent, { ios: ImpactFeedbackStyle; android: AndroidHaptics }> = {
   tap: { ios: ImpactFeedbackStyle.Light, android: AndroidHaptics.Virtual_Key },
-  right: { ios: ImpactFeedbackStyle.Medium, android: AndroidHaptics.Context_Click },
+  correct: { ios: ImpactFeedbackStyle.Medium, android: AndroidHaptics.Context_Click },
   wrong: { ios: ImpactFeedbackStyle.Soft, android: AndroidHaptics.Clock_Tick },
   coin: { ios: ImpactFeedbackStyle.Rigid, android: AndroidHaptics.Clock_Tick },
   star: { ios: ImpactFeedbackStyle.Heavy, android: AndroidHaptics.Long_Press },

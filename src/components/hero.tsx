@@ -8,9 +8,7 @@ import type { BackdropId } from '../art/backdrop-ids';
 import { getBackdropColors } from '../art/backdrops';
 import { Backdrop } from './backdrop';
 import { MotiView } from './moti-view';
-import { BORDER_WIDTH, COLORS, CONTENT_COLUMN, MIN_TOUCH_SIZE, RADII, SPACING } from './theme';
-
-const HEADER_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.sm;
+import { BORDER_WIDTH, COLORS, CONTENT_COLUMN, HEADER_HEIGHT, RADII, SPACING } from './theme';
 
 type HeroProps = PropsWithChildren<{ backdropId: BackdropId }>;
 

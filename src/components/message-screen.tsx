@@ -13,7 +13,7 @@ interface MessageScreenProps {
   onGoHome: () => void;
 }
 
-/** A full-screen message whose only action leads to Home. */
+/** A full-screen message whose only action navigates to Home. */
 export function MessageScreen({ title, message, onGoHome }: MessageScreenProps): ReactElement {
   const pictureSize = useWindowDimensions().height * 0.32;
   return (

@@ -1,14 +1,14 @@
 import { range } from 'es-toolkit';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFeedback } from './feedback';
 import { Icon } from './icon';
 import { MotiView } from './moti-view';
 import { formatStarCount, Stars } from './stars';
 import { Text } from './text';
 import { BORDER_WIDTH, COLORS, RADII, SPACING } from './theme';
 import { useAnnouncement } from './use-announcement';
+import { useInitialFeedback } from './use-initial-feedback';
 
 const HEADING = 'You earned a new star!';
 const PARTICLE_COUNT = 8;
@@ -49,9 +49,7 @@ function StarBurst(): ReactElement {
 
 /** A banner that plays the star feedback on mount. starCount is the topic's, with the new star. */
 export function StarCelebration({ starCount }: { starCount?: number }): ReactElement {
-  const playFeedback = useFeedback();
-  const playStarFeedback = useEffectEvent(() => playFeedback('star'));
-  useEffect(() => playStarFeedback(), []);
+  useInitialFeedback('star');
   useAnnouncement(starCount === undefined ? HEADING : `${HEADING} ${formatStarCount(starCount)}.`);
 
   return (

@@ -22,8 +22,8 @@ export const COLORS = {
   goldTint: '#FFF1C9',
   star: '#FFB300',
   emptyStar: '#E2DBCB',
-  right: '#0E6F3E',
-  rightTint: TONES.green.tint,
+  correct: '#0E6F3E',
+  correctTint: TONES.green.tint,
   wrong: TONES.red.main,
   wrongEdge: '#82201B',
   wrongTint: TONES.red.tint,
@@ -37,12 +37,14 @@ export const FONTS = {
 } as const;
 
 export const RADII = { small: 12, button: 18, card: 22, sheet: 30, round: 999 } as const;
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 /** Height in dp of the bottom edge of a tappable surface. */
 export const EDGE_HEIGHT = 5;
 export const BORDER_WIDTH = 2;
 export const MIN_TOUCH_SIZE = 48;
+/** Height in dp of a Header whose title fits one line. */
+export const HEADER_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.sm;
 /** Content is centred at this width on tablets. It includes the horizontal screen padding. */
 export const MAX_CONTENT_WIDTH = 640;
 

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
-import type { Attempt, PracticeSet, QuestionResult, SetScope } from './records';
+import type { Attempt, PracticeSet, QuestionResult, SetQuestion, SetScope } from './records';
 
 export const TOPIC_SET_SIZE = 5;
 export const REVIEW_SCOPE: SetScope = { kind: 'review' };
@@ -31,6 +31,11 @@ export function isChallenge(set: PracticeSet | undefined): boolean {
 /** A template id has the form "<topic-id>/<name>". */
 export function getTemplateTopicId(templateId: string): string {
   return templateId.replace(/\/.*/, '');
+}
+
+/** Returns undefined when the set is finished or undefined. */
+export function findCurrentQuestion(set: PracticeSet | undefined): SetQuestion | undefined {
+  return set?.questions[set.questionIndex];
 }
 
 export function isSetFinished(set: PracticeSet): boolean {

@@ -1,11 +1,10 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Deferred } from '../components/deferred';
 import { IconButton } from '../components/icon-button';
 import { MediaFailure } from '../components/media-failure';
 import { Sheet } from '../components/sheet';
+import { useSafeAreaDimensions } from '../components/use-safe-area-dimensions';
 import type { Step } from '../scene';
 import { ClipBody } from './clip-body';
 import { getClipLayout } from './clip-layout';
@@ -23,10 +22,9 @@ interface ClipPlayerProps extends Omit<ComponentProps<typeof Sheet>, 'headerRigh
   steps: readonly Step[];
 }
 
-function ClipSheet({ template, steps, ...sheetProps }: ClipPlayerProps): ReactElement {
-  const { width, height, fontScale } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const layout = getClipLayout(width, height - insets.top - insets.bottom, fontScale);
+function PlayerSheet({ template, steps, ...sheetProps }: ClipPlayerProps): ReactElement {
+  const { width, height, fontScale } = useSafeAreaDimensions();
+  const layout = getClipLayout(width, height, fontScale);
   const [plan, setPlan] = useState(() => planSteps(template, steps));
   const playback = useClipPlayback(template, plan, sheetProps.isVisible);
   const isPlaying = isPlayRequested(playback.status);
@@ -70,5 +68,5 @@ export function ClipPlayer(props: ClipPlayerProps): ReactElement | null {
   if (props.isVisible !== wasVisible) {
     setVisibility({ wasVisible: props.isVisible, openCount: props.isVisible ? openCount + 1 : openCount });
   }
-  return openCount > 0 ? <ClipSheet key={openCount} {...props} /> : null;
+  return openCount > 0 ? <PlayerSheet key={openCount} {...props} /> : null;
 }

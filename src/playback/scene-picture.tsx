@@ -7,7 +7,8 @@ import { getBounds, type Shape } from '../scene';
 import { getCanvasLayout, getFitScale, type SizeLimits } from './canvas-layout';
 import { PosedShapes } from './shape-drawing';
 
-interface ScenePictureProps extends SizeLimits {
+/** maxWidth and maxHeight default to Infinity. */
+interface ScenePictureProps extends Partial<SizeLimits> {
   shapes: readonly Shape[];
   /** Text alternative. Omit it when a parent, such as a choice button, has the accessibility label. */
   description?: string;
@@ -22,8 +23,16 @@ export function getCommonScale(pictures: readonly (readonly Shape[])[], limits: 
 
 /** A static picture, cropped to the bounds of `shapes` and scaled to fit the limits. */
 export const ScenePicture = memo(function ScenePicture(props: ScenePictureProps): ReactElement {
-  const { shapes, description, isDeferred = false, ...limits } = props;
+  const {
+    shapes,
+    description,
+    isDeferred = false,
+    maxWidth = Infinity,
+    maxHeight = Infinity,
+    maxScale,
+  } = props;
   const bounds = getBounds(shapes);
+  const scale = getFitScale(bounds, { maxWidth, maxHeight, maxScale });
   const isDescribed = description !== undefined;
   const drawing = <PosedShapes shapes={shapes} />;
   return (
@@ -34,9 +43,7 @@ export const ScenePicture = memo(function ScenePicture(props: ScenePictureProps)
       aria-label={description}
       style={styles.picture}
     >
-      <Svg {...getCanvasLayout(bounds, getFitScale(bounds, limits))}>
-        {isDeferred ? <Deferred>{drawing}</Deferred> : drawing}
-      </Svg>
+      <Svg {...getCanvasLayout(bounds, scale)}>{isDeferred ? <Deferred>{drawing}</Deferred> : drawing}</Svg>
     </View>
   );
 });

@@ -10,7 +10,7 @@ async function renderSpeech() {
   const voice = await renderWithVoice(function SpeechScreen() {
     return recordSpeech(useSpeech(template));
   });
-  const getSpeech = () => recordSpeech.mock.calls[recordSpeech.mock.calls.length - 1][0];
+  const getSpeech = () => recordSpeech.mock.lastCall[0];
   return {
     ...voice,
     getSpeech,

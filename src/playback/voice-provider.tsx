@@ -1,5 +1,4 @@
 import { useEventListener } from 'expo';
-import { VideoView } from 'expo-video';
 import {
   createContext,
   use,
@@ -8,8 +7,8 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { HiddenVideoView } from '../components/hidden-video-view';
 import { useServices } from '../services/services-context';
 import { cacheLastAsset, type ReadAsset } from './asset-cache';
 import { usePlayer } from './use-player';
@@ -47,19 +46,7 @@ export function VoiceProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <VoiceContext value={voice}>
       {children}
-      {/* Backgrounding pauses only a player that is attached to a view. */}
-      <View aria-hidden style={styles.hidden}>
-        <VideoView
-          player={player}
-          nativeControls={false}
-          allowsVideoFrameAnalysis={false}
-          style={styles.hidden}
-        />
-      </View>
+      <HiddenVideoView player={player} />
     </VoiceContext>
   );
 }
-
-const styles = StyleSheet.create({
-  hidden: { position: 'absolute', width: 0, height: 0, overflow: 'hidden' },
-});

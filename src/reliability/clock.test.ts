@@ -1,3 +1,5 @@
+import '../../test/mock-course';
+
 import { runInThisContext } from 'node:vm';
 
 import { createDisk } from '../../test/fixtures/disk';
@@ -10,9 +12,6 @@ import { selectDailyCounts } from '../store/selectors/statistics';
 import { createAppStore } from '../store/store';
 import { openTopicSet } from '../store/thunks/practice';
 
-jest.mock('expo-crypto', () => jest.requireActual('../../test/fixtures/seeded-crypto'));
-jest.mock('../../assets/content.json', () => ({ ...jest.requireActual('../../test/fixtures/content-file') }));
-jest.mock('../content/topics', () => jest.requireActual('../../test/fixtures/templates'));
 jest.useFakeTimers();
 
 const INITIAL_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;

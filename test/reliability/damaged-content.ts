@@ -8,7 +8,7 @@ import { selectActiveSet } from '../../src/store/selectors/practice';
 import * as contentFile from '../fixtures/content-file';
 import { answerQuestions, loadCurrentQuestion } from '../fixtures/practice-actions';
 import { TEMPLATE_LOADERS } from '../fixtures/templates';
-import { pressButton, pressButtons, submitDigits } from '../render-practice';
+import { pressButton, pressButtons, submitDigits } from '../user-actions';
 import { openScreen } from './open-screen';
 
 const INTACT_TEMPLATES = TEMPLATE_LOADERS.sums();

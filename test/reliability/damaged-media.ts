@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 
 import { AUDIO_BYTES, createNarrationIndex, TOPIC_MEDIA } from '../fixtures/topic-media';
-import { pressButtons, submitChoice } from '../render-practice';
+import { pressButtons, submitChoice } from '../user-actions';
 import { openScreen, querySheet } from './open-screen';
 
 const FAILURE_TEXT = 'This part could not load';

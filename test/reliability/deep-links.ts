@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { globSync } from 'tinyglobby';
 
 import { completeChallenge } from '../fixtures/practice-actions';
-import { pressButton } from '../render-practice';
+import { pressButton } from '../user-actions';
 import { openScreen, queryHeading } from './open-screen';
 
 const NOT_FOUND_HEADING = 'We can’t find that page';

@@ -8,8 +8,8 @@ import { openSet, openTopicSet, submitAnswer } from '../../src/store/thunks/prac
 import { certificates, lessons } from '../fixtures/content-file';
 import { answerQuestions, CHALLENGE_SCOPE, completeChallenge } from '../fixtures/practice-actions';
 import { createTemplateStats } from '../fixtures/records';
+import { pressButton, pressButtons, submitChoice } from '../user-actions';
 import type { ScreenSetup } from './open-screen';
-import { pressButton, pressButtons, submitChoice } from '../render-practice';
 
 interface ScreenRow extends ScreenSetup {
   name: string;

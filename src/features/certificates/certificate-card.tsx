@@ -12,7 +12,7 @@ import type { CertificateEntry } from '../../store/selectors/certificates';
 import { CertificateSummary } from './certificate-summary';
 import { formatClaimDate } from './format-claim-date';
 
-const OWNED_SURFACE = { face: COLORS.rightTint, edge: '#AEE3BF' };
+const OWNED_SURFACE = { face: COLORS.correctTint, edge: '#AEE3BF' };
 
 interface CertificateCardProps extends CertificateEntry {
   /** The card shares its row with a second card. */
@@ -54,16 +54,16 @@ function CardAction({ certificate, status, onExchange, onOpen }: CertificateCard
           faceStyle={styles.ownedFace}
           onPress={onOpen}
         >
-          <Icon name="check-circle-fill" size={30} color={COLORS.right} />
+          <Icon name="check-circle-fill" size={30} color={COLORS.correct} />
           <View style={styles.ownedText}>
-            <Text variant="label" color={COLORS.right}>
+            <Text variant="label" color={COLORS.correct}>
               {ownerText}
             </Text>
-            <Text variant="footnote" color={COLORS.right} maxFontSizeMultiplier={1.4}>
+            <Text variant="footnote" color={COLORS.correct} maxFontSizeMultiplier={1.4}>
               {dateText}
             </Text>
           </View>
-          <Icon name="caret-right-bold" size={20} color={COLORS.right} />
+          <Icon name="caret-right-bold" size={20} color={COLORS.correct} />
         </RaisedPressable>
       );
     }

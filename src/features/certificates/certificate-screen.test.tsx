@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { advanceTimers, renderApp } from '../../../test/render-app';
+import { pressButton } from '../../../test/user-actions';
 import { playHaptic } from '../../components/haptics';
 
 jest.mock('../../components/haptics');
@@ -47,7 +48,7 @@ describe('owned certificate', () => {
 
   it('opens the certificate list on Close', async () => {
     const { getPathname } = await renderCertificate('logic-star');
-    await fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+    await pressButton('Close');
     expect(getPathname()).toBe('/certificates');
   });
 });
@@ -60,7 +61,7 @@ describe('deep link', () => {
 
   it('leads from an unowned certificate to the certificate list', async () => {
     const { getPathname } = await renderCertificate('math-wizard');
-    await fireEvent.press(screen.getByRole('button', { name: 'See certificates' }));
+    await pressButton('See certificates');
     expect(getPathname()).toBe('/certificates');
   });
 

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { advanceTimers, renderApp } from '../../../test/render-app';
+import { pressButton } from '../../../test/user-actions';
 import { CERTIFICATES } from '../../content/certificates';
 
 const EXCHANGE_LABEL = 'Exchange 100 coins for Number Explorer';
@@ -22,7 +23,7 @@ function getButton(name: string) {
 }
 
 async function openExchangeSheet() {
-  await fireEvent.press(getButton(EXCHANGE_LABEL));
+  await pressButton(EXCHANGE_LABEL);
   await advanceTimers(500);
 }
 
@@ -57,7 +58,7 @@ describe('certificate list', () => {
 
   it('opens an owned certificate', async () => {
     const { getPathname } = await renderCertificates(0, ['number-explorer']);
-    await fireEvent.press(getButton('Open Number Explorer. Owned by Mia, 3 January 2027'));
+    await pressButton('Open Number Explorer. Owned by Mia, 3 January 2027');
     expect(getPathname()).toBe('/certificate/number-explorer');
   });
 
@@ -85,21 +86,21 @@ describe('exchange sheet', () => {
   it('keeps the balance after "Not now"', async () => {
     await renderCertificates(120);
     await openExchangeSheet();
-    await fireEvent.press(getButton('Not now'));
+    await pressButton('Not now');
     expect(screen.getByLabelText('Balance: 120 coins')).toBeOnTheScreen();
   });
 
   it('subtracts the cost after confirmation', async () => {
     const { store } = await renderCertificates(120);
     await openExchangeSheet();
-    await fireEvent.press(getButton('Yes, exchange'));
+    await pressButton('Yes, exchange');
     expect(store.getState().profile.coins).toBe(20);
   });
 
   it('opens the certificate after confirmation', async () => {
     const { getPathname } = await renderCertificates(120);
     await openExchangeSheet();
-    await fireEvent.press(getButton('Yes, exchange'));
+    await pressButton('Yes, exchange');
     expect(getPathname()).toBe('/certificate/number-explorer');
   });
 
@@ -107,8 +108,8 @@ describe('exchange sheet', () => {
     'stays open when the second tap of a double tap on Exchange hits "%s"',
     async (buttonName) => {
       await renderCertificates(120);
-      await fireEvent.press(getButton(EXCHANGE_LABEL));
-      await fireEvent.press(getButton(buttonName));
+      await pressButton(EXCHANGE_LABEL);
+      await pressButton(buttonName);
       expect(screen.getByRole('heading', { name: 'Exchange 100 coins?' })).toBeOnTheScreen();
     },
   );

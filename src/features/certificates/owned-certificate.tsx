@@ -1,29 +1,28 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getCertificateArt } from '../../art/certificate-art';
 import { PAPER_SIZE } from '../../art/certificates/certificate-definition';
 import { Confetti } from '../../components/confetti';
-import { useFeedback } from '../../components/feedback';
 import { Header } from '../../components/header';
 import { IconButton } from '../../components/icon-button';
 import { Screen } from '../../components/screen';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../../components/theme';
+import { HEADER_HEIGHT, MAX_CONTENT_WIDTH, SPACING } from '../../components/theme';
 import { useAnnouncement } from '../../components/use-announcement';
+import { useInitialFeedback } from '../../components/use-initial-feedback';
+import { useSafeAreaDimensions } from '../../components/use-safe-area-dimensions';
 import type { Certificate } from '../../content/content-schema';
 import type { CertificateClaim } from '../../domain/records';
 import { CertificatePaper } from './certificate-paper';
 
 /** The header and the padding below the paper. */
-const RESERVED_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.sm + SPACING.lg;
+const RESERVED_HEIGHT = HEADER_HEIGHT + SPACING.lg;
 
 /** Returns the largest scale at which the whole paper is visible. */
 function usePaperScale(): number {
-  const { width, height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
+  const { width, height } = useSafeAreaDimensions();
   const availableWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACING.lg;
-  const availableHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  const availableHeight = height - RESERVED_HEIGHT;
   return Math.min(availableWidth / PAPER_SIZE.width, availableHeight / PAPER_SIZE.height);
 }
 
@@ -35,9 +34,7 @@ interface OwnedCertificateProps {
 
 export function OwnedCertificate({ certificate, claim, onClose }: OwnedCertificateProps): ReactElement {
   const scale = usePaperScale();
-  const playFeedback = useFeedback();
-  const playRevealFeedback = useEffectEvent(() => playFeedback('certificate'));
-  useEffect(() => playRevealFeedback(), []);
+  useInitialFeedback('certificate');
   useAnnouncement(`${certificate.title} certificate, proudly given to ${claim.nicknameAtClaim}`);
 
   return (

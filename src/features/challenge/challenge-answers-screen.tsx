@@ -13,16 +13,16 @@ import { useNavigate } from '../../components/use-navigate';
 import { useAppSelector } from '../../store/hooks';
 import { selectFinishedSet } from '../../store/selectors/practice';
 import { AnsweredQuestion } from '../practice/answered-question';
-import { formatSetPosition } from '../practice/progress-pills';
+import { formatSetPosition } from '../practice/format-set-position';
 import { ScrollArea } from '../practice/scroll-area';
 import { useViewport } from '../practice/use-viewport';
 import { DoubleTapGuard } from '../shell/double-tap-guard';
 
-/** Pages through the questions of a finished challenge. An unfinished one shows nothing. */
+/** Pages through the questions of a finished challenge. An unfinished one renders NotFoundScreen. */
 export function ChallengeAnswersScreen(): ReactElement {
   const { unitId, initialIndex = '0' } = useLocalSearchParams<{ unitId: string; initialIndex?: string }>();
   const navigate = useNavigate();
-  const { gutter, gap, isShort } = useViewport();
+  const { gutter, gap, buttonSize } = useViewport();
   const set = useAppSelector((state) => selectFinishedSet(state, { kind: 'challenge', unitId }));
   const [questionIndex, setQuestionIndex] = useState(Number(initialIndex));
   const stored = set?.questions[questionIndex];
@@ -31,7 +31,7 @@ export function ChallengeAnswersScreen(): ReactElement {
   if (!set || !stored?.result) return <NotFoundScreen />;
 
   const closeAnswers = (): void => navigate.goBack(`/challenge/${unitId}`);
-  const buttonProps = { size: isShort ? 'small' : 'large', style: styles.button } as const;
+  const buttonProps = { size: buttonSize, style: styles.button };
   return (
     <Screen isScrollable={false} contentStyle={{ gap: 0, paddingHorizontal: gutter }}>
       <Header

@@ -1,3 +1,5 @@
+import '../../../test/mock-narrated-course';
+
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -9,19 +11,11 @@ import {
   WRONG_NUMBER,
 } from '../../../test/fixtures/practice-actions';
 import { advanceTimers, createTestServices, renderApp } from '../../../test/render-app';
-import { pressButton, pressButtons } from '../../../test/render-practice';
+import { pressButton, pressButtons } from '../../../test/user-actions';
 import { playHaptic } from '../../components/haptics';
 import { selectActiveSet } from '../../store/selectors/practice';
 import { createAppStore } from '../../store/store';
 
-jest.mock('expo-crypto', () => jest.requireActual('../../../test/fixtures/seeded-crypto'));
-jest.mock('../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../test/fixtures/content-file'),
-}));
-jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
-jest.mock('../../playback/template-narration', () =>
-  jest.requireActual('../../../test/fixtures/silent-narration'),
-);
 jest.mock('../../components/haptics');
 
 async function relaunchApp(arrangeStore) {

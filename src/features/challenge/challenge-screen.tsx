@@ -16,7 +16,7 @@ import { CHALLENGE_SET_SIZE, findMedal } from '../../domain/challenge';
 import type { SetScope } from '../../domain/records';
 import { selectBestChallengeScore } from '../../store/selectors/challenge';
 import { selectFinishedSet, selectUnfinishedSet } from '../../store/selectors/practice';
-import { formatSetPosition } from '../practice/progress-pills';
+import { formatSetPosition } from '../practice/format-set-position';
 import { useSetLauncher } from '../practice/use-set-launcher';
 import { formatChallengeTitle, getIntroMessage } from './challenge-text';
 import { MedalRow } from './medal-row';

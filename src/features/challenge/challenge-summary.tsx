@@ -16,10 +16,9 @@ import { MedalReveal } from './medal-reveal';
 
 export function ChallengeSummary({ set, unitId, onExit }: SummaryProps & { unitId: string }): ReactElement {
   const navigate = useNavigate();
-  const { isShort } = useViewport();
+  const { isShort, buttonSize } = useViewport();
   const summary = summarizeSet(set);
   const medal = findMedal(summary.correctCount);
-  const size = isShort ? 'small' : 'large';
 
   function openAnswer(questionIndex: number): void {
     navigate.push(`/challenge-answers/${unitId}?initialIndex=${questionIndex}`);
@@ -30,11 +29,11 @@ export function ChallengeSummary({ set, unitId, onExit }: SummaryProps & { unitI
       <Button
         label="See answers"
         icon="list-checks-bold"
-        size={size}
+        size={buttonSize}
         onPress={() => openAnswer(0)}
         style={styles.action}
       />
-      <Button label="Done" variant="secondary" size={size} onPress={onExit} style={styles.action} />
+      <Button label="Done" variant="secondary" size={buttonSize} onPress={onExit} style={styles.action} />
     </View>
   );
 

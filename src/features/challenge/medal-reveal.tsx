@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { Medal } from '../../art/medal-art';
-import { useFeedback } from '../../components/feedback';
 import { MotiView } from '../../components/moti-view';
+import { useInitialFeedback } from '../../components/use-initial-feedback';
 import { SunburstArea } from '../practice/summary/summary-picture';
 import { AwardPicture } from './award-picture';
 
@@ -10,9 +10,7 @@ const REVEAL_TRANSITION = { type: 'spring', damping: 9, stiffness: 110, mass: 1,
 
 /** Plays the award feedback on mount. */
 export function MedalReveal({ medal }: { medal: Medal }): ReactElement {
-  const playFeedback = useFeedback();
-  const playAwardFeedback = useEffectEvent(() => playFeedback('certificate'));
-  useEffect(() => playAwardFeedback(), []);
+  useInitialFeedback('certificate');
   return (
     <SunburstArea
       renderFigure={(size) => (

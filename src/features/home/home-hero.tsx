@@ -22,7 +22,7 @@ export interface HomeHeroProps {
   backdropId: BackdropId;
   suggestion: Suggestion | null;
   teacherSize: number;
-  /** The teacher does not animate meanwhile. */
+  /** Pauses the teacher's animation. */
   isScrolled: boolean;
 }
 

@@ -1,13 +1,11 @@
+import '../../../test/mock-course';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createProgressState } from '../../../test/progress-state';
 import { renderApp } from '../../../test/render-app';
-
-jest.mock('../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../test/fixtures/content-file'),
-}));
-jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
+import { pressButton } from '../../../test/user-actions';
 
 const COMPLETE_TOPIC = { masteredCount: Infinity, watched: true };
 
@@ -64,7 +62,7 @@ describe('HomeScreen', () => {
   it('opens the first incomplete topic from "Up next"', async () => {
     const app = await renderApp('/', { state: createProgressState({ sums: COMPLETE_TOPIC }) });
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Start' }));
+    await pressButton('Start');
 
     expect(app.getPathname()).toBe('/topic/words');
   });
@@ -107,10 +105,10 @@ describe('HomeScreen', () => {
 
   it('navigates again immediately after regaining focus', async () => {
     const app = await renderApp();
-    await fireEvent.press(screen.getByRole('button', { name: /^Topic sums/ }));
+    await pressButton(/^Topic sums/);
     await act(() => router.back());
 
-    await fireEvent.press(screen.getByRole('button', { name: /^Topic words/ }));
+    await pressButton(/^Topic words/);
 
     expect(app.getPathname()).toBe('/topic/words');
   });

@@ -2,7 +2,7 @@ import type { Topic } from '../../content/content-schema';
 import { REVIEW_SET_SIZE } from '../../domain/review';
 import type { UpNext } from '../../domain/up-next';
 import type { ReviewStatus } from '../../store/selectors/review';
-import { formatSetPosition } from '../practice/progress-pills';
+import { formatSetPosition } from '../practice/format-set-position';
 
 /** The content of the teacher's speech bubble. */
 export interface Suggestion {

@@ -12,7 +12,7 @@ interface TopicTileProps {
   onPress: () => void;
 }
 
-/** Selects primitives only, so that an answer renders no tile whose look is unchanged. */
+/** Selects primitives only, so that an answer renders no tile whose values are unchanged. */
 export function TopicTile({ topic, onPress }: TopicTileProps): ReactElement {
   const starCount = useAppSelector((state) => selectTopicProgress(state, topic.id).starCount);
   const lessonWatched = useAppSelector((state) => selectTopicProgress(state, topic.id).lessonWatched);

@@ -24,7 +24,7 @@ interface BubbleMetrics {
   isTall: boolean;
 }
 
-function getFontStyle(...sizeLimits: number[]): FontStyle {
+function fitFontStyle(...sizeLimits: number[]): FontStyle {
   const fontSize = Math.floor(Math.min(...sizeLimits));
   return { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO };
 }
@@ -38,13 +38,13 @@ export function getBubbleMetrics({ width, height }: Rect): BubbleMetrics {
   const captionHeightEm = CAPTION_LINE_COUNT * LINE_HEIGHT_RATIO;
   return {
     padding: { paddingHorizontal, paddingVertical },
-    captionStyle: getFontStyle(
+    captionStyle: fitFontStyle(
       textWidth / CAPTION_WIDTH_EM,
       textHeight / captionHeightEm,
       MAX_FONT_SIZES.caption,
     ),
-    titleStyle: getFontStyle(textWidth / TITLE_WIDTH_EM, MAX_FONT_SIZES.title),
-    messageStyle: getFontStyle(textWidth / MESSAGE_WIDTH_EM, MAX_FONT_SIZES.message),
+    titleStyle: fitFontStyle(textWidth / TITLE_WIDTH_EM, MAX_FONT_SIZES.title),
+    messageStyle: fitFontStyle(textWidth / MESSAGE_WIDTH_EM, MAX_FONT_SIZES.message),
     isTall: height >= MIN_TALL_HEIGHT,
   };
 }

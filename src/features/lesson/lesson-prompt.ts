@@ -2,7 +2,7 @@ import type { ButtonAction } from '../../playback/transport-actions';
 import type { SpriteName } from '../../scene';
 import type { LessonPhase } from './lesson-controller';
 
-/** What the teacher says, and the button that answers her, in a phase that waits for the user. */
+/** The bubble content and the button of a phase that waits for user input. */
 export interface LessonPrompt {
   sprite: SpriteName;
   title: string;

@@ -10,7 +10,7 @@ import { COLORS, RADII } from '../../components/theme';
 import { getCenter, getWidth, TEACHER_BOUNDS } from '../../scene';
 import { isVideoInset, type LessonLayout } from './lesson-layout';
 
-const BORDER_WIDTH = 4;
+const VIDEO_BORDER_WIDTH = 4;
 
 interface SceneryProps {
   backdrop: BackdropArt;
@@ -24,13 +24,16 @@ interface SceneryProps {
 export function VideoSurround({ backdrop, layout }: SceneryProps): ReactElement {
   const { video, scale } = layout;
   const groundTop = video.top + getCenter(TEACHER_BOUNDS).y * scale;
-  const borderInset = video.left - BORDER_WIDTH;
+  const borderInset = video.left - VIDEO_BORDER_WIDTH;
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: backdrop.skyColor }]}>
       <View style={[StyleSheet.absoluteFill, { top: groundTop, backgroundColor: backdrop.groundColor }]} />
       {isVideoInset(layout) && (
         <View
-          style={[styles.border, { top: video.top - BORDER_WIDTH, left: borderInset, right: borderInset }]}
+          style={[
+            styles.border,
+            { top: video.top - VIDEO_BORDER_WIDTH, left: borderInset, right: borderInset },
+          ]}
         />
       )}
     </View>
@@ -60,8 +63,8 @@ const styles = StyleSheet.create({
   border: {
     position: 'absolute',
     bottom: -RADII.sheet,
-    borderWidth: BORDER_WIDTH,
-    borderRadius: RADII.sheet + BORDER_WIDTH,
+    borderWidth: VIDEO_BORDER_WIDTH,
+    borderRadius: RADII.sheet + VIDEO_BORDER_WIDTH,
     borderColor: COLORS.card,
   },
   positioned: { position: 'absolute', pointerEvents: 'none' },

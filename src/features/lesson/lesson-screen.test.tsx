@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 
 import { createProgressState } from '../../../test/progress-state';
 import { advanceTimers, renderApp } from '../../../test/render-app';
+import { pressButton } from '../../../test/user-actions';
 import { spyOnPlayback } from '../../../test/video-player';
 import { TOPIC_MEDIA } from '../../../assets/topic-media';
 import { catalog } from '../../content/catalog';
@@ -19,10 +20,6 @@ async function renderLesson(options: Parameters<typeof renderApp>[1] = {}) {
   const app = await renderApp(`/lesson/${topicId}`, options);
   await advanceTimers(0);
   return { ...app, ...playback, getProgress: () => app.store.getState().lessonProgress[lesson.id] };
-}
-
-function pressButton(name: string) {
-  return fireEvent.press(screen.getByRole('button', { name }));
 }
 
 /** Lays the track out at 1 dp per second, touches it at startSec and moves the touch to endSec. */

@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MotiView } from '../../components/moti-view';
 import { Text } from '../../components/text';
 import { COLORS, MIN_TOUCH_SIZE, RADII, SPACING } from '../../components/theme';
+import { useHasElapsed } from '../../components/use-has-elapsed';
 import { formatTime } from './format-time';
 import type { Rect } from './lesson-layout';
 
@@ -11,13 +12,9 @@ const NOTICE_DURATION_MS = 4000;
 
 /** Covers the title briefly, to explain why the lesson does not start at the beginning. */
 export function ResumeNotice({ startSec, header }: { startSec: number; header: Rect }): ReactElement | null {
-  const [isVisible, setIsVisible] = useState(true);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsVisible(false), NOTICE_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
+  const isExpired = useHasElapsed(NOTICE_DURATION_MS);
 
-  if (!isVisible) return null;
+  if (isExpired) return null;
   return (
     <View style={[styles.area, header]}>
       <MotiView

@@ -16,7 +16,7 @@ interface ScrubOptions {
 }
 
 interface ScrubResponder {
-  /** The time under the finger, or null when there is no drag. */
+  /** The time at the touch position, or null when there is no drag. */
   dragSec: SharedValue<number | null>;
   /** For a view whose children ignore touches, so that locationX is relative to that view. */
   responderProps: ViewProps;

@@ -1,12 +1,10 @@
+import '../../../test/mock-course';
+
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { renderApp } from '../../../test/render-app';
-
-jest.mock('../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../test/fixtures/content-file'),
-}));
-jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
+import { pressButton } from '../../../test/user-actions';
 
 function renderFirstRun() {
   return renderApp('/', { state: { profile: { createdAt: null } } });
@@ -25,7 +23,7 @@ describe('WelcomeScreen', () => {
     await renderFirstRun();
     await typeNickname(input);
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Let’s go!' }));
+    await pressButton('Let’s go!');
 
     expect(screen.getByRole('heading', { name: expectedGreeting })).toBeOnTheScreen();
   });
@@ -33,7 +31,7 @@ describe('WelcomeScreen', () => {
   it('uses the default nickname on Skip', async () => {
     await renderFirstRun();
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Skip' }));
+    await pressButton('Skip');
 
     expect(screen.getByRole('heading', { name: 'Hi, Learner!' })).toBeOnTheScreen();
   });
@@ -58,7 +56,7 @@ describe('WelcomeScreen', () => {
   it('is removed from the navigation history on completion', async () => {
     await renderFirstRun();
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Skip' }));
+    await pressButton('Skip');
 
     expect(router.canGoBack()).toBe(false);
   });

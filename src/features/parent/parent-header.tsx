@@ -7,7 +7,7 @@ import { COLORS } from '../../components/theme';
 
 interface ParentHeaderProps {
   title: string;
-  subtitle: string;
+  subtitle?: string;
   right?: ReactNode;
   onBack: () => void;
 }
@@ -19,9 +19,11 @@ export function ParentHeader({ title, subtitle, right, onBack }: ParentHeaderPro
       left={<IconButton icon="arrow-left-bold" label="Back" onPress={onBack} />}
       right={right}
     >
-      <Text variant="footnote" color={COLORS.textSecondary} numberOfLines={2} maxFontSizeMultiplier={1.3}>
-        {subtitle}
-      </Text>
+      {subtitle !== undefined && (
+        <Text variant="footnote" color={COLORS.textSecondary} numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          {subtitle}
+        </Text>
+      )}
     </Header>
   );
 }

@@ -1,19 +1,16 @@
+import '../../../test/mock-course';
+
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { openStatistics, readGateProduct, unlockGate } from '../../../test/parent-gate';
+import { spyOnAppState } from '../../../test/app-state';
+import { openStatistics, readGateProduct } from '../../../test/parent-gate';
 import { renderApp } from '../../../test/render-app';
-import { pressButton, submitDigits } from '../../../test/render-practice';
-import { spyOnPlayback } from '../../../test/video-player';
-
-jest.mock('../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../test/fixtures/content-file'),
-}));
-jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
+import { pressButton, submitDigits } from '../../../test/user-actions';
 
 // A constant seed draws the same first question on every visit.
-jest.mock('expo-crypto', () => ({
-  getRandomBytes: (byteCount: number) => new Uint8Array(byteCount).fill(7),
+jest.mock('../../store/seeded-random', () => ({
+  createSeededRandom: () => jest.requireActual('../../domain/random').createRandom(7),
 }));
 
 function queryHeading(name: string) {
@@ -85,7 +82,7 @@ describe('ParentLayout', () => {
   ] as const)(
     'shows $expectedHeading after the app state $appState',
     async ({ appState, expectedHeading }) => {
-      const { emitAppState } = spyOnPlayback();
+      const { emitAppState } = spyOnAppState();
       await openStatistics();
 
       await emitAppState(appState);
@@ -96,7 +93,7 @@ describe('ParentLayout', () => {
   );
 
   it('returns to Home on a back action after locking in Settings', async () => {
-    const { emitAppState } = spyOnPlayback();
+    const { emitAppState } = spyOnAppState();
     const { getPathname } = await openStatistics();
     await pressButton('Settings');
     await emitAppState('background');

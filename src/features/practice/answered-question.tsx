@@ -7,7 +7,6 @@ import { RichText } from '../../components/rich-text';
 import { Text } from '../../components/text';
 import { COLORS, RADII, SPACING } from '../../components/theme';
 import { loadQuestion } from '../../content/templates';
-import { EMPTY_ANSWER } from '../../domain/grading';
 import type { PreparedQuestion } from '../../domain/prepare-question';
 import type { QuestionResult, SetQuestion } from '../../domain/records';
 import { stripMarks } from '../../scene/rich-text';
@@ -29,18 +28,15 @@ interface GivenAnswerProps {
 function GivenAnswer({ question, result, answerLabel }: GivenAnswerProps): ReactElement {
   const { correct, givenAnswer } = result;
   const fontStyle = getFontStyle(useViewport().bodyFontSize);
-  const answerText =
-    givenAnswer === EMPTY_ANSWER
-      ? '“I don’t know”'
-      : stripMarks(getAnswerDisplay(question, givenAnswer).label);
+  const answerText = stripMarks(getAnswerDisplay(question, givenAnswer).label);
   const feedback = findMistakeFeedback(question, givenAnswer);
   return (
-    <View style={[styles.givenAnswer, { backgroundColor: correct ? COLORS.rightTint : COLORS.wrongTint }]}>
+    <View style={[styles.givenAnswer, { backgroundColor: correct ? COLORS.correctTint : COLORS.wrongTint }]}>
       <View accessible role="img" aria-label={correct ? 'Right' : 'Wrong'}>
         <ResultMark correct={correct} iconSize={18} style={styles.mark} />
       </View>
       <View style={styles.texts}>
-        <Text variant="button" color={correct ? COLORS.right : COLORS.wrong} style={fontStyle}>
+        <Text variant="button" color={correct ? COLORS.correct : COLORS.wrong} style={fontStyle}>
           {`${answerLabel}: ${answerText}`}
         </Text>
         {feedback !== undefined && <RichText text={feedback} style={fontStyle} />}
@@ -67,7 +63,7 @@ export function AnsweredQuestion({
   result,
   answerLabel = 'Your answer',
 }: AnsweredQuestionProps): ReactElement {
-  const { gap, isShort } = useViewport();
+  const { gap, buttonSize } = useViewport();
   const question = useMemo(() => loadQuestion(stored), [stored]);
   const [isClipVisible, setIsClipVisible] = useState(false);
 
@@ -91,7 +87,7 @@ export function AnsweredQuestion({
           label="Watch explanation"
           icon="play-circle-fill"
           variant="tint"
-          size={isShort ? 'small' : 'large'}
+          size={buttonSize}
           onPress={() => setIsClipVisible(true)}
         />
         <SolutionCard question={question} givenAnswer={question.answer} />

@@ -1,21 +1,15 @@
+import '../../../test/mock-narrated-course';
+
 import { act, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { router } from 'expo-router';
 
 import { answerQuestions } from '../../../test/fixtures/practice-actions';
 import { advanceTimers, renderApp } from '../../../test/render-app';
-import { pressButton, renderPractice, submitChoice } from '../../../test/render-practice';
+import { renderPractice } from '../../../test/render-practice';
+import { pressButton, submitChoice } from '../../../test/user-actions';
 import { selectActiveSet } from '../../store/selectors/practice';
 import { questionReplaced } from '../../store/slices/practice';
-
-jest.mock('expo-crypto', () => jest.requireActual('../../../test/fixtures/seeded-crypto'));
-jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
-jest.mock('../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../test/fixtures/content-file'),
-}));
-jest.mock('../../playback/template-narration', () =>
-  jest.requireActual('../../../test/fixtures/silent-narration'),
-);
 
 function renderThirdQuestion() {
   return renderPractice('sums', { arrangeStore: (store) => answerQuestions(store, [true, false]) });

@@ -3,6 +3,7 @@ import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useNavigate } from '../../components/use-navigate';
+import { isSetFinished } from '../../domain/practice-set';
 import type { PracticeSet } from '../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectActiveSet } from '../../store/selectors/practice';
@@ -31,7 +32,7 @@ function getPhaseKey({ id, questions, questionIndex }: PracticeSet): string {
   return `${id}/${questionIndex}/${questions[questionIndex]?.result ? 'graded' : 'ungraded'}`;
 }
 
-/** Shows a question, its result, or the summary. A new phase renders after the frame that answers the tap. */
+/** Shows a question, its result, or the summary. A new phase renders after the first frame that follows the tap. */
 function SetPhases({ set, onExit }: SummaryProps): ReactElement {
   const displayedSet = useDeferredValue(set);
   const phaseKey = getPhaseKey(displayedSet);
@@ -39,10 +40,10 @@ function SetPhases({ set, onExit }: SummaryProps): ReactElement {
   const isPending = phaseKey !== getPhaseKey(set);
   return (
     <View style={styles.screen}>
-      {displayedSet.questionIndex < displayedSet.questions.length ? (
-        <QuestionScreen key={displayedSet.id} set={displayedSet} onExit={onExit} />
-      ) : (
+      {isSetFinished(displayedSet) ? (
         <SummaryScreen set={displayedSet} onExit={onExit} />
+      ) : (
+        <QuestionScreen key={displayedSet.id} set={displayedSet} onExit={onExit} />
       )}
       <DoubleTapGuard viewKey={phaseKey} isPending={isPending} />
     </View>

@@ -7,14 +7,8 @@ import { COLORS, RADII, SPACING } from '../../components/theme';
 import { isChallenge } from '../../domain/practice-set';
 import type { PracticeSet } from '../../domain/records';
 import { TONES } from '../../scene/palette';
+import { formatSetPosition } from './format-set-position';
 import { MARK_TRANSITION, ResultMark } from './result-mark';
-
-export function formatSetPosition({
-  questionIndex,
-  questions,
-}: Pick<PracticeSet, 'questionIndex' | 'questions'>): string {
-  return `Question ${questionIndex + 1} of ${questions.length}`;
-}
 
 export function ProgressPills({ set }: { set: PracticeSet }): ReactElement {
   const areMarksHidden = isChallenge(set);

@@ -1,18 +1,12 @@
+import '../../../test/mock-narrated-course';
+
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { readStoredAttempts } from '../../../test/fixtures/disk';
 import { loadCurrentQuestion } from '../../../test/fixtures/practice-actions';
 import { listNarratedTexts, planTemplateClip } from '../../../test/fixtures/silent-narration';
-import { pressButton, pressButtons, renderPractice, submitDigits } from '../../../test/render-practice';
-
-jest.mock('expo-crypto', () => jest.requireActual('../../../test/fixtures/seeded-crypto'));
-jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
-jest.mock('../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../test/fixtures/content-file'),
-}));
-jest.mock('../../playback/template-narration', () =>
-  jest.requireActual('../../../test/fixtures/silent-narration'),
-);
+import { renderPractice } from '../../../test/render-practice';
+import { pressButton, pressButtons, submitDigits } from '../../../test/user-actions';
 
 describe('a number question', () => {
   it('shows the text and the picture', async () => {

@@ -4,7 +4,7 @@ import type { View } from 'react-native';
 import { Screen } from '../../components/screen';
 import { isChallenge } from '../../domain/practice-set';
 import type { PracticeSet } from '../../domain/records';
-import { formatSetPosition } from './progress-pills';
+import { formatSetPosition } from './format-set-position';
 import { QuestionPage } from './question-page';
 import { SetHeader } from './set-header';
 import { useViewport } from './use-viewport';

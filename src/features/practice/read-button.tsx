@@ -18,9 +18,9 @@ interface ReadButtonProps {
 
 export function ReadButton({ speech, texts, isIconOnly }: ReadButtonProps): ReactElement {
   const soundOn = useAppSelector(selectSoundOn);
-  const state = speech.isSpeaking ? SPEAKING_PROPS : IDLE_PROPS;
+  const labelProps = speech.isSpeaking ? SPEAKING_PROPS : IDLE_PROPS;
   const onPress = speech.isSpeaking ? speech.stopSpeech : (): void => speech.speakTexts(texts);
-  const props = soundOn ? { ...state, onPress } : MUTED_PROPS;
+  const props = soundOn ? { ...labelProps, onPress } : MUTED_PROPS;
   return isIconOnly ? (
     <IconButton variant="tint" {...props} />
   ) : (

@@ -7,7 +7,7 @@ import { TONES } from '../../scene/palette';
 
 export const MARK_TRANSITION = { type: 'spring', damping: 11, stiffness: 220, mass: 0.8 } as const;
 
-const RIGHT_MARK = {
+const CORRECT_MARK = {
   icon: 'check-bold',
   color: COLORS.textOnPrimary,
   backgroundColor: TONES.green.main,
@@ -22,7 +22,7 @@ interface ResultMarkProps {
 }
 
 export function ResultMark({ correct, iconSize, style }: ResultMarkProps): ReactElement {
-  const { icon, color, backgroundColor } = correct ? RIGHT_MARK : WRONG_MARK;
+  const { icon, color, backgroundColor } = correct ? CORRECT_MARK : WRONG_MARK;
   return (
     <View style={[styles.mark, { backgroundColor }, style]}>
       <Icon name={icon} size={iconSize} color={color} />

@@ -1,27 +1,16 @@
+import '../../../test/mock-narrated-course';
+
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { loadCurrentQuestion, WRONG_NUMBER } from '../../../test/fixtures/practice-actions';
 import { listNarratedTexts } from '../../../test/fixtures/silent-narration';
 import { advanceTimers } from '../../../test/render-app';
-import {
-  pressButton,
-  pressButtons,
-  renderPractice,
-  submitChoice,
-  submitDigits,
-} from '../../../test/render-practice';
+import { renderPractice } from '../../../test/render-practice';
+import { pressButton, pressButtons, submitChoice, submitDigits } from '../../../test/user-actions';
 import { playHaptic } from '../../components/haptics';
 import { submitAnswer } from '../../store/thunks/practice';
 
-jest.mock('expo-crypto', () => jest.requireActual('../../../test/fixtures/seeded-crypto'));
-jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
-jest.mock('../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../test/fixtures/content-file'),
-}));
-jest.mock('../../playback/template-narration', () =>
-  jest.requireActual('../../../test/fixtures/silent-narration'),
-);
 jest.mock('../../components/haptics');
 
 function listFeedbackEvents() {
@@ -45,11 +34,11 @@ describe('a correct answer', () => {
     expect(screen.getByRole('img', { name: /Balance/ })).toHaveTextContent(String(coins));
   });
 
-  it('plays the right feedback and then the coin feedback', async () => {
+  it('plays the feedback events "correct" and then "coin"', async () => {
     await renderPractice('words');
     await submitChoice('Even');
     await advanceTimers(2000);
-    expect(listFeedbackEvents()).toEqual(['right', 'coin']);
+    expect(listFeedbackEvents()).toEqual(['correct', 'coin']);
   });
 });
 

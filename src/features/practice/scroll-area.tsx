@@ -16,7 +16,7 @@ type ScrollAreaProps = PropsWithChildren<{
   contentStyle: StyleProp<ViewStyle>;
 }>;
 
-/** While overflowing content is unscrolled, an arrow shows that there is more below. */
+/** Shows a scroll button while the content overflows and is not scrolled. */
 export function ScrollArea({ style, contentStyle, children }: ScrollAreaProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();

@@ -1,10 +1,7 @@
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
+import { useSafeAreaDimensions } from '../../components/use-safe-area-dimensions';
 import { createViewport, type Viewport } from './viewport';
 
 export function useViewport(): Viewport {
-  const { width, height, fontScale } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  return createViewport(width, height - insets.top - insets.bottom, fontScale);
+  const { width, height, fontScale } = useSafeAreaDimensions();
+  return createViewport(width, height, fontScale);
 }

@@ -20,6 +20,7 @@ export interface Viewport {
   gap: number;
   contentWidth: number;
   bodyFontSize: number;
+  buttonSize: 'small' | 'large';
   /** Limits for a ScenePicture inside a card. */
   pictureLimits: { maxWidth: number; maxScale: number };
 }
@@ -44,6 +45,7 @@ export function createViewport(width: number, height: number, fontScale: number)
     gap: isShort ? SPACING.sm : SPACING.md,
     contentWidth,
     bodyFontSize: isTablet ? 24 : phoneFontSize,
+    buttonSize: isShort ? 'small' : 'large',
     pictureLimits: { maxWidth, maxScale: isTablet ? 2 : 1.35 },
   };
 }

@@ -14,8 +14,8 @@ interface ReviewDoneCardProps {
 export function ReviewDoneCard({ isMoreDue, onOpenReview }: ReviewDoneCardProps): ReactElement {
   return (
     <View style={styles.card}>
-      <Icon name="check-circle-fill" size={28} color={COLORS.right} />
-      <Text variant="label" color={COLORS.right} style={styles.text}>
+      <Icon name="check-circle-fill" size={28} color={COLORS.correct} />
+      <Text variant="label" color={COLORS.correct} style={styles.text}>
         Today’s review is done!
       </Text>
       {isMoreDue && (
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     paddingLeft: SPACING.md,
     borderRadius: RADII.card,
-    backgroundColor: COLORS.rightTint,
+    backgroundColor: COLORS.correctTint,
   },
   text: { flex: 1 },
 });

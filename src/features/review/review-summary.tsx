@@ -6,23 +6,20 @@ import { REVIEW_SCOPE, summarizeSet } from '../../domain/practice-set';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectScopeStarCount } from '../../store/selectors/progress';
 import { openSet } from '../../store/thunks/practice';
-import { getScoreBand, SCORE_BAND_CONTENT } from '../practice/summary/score-band';
-import { MarkRow, ScoreBoard } from '../practice/summary/score-board';
-import { SummaryLayout, type SummaryProps } from '../practice/summary/summary-layout';
-import { SummaryPicture } from '../practice/summary/summary-picture';
+import { PracticeSummary } from '../practice/summary/practice-summary';
+import { getScoreBand, SCORE_BAND_TEXTS } from '../practice/summary/score-band';
+import type { SummaryProps } from '../practice/summary/summary-layout';
 import { useViewport } from '../practice/use-viewport';
 import { useReviewStatus } from './use-review-status';
 
 export function ReviewSummary({ set, onExit }: SummaryProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { isShort } = useViewport();
+  const { buttonSize } = useViewport();
   const { isDue } = useReviewStatus();
   const starCount = useAppSelector((state) => selectScopeStarCount(state, REVIEW_SCOPE));
-  const summary = summarizeSet(set);
   const hasNewStar = starCount > set.initialStarCount;
-  const scoreBand = getScoreBand(summary);
-  const { message, pose } = SCORE_BAND_CONTENT[scoreBand];
-  const isCelebrating = pose === 'cheer' || hasNewStar;
+  const scoreBand = getScoreBand(summarizeSet(set));
+  const { message } = SCORE_BAND_TEXTS[scoreBand];
 
   function startAnotherSet(): void {
     if (!dispatch(openSet(REVIEW_SCOPE))) onExit();
@@ -31,29 +28,21 @@ export function ReviewSummary({ set, onExit }: SummaryProps): ReactElement {
   const footer = (
     <>
       {isDue && (
-        <Button
-          label="Review more"
-          variant="secondary"
-          size={isShort ? 'small' : 'large'}
-          onPress={startAnotherSet}
-        />
+        <Button label="Review more" variant="secondary" size={buttonSize} onPress={startAnotherSet} />
       )}
       <Button label="Go Home" icon="house-fill" onPress={onExit} />
     </>
   );
 
   return (
-    <SummaryLayout
-      picture={<SummaryPicture pose={isCelebrating ? 'cheer' : pose} />}
+    <PracticeSummary
+      set={set}
       title="Review done!"
       message={scoreBand === 'low' ? 'Tricky ones! We’ll try them again soon.' : message}
-      summary={summary}
-      isCelebrating={isCelebrating}
+      hasNewStar={hasNewStar}
       footer={footer}
     >
-      {scoreBand !== 'low' && <MarkRow questions={set.questions} />}
-      <ScoreBoard summary={summary} />
       {hasNewStar && <StarCelebration />}
-    </SummaryLayout>
+    </PracticeSummary>
   );
 }

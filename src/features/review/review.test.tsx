@@ -1,24 +1,17 @@
+import '../../../test/mock-narrated-course';
+
 import { screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { subDays } from 'date-fns/subDays';
 import { range } from 'es-toolkit';
 
+import { spyOnAppState } from '../../../test/app-state';
 import { answerQuestions } from '../../../test/fixtures/practice-actions';
 import { createTemplateStats } from '../../../test/fixtures/records';
 import { advanceTimers, createTestServices, renderApp } from '../../../test/render-app';
-import { pressButton, pressButtons } from '../../../test/render-practice';
-import { spyOnPlayback } from '../../../test/video-player';
+import { pressButton, pressButtons } from '../../../test/user-actions';
 import { REVIEW_SCOPE } from '../../domain/practice-set';
 import { createAppStore } from '../../store/store';
-
-jest.mock('expo-crypto', () => jest.requireActual('../../../test/fixtures/seeded-crypto'));
-jest.mock('../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../test/fixtures/content-file'),
-}));
-jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
-jest.mock('../../playback/template-narration', () =>
-  jest.requireActual('../../../test/fixtures/silent-narration'),
-);
 
 const FIVE_CORRECT = [true, true, true, true, true];
 
@@ -87,7 +80,7 @@ describe('when the date changes', () => {
   });
 
   it('offers the review on return from the background', async () => {
-    const { emitAppState } = spyOnPlayback();
+    const { emitAppState } = spyOnAppState();
     await launchApp({ ageDays: 0 });
     await emitAppState('background');
     jest.setSystemTime(addDays(new Date(), 1));

@@ -1,16 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import '../../../test/mock-course';
+
+import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 
 import { answerQuestions } from '../../../test/fixtures/practice-actions';
 import { createTestStore, renderApp } from '../../../test/render-app';
+import { pressButton } from '../../../test/user-actions';
 import { selectActiveSet } from '../../store/selectors/practice';
 import { StorageNotice } from './storage-notice';
 import { TabBar } from './tab-bar';
 
-jest.mock('../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../test/fixtures/content-file'),
-}));
-jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
 jest.mock('../../app/practice', () => mockFailingRoute());
 jest.mock('../../app/(tabs)/certificates', () => mockFailingRoute());
 jest.mock('./storage-notice', () => ({ StorageNotice: jest.fn() }));
@@ -33,7 +32,7 @@ describe('ErrorScreen', () => {
   it.each(['/practice', '/certificates'])('leads to Home after a render error in %s', async (initialUrl) => {
     await renderApp(initialUrl);
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Go Home' }));
+    await pressButton('Go Home');
 
     expect(screen.getByRole('heading', { name: 'Hi, Mia!' })).toBeOnTheScreen();
   });
@@ -43,7 +42,7 @@ describe('ErrorScreen', () => {
     answerQuestions(store, [true]);
     await renderApp('/', { store });
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Go Home' }));
+    await pressButton('Go Home');
 
     expect(selectActiveSet(store.getState())).toBeUndefined();
   });
@@ -70,7 +69,7 @@ describe.each([
     await renderApp('/');
     jest.mocked(component).mockReset();
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Go Home' }));
+    await pressButton('Go Home');
 
     expect(screen.getByRole('heading', { name: 'Hi, Mia!' })).toBeOnTheScreen();
   });

@@ -1,18 +1,16 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import '../../../test/mock-course';
+
+import { act, screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { router } from 'expo-router';
 
 import { answerQuestions } from '../../../test/fixtures/practice-actions';
 import { createTestServices, renderApp } from '../../../test/render-app';
+import { pressButton } from '../../../test/user-actions';
 import { progressReset } from '../../store/events';
 import { setExited } from '../../store/slices/practice';
 import { nicknameChanged } from '../../store/slices/profile';
 import { createAppStore } from '../../store/store';
-
-jest.mock('../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../test/fixtures/content-file'),
-}));
-jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
 
 describe('first-run guard', () => {
   it('redirects a deep link to /welcome before a profile exists', async () => {
@@ -72,7 +70,7 @@ describe('not-found screen', () => {
   it.each(['/unknown/route', '/topic/unknown-id'])('leads from %s to Home', async (initialUrl) => {
     const app = await renderApp(initialUrl);
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Go Home' }));
+    await pressButton('Go Home');
 
     expect(app.getPathname()).toBe('/');
   });
@@ -118,7 +116,7 @@ describe('storage notice', () => {
   it('closes on OK', async () => {
     await renderApp('/', { services: createServicesWithSnapshot('{') });
 
-    await fireEvent.press(screen.getByRole('button', { name: 'OK' }));
+    await pressButton('OK');
 
     expect(screen.queryByRole('alert')).toBeNull();
   });

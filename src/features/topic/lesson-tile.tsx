@@ -60,7 +60,7 @@ export function LessonTile({ topic, lesson, isHighlighted, onPress }: LessonTile
           >
             {duration}
           </Text>
-          <Text variant="label" color={isWatched ? COLORS.right : colors.content}>
+          <Text variant="label" color={isWatched ? COLORS.correct : colors.content}>
             {status}
           </Text>
         </View>

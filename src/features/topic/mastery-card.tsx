@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../../components/icon';
 import { Text } from '../../components/text';
 import { COLORS, SPACING } from '../../components/theme';
 import type { TemplateState } from '../../domain/records';
+import { getTemplateStat } from '../../domain/template-stat';
 import { useAppSelector } from '../../store/hooks';
 import { selectTemplateStats } from '../../store/selectors/progress';
 
@@ -33,8 +34,8 @@ const STATE_GROUPS: StateGroup[] = [
     label: 'Learning',
     states: ['learning'],
     icon: 'plant-fill',
-    color: COLORS.right,
-    backgroundColor: COLORS.rightTint,
+    color: COLORS.correct,
+    backgroundColor: COLORS.correctTint,
   },
   {
     label: 'Try again',
@@ -62,7 +63,7 @@ export function MasteryCard({ templateIds, masteredCount }: MasteryCardProps): R
   const displayScale = useDisplayScale();
   const groups = STATE_GROUPS.map((group) => ({
     ...group,
-    memberIds: templateIds.filter((id) => group.states.includes(stats[id]?.state ?? 'new')),
+    memberIds: templateIds.filter((id) => group.states.includes(getTemplateStat(stats, id).state)),
   })).filter(({ memberIds }) => memberIds.length > 0);
   const summary = groups.map(({ label, memberIds }) => `${label}: ${memberIds.length}`).join(', ');
 

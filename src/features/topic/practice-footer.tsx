@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/button';
 import { MediaFailure } from '../../components/media-failure';
 import type { PracticeSet } from '../../domain/records';
-import { formatSetPosition } from '../practice/progress-pills';
+import { formatSetPosition } from '../practice/format-set-position';
 import { useSetLauncher } from '../practice/use-set-launcher';
 
 interface PracticeFooterProps {

@@ -1,16 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import '../../../test/mock-course';
+
+import { screen } from '@testing-library/react-native';
 
 import { answerQuestions } from '../../../test/fixtures/practice-actions';
 import { createTemplateStats } from '../../../test/fixtures/records';
 import { createProgressState } from '../../../test/progress-state';
 import { createTestStore, renderApp } from '../../../test/render-app';
+import { pressButton } from '../../../test/user-actions';
 import { selectActiveSet } from '../../store/selectors/practice';
 import { setExited } from '../../store/slices/practice';
-
-jest.mock('../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../test/fixtures/content-file'),
-}));
-jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
 
 function renderTopic(topicSeed = {}) {
   return renderApp('/topic/sums', { state: createProgressState({ sums: topicSeed }) });
@@ -54,7 +52,7 @@ describe('TopicScreen', () => {
   ])('opens $expectedPathname from the button $name', async ({ name, expectedPathname }) => {
     const app = await renderTopic();
 
-    await fireEvent.press(screen.getByRole('button', { name }));
+    await pressButton(name);
 
     expect(app.getPathname()).toBe(expectedPathname);
   });
@@ -65,7 +63,7 @@ describe('TopicScreen', () => {
     store.dispatch(setExited());
     await renderApp('/topic/sums', { store });
 
-    await fireEvent.press(screen.getByRole('button', { name: 'Continue, Question 3 of 5' }));
+    await pressButton('Continue, Question 3 of 5');
 
     expect(selectActiveSet(store.getState())?.questionIndex).toBe(2);
   });

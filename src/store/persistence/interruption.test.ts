@@ -1,3 +1,5 @@
+import '../../../test/mock-course';
+
 import { deepStrictEqual } from 'node:assert';
 
 import { range, sum, sumBy } from 'es-toolkit';
@@ -9,7 +11,7 @@ import {
   submitCorrectAnswer,
   WRONG_NUMBER,
 } from '../../../test/fixtures/practice-actions';
-import { REVIEW_SCOPE } from '../../domain/practice-set';
+import { findCurrentQuestion, REVIEW_SCOPE } from '../../domain/practice-set';
 import { createRandom } from '../../domain/random';
 import { progressReset } from '../events';
 import { selectActiveSet } from '../selectors/practice';
@@ -21,19 +23,12 @@ import { createAppStore } from '../store';
 import { exchangeCertificate } from '../thunks/certificates';
 import { giveUpQuestion, openSet, openTopicSet, submitAnswer } from '../thunks/practice';
 
-jest.mock('expo-crypto', () => jest.requireActual('../../../test/fixtures/seeded-crypto'));
-jest.mock('../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../test/fixtures/content-file'),
-}));
-jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
-
 const SEQUENCE_LENGTH = 12;
 const SCOPES = [{ kind: 'topic', topicId: 'sums' }, REVIEW_SCOPE, CHALLENGE_SCOPE];
 
 /** Dispatches one action that the current phase of the set allows. */
 function dispatchRandomAction(store, random) {
-  const set = selectActiveSet(store.getState());
-  const question = set?.questions[set.questionIndex];
+  const question = findCurrentQuestion(selectActiveSet(store.getState()));
   if (!question) return store.dispatch(openSet(SCOPES[random.drawInteger(0, SCOPES.length - 1)]));
   if (question.result) return store.dispatch(resultDismissed());
   if (random.drawInteger(0, 2) === 0) return submitCorrectAnswer(store);

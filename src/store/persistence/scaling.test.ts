@@ -1,3 +1,5 @@
+import '../../../test/mock-course';
+
 import { range } from 'es-toolkit';
 
 import { createDisk } from '../../../test/fixtures/disk';
@@ -11,12 +13,6 @@ import { selectUpNext } from '../selectors/progress';
 import { createAppStore } from '../store';
 import { openTopicSet } from '../thunks/practice';
 import { createSnapshot } from './snapshot';
-
-jest.mock('expo-crypto', () => jest.requireActual('../../../test/fixtures/seeded-crypto'));
-jest.mock('../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../test/fixtures/content-file'),
-}));
-jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
 
 const ATTEMPTS_PER_DAY = 25;
 

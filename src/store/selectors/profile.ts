@@ -9,7 +9,7 @@ export const selectSoundOn = (state: RootState): boolean => state.profile.soundO
 export const selectAutoReadOn = (state: RootState): boolean => state.profile.autoReadOn;
 export const selectCaptionsOn = (state: RootState): boolean => state.profile.captionsOn;
 
-/** Excludes the coins of unfinished challenges, which would reveal their marks. */
+/** Excludes the coins of unfinished challenges, which would reveal their results. */
 export function selectCoinBalance({ profile, practice }: RootState): number {
   const unfinishedChallenges = Object.values(practice.sets).filter(
     (set) => isChallenge(set) && !isSetFinished(set),

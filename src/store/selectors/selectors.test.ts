@@ -1,3 +1,5 @@
+import '../../../test/mock-course';
+
 import { createDisk } from '../../../test/fixtures/disk';
 import { answerQuestions } from '../../../test/fixtures/practice-actions';
 import { createAttempt } from '../../../test/fixtures/records';
@@ -8,12 +10,6 @@ import { createAppStore } from '../store';
 import { openTopicSet } from '../thunks/practice';
 import { selectUpNext } from './progress';
 import { selectDailyCounts, selectTopicAccuracies, selectTotals, selectWeakestTopics } from './statistics';
-
-jest.mock('expo-crypto', () => jest.requireActual('../../../test/fixtures/seeded-crypto'));
-jest.mock('../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../test/fixtures/content-file'),
-}));
-jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
 
 let store;
 

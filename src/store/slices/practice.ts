@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { getSetKey, isChallenge, isSetFinished } from '../../domain/practice-set';
+import { findCurrentQuestion, getSetKey, isChallenge, isSetFinished } from '../../domain/practice-set';
 import type { PracticeSet, SetQuestion, SetScope } from '../../domain/records';
 import { attemptRecorded } from '../events';
 
@@ -34,12 +34,12 @@ export const practiceSlice = createSlice({
     },
     hintOpened(practice) {
       const set = findActiveSet(practice);
-      const question = set?.questions[set.questionIndex];
+      const question = findCurrentQuestion(set);
       if (question && !question.result && !isChallenge(set)) question.hintUsed = true;
     },
     resultDismissed(practice) {
       const set = findActiveSet(practice);
-      if (set?.questions[set.questionIndex]?.result) set.questionIndex += 1;
+      if (set && findCurrentQuestion(set)?.result) set.questionIndex += 1;
     },
     questionReplaced(practice, { payload: question }: PayloadAction<SetQuestion>) {
       const set = findActiveSet(practice);

@@ -1,3 +1,5 @@
+import '../../../test/mock-course';
+
 import { createDisk } from '../../../test/fixtures/disk';
 import { createAttempt } from '../../../test/fixtures/records';
 import { attemptRecorded } from '../events';
@@ -5,10 +7,6 @@ import { selectCertificateEntries, selectClaim } from '../selectors/certificates
 import { createAppStore } from '../store';
 import { exchangeCertificate } from './certificates';
 import { changeNickname, completeFirstRun } from './profile';
-
-jest.mock('../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../test/fixtures/content-file'),
-}));
 
 const certificate = { id: 'bright-beginner', cost: 50 };
 

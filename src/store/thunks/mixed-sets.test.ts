@@ -1,3 +1,5 @@
+import '../../../test/mock-course';
+
 import { createDisk, readStoredAttempts } from '../../../test/fixtures/disk';
 import {
   answerQuestions,
@@ -16,12 +18,6 @@ import { selectTotals } from '../selectors/statistics';
 import { hintOpened } from '../slices/practice';
 import { createAppStore } from '../store';
 import { openSet, openTopicSet } from './practice';
-
-jest.mock('expo-crypto', () => jest.requireActual('../../../test/fixtures/seeded-crypto'));
-jest.mock('../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../test/fixtures/content-file'),
-}));
-jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
 
 const FIVE_CORRECT = [true, true, true, true, true];
 

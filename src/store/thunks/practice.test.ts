@@ -1,3 +1,5 @@
+import '../../../test/mock-course';
+
 import { createDisk, readStoredAttempts } from '../../../test/fixtures/disk';
 import {
   answerQuestions,
@@ -9,12 +11,6 @@ import { hintOpened, questionReplaced, resultDismissed, setExited, setStarted } 
 import { createAppStore } from '../store';
 import { giveUpQuestion, openTopicSet, submitAnswer } from './practice';
 import { replaceInvalidQuestion } from './replace-question';
-
-jest.mock('expo-crypto', () => jest.requireActual('../../../test/fixtures/seeded-crypto'));
-jest.mock('../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../test/fixtures/content-file'),
-}));
-jest.mock('../../content/topics', () => jest.requireActual('../../../test/fixtures/templates'));
 
 let disk;
 let store;

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { loadQuestion } from '../../content/templates';
 import { EMPTY_ANSWER, gradeAnswer, parseNumberAnswer } from '../../domain/grading';
-import { getCompletionFields, getTemplateTopicId } from '../../domain/practice-set';
+import { findCurrentQuestion, getCompletionFields, getTemplateTopicId } from '../../domain/practice-set';
 import type { PreparedQuestion } from '../../domain/prepare-question';
 import type { PracticeSet, QuestionResult, SetQuestion, SetScope } from '../../domain/records';
 import { formatLocalDate } from '../../domain/statistics';
@@ -46,7 +46,7 @@ export function openTopicSet(topicId: string): AppThunk<boolean> {
 
 function findUngradedQuestion(state: RootState): UngradedQuestion | null {
   const set = selectActiveSet(state);
-  const stored = set?.questions[set.questionIndex];
+  const stored = findCurrentQuestion(set);
   if (!set || !stored || stored.result) return null;
   const question = loadQuestion(stored);
   return question && { set, stored, question };

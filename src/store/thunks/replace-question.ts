@@ -1,5 +1,5 @@
 import { loadQuestion } from '../../content/templates';
-import { getTemplateTopicId } from '../../domain/practice-set';
+import { findCurrentQuestion, getTemplateTopicId } from '../../domain/practice-set';
 import type { AppThunk } from '../root-reducer';
 import { selectActiveSet } from '../selectors/practice';
 import { selectTemplateStats } from '../selectors/progress';
@@ -13,7 +13,7 @@ import { drawSetQuestions } from './draw-set-questions';
 export function replaceCurrentQuestion(): AppThunk {
   return (dispatch, getState) => {
     const set = selectActiveSet(getState());
-    const stored = set?.questions[set.questionIndex];
+    const stored = findCurrentQuestion(set);
     if (!set || !stored) return;
     if (stored.result) {
       dispatch(resultDismissed());
@@ -35,8 +35,7 @@ export function replaceCurrentQuestion(): AppThunk {
 /** Replaces the current question only when loadQuestion rejects it. */
 export function replaceInvalidQuestion(): AppThunk {
   return (dispatch, getState) => {
-    const set = selectActiveSet(getState());
-    const stored = set?.questions[set.questionIndex];
+    const stored = findCurrentQuestion(selectActiveSet(getState()));
     if (stored && !loadQuestion(stored)) dispatch(replaceCurrentQuestion());
   };
 }

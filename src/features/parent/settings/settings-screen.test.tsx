@@ -1,17 +1,14 @@
+import '../../../../test/mock-course';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { spyOnAppState } from '../../../../test/app-state';
 import { openStatistics, unlockGate } from '../../../../test/parent-gate';
 import { advanceTimers } from '../../../../test/render-app';
-import { pressButton, pressButtons } from '../../../../test/render-practice';
-import { spyOnPlayback } from '../../../../test/video-player';
+import { pressButton, pressButtons } from '../../../../test/user-actions';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../../components/use-touch-guard';
 import { createInitialState } from '../../../store/root-reducer';
-
-jest.mock('../../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../../test/fixtures/content-file'),
-}));
-jest.mock('../../../content/topics', () => jest.requireActual('../../../../test/fixtures/templates'));
 
 async function openSettings() {
   const app = await openStatistics({ state: { profile: { coins: 40, coinsEarnedTotal: 40 } } });
@@ -65,7 +62,7 @@ describe('nickname', () => {
   });
 
   it('keeps the draft while the gate is locked', async () => {
-    const { emitAppState } = spyOnPlayback();
+    const { emitAppState } = spyOnAppState();
     await openSettings();
     await typeNickname('Om');
 

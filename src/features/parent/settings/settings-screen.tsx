@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Header } from '../../../components/header';
-import { IconButton } from '../../../components/icon-button';
 import { Screen } from '../../../components/screen';
 import { Text } from '../../../components/text';
 import { COLORS } from '../../../components/theme';
 import { useNavigate } from '../../../components/use-navigate';
 import { IconBadge } from '../icon-badge';
+import { ParentHeader } from '../parent-header';
 import { SectionCard } from '../section-card';
 import { AudioSection } from './audio-section';
 import { CreditsSection } from './credits-section';
@@ -19,14 +18,7 @@ export function SettingsScreen(): ReactElement {
     <Screen
       backgroundColor={COLORS.parentBackground}
       hasDividers
-      header={
-        <Header
-          title="Settings"
-          left={
-            <IconButton icon="arrow-left-bold" label="Back" onPress={() => navigate.dismissTo('/parent')} />
-          }
-        />
-      }
+      header={<ParentHeader title="Settings" onBack={() => navigate.dismissTo('/parent')} />}
     >
       <NicknameSection />
       <AudioSection />

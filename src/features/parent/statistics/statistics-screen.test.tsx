@@ -1,3 +1,5 @@
+import '../../../../test/mock-course';
+
 import { screen } from '@testing-library/react-native';
 import { endOfDay } from 'date-fns/endOfDay';
 import { subDays } from 'date-fns/subDays';
@@ -8,13 +10,9 @@ import { listRowLabels } from '../../../../test/list-row-labels';
 import { openStatistics } from '../../../../test/parent-gate';
 import { createProgressState } from '../../../../test/progress-state';
 import { advanceTimers, createTestStore } from '../../../../test/render-app';
-import { pressButton } from '../../../../test/render-practice';
+import { pressButton } from '../../../../test/user-actions';
 import { formatLocalDate } from '../../../domain/statistics';
 import { attemptRecorded } from '../../../store/events';
-
-jest.mock('../../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../../test/fixtures/content-file'),
-}));
 
 interface AttemptBatch {
   topicId: string;

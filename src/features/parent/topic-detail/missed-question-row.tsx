@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/icon';
 import { Text } from '../../../components/text';
 import { COLORS, RADII, SPACING } from '../../../components/theme';
-import { EMPTY_ANSWER } from '../../../domain/grading';
 import type { PreparedQuestion } from '../../../domain/prepare-question';
 import type { Attempt } from '../../../domain/records';
 import type { Choice } from '../../../domain/template';
@@ -15,12 +14,10 @@ import { LinkRow } from '../link-row';
 import { RowText } from '../row-text';
 import { describeAttempt } from './describe-attempt';
 
-const EMPTY_ANSWER_DISPLAY: Choice = { id: EMPTY_ANSWER, label: '“I don’t know”' };
-
 function AnswerBadge({ answer, correct }: { answer: Choice; correct: boolean }): ReactElement {
-  const color = correct ? COLORS.right : COLORS.wrong;
+  const color = correct ? COLORS.correct : COLORS.wrong;
   return (
-    <View style={[styles.badge, { backgroundColor: correct ? COLORS.rightTint : COLORS.wrongTint }]}>
+    <View style={[styles.badge, { backgroundColor: correct ? COLORS.correctTint : COLORS.wrongTint }]}>
       <Icon name={correct ? 'check-circle-fill' : 'x-circle-fill'} size={18} color={color} />
       <Text variant="caption" color={color} maxFontSizeMultiplier={1.3}>
         {correct ? 'Correct' : 'Answered'}
@@ -44,10 +41,7 @@ interface MissedQuestionRowProps {
 export function MissedQuestionRow({ attempt, question }: MissedQuestionRowProps): ReactElement {
   const { title } = question.template;
   const description = describeAttempt(attempt);
-  const givenAnswer =
-    attempt.givenAnswer === EMPTY_ANSWER
-      ? EMPTY_ANSWER_DISPLAY
-      : getAnswerDisplay(question, attempt.givenAnswer);
+  const givenAnswer = getAnswerDisplay(question, attempt.givenAnswer);
   const expectedAnswer = getAnswerDisplay(question, question.answer);
   return (
     <LinkRow

@@ -1,3 +1,5 @@
+import '../../../../test/mock-narrated-course';
+
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -6,18 +8,9 @@ import { listRowLabels } from '../../../../test/list-row-labels';
 import { openStatistics, unlockGate } from '../../../../test/parent-gate';
 import { createProgressState } from '../../../../test/progress-state';
 import { createTestServices, renderApp } from '../../../../test/render-app';
-import { pressButton } from '../../../../test/render-practice';
+import { pressButton } from '../../../../test/user-actions';
 import { attemptRecorded } from '../../../store/events';
 import { createAppStore } from '../../../store/store';
-
-jest.mock('expo-crypto', () => jest.requireActual('../../../../test/fixtures/seeded-crypto'));
-jest.mock('../../../content/topics', () => jest.requireActual('../../../../test/fixtures/templates'));
-jest.mock('../../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../../test/fixtures/content-file'),
-}));
-jest.mock('../../../playback/template-narration', () =>
-  jest.requireActual('../../../../test/fixtures/silent-narration'),
-);
 
 const WRONG_ATTEMPT = { correct: false, coins: 0, givenAnswer: '3' };
 

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import { Deferred } from '../../../components/deferred';
 import { NotFoundScreen } from '../../../components/not-found-screen';
 import { Screen } from '../../../components/screen';
 import { COLORS } from '../../../components/theme';
@@ -16,8 +17,6 @@ import { TopicTotals } from './topic-totals';
 export function TopicDetailScreen(): ReactElement {
   const { topicId } = useLocalSearchParams<{ topicId: string }>();
   const navigate = useNavigate();
-  // MissedQuestions opens the attempt log, whose cost grows with the history, so it follows the first paint.
-  const isFirstRender = useDeferredValue(false, true);
   const topic = findTopic(topicId);
   if (!topic) return <NotFoundScreen />;
 
@@ -38,7 +37,10 @@ export function TopicDetailScreen(): ReactElement {
       <IdeaCard topic={topic} />
       <TopicTotals topicId={topic.id} />
       <TemplateStates topic={topic} />
-      {!isFirstRender && <MissedQuestions topicId={topic.id} />}
+      {/* MissedQuestions opens the attempt log, whose cost grows with the history. */}
+      <Deferred>
+        <MissedQuestions topicId={topic.id} />
+      </Deferred>
     </Screen>
   );
 }

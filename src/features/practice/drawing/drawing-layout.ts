@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 
 import { SPACING } from '../../../components/theme';
 import { getFitScale } from '../../../playback/canvas-layout';
-import { getBounds, getCenter, getHeight, type Point, type Shape } from '../../../scene';
+import { getBounds, getCenter, getHeight, type Point, type Shape, type Size } from '../../../scene';
 import type { Viewport } from '../viewport';
 
 /** In dp. Fits two lines of digits written with a finger. */
@@ -15,12 +15,7 @@ const PREFERRED_MIN_SCALE = 0.75;
 /** Upper limit of the canvas's minimum height, as a fraction of Viewport.height. */
 const MAX_RESERVED_FRACTION = 0.54;
 
-export interface CanvasSize {
-  width: number;
-  height: number;
-}
-
-export interface DrawingLayout extends CanvasSize {
+export interface DrawingLayout extends Size {
   /** dp per scene unit. */
   scale: number;
   /** The scene point at the top left corner of the canvas. */
@@ -38,7 +33,7 @@ export function getMinCanvasHeight(background: readonly Shape[], viewport: Viewp
 /** Centres the background at the top of the canvas, at the largest scale that leaves a blank area below it. */
 export function getDrawingLayout(
   background: readonly Shape[],
-  size: CanvasSize,
+  size: Size,
   { maxWidth, maxScale }: Viewport['pictureLimits'],
 ): DrawingLayout {
   // Svg truncates its size.

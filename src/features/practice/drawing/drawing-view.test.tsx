@@ -1,16 +1,10 @@
+import '../../../../test/mock-narrated-course';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { pressButton, pressButtons, renderPractice, submitDigits } from '../../../../test/render-practice';
-
-jest.mock('expo-crypto', () => jest.requireActual('../../../../test/fixtures/seeded-crypto'));
-jest.mock('../../../content/topics', () => jest.requireActual('../../../../test/fixtures/templates'));
-jest.mock('../../../../assets/content.json', () => ({
-  ...jest.requireActual('../../../../test/fixtures/content-file'),
-}));
-jest.mock('../../../playback/template-narration', () =>
-  jest.requireActual('../../../../test/fixtures/silent-narration'),
-);
+import { renderPractice } from '../../../../test/render-practice';
+import { pressButton, pressButtons, submitDigits } from '../../../../test/user-actions';
 
 const TOUCH = { identifier: 0, pageX: 50, pageY: 250, locationX: 40, locationY: 50 };
 

@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/card';
 import { COLORS } from '../../../components/theme';
 import { useAnnouncement } from '../../../components/use-announcement';
+import type { Size } from '../../../scene';
 import { QuestionText, type QuestionTextProps } from '../question/question-text';
 import { ReadButton } from '../read-button';
 import { ScrollArea } from '../scroll-area';
 import { useViewport } from '../use-viewport';
 import { DrawingCanvas } from './drawing-canvas';
-import { getDrawingLayout, getMinCanvasHeight, type CanvasSize } from './drawing-layout';
+import { getDrawingLayout, getMinCanvasHeight } from './drawing-layout';
 import { buildBackground, describeStrokes } from './drawing-scene';
 import { DrawingToolbar } from './drawing-toolbar';
 import { TextChoices } from './text-choices';
@@ -26,7 +27,7 @@ export function DrawingView({ drawing, onClose, ...textProps }: DrawingViewProps
   const { question, layout, speech, spokenTexts } = textProps;
   const viewport = useViewport();
   const background = useMemo(() => buildBackground(question), [question]);
-  const [canvasSize, setCanvasSize] = useState<CanvasSize | null>(null);
+  const [canvasSize, setCanvasSize] = useState<Size | null>(null);
   const { maxWidth, maxScale } = viewport.pictureLimits;
   const drawingLayout = useMemo(
     () => canvasSize && getDrawingLayout(background, canvasSize, { maxWidth, maxScale }),

@@ -34,12 +34,7 @@ export function ChoiceButton({ choice, layout, isSelected, onSelect }: ChoiceBut
     >
       {shapes ? (
         <>
-          <ScenePicture
-            shapes={shapes}
-            maxWidth={Infinity}
-            maxHeight={Infinity}
-            maxScale={layout.pictureScale}
-          />
+          <ScenePicture shapes={shapes} maxScale={layout.pictureScale} />
           {isSelected && <View style={[styles.radio, styles.selectedRadio, styles.cornerRadio]} />}
         </>
       ) : (

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../components/icon';
@@ -6,26 +6,23 @@ import { MotiView } from '../../../components/moti-view';
 import { Text } from '../../../components/text';
 import { COLORS, RADII, SPACING } from '../../../components/theme';
 import { useAnnouncement } from '../../../components/use-announcement';
+import { useHasElapsed } from '../../../components/use-has-elapsed';
 import { MARK_TRANSITION } from '../result-mark';
 
 const VISIBLE_DURATION_MS = 5000;
 
 interface InputErrorProps {
   message: string;
-  /** Points at the field below. Above choices it would seem to recommend one. */
+  /** Draws a pointer to the field below. False above choices, where it would point at one of them. */
   hasTail?: boolean;
 }
 
 /** A tooltip above its parent, so that the keys do not move. It times out, because it overlaps the picture. */
 export function InputError({ message, hasTail = false }: InputErrorProps): ReactElement | null {
-  const [isVisible, setIsVisible] = useState(true);
+  const isExpired = useHasElapsed(VISIBLE_DURATION_MS);
   useAnnouncement(message);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsVisible(false), VISIBLE_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
 
-  if (!isVisible) return null;
+  if (isExpired) return null;
   return (
     <MotiView
       from={{ translateY: SPACING.md }}

@@ -16,7 +16,7 @@ interface PictureAreaProps {
   isSpeaking: boolean;
 }
 
-/** Takes the card's spare height and fits the picture into it. The teacher fills in for a missing picture. */
+/** Fits the picture into the card's remaining height. Shows the teacher when question.picture is null. */
 export function PictureArea({ question, isSpeaking }: PictureAreaProps): ReactElement {
   const viewport = useViewport();
   const minHeight = getMinPictureHeight(question, viewport);

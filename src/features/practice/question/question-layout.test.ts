@@ -34,7 +34,7 @@ it('falls back to the smallest layout when none fits', () => {
 it.each([
   ['Odd', 2],
   ['12 + 34 + 56 − 78 + 90 = 114', 4],
-])('puts four choices like "%s" in %i rows', (label, expectedRowCount) => {
+])('lays out four choices like "%s" in %i rows', (label, expectedRowCount) => {
   const choices = range(4).map((index) => ({ id: String(index), label }));
   expect(getChoiceLayout(choices, smallPhone).rowCount).toBe(expectedRowCount);
 });
@@ -65,7 +65,7 @@ describe('four small picture choices', () => {
   });
 });
 
-it('puts short labels in one column when it fits availableHeight', () => {
+it('lays out short labels in one column when it fits availableHeight', () => {
   const choices = range(4).map((index) => ({ id: String(index), label: 'Odd' }));
   expect(getChoiceLayout(choices, tallPhone, 300).rowCount).toBe(4);
 });

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
-import { BORDER_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../../../components/theme';
+import { BORDER_WIDTH, HEADER_HEIGHT, MIN_TOUCH_SIZE, SPACING } from '../../../components/theme';
+import { getItem } from '../../../domain/lists';
 import type { Question } from '../../../domain/template';
 import { getCanvasLayout, getFitScale } from '../../../playback/canvas-layout';
 import { getBounds } from '../../../scene/geometry';
@@ -9,7 +10,7 @@ import type { Viewport } from '../viewport';
 import { CHOICE_GAP, getChoiceLayout } from './choice-layout';
 
 /** The header, and the padding below the input. */
-const FRAME_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.sm + SPACING.md;
+const FRAME_HEIGHT = HEADER_HEIGHT + SPACING.md;
 const TOOL_BUTTON_SPACE = MIN_TOUCH_SIZE + SPACING.sm;
 const TOOL_COLUMN_HEIGHT = 2 * MIN_TOUCH_SIZE;
 /** Padding and bullet beside a clue. */
@@ -117,7 +118,7 @@ export function getAvailableChoicesHeight(
 
 /**
  * Returns the largest layout in which the question, its picture and the input fit together, or else the
- * smallest. It works from estimates so that the first frame is final; the picture absorbs their error.
+ * smallest. It uses estimates so that the first frame is final. The picture's height compensates for their error.
  */
 export function getQuestionLayout(question: QuestionContent, viewport: Viewport): QuestionLayout {
   function isFitting(layout: QuestionLayout): boolean {
@@ -126,7 +127,6 @@ export function getQuestionLayout(question: QuestionContent, viewport: Viewport)
       getInputHeight(question, viewport, layout);
     return FRAME_HEIGHT + contentHeight <= viewport.height;
   }
-  return listLayouts(viewport).reduce((layout, smallerLayout) =>
-    isFitting(layout) ? layout : smallerLayout,
-  );
+  const layouts = listLayouts(viewport);
+  return layouts.find(isFitting) ?? getItem(layouts, -1);
 }

@@ -23,24 +23,18 @@ interface PictureAnswerProps {
 function PictureAnswer({ choice, correct, scale }: PictureAnswerProps): ReactElement {
   return (
     <View style={styles.pictureAnswer}>
-      <Text variant="label" color={correct ? COLORS.right : COLORS.textSecondary}>
+      <Text variant="label" color={correct ? COLORS.correct : COLORS.textSecondary}>
         {correct ? 'The answer is' : 'You picked'}
       </Text>
       <View style={[styles.frame, correct && styles.correctFrame]}>
-        <ScenePicture
-          shapes={choice.shapes ?? []}
-          description={stripMarks(choice.label)}
-          maxWidth={Infinity}
-          maxHeight={Infinity}
-          maxScale={scale}
-        />
+        <ScenePicture shapes={choice.shapes ?? []} description={stripMarks(choice.label)} maxScale={scale} />
         <ResultMark correct={correct} iconSize={14} style={styles.mark} />
       </View>
     </View>
   );
 }
 
-/** The correct answer. A wrongly picked picture is shown beside it, because words cannot quote it. */
+/** The correct answer. A wrong picture choice is shown beside it, because the result message cannot contain a picture. */
 export function AnswerRow({
   question,
   givenAnswer,
@@ -71,7 +65,7 @@ export function AnswerRow({
         The answer is
       </Text>
       <View style={styles.chip}>
-        <Text variant="title" align="center" color={COLORS.right} style={getFontStyle(labelFontSize)}>
+        <Text variant="title" align="center" color={COLORS.correct} style={getFontStyle(labelFontSize)}>
           {label}
         </Text>
       </View>
@@ -93,7 +87,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.small,
-    backgroundColor: COLORS.rightTint,
+    backgroundColor: COLORS.correctTint,
   },
   pictureRow: { flexDirection: 'row', justifyContent: 'space-evenly', gap: SPACING.md },
   pictureAnswer: { flexShrink: 1, alignItems: 'center', gap: SPACING.xs },

@@ -33,13 +33,7 @@ export function ChoiceRecap({
           style={[styles.choice, { width: layout.cellWidth }, id === result.givenAnswer && styles.selected]}
         >
           {shapes ? (
-            <ScenePicture
-              shapes={shapes}
-              description={stripMarks(label)}
-              maxWidth={Infinity}
-              maxHeight={Infinity}
-              maxScale={layout.pictureScale}
-            />
+            <ScenePicture shapes={shapes} description={stripMarks(label)} maxScale={layout.pictureScale} />
           ) : (
             <RichText text={label} align="center" style={getFontStyle(viewport.bodyFontSize)} />
           )}

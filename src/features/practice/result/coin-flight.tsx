@@ -16,7 +16,7 @@ import { useFeedback } from '../../../components/feedback';
 import type { Point } from '../../../scene/shape';
 
 const COIN_SIZE = 28;
-/** The number of earned coins that one flying coin stands for. */
+/** The number of earned coins that one FlyingCoin represents. */
 const COIN_DENOMINATION = 2;
 const START_DELAY_MS = 180;
 const STAGGER_MS = 80;

@@ -15,15 +15,14 @@ interface ResultActionsProps {
 /** The primary button is "Next" after a correct answer, and "Watch explanation" otherwise. */
 export function ResultActions({ correct, onOpenExplanation }: ResultActionsProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { isShort, isTablet } = useViewport();
-  const size = isShort ? 'small' : 'large';
+  const { isShort, isTablet, buttonSize } = useViewport();
   return (
     <View style={[styles.actions, (isShort || isTablet) && styles.row]}>
       <Button
         label="Watch explanation"
         icon="play-circle-fill"
         variant={correct ? 'secondary' : 'primary'}
-        size={size}
+        size={buttonSize}
         onPress={onOpenExplanation}
         style={styles.explanation}
         faceStyle={styles.face}
@@ -32,7 +31,7 @@ export function ResultActions({ correct, onOpenExplanation }: ResultActionsProps
         label="Next"
         icon="arrow-right-bold"
         variant={correct ? 'primary' : 'secondary'}
-        size={size}
+        size={buttonSize}
         onPress={() => dispatch(resultDismissed())}
         style={styles.next}
         faceStyle={[styles.face, styles.trailingIcon]}

@@ -35,7 +35,7 @@ export function ResultBanner({ result, text, speech, rewardRef }: ResultBannerPr
     <View
       style={[
         styles.banner,
-        { padding: gap, backgroundColor: correct ? COLORS.rightTint : COLORS.wrongTint },
+        { padding: gap, backgroundColor: correct ? COLORS.correctTint : COLORS.wrongTint },
       ]}
     >
       {contentWidth / fontScale >= MIN_WIDTH_FOR_TEACHER && (
@@ -53,7 +53,7 @@ export function ResultBanner({ result, text, speech, rewardRef }: ResultBannerPr
           <Text
             role="heading"
             variant="heading"
-            color={correct ? COLORS.right : COLORS.wrong}
+            color={correct ? COLORS.correct : COLORS.wrong}
             style={[styles.text, getFontStyle(bodyFontSize + 3)]}
           >
             {text.title}

@@ -1,11 +1,11 @@
 import { EMPTY_ANSWER } from '../../../domain/grading';
+import { getCyclicItem } from '../../../domain/lists';
 import type { PreparedQuestion } from '../../../domain/prepare-question';
 import type { QuestionResult } from '../../../domain/records';
 import type { Choice, Question } from '../../../domain/template';
 
-const DEFAULT_PRAISE = 'Great thinking!';
-/** Indexed by the question's position in the set. */
-const PRAISES = [
+/** Indexed by questionIndex. */
+const CORRECT_MESSAGES = [
   'You worked it out!',
   'That was clever thinking.',
   'You solved it by yourself!',
@@ -20,8 +20,9 @@ export interface ResultText {
   spokenTexts: string[];
 }
 
-/** Returns the choice whose id is `answer`, or a text choice that stands for a number. */
+/** Returns the choice whose id is `answer`, or a text choice that represents a number or EMPTY_ANSWER. */
 export function getAnswerDisplay({ choices }: Pick<Question, 'choices'>, answer: string): Choice {
+  if (answer === EMPTY_ANSWER) return { id: answer, label: '“I don’t know”' };
   return choices?.find(({ id }) => id === answer) ?? { id: answer, label: answer };
 }
 
@@ -35,7 +36,7 @@ export function getResultText(
   { hintUsed, questionIndex }: { hintUsed: boolean; questionIndex: number },
 ): ResultText {
   if (correct) {
-    const message = hintUsed ? 'You used the hint well.' : (PRAISES[questionIndex] ?? DEFAULT_PRAISE);
+    const message = hintUsed ? 'You used the hint well.' : getCyclicItem(CORRECT_MESSAGES, questionIndex);
     return { title: 'Correct!', message, spokenTexts: [] };
   }
   if (givenAnswer === EMPTY_ANSWER) {

@@ -1,12 +1,12 @@
-import { useEffect, useEffectEvent, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, type View } from 'react-native';
 
 import { Deferred } from '../../../components/deferred';
-import { useFeedback } from '../../../components/feedback';
 import { MediaFailure } from '../../../components/media-failure';
 import { MotiView } from '../../../components/moti-view';
 import { RADII, SPACING } from '../../../components/theme';
 import { useAnnouncement } from '../../../components/use-announcement';
+import { useInitialFeedback } from '../../../components/use-initial-feedback';
 import type { PreparedQuestion } from '../../../domain/prepare-question';
 import type { QuestionResult } from '../../../domain/records';
 import { stripMarks } from '../../../scene/rich-text';
@@ -39,11 +39,8 @@ export function ResultView({
 }: ResultViewProps): ReactElement {
   const { gap } = useViewport();
   const speech = useInitialSpeech(question.template, isNewResult ? text.spokenTexts : []);
-  const playFeedback = useFeedback();
-  const playResultFeedback = useEffectEvent(() => {
-    if (isNewResult) playFeedback(result.correct ? 'right' : 'wrong');
-  });
-  useEffect(() => playResultFeedback(), []);
+  const feedbackEvent = result.correct ? 'correct' : 'wrong';
+  useInitialFeedback(isNewResult ? feedbackEvent : null);
 
   const outcome = result.correct
     ? `You earned ${result.coins} coins.`

@@ -1,4 +1,3 @@
-import type { TeacherPose } from '../../../art/teacher-parts/teacher-types';
 import type { SetSummary } from '../../../domain/practice-set';
 
 const MAX_LOW_SCORE_FRACTION = 0.2;
@@ -6,11 +5,11 @@ const MIN_HIGH_SCORE_FRACTION = 0.8;
 
 export type ScoreBand = 'low' | 'medium' | 'high' | 'perfect';
 
-export const SCORE_BAND_CONTENT: Record<ScoreBand, { title: string; message: string; pose: TeacherPose }> = {
-  low: { title: 'Good effort!', message: 'Tricky ones! The lesson can help.', pose: 'wave' },
-  medium: { title: 'Nice work!', message: 'Every puzzle makes you stronger.', pose: 'wave' },
-  high: { title: 'Great thinking!', message: 'You solved nearly all of them.', pose: 'cheer' },
-  perfect: { title: 'Perfect set!', message: 'You solved every puzzle.', pose: 'cheer' },
+export const SCORE_BAND_TEXTS: Record<ScoreBand, { title: string; message: string }> = {
+  low: { title: 'Good effort!', message: 'Tricky ones! The lesson can help.' },
+  medium: { title: 'Nice work!', message: 'Every puzzle makes you stronger.' },
+  high: { title: 'Great thinking!', message: 'You solved nearly all of them.' },
+  perfect: { title: 'Perfect set!', message: 'You solved every puzzle.' },
 };
 
 export function getScoreBand({ correctCount, questionCount }: SetSummary): ScoreBand {

@@ -4,16 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/card';
 import { Coin } from '../../../components/coin';
 import { Icon } from '../../../components/icon';
-import { MotiView } from '../../../components/moti-view';
 import { Text } from '../../../components/text';
 import { COLORS, SPACING } from '../../../components/theme';
 import type { SetSummary } from '../../../domain/practice-set';
-import type { SetQuestion } from '../../../domain/records';
 import { TONES } from '../../../scene/palette';
-import { MARK_TRANSITION, ResultMark } from '../result-mark';
 import { useViewport } from '../use-viewport';
-
-const MARK_STAGGER_MS = 90;
 
 type TotalCardProps = PropsWithChildren<{
   title: string;
@@ -48,28 +43,6 @@ function TotalCard({
   );
 }
 
-export function MarkRow({ questions }: { questions: SetQuestion[] }): ReactElement {
-  const markSize = 2 * useViewport().bodyFontSize;
-  return (
-    <View aria-hidden style={styles.marks}>
-      {questions.map(({ result }, index) => (
-        <MotiView
-          key={index}
-          from={{ scale: 0 }}
-          animate={{ scale: 1 }}
-          transition={{ ...MARK_TRANSITION, delay: index * MARK_STAGGER_MS }}
-        >
-          <ResultMark
-            correct={result?.correct ?? false}
-            iconSize={0.6 * markSize}
-            style={{ width: markSize, height: markSize }}
-          />
-        </MotiView>
-      ))}
-    </View>
-  );
-}
-
 export function ScoreBoard({ summary }: { summary: SetSummary }): ReactElement {
   const { gap } = useViewport();
   const { correctCount, questionCount, coins } = summary;
@@ -97,13 +70,6 @@ export function ScoreBoard({ summary }: { summary: SetSummary }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  marks: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: 10,
-    marginBottom: SPACING.xs,
-  },
   totals: { flexDirection: 'row' },
   total: { flex: 1, alignItems: 'center', padding: SPACING.md },
   shortTotal: { padding: SPACING.xs },

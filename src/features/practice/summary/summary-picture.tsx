@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
-import type { TeacherPose } from '../../../art/teacher-parts/teacher-types';
+import type { TeacherPose } from '../../../art/teacher';
 import { MotiView } from '../../../components/moti-view';
 import { Teacher } from '../../../components/teacher';
 import { COLORS } from '../../../components/theme';

@@ -10,29 +10,25 @@ import { selectTopicProgress } from '../../../store/selectors/progress';
 import { openTopicSet } from '../../../store/thunks/practice';
 import { useViewport } from '../use-viewport';
 import { MasteryProgress } from './mastery-progress';
-import { getScoreBand, SCORE_BAND_CONTENT } from './score-band';
-import { MarkRow, ScoreBoard } from './score-board';
-import { SummaryLayout, type SummaryProps } from './summary-layout';
-import { SummaryPicture } from './summary-picture';
+import { PracticeSummary } from './practice-summary';
+import { getScoreBand, SCORE_BAND_TEXTS } from './score-band';
+import type { SummaryProps } from './summary-layout';
 
 export function TopicSummary({ set, topicId, onExit }: SummaryProps & { topicId: string }): ReactElement {
   const dispatch = useAppDispatch();
   const navigate = useNavigate();
-  const { isShort } = useViewport();
+  const { isShort, buttonSize } = useViewport();
   const topic = findTopic(topicId);
   const progress = useAppSelector((state) => selectTopicProgress(state, topicId));
-  const summary = summarizeSet(set);
   const hasNewStar = progress.starCount > set.initialStarCount;
-  const scoreBand = getScoreBand(summary);
-  const { title, message, pose } = SCORE_BAND_CONTENT[scoreBand];
+  const scoreBand = getScoreBand(summarizeSet(set));
+  const { title, message } = SCORE_BAND_TEXTS[scoreBand];
   const isLowScore = scoreBand === 'low';
-  const isCelebrating = pose === 'cheer' || hasNewStar;
 
   function startAnotherSet(): void {
     if (!dispatch(openTopicSet(topicId))) onExit();
   }
 
-  const secondarySize = isShort ? 'small' : 'large';
   const footer = (
     <>
       {isLowScore && (
@@ -46,26 +42,17 @@ export function TopicSummary({ set, topicId, onExit }: SummaryProps & { topicId:
         label="Another set"
         icon="arrow-clockwise-bold"
         variant={isLowScore ? 'secondary' : 'primary'}
-        size={isLowScore ? secondarySize : 'large'}
+        size={isLowScore ? buttonSize : 'large'}
         onPress={startAnotherSet}
       />
-      <Button label="Back to topic" variant="secondary" size={secondarySize} onPress={onExit} />
+      <Button label="Back to topic" variant="secondary" size={buttonSize} onPress={onExit} />
     </>
   );
 
   return (
-    <SummaryLayout
-      picture={<SummaryPicture pose={isCelebrating ? 'cheer' : pose} />}
-      title={title}
-      message={message}
-      summary={summary}
-      isCelebrating={isCelebrating}
-      footer={footer}
-    >
-      {!isLowScore && <MarkRow questions={set.questions} />}
-      <ScoreBoard summary={summary} />
+    <PracticeSummary set={set} title={title} message={message} hasNewStar={hasNewStar} footer={footer}>
       {hasNewStar && <StarCelebration starCount={progress.starCount} />}
       {!hasNewStar && !isShort && topic && <MasteryProgress title={topic.title} progress={progress} />}
-    </SummaryLayout>
+    </PracticeSummary>
   );
 }
