@@ -82,7 +82,8 @@ export function selectReviewTemplateIds(
   ];
 
   let selectedIds = extendSelection([], listTemplateIds(missed), MAX_MISSED_TEMPLATE_COUNT);
-  for (const rankedIds of priorityGroups)
+  for (const rankedIds of priorityGroups) {
     selectedIds = extendSelection(selectedIds, rankedIds, REVIEW_SET_SIZE);
+  }
   return range(REVIEW_SET_SIZE).map((index) => getCyclicItem(selectedIds, index));
 }

@@ -25,7 +25,8 @@ export function readUnit({ text, textBefore, textAfter }: Lexeme): string | null
   const names = UNIT_NAMES.get(text);
   if (names === undefined) return null;
   const isSingleLetter = /^[A-Za-z]$/.test(text);
-  if (isSingleLetter && (!QUANTITY_CONTEXT_PATTERN.test(textBefore) || textAfter.startsWith('-')))
+  if (isSingleLetter && (!QUANTITY_CONTEXT_PATTERN.test(textBefore) || textAfter.startsWith('-'))) {
     return null;
+  }
   return SINGULAR_CONTEXT_PATTERN.test(textBefore) ? names.singular : names.plural;
 }

@@ -45,8 +45,9 @@ function readPunctuation({ text, textBefore, textAfter }: Lexeme): Reading | nul
     const endsSentence = /^ (?:[A-Z][a-z]|[AI] )/.test(textAfter);
     return { phrases: createPhrases('prose', ['what']), pause: endsSentence ? 'sentence' : 'none' };
   }
-  if (text === '…')
+  if (text === '…') {
     return { phrases: createPhrases('prose', isDetached ? ['and so on'] : []), pause: 'comma' };
+  }
   const endsHonorific = text === '.' && /\b(?:Mrs?|Ms|Dr)$/.test(textBefore);
   if (endsHonorific || `"“”'‘’`.includes(text)) return { phrases: [], pause: 'none' };
 

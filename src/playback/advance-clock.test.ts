@@ -11,8 +11,9 @@ describe('advanceClock', () => {
 
   it.each([-0.3, 0.3])('removes a drift of %d s within 2 s', (driftSec) => {
     let timeSec = 5 + driftSec;
-    for (const frameIndex of range(120))
+    for (const frameIndex of range(120)) {
       timeSec = advanceClock(timeSec, 5 + frameIndex * FRAME_SEC, FRAME_SEC);
+    }
 
     expect(timeSec).toBeCloseTo(7, 2);
   });

@@ -126,8 +126,9 @@ export class PlaybackSession {
   /** Follows changes made by the system, such as a phone call or a headset button. Buffering is not a pause. */
   private handlePlayingChange(isPlaying: boolean): void {
     if (isPlaying && this.status === 'paused') this.setStatus('playing');
-    if (!isPlaying && this.status === 'playing' && this.player.status === 'readyToPlay')
+    if (!isPlaying && this.status === 'playing' && this.player.status === 'readyToPlay') {
       this.setStatus('paused');
+    }
   }
 
   private handleError(error: unknown): void {

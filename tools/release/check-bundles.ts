@@ -32,12 +32,14 @@ function checkBundle(platform: string): void {
     modulePaths.filter((modulePath) => modulePath.startsWith(prefix));
 
   const missingPrefixes = REQUIRED_PREFIXES.filter((prefix) => listMatches(prefix).length === 0);
-  if (missingPrefixes.length > 0)
+  if (missingPrefixes.length > 0) {
     throw new Error(`The ${platform} bundle lacks ${missingPrefixes.join(', ')}`);
+  }
 
   const forbiddenPaths = FORBIDDEN_PREFIXES.flatMap(listMatches);
-  if (forbiddenPaths.length > 0)
+  if (forbiddenPaths.length > 0) {
     throw new Error(`The ${platform} bundle contains ${forbiddenPaths.join(', ')}`);
+  }
 
   console.log(`${platform}: ${modulePaths.length} modules, with MMKV and no stand-in`);
 }

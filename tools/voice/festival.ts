@@ -47,8 +47,9 @@ export async function writeLabelFiles(
   }
 
   const commands = sentences.map((sentence, index) => {
-    if (!SENTENCE_PATTERN.test(sentence))
+    if (!SENTENCE_PATTERN.test(sentence)) {
       throw new Error(`Sentence "${sentence}" must match ${SENTENCE_PATTERN}`);
+    }
     return `(write_labels "${sentence}" ${JSON.stringify(getLabelPath(index))})`;
   });
   const scriptPath = path.join(outputDirectory, 'batch.scm');

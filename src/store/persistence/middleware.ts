@@ -38,8 +38,9 @@ export function createPersistenceMiddleware(database: Database): Middleware<obje
 
       if (repairRequested.match(action)) pending = action.payload;
       if (progressReset.match(action)) pending = { ...NO_PENDING_WRITES, isReset: true };
-      if (attemptRecorded.match(action))
+      if (attemptRecorded.match(action)) {
         pending = { ...pending, attempts: [...pending.attempts, action.payload] };
+      }
       saveChanges();
       return result;
     };

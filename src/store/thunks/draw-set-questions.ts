@@ -11,8 +11,9 @@ import { createSeededRandom } from '../seeded-random';
 /** Returns the questions of a new set, or none when scope has no working template. */
 export function drawSetQuestions(scope: SetScope, stats: TemplateStats): SetQuestion[] {
   const random = createSeededRandom();
-  if (scope.kind === 'topic')
+  if (scope.kind === 'topic') {
     return drawQuestions(loadTopicTemplates(scope.topicId), stats, TOPIC_SET_SIZE, random);
+  }
 
   function selectIds(candidateIds: readonly string[]): string[] {
     return scope.kind === 'review'
