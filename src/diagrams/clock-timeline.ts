@@ -1,6 +1,6 @@
 import { getItem } from '../domain/lists';
 import type { Motion, Shape, Tone } from '../scene';
-import { formatClockTime } from './clock';
+import { formatClockTime } from './clock-time';
 import { buildNumberLine } from './number-line';
 
 const LENGTH = 264;

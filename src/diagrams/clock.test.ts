@@ -1,20 +1,10 @@
 import { getBounds, getShape } from '../scene';
-import { buildClock, formatClockTime, getTimeMin } from './clock';
+import { buildClock } from './clock';
+import { getTimeMin } from './clock-time';
 
 function getRotation(timeMin, hand) {
   return getShape(buildClock({ timeMin, radius: 60 }), `clock-${hand}-hand`).rotation;
 }
-
-describe('formatClockTime', () => {
-  it.each([
-    [5, '12:05'],
-    [180, '3:00'],
-    [779, '12:59'],
-    [790, '1:10'],
-  ])('formats %i minutes as %s', (timeMin, expected) => {
-    expect(formatClockTime(timeMin)).toBe(expected);
-  });
-});
 
 describe('buildClock', () => {
   it('points the hour hand halfway between two numerals at half past', () => {

@@ -14,7 +14,6 @@ import {
 } from '../scene';
 import type { Motion, Shape, ShapeProps, Tone } from '../scene';
 
-export const MINUTES_PER_HOUR = 60;
 /** The minute hand takes this long from one numeral to the next. */
 export const MINUTES_PER_NUMERAL = 5;
 
@@ -39,17 +38,6 @@ interface ClockProps extends Motion {
   radius: number;
   sectors?: readonly ClockSector[];
   hasNumerals?: boolean;
-}
-
-/** Returns minutes since midnight. */
-export function getTimeMin(hour: number, minute = 0): number {
-  return hour * MINUTES_PER_HOUR + minute;
-}
-
-/** Formats minutes since midnight as a 12-hour time, such as "3:05". */
-export function formatClockTime(timeMin: number): string {
-  const hour = Math.floor(timeMin / MINUTES_PER_HOUR) % NUMERAL_COUNT || NUMERAL_COUNT;
-  return `${hour}:${String(timeMin % MINUTES_PER_HOUR).padStart(2, '0')}`;
 }
 
 function formatSectorData({ fromMin, toMin }: ClockSector, radius: number): string {

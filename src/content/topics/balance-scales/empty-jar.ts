@@ -1,5 +1,6 @@
-import { buildBalance, buildWeight } from '../../../diagrams/balance';
+import { buildBalance } from '../../../diagrams/balance';
 import { appendEquation } from '../../../diagrams/equation';
+import { buildWeight } from '../../../diagrams/weight';
 import { markBlue, markGreen, markOrange, markPink, stackHorizontally } from '../../../scene';
 import type { Shape, Step, Tone } from '../../../scene';
 import { defineTemplate } from '../../define-template';

@@ -1,6 +1,7 @@
-import { buildBalance, buildWeight, type Balance, type BalanceSide } from '../../../diagrams/balance';
+import { buildBalance, type Balance, type BalanceSide } from '../../../diagrams/balance';
 import { buildCard } from '../../../diagrams/card';
 import { createSpriteTokens } from '../../../diagrams/token-row';
+import { buildWeight } from '../../../diagrams/weight';
 import type { Shape, SpriteName, Step, Tone } from '../../../scene';
 
 export const unknownCard = buildCard({ id: 'unknown', text: '?', tone: 'green', height: 40, isSlot: true });

@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit';
 
 import { buildCharacter } from '../../../diagrams/character';
-import { formatClockTime, getTimeMin, MINUTES_PER_NUMERAL } from '../../../diagrams/clock';
+import { MINUTES_PER_NUMERAL } from '../../../diagrams/clock';
+import { formatClockTime, getTimeMin } from '../../../diagrams/clock-time';
 import type { TimelineJump, TimelineMark } from '../../../diagrams/clock-timeline';
 import { getItem } from '../../../domain/lists';
 import {

@@ -1,5 +1,6 @@
 import { buildCard } from '../../../diagrams/card';
-import { buildClock, formatClockTime } from '../../../diagrams/clock';
+import { buildClock } from '../../../diagrams/clock';
+import { formatClockTime } from '../../../diagrams/clock-time';
 import { buildClockTimeline, type ClockTimeline, type TimelineJump } from '../../../diagrams/clock-timeline';
 import { createLabel, TONES, translateShapes, type Motion, type Shape, type Tone } from '../../../scene';
 

@@ -1,6 +1,7 @@
 import { buildPill } from '../../../diagrams/card';
 import { buildCharacter } from '../../../diagrams/character';
-import { buildClock, formatClockTime } from '../../../diagrams/clock';
+import { buildClock } from '../../../diagrams/clock';
+import { formatClockTime } from '../../../diagrams/clock-time';
 import { markBlue, markPink, stackHorizontally, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildClockScene } from './clock-scene';

@@ -1,4 +1,5 @@
-import { formatClockTime, getTimeMin, MINUTES_PER_HOUR, MINUTES_PER_NUMERAL } from '../../../diagrams/clock';
+import { MINUTES_PER_NUMERAL } from '../../../diagrams/clock';
+import { formatClockTime, getTimeMin, MINUTES_PER_HOUR } from '../../../diagrams/clock-time';
 import type { ClockTimeline, TimelineJump, TimelineMark } from '../../../diagrams/clock-timeline';
 import type { Mistake } from '../../../domain/template';
 import { markGreen, markOrange, markPink, markPurple, type Shape, type Step } from '../../../scene';

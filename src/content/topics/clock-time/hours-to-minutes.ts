@@ -2,7 +2,8 @@ import { range } from 'es-toolkit';
 
 import { buildCard, buildPill } from '../../../diagrams/card';
 import { buildCharacter } from '../../../diagrams/character';
-import { buildClock, getTimeMin, MINUTES_PER_HOUR, MINUTES_PER_NUMERAL } from '../../../diagrams/clock';
+import { buildClock, MINUTES_PER_NUMERAL } from '../../../diagrams/clock';
+import { getTimeMin, MINUTES_PER_HOUR } from '../../../diagrams/clock-time';
 import { appendEquation } from '../../../diagrams/equation';
 import { getCenteredOffset } from '../../../diagrams/spacing';
 import {

@@ -1,5 +1,6 @@
 import { buildCharacter } from '../../../diagrams/character';
-import { buildClock, getTimeMin } from '../../../diagrams/clock';
+import { buildClock } from '../../../diagrams/clock';
+import { getTimeMin } from '../../../diagrams/clock-time';
 import { buildSpeechBubble } from '../../../diagrams/story';
 import {
   createCircle,

@@ -1,6 +1,7 @@
 import { buildPill } from '../../../diagrams/card';
 import { buildCharacter } from '../../../diagrams/character';
-import { buildClock, buildMinuteLabels, getTimeMin, MINUTES_PER_HOUR } from '../../../diagrams/clock';
+import { buildClock, buildMinuteLabels } from '../../../diagrams/clock';
+import { getTimeMin, MINUTES_PER_HOUR } from '../../../diagrams/clock-time';
 import { buildVerdict } from '../../../diagrams/marks';
 import {
   createSprite,

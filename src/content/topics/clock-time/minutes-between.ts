@@ -1,4 +1,4 @@
-import { formatClockTime, MINUTES_PER_HOUR } from '../../../diagrams/clock';
+import { formatClockTime, MINUTES_PER_HOUR } from '../../../diagrams/clock-time';
 import type { TimelineMark } from '../../../diagrams/clock-timeline';
 import {
   createSprite,

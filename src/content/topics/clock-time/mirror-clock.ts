@@ -4,11 +4,9 @@ import {
   buildClockNumerals,
   buildFlippableClock,
   buildMinuteLabels,
-  formatClockTime,
-  getTimeMin,
-  MINUTES_PER_HOUR,
   MINUTES_PER_NUMERAL,
 } from '../../../diagrams/clock';
+import { formatClockTime, getTimeMin, MINUTES_PER_HOUR } from '../../../diagrams/clock-time';
 import { buildMirrorLine } from '../../../diagrams/rigid-motion';
 import {
   createPath,

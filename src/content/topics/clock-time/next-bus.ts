@@ -2,7 +2,8 @@ import { range } from 'es-toolkit';
 
 import { buildCard } from '../../../diagrams/card';
 import { buildCharacter, buildCharacterHead } from '../../../diagrams/character';
-import { formatClockTime, getTimeMin, MINUTES_PER_NUMERAL } from '../../../diagrams/clock';
+import { MINUTES_PER_NUMERAL } from '../../../diagrams/clock';
+import { formatClockTime, getTimeMin } from '../../../diagrams/clock-time';
 import { getTimelineX, type TimelineJump, type TimelineMark } from '../../../diagrams/clock-timeline';
 import { createSprite, markBlue, markGreen, markPink, markPurple, stackHorizontally } from '../../../scene';
 import type { Shape, Step } from '../../../scene';

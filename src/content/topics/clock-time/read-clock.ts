@@ -1,12 +1,7 @@
 import { buildCard } from '../../../diagrams/card';
 import { buildCharacter } from '../../../diagrams/character';
-import {
-  buildClock,
-  buildMinuteLabels,
-  formatClockTime,
-  getTimeMin,
-  MINUTES_PER_NUMERAL,
-} from '../../../diagrams/clock';
+import { buildClock, buildMinuteLabels, MINUTES_PER_NUMERAL } from '../../../diagrams/clock';
+import { formatClockTime, getTimeMin } from '../../../diagrams/clock-time';
 import { markBlue, markGreen, markPink, stackHorizontally, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildTimeChoices, createTimeMistake } from './time-choices';

@@ -1,5 +1,5 @@
 import { buildCard, buildPill } from '../../../diagrams/card';
-import { formatClockTime } from '../../../diagrams/clock';
+import { formatClockTime } from '../../../diagrams/clock-time';
 import { createSprite, markBlue, markPink, stackHorizontally, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildCaptionedClock } from './clock-scene';

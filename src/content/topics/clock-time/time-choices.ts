@@ -1,4 +1,4 @@
-import { formatClockTime } from '../../../diagrams/clock';
+import { formatClockTime } from '../../../diagrams/clock-time';
 import type { Choice, Mistake } from '../../../domain/template';
 
 /** The right time and each mistaken time, sorted by label. A choice's id equals its label. */
