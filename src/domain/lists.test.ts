@@ -1,4 +1,4 @@
-import { getCyclicItem, getDigits, getItem, listCombinations, listPermutations } from './lists';
+import { getCyclicItem, getDigits, getItem, listPermutations } from './lists';
 
 it('getItem throws for an index outside the list', () => {
   expect(() => getItem(['a'], 1)).toThrow('index 1 is outside a list of length 1');
@@ -21,14 +21,6 @@ it('listPermutations has a stable order', () => {
     '132',
     '231',
     '321',
-  ]);
-});
-
-it('listCombinations has a stable order', () => {
-  expect(listCombinations([1, 2, 3], 2)).toEqual([
-    [1, 2],
-    [1, 3],
-    [2, 3],
   ]);
 });
 

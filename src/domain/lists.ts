@@ -28,14 +28,6 @@ export function listPermutations<Item>(items: readonly Item[]): Item[][] {
   return range(permutationCount).map((permutationIndex) => getPermutation(items, permutationIndex));
 }
 
-/** Lists every selection of `size` items, each in the order of items. */
-export function listCombinations<Item>(items: readonly Item[], size: number): Item[][] {
-  if (size === 0) return [[]];
-  return items.flatMap((item, index) =>
-    listCombinations(items.slice(index + 1), size - 1).map((rest) => [item, ...rest]),
-  );
-}
-
 /** Decodes code into digitCount digits in [0, base - 1], least significant first. */
 export function getDigits(code: number, base: number, digitCount: number): number[] {
   return range(digitCount).map((digitIndex) => Math.floor(code / base ** digitIndex) % base);

@@ -1,6 +1,5 @@
-import { uniq } from 'es-toolkit';
+import { combinations, uniq } from 'es-toolkit';
 
-import { listCombinations } from '../../../src/domain/lists';
 import {
   DIMMED_OPACITY,
   doBoundsOverlap,
@@ -68,7 +67,7 @@ export function findFrameFaults(shapes: readonly Shape[], displayScale = 1): str
   const smallLabels = labels.filter(
     (label) => label.fontSize * displayScale < MIN_FONT_SIZE - FONT_SIZE_TOLERANCE,
   );
-  const overlaps = listCombinations(labels, 2).filter(
+  const overlaps = combinations(labels, 2).filter(
     ([first, second]) => first && second && doBoundsOverlap(first.bounds, second.bounds),
   );
   return [
