@@ -42,7 +42,8 @@ describeSolvers(templates, {
       return range(0, sprites.length, 2).every((index) => {
         const [left, right] = sprites.slice(index);
         const isLeftHeavier = names.indexOf(left.drawing.name) < names.indexOf(right.drawing.name);
-        return isLeftHeavier === left.y > right.y;
+        const isLeftLower = left.y > right.y;
+        return isLeftHeavier === isLeftLower;
       });
     });
     return rankings.map(([heaviest]) => heaviest.id);

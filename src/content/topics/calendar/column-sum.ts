@@ -13,22 +13,22 @@ function buildSteps({ middleDate, total, askedRow, answer }: Puzzle): Step[] {
   const division = `${markPink(total)} ÷ 3`;
   const expression = `${markBlue(middleDate)} ${askedRow === 0 ? '−' : '+'} 7`;
 
-  function buildLevelBars(datesByRow?: Record<number, number>): Shape[] {
-    return buildColumnBars(buildDateColumn(askedRow, datesByRow), { total, isLevel: true });
+  function buildEqualizedBars(datesByRow?: Record<number, number>): Shape[] {
+    return buildColumnBars(buildDateColumn(askedRow, datesByRow), { total, isEqualized: true });
   }
 
   return [
     {
       text: 'A calendar row has 7 days. So each date is 7 more than the date above it.',
-      shapes: buildColumnBars(buildDateColumn(askedRow), { total, isLevel: false }),
+      shapes: buildColumnBars(buildDateColumn(askedRow), { total, isEqualized: false }),
     },
     {
       text: 'Move one 7 from the bottom to the top. Now all three match the middle date.',
-      shapes: buildLevelBars(),
+      shapes: buildEqualizedBars(),
     },
     {
       text: `The total has not changed. So the middle date is ${division} = ${markBlue(middleDate)}.`,
-      shapes: appendEquation(buildLevelBars({ 1: middleDate }), {
+      shapes: appendEquation(buildEqualizedBars({ 1: middleDate }), {
         id: 'division',
         expression: division,
         result: middleDate,
@@ -40,7 +40,7 @@ function buildSteps({ middleDate, total, askedRow, answer }: Puzzle): Step[] {
       shapes: appendEquation(
         buildColumnBars(buildDateColumn(askedRow, dates), {
           total,
-          isLevel: false,
+          isEqualized: false,
         }),
         { expression, result: answer },
       ),

@@ -69,7 +69,7 @@ function buildSteps({ firstWeekday, monthLength, periodName, weekdayName, dates 
 }
 
 /** Shows only the first two weeks, because the full column would reveal the answer. */
-function buildHint(puzzle: Puzzle): Step[] {
+function buildHintSteps(puzzle: Puzzle): Step[] {
   const steps = buildSteps({ ...puzzle, monthLength: 2 * DAYS_PER_WEEK, dates: puzzle.dates.slice(0, 2) });
   const columnStep = getItem(steps, 1);
   return [
@@ -116,7 +116,7 @@ export const countWeekdays = defineTemplate({
       description: `Monkey beside the calendar sheet for the first day of the ${periodName}.`,
     },
   }),
-  buildHint: (puzzle) => buildHint(puzzle),
+  buildHint: (puzzle) => buildHintSteps(puzzle),
   buildExplanation: (puzzle) => buildSteps(puzzle),
   listMistakes: ({ monthLength, periodName }) => {
     const weekCount = Math.floor(monthLength / DAYS_PER_WEEK);

@@ -19,17 +19,17 @@ export function buildDateColumn(askedRow: number, datesByRow: Record<number, num
   return buildTornPiece(LAYOUT, cells);
 }
 
-/** Draws each date of the column as a bar: the top date plus blocks of 7. isLevel moves one block to the top bar. */
+/** One bar per date: the top date plus blocks of 7. isEqualized moves one block to the top bar. */
 export function buildColumnBars(
   column: readonly Shape[],
-  { total, isLevel }: { total: number; isLevel: boolean },
+  { total, isEqualized }: { total: number; isEqualized: boolean },
 ): Shape[] {
   const pitch = LAYOUT.cellHeight;
   const style = { height: 31, fontSize: 17 };
   const weekBlockCenters = [
     { x: 36, y: 0 },
     { x: 36, y: pitch },
-    isLevel ? { x: 36, y: -pitch } : { x: 84, y: pitch },
+    isEqualized ? { x: 36, y: -pitch } : { x: 84, y: pitch },
   ];
   const baseBlocks = range(LAYOUT.rowCount).map((row) =>
     buildCard({

@@ -3,7 +3,7 @@ import { defineTemplate } from '../../define-template';
 import { buildCover, type Puzzle } from './covers';
 import { getDigit, hasCarry, maskDigit, ONES, TENS } from './digits';
 import { explainColumn } from './explain-column';
-import { buildColumnWork, buildSumPicture } from './sum-pictures';
+import { buildColumnScene, buildSumPicture } from './sum-pictures';
 
 export const additionWithCarry = defineTemplate({
   id: 'cryptarithms/addition-with-carry',
@@ -30,7 +30,7 @@ export const additionWithCarry = defineTemplate({
       ...ones.steps,
       {
         text: 'Now add the tens, and count the carry too. How many are missing?',
-        shapes: buildColumnWork(ones.nextPuzzle, TENS, [
+        shapes: buildColumnScene(ones.nextPuzzle, TENS, [
           { count: 1, tone: 'orange', syncWord: 'carry' },
           { count: getDigit(top, TENS), tone: 'grey' },
         ]),

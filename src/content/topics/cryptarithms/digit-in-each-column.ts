@@ -9,7 +9,7 @@ import { defineTemplate } from '../../define-template';
 import { buildCover, type Puzzle } from './covers';
 import { getDigit, hasCarry, HUNDREDS, maskDigit, ONES, TENS } from './digits';
 import { explainColumn } from './explain-column';
-import { buildColumnWork, buildSumPicture } from './sum-pictures';
+import { buildColumnScene, buildSumPicture } from './sum-pictures';
 
 const RESULT_ROW_INDEX = 2;
 const ROW_CHARACTERS = ['s', 'b', 'd'];
@@ -54,7 +54,7 @@ export const digitInEachColumn = defineTemplate({
       ...ones.steps,
       {
         text: 'Now do the tens, and then the hundreds. Count every carry.',
-        shapes: appendNote(buildColumnWork(ones.nextPuzzle, TENS), {
+        shapes: appendNote(buildColumnScene(ones.nextPuzzle, TENS), {
           text: 'Count every carry',
           tone: 'orange',
           syncWord: 'Count',

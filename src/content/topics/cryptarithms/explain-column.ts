@@ -5,7 +5,7 @@ import { getItem } from '../../../domain/lists';
 import { markOrange, markTone, type Step } from '../../../scene';
 import { revealDigits, type Puzzle } from './covers';
 import { COLUMN_NAMES } from './digits';
-import { buildColumnWork } from './sum-pictures';
+import { buildColumnScene } from './sum-pictures';
 import type { DotGroup } from './ten-frames';
 
 export const CARRY_TEXT = markOrange(1);
@@ -65,9 +65,10 @@ export function explainColumn(puzzle: Puzzle, columnIndex: number): { steps: Ste
     throw new Error(`Column ${columnIndex} of rows ${puzzle.rows.join()} must have exactly one symbol`);
   const { name, tone } = symbol;
   const digit = isResultHidden ? total % 10 : total - visibleTotal;
+  const hasCarryOut = total >= 10;
 
   function addCarry(isPending: boolean): Puzzle {
-    if (total < 10) return puzzle;
+    if (!hasCarryOut) return puzzle;
     const carry = { columnIndex, isPending, syncWord: isPending ? total : 'Carry' };
     return { ...puzzle, carries: [...(puzzle.carries ?? []), carry] };
   }
@@ -83,16 +84,17 @@ export function explainColumn(puzzle: Puzzle, columnIndex: number): { steps: Ste
   const equation = isResultHidden
     ? { expression: formatVisibleSum(column), result: total, tone }
     : { expression: `${total} − ${visibleTotal}`, result: digit, tone };
-  const resultReason = total < 10 ? 'So' : `${total} ends in ${digit}, so`;
+  const resultReason = hasCarryOut ? `${total} ends in ${digit}, so` : 'So';
   const reason = isResultHidden ? resultReason : `${equation.expression} = ${markTone(tone, digit)}, so`;
+  const carryInstruction = hasCarryOut ? ` Carry the ${CARRY_TEXT}.` : '';
   const steps = [
     {
       text: describeTotal(column, getItem(COLUMN_NAMES, columnIndex)),
-      shapes: buildColumnWork(isResultHidden ? puzzle : addCarry(true), columnIndex, listDotGroups(true)),
+      shapes: buildColumnScene(isResultHidden ? puzzle : addCarry(true), columnIndex, listDotGroups(true)),
     },
     {
-      text: `${reason} the ${name} hides ${markTone(tone, digit)}.${total < 10 ? '' : ` Carry the ${CARRY_TEXT}.`}`,
-      shapes: appendEquation(buildColumnWork(nextPuzzle, columnIndex, listDotGroups(false)), equation),
+      text: `${reason} the ${name} hides ${markTone(tone, digit)}.${carryInstruction}`,
+      shapes: appendEquation(buildColumnScene(nextPuzzle, columnIndex, listDotGroups(false)), equation),
     },
   ];
   return { steps, nextPuzzle };

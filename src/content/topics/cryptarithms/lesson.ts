@@ -12,7 +12,7 @@ import { CARRY_TEXT } from './explain-column';
 import { ending, story, storyPuzzle } from './lesson-story';
 import { repeatedSymbol } from './repeated-symbol';
 import { subtractionWithBorrow } from './subtraction-with-borrow';
-import { buildColumnWork } from './sum-pictures';
+import { buildColumnScene } from './sum-pictures';
 import type { DotGroup } from './ten-frames';
 
 const visibleOnes: DotGroup = { count: 7, tone: 'grey' };
@@ -39,11 +39,11 @@ const idea: NarratedSection = {
     {
       text: 'Work on one column at a time. Start on the right, with the ones.',
       frames: [buildColumnSum(storyPuzzle)],
-      shapes: buildColumnWork(storyPuzzle, ONES, [{ ...visibleOnes, syncWord: 'right' }]),
+      shapes: buildColumnScene(storyPuzzle, ONES, [{ ...visibleOnes, syncWord: 'right' }]),
     },
     {
       text: 'We add something to 7. That can never make just 3!',
-      shapes: appendNote(buildColumnWork(storyPuzzle, ONES, [visibleOnes]), {
+      shapes: appendNote(buildColumnScene(storyPuzzle, ONES, [visibleOnes]), {
         text: '7 is already past 3',
         syncWord: 'never',
       }),
@@ -51,13 +51,13 @@ const idea: NarratedSection = {
     {
       text: 'But it can make 13, and that ends in 3.',
       shapes: appendEquation(
-        buildColumnWork(pendingPuzzle, ONES, [visibleOnes, { ...snailOnes, isHollow: true }]),
+        buildColumnScene(pendingPuzzle, ONES, [visibleOnes, { ...snailOnes, isHollow: true }]),
         { expression: `7 + ${markBlue('?')}`, result: 13, tone: 'grey' },
       ),
     },
     {
       text: `Fill the empty dots. We need ${markBlue(6)} more, so the snail hides ${markBlue(6)}.`,
-      shapes: appendEquation(buildColumnWork(snailPuzzle, ONES, [visibleOnes, snailOnes]), {
+      shapes: appendEquation(buildColumnScene(snailPuzzle, ONES, [visibleOnes, snailOnes]), {
         expression: `7 + ${markBlue(6)}`,
         result: 13,
         tone: 'grey',
@@ -65,7 +65,7 @@ const idea: NarratedSection = {
     },
     {
       text: 'The full box is one ten. It hops over to the tens. We call it the carry.',
-      shapes: appendNote(buildColumnWork(carriedPuzzle, ONES, [visibleOnes, snailOnes]), {
+      shapes: appendNote(buildColumnScene(carriedPuzzle, ONES, [visibleOnes, snailOnes]), {
         text: 'Carry the 1',
         tone: 'orange',
         syncWord: 'call',
@@ -80,14 +80,14 @@ const mistake: NarratedSection = {
     {
       text: `Now the tens. Panda thinks: 4 + ${markRed(4)} = 8, so the beetle hides ${markRed(4)}.`,
       shapes: appendEquation(
-        buildColumnWork({ ...wrongPuzzle, carries: [] }, TENS, [visibleTens, wrongTens]),
+        buildColumnScene({ ...wrongPuzzle, carries: [] }, TENS, [visibleTens, wrongTens]),
         { expression: `4 + ${markRed(4)}`, result: 8, tone: 'grey' },
       ),
     },
     {
       text: 'Oops! He lost the carry. With it, the tens make 9. That is too many.',
       shapes: appendEquation(
-        attachVerdict(buildColumnWork(wrongPuzzle, TENS, [visibleTens, wrongTens, carriedTen]), false),
+        attachVerdict(buildColumnScene(wrongPuzzle, TENS, [visibleTens, wrongTens, carriedTen]), false),
         { expression: `${CARRY_TEXT} + 4 + ${markRed(4)}`, result: 9, tone: 'red' },
       ),
     },
@@ -95,7 +95,7 @@ const mistake: NarratedSection = {
       text: `Count the carry first. ${CARRY_TEXT} + 4 + ${markGreen(3)} = 8, so the beetle hides ${markGreen(3)}.`,
       shapes: appendEquation(
         attachVerdict(
-          buildColumnWork(solvedPuzzle, TENS, [carriedTen, visibleTens, { count: 3, tone: 'green' }]),
+          buildColumnScene(solvedPuzzle, TENS, [carriedTen, visibleTens, { count: 3, tone: 'green' }]),
           true,
         ),
         { expression: `${CARRY_TEXT} + 4 + ${markGreen(3)}`, result: 8, tone: 'grey' },
@@ -109,14 +109,14 @@ const recap: NarratedSection = {
   steps: [
     {
       text: 'Start with the ones. If the answer digit looks too small, add ten.',
-      shapes: appendNote(buildColumnWork(snailPuzzle, ONES, [visibleOnes, snailOnes]), {
+      shapes: appendNote(buildColumnScene(snailPuzzle, ONES, [visibleOnes, snailOnes]), {
         text: 'Ones first',
       }),
     },
     {
       text: 'That ten hops to the next column. Never lose the carry!',
       shapes: appendNote(
-        buildColumnWork(solvedPuzzle, TENS, [carriedTen, visibleTens, { count: 3, tone: 'green' }]),
+        buildColumnScene(solvedPuzzle, TENS, [carriedTen, visibleTens, { count: 3, tone: 'green' }]),
         { text: 'Count the carry', tone: 'orange', syncWord: 'Never' },
       ),
     },

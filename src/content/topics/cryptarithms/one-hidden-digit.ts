@@ -5,7 +5,7 @@ import { defineTemplate } from '../../define-template';
 import { buildCover, type Puzzle } from './covers';
 import { COLUMN_NAMES, getDigit, hasCarry, maskDigit, ONES, TENS } from './digits';
 import { explainColumn } from './explain-column';
-import { buildColumnWork, buildSumPicture } from './sum-pictures';
+import { buildColumnScene, buildSumPicture } from './sum-pictures';
 
 interface Model {
   puzzle: Puzzle;
@@ -18,14 +18,14 @@ function buildFirstStep({ puzzle, top, bottom, columnIndex }: Model): Step {
   if (columnIndex === ONES) {
     return {
       text: 'The duck sits in the ones column. Look at that column only.',
-      shapes: buildColumnWork(puzzle, ONES),
+      shapes: buildColumnScene(puzzle, ONES),
     };
   }
   const topOnes = getDigit(top, ONES);
   const bottomOnes = getDigit(bottom, ONES);
   return {
     text: `In the ones, ${topOnes} + ${bottomOnes} = ${topOnes + bottomOnes}. There is nothing to carry.`,
-    shapes: buildColumnWork(puzzle, ONES, [{ count: topOnes + bottomOnes, tone: 'grey' }]),
+    shapes: buildColumnScene(puzzle, ONES, [{ count: topOnes + bottomOnes, tone: 'grey' }]),
   };
 }
 
@@ -58,12 +58,12 @@ export const oneHiddenDigit = defineTemplate({
   }),
   buildHint: (model) => {
     const { puzzle, columnIndex, visibleDigit, resultDigit } = model;
-    const work = buildColumnWork(puzzle, columnIndex, [{ count: visibleDigit, tone: 'grey' }]);
+    const columnScene = buildColumnScene(puzzle, columnIndex, [{ count: visibleDigit, tone: 'grey' }]);
     return [
       buildFirstStep(model),
       {
         text: `In the ${getItem(COLUMN_NAMES, columnIndex)}, we have ${visibleDigit}. How many more make ${resultDigit}?`,
-        shapes: appendEquation(work, {
+        shapes: appendEquation(columnScene, {
           expression: `${visibleDigit} + ${markGreen('?')}`,
           result: resultDigit,
           tone: 'grey',

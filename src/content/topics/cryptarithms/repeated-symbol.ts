@@ -6,7 +6,7 @@ import { markGreen, stackVertically, type Shape, type Step } from '../../../scen
 import { defineTemplate } from '../../define-template';
 import { buildCover, revealDigits, type Puzzle } from './covers';
 import { getDigit, ONES, TENS } from './digits';
-import { buildColumnWork, buildSumPicture } from './sum-pictures';
+import { buildColumnScene, buildSumPicture } from './sum-pictures';
 
 interface Model {
   puzzle: Puzzle;
@@ -35,12 +35,15 @@ function buildDoubles({ lowDigit, highDigit }: Model, chosenDigit?: number): Sha
 }
 
 function buildOnesSteps(model: Model): Step[] {
-  const work = buildColumnWork(model.puzzle, ONES);
+  const onesScene = buildColumnScene(model.puzzle, ONES);
   return [
-    { text: `In the ones, the two stars make a double that ends in ${2 * model.lowDigit}.`, shapes: work },
+    {
+      text: `In the ones, the two stars make a double that ends in ${2 * model.lowDigit}.`,
+      shapes: onesScene,
+    },
     {
       text: `So the star is ${model.lowDigit}, or it is ${model.highDigit} and makes a carry.`,
-      shapes: stackVertically([work, buildDoubles(model)]),
+      shapes: stackVertically([onesScene, buildDoubles(model)]),
     },
   ];
 }
@@ -66,7 +69,7 @@ export const repeatedSymbol = defineTemplate({
     ...buildOnesSteps(model).slice(0, 1),
     {
       text: 'Two different doubles end that way. Add the tens to see if there was a carry.',
-      shapes: buildColumnWork(model.puzzle, TENS, [
+      shapes: buildColumnScene(model.puzzle, TENS, [
         { count: model.topTens + model.bottomTens, tone: 'grey', syncWord: 'Add' },
       ]),
     },
@@ -77,21 +80,21 @@ export const repeatedSymbol = defineTemplate({
     const tensTotal = topTens + bottomTens;
     const expression = `${topTens} + ${bottomTens}`;
     const carries = hasOnesCarry ? [{ columnIndex: ONES, syncWord: 'so' }] : [];
-    const tensWork = buildColumnWork({ ...puzzle, carries }, TENS, [
+    const tensScene = buildColumnScene({ ...puzzle, carries }, TENS, [
       { count: tensTotal, tone: 'grey' },
       { count: carries.length, tone: 'orange', syncWord: 'so' },
     ]);
     const solvedPuzzle = revealDigits({ ...puzzle, carries }, { s: starDigit }, 'hides');
-    const solvedWork = buildColumnWork(solvedPuzzle, ONES, [{ count: 2 * starDigit, tone: 'green' }]);
+    const solvedScene = buildColumnScene(solvedPuzzle, ONES, [{ count: 2 * starDigit, tone: 'green' }]);
     return [
       ...buildOnesSteps(model),
       {
         text: `In the tens, ${expression} = ${tensTotal}. The answer shows ${getDigit(total, TENS)}, so there was ${hasOnesCarry ? 'a' : 'no'} carry.`,
-        shapes: appendEquation(tensWork, { expression, result: tensTotal, tone: 'grey' }),
+        shapes: appendEquation(tensScene, { expression, result: tensTotal, tone: 'grey' }),
       },
       {
         text: `The two stars make ${2 * starDigit}, so each star hides ${markGreen(starDigit)}.`,
-        shapes: stackVertically([solvedWork, buildDoubles(model, starDigit)]),
+        shapes: stackVertically([solvedScene, buildDoubles(model, starDigit)]),
       },
     ];
   },

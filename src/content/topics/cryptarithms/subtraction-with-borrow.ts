@@ -4,7 +4,7 @@ import { defineTemplate } from '../../define-template';
 import { buildCover, revealDigits, type Puzzle } from './covers';
 import { getDigit, hasCarry, maskDigit, ONES, TENS } from './digits';
 import { CARRY_TEXT } from './explain-column';
-import { buildColumnWork, buildSumPicture } from './sum-pictures';
+import { buildColumnScene, buildSumPicture } from './sum-pictures';
 import type { DotGroup } from './ten-frames';
 
 interface Model {
@@ -26,23 +26,23 @@ function explainOnes({ puzzle, minuend, subtrahend, difference }: Model): {
   const nextPuzzle = revealDigits(borrowedPuzzle, { s: snailDigit }, 'hides');
   const expression = `${topOnes + 10} − ${resultOnes}`;
   const topDots: DotGroup = { count: topOnes, tone: 'grey' };
-  const splitWork = buildColumnWork(nextPuzzle, ONES, [
+  const splitScene = buildColumnScene(nextPuzzle, ONES, [
     { count: resultOnes, tone: 'grey' },
     { count: snailDigit, tone: 'blue' },
   ]);
   const steps = [
     {
       text: `In the ones, we cannot start with ${topOnes} and have ${resultOnes} left. We must borrow.`,
-      shapes: buildColumnWork(puzzle, ONES, [topDots]),
+      shapes: buildColumnScene(puzzle, ONES, [topDots]),
     },
     {
       text: `The beetle’s digit lends a ten. Now the ones start with ${topOnes + 10}.`,
-      frames: [buildColumnWork(pendingPuzzle, ONES, [topDots])],
-      shapes: buildColumnWork(borrowedPuzzle, ONES, [topDots, { count: 10, tone: 'orange' }]),
+      frames: [buildColumnScene(pendingPuzzle, ONES, [topDots])],
+      shapes: buildColumnScene(borrowedPuzzle, ONES, [topDots, { count: 10, tone: 'orange' }]),
     },
     {
       text: `${resultOnes} must be left. ${expression} = ${markBlue(snailDigit)}, so the snail hides ${markBlue(snailDigit)}.`,
-      shapes: appendEquation(splitWork, { expression, result: snailDigit, tone: 'blue' }),
+      shapes: appendEquation(splitScene, { expression, result: snailDigit, tone: 'blue' }),
     },
   ];
   return { steps, nextPuzzle };
@@ -81,16 +81,16 @@ export const subtractionWithBorrow = defineTemplate({
       { count: resultTens, tone: 'grey', syncWord: 'leaves' },
     ];
     const expression = `${CARRY_TEXT} + ${markPink(bottomTens)} + ${resultTens}`;
-    const solvedWork = buildColumnWork(revealDigits(nextPuzzle, { b: beetleDigit }, 'hides'), TENS, groups);
+    const solvedScene = buildColumnScene(revealDigits(nextPuzzle, { b: beetleDigit }, 'hides'), TENS, groups);
     return [
       ...steps,
       {
         text: `The beetle’s digit lent ${CARRY_TEXT}. Then we took away ${markPink(bottomTens)}. That leaves ${resultTens}.`,
-        shapes: buildColumnWork(nextPuzzle, TENS, groups),
+        shapes: buildColumnScene(nextPuzzle, TENS, groups),
       },
       {
         text: `Put them all back: ${expression} = ${markGreen(beetleDigit)}, so the beetle hides ${markGreen(beetleDigit)}.`,
-        shapes: appendEquation(solvedWork, { expression, result: beetleDigit }),
+        shapes: appendEquation(solvedScene, { expression, result: beetleDigit }),
       },
     ];
   },

@@ -18,8 +18,8 @@ export function buildSumPicture(puzzle: Puzzle): Picture {
   };
 }
 
-/** The puzzle with one lit column, and that column's amounts as dots beside it. */
-export function buildColumnWork(
+/** The puzzle with the column at columnIndex highlighted, and `groups` as dots beside it. */
+export function buildColumnScene(
   puzzle: Puzzle,
   columnIndex: number,
   groups: readonly DotGroup[] = [],

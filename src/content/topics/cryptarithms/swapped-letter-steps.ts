@@ -5,7 +5,7 @@ import { appendEquation } from '../../../diagrams/equation';
 import { markBlue, markGreen, markPink, type Shape, type Step } from '../../../scene';
 import { revealDigits, type Puzzle } from './covers';
 import { ONES } from './digits';
-import { buildColumnWork } from './sum-pictures';
+import { buildColumnScene } from './sum-pictures';
 
 export const LETTER_A = markBlue('A');
 export const LETTER_B = markPink('B');
@@ -60,11 +60,11 @@ export function buildLetterTotalSteps(model: Model): Step[] {
         letterTotal < 10
           ? 'The answer has no extra digit, so they make no carry.'
           : 'The answer has an extra digit, so they make a carry.',
-      shapes: appendLetterSum(buildColumnWork(puzzle, letterTotal < 10 ? digitCount - 1 : digitCount), '?'),
+      shapes: appendLetterSum(buildColumnScene(puzzle, letterTotal < 10 ? digitCount - 1 : digitCount), '?'),
     },
     {
       text: `The ones end in ${letterTotal % 10}, so ${LETTER_SUM} = ${letterTotal}.`,
-      shapes: appendLetterSum(buildColumnWork(puzzle, ONES), letterTotal),
+      shapes: appendLetterSum(buildColumnScene(puzzle, ONES), letterTotal),
     },
   ];
 }

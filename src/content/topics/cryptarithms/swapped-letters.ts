@@ -46,7 +46,7 @@ export const swappedLetters = defineTemplate({
     return { puzzle, goal, word, digitA, digitB, answer, swappedNumber };
   },
   computeAnswer: ({ answer }) => answer,
-  buildQuestion: ({ puzzle, goal, word }) => ({
+  buildQuestion: ({ puzzle, goal }) => ({
     text: `${LETTER_A} and ${LETTER_B} are two different digits. No number starts with 0. What is the ${goal} that the top number can be?`,
     picture: buildSumPicture(puzzle),
   }),

@@ -5,7 +5,7 @@ import { defineTemplate } from '../../define-template';
 import { revealDigits, type Puzzle } from './covers';
 import { getDigit, ONES, TENS } from './digits';
 import { CARRY_TEXT } from './explain-column';
-import { buildColumnWork, buildSumPicture } from './sum-pictures';
+import { buildColumnScene, buildSumPicture } from './sum-pictures';
 import type { DotGroup } from './ten-frames';
 
 const LETTER_A = markBlue('A');
@@ -20,21 +20,21 @@ interface Model {
 
 /** Shows that the ones column contradicts the value that A would have without a carry. */
 function buildContradictionSteps({ puzzle, digitA, bottomTens, total }: Model): Step[] {
-  const tensWork = buildColumnWork(puzzle, TENS, [
+  const tensScene = buildColumnScene(puzzle, TENS, [
     { count: bottomTens, tone: 'grey' },
     { count: digitA + 1, tone: 'blue', isHollow: true },
   ]);
   const note = { text: `${LETTER_A} is ${digitA + 1} or ${digitA}`, tone: 'grey' } as const;
   const pendingPuzzle = { ...puzzle, carries: [{ columnIndex: ONES, isPending: true, syncWord: 'so' }] };
-  const onesWork = buildColumnWork(pendingPuzzle, ONES, [{ count: digitA, tone: 'blue', isHollow: true }]);
+  const onesScene = buildColumnScene(pendingPuzzle, ONES, [{ count: digitA, tone: 'blue', isHollow: true }]);
   return [
     {
       text: `The tens make ${getDigit(total, TENS)}. So ${LETTER_A} is ${digitA + 1} with no carry, or ${digitA} with a carry.`,
-      shapes: appendNote(tensWork, { ...note, syncWord: 'So' }),
+      shapes: appendNote(tensScene, { ...note, syncWord: 'So' }),
     },
     {
       text: `Look at the ones. Either way, ${LETTER_A} is already past ${getDigit(total, ONES)}, so the column must make ${getDigit(total, ONES) + 10}.`,
-      shapes: appendNote(onesWork, note),
+      shapes: appendNote(onesScene, note),
     },
   ];
 }
@@ -69,18 +69,18 @@ export const twoLetters = defineTemplate({
   buildHint: ({ puzzle, total }) => [
     {
       text: `The tens make ${getDigit(total, TENS)}. What is ${LETTER_A} with a carry, and what is it with no carry?`,
-      shapes: buildColumnWork(puzzle, TENS),
+      shapes: buildColumnScene(puzzle, TENS),
     },
     {
       text: `The ones end in ${getDigit(total, ONES)}. If ${LETTER_A} is already past that, there must be a carry.`,
-      shapes: appendNote(buildColumnWork(puzzle, ONES), { text: 'Is there a carry?', syncWord: 'If' }),
+      shapes: appendNote(buildColumnScene(puzzle, ONES), { text: 'Is there a carry?', syncWord: 'If' }),
     },
   ],
   buildExplanation: (model) => {
     const { puzzle, digitA, digitB, bottomTens, onesTotal } = model;
     const carriedPuzzle = revealDigits({ ...puzzle, carries: [{ columnIndex: ONES }] }, { A: digitA }, 'so');
     const solvedPuzzle = revealDigits(carriedPuzzle, { B: digitB }, 'so');
-    const tensWork = buildColumnWork(carriedPuzzle, TENS, [
+    const tensScene = buildColumnScene(carriedPuzzle, TENS, [
       { count: bottomTens, tone: 'grey' },
       { count: digitA, tone: 'blue' },
       { count: 1, tone: 'orange' },
@@ -94,11 +94,11 @@ export const twoLetters = defineTemplate({
       ...buildContradictionSteps(model),
       {
         text: `Carry the ${CARRY_TEXT}. The tens do get a carry, so ${LETTER_A} is ${markBlue(digitA)}.`,
-        shapes: appendNote(tensWork, { text: `A is ${digitA}`, tone: 'blue', syncWord: 'so' }),
+        shapes: appendNote(tensScene, { text: `A is ${digitA}`, tone: 'blue', syncWord: 'so' }),
       },
       {
         text: `In the ones, ${expression} = ${markGreen(digitB)}, so ${LETTER_B} is ${markGreen(digitB)}.`,
-        shapes: appendEquation(buildColumnWork(solvedPuzzle, ONES, groups), { expression, result: digitB }),
+        shapes: appendEquation(buildColumnScene(solvedPuzzle, ONES, groups), { expression, result: digitB }),
       },
     ];
   },

@@ -8,10 +8,10 @@ import {
   parsePolyomino,
   subtractCells,
   translateCells,
-  turnPolyomino,
+  rotatePolyomino,
 } from '../../../diagrams/polyomino';
 import { buildPiece, buildPieceChoice } from '../../../diagrams/polyomino-piece';
-import { turnShape } from '../../../diagrams/rigid-motion';
+import { rotateShape } from '../../../diagrams/rigid-motion';
 import { getCyclicItem, getItem } from '../../../domain/lists';
 import { scaleShapes, translateShapes, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
@@ -49,17 +49,24 @@ export const fillTheHole = defineTemplate({
   },
   deriveModel: ({ patternIndex, turnCount, holeColumn }) => {
     const pieces = range(4).map((offset) =>
-      turnPolyomino(parsePolyomino(getCyclicItem(PATTERNS, patternIndex + offset)), turnCount),
+      rotatePolyomino(parsePolyomino(getCyclicItem(PATTERNS, patternIndex + offset)), turnCount),
     );
     const hole = translateCells(getItem(pieces, 0), { row: 1, column: holeColumn });
-    function buildInHole(isPale: boolean): Shape {
-      const piece = buildPiece({ id: 'piece', cells: hole, layout, tone: 'blue', isPale, entrance: 'fade' });
+    function buildPieceInHole(isTinted: boolean): Shape {
+      const piece = buildPiece({
+        id: 'piece',
+        cells: hole,
+        layout,
+        tone: 'blue',
+        isTinted,
+        entrance: 'fade',
+      });
       return { ...piece, x: piece.x + BLANKET_X };
     }
     return {
       hole,
-      answerId: formatPolyomino(turnPolyomino(hole, 1)),
-      choices: sortChoices(pieces.map((cells) => buildPieceChoice(turnPolyomino(cells, 1), 'blue', 21))),
+      answerId: formatPolyomino(rotatePolyomino(hole, 1)),
+      choices: sortChoices(pieces.map((cells) => buildPieceChoice(rotatePolyomino(cells, 1), 'blue', 21))),
       blanket: buildPiece({
         id: 'blanket',
         cells: subtractCells(listCells(layout), hole),
@@ -67,8 +74,8 @@ export const fillTheHole = defineTemplate({
         tone: 'pink',
         x: BLANKET_X,
       }),
-      tracing: buildInHole(true),
-      patch: buildInHole(false),
+      tracing: buildPieceInHole(true),
+      patch: buildPieceInHole(false),
     };
   },
   computeAnswer: ({ answerId }) => answerId,
@@ -84,7 +91,7 @@ export const fillTheHole = defineTemplate({
     buildTraceStep(model),
     {
       text: 'Turn it in your head, until it looks like one of the patches.',
-      shapes: [model.blanket, turnShape({ ...model.tracing, ...LIFTED_POSITION }, 0.25)],
+      shapes: [model.blanket, rotateShape({ ...model.tracing, ...LIFTED_POSITION }, 0.25)],
     },
   ],
   buildExplanation: (model) => {
@@ -94,11 +101,11 @@ export const fillTheHole = defineTemplate({
       buildTraceStep(model),
       {
         text: 'Give it a quarter turn.',
-        shapes: [blanket, turnShape({ ...tracing, ...LIFTED_POSITION }, 1)],
+        shapes: [blanket, rotateShape({ ...tracing, ...LIFTED_POSITION }, 1)],
       },
       {
         text: 'Only one patch has this shape.',
-        shapes: [blanket, turnShape({ ...patch, ...LIFTED_POSITION }, 1), ...review],
+        shapes: [blanket, rotateShape({ ...patch, ...LIFTED_POSITION }, 1), ...review],
       },
       {
         text: 'Turn that patch back, and it slides right into the hole.',

@@ -36,6 +36,17 @@ interface BestFit {
   missingSegments: LatticeSegment[];
 }
 
+function findBestFit(
+  { id, digits }: (typeof FIGURES)[number],
+  lineDescriptions: ReadonlySet<string>,
+): BestFit {
+  const fits = OUTLINE_COLUMNS.map((column) => {
+    const outline = parseOutline(digits, column);
+    return { id, outline, missingSegments: listMissingSegments(outline, lineDescriptions) };
+  });
+  return getItem(sortBy(fits, [({ missingSegments }) => missingSegments.length]), 0);
+}
+
 function buildSlantStep(lines: LatticeSegment[]): Step {
   const slants = buildSegments(lines.filter(isSlanted), {
     id: 'slants',
@@ -78,16 +89,9 @@ export const hiddenShape = defineTemplate({
     );
     const lines = [hidden.outline, ...distractors].flatMap(listSides);
     const lineDescriptions = new Set(lines.map(describeSegment));
-    const bestFits = figures.slice(OUTLINE_COLUMNS.length).map((figure): BestFit => {
-      const fits = OUTLINE_COLUMNS.map((fitColumn) => parseOutline(figure.digits, fitColumn)).map(
-        (outline) => ({
-          id: figure.id,
-          outline,
-          missingSegments: listMissingSegments(outline, lineDescriptions),
-        }),
-      );
-      return getItem(sortBy(fits, [({ missingSegments }) => missingSegments.length]), 0);
-    });
+    const bestFits = figures
+      .slice(OUTLINE_COLUMNS.length)
+      .map((figure) => findBestFit(figure, lineDescriptions));
     return {
       hidden,
       lines,

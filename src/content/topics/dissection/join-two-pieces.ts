@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { sortChoices } from '../../../diagrams/choice-review';
 import { buildVerdict } from '../../../diagrams/marks';
 import { describeCells, measurePolyomino, parsePolyomino, type Polyomino } from '../../../diagrams/polyomino';
-import { buildLoosePiece, buildPiece, buildPieceChoice } from '../../../diagrams/polyomino-piece';
+import { buildCenteredPiece, buildPiece, buildPieceChoice } from '../../../diagrams/polyomino-piece';
 import { getCyclicItem, getItem } from '../../../domain/lists';
 import type { Shape, Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
@@ -32,19 +32,25 @@ interface Puzzle {
 
 function buildPieces({ left, right }: Puzzle): { blue: Shape; yellow: Shape } {
   return {
-    blue: buildLoosePiece({ id: 'blue', cells: left, tone: 'blue', cellSize: PIECE_CELL_SIZE, x: -56 }),
-    yellow: buildLoosePiece({ id: 'yellow', cells: right, tone: 'yellow', cellSize: PIECE_CELL_SIZE, x: 56 }),
+    blue: buildCenteredPiece({ id: 'blue', cells: left, tone: 'blue', cellSize: PIECE_CELL_SIZE, x: -56 }),
+    yellow: buildCenteredPiece({
+      id: 'yellow',
+      cells: right,
+      tone: 'yellow',
+      cellSize: PIECE_CELL_SIZE,
+      x: 56,
+    }),
   };
 }
 
 /** Draws `cells`, which are part of an option, in that option's slot of the row. */
 function buildFrame(option: PiecePair, slotIndex: number, cells: Polyomino = option.cells): Shape {
   const layout = { ...measurePolyomino(option.cells), cellSize: FRAME_CELL_SIZE };
-  const frame = buildPiece({ id: `frame-${slotIndex}`, cells, layout, tone: 'purple', isPale: true });
+  const frame = buildPiece({ id: `frame-${slotIndex}`, cells, layout, tone: 'purple', isTinted: true });
   return { ...frame, x: frame.x + (slotIndex - 1.5) * 81, y: frame.y + FRAME_Y };
 }
 
-function moveOnto(piece: Shape, { x, y }: Shape): Shape {
+function movePieceToFrame(piece: Shape, { x, y }: Shape): Shape {
   return { ...piece, x, y, scaleX: FRAME_SCALE, scaleY: FRAME_SCALE };
 }
 
@@ -58,7 +64,7 @@ function buildFirstSteps(puzzle: Puzzle, filledCount: number): Step[] {
   }));
   const placedCopies = copies.map((copy, index) => {
     const option = getItem(puzzle.options, index);
-    return { ...moveOnto(copy, buildFrame(option, index, option.leftCells)), sequenceIndex: index };
+    return { ...movePieceToFrame(copy, buildFrame(option, index, option.leftCells)), sequenceIndex: index };
   });
   return [
     { text: 'Every shape has the right number of squares, so counting will not help.', shapes: scene },
@@ -116,7 +122,7 @@ export const joinTwoPieces = defineTemplate({
       {
         text: 'Only one gap fits the yellow piece. Mouse can make that shape.',
         frames: [[...shapes, copy]],
-        shapes: [...shapes, moveOnto(copy, gap), ...verdicts],
+        shapes: [...shapes, movePieceToFrame(copy, gap), ...verdicts],
       },
     ];
   },

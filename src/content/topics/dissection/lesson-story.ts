@@ -57,9 +57,9 @@ export const story: NarratedSection = {
   ],
 };
 
-function feedShare(share: Shape[], eater: Shape): Shape[] {
+function moveShareToOwner(share: Shape[], owner: Shape): Shape[] {
   return sequenceShapes(
-    share.map((square) => ({ ...square, x: eater.x, y: -60, scaleX: 0.4, scaleY: 0.4, opacity: 0 })),
+    share.map((square) => ({ ...square, x: owner.x, y: -60, scaleX: 0.4, scaleY: 0.4, opacity: 0 })),
   );
 }
 
@@ -78,7 +78,7 @@ export const ending: NarratedSection = {
     },
     {
       text: 'Munch, munch, all gone. Oh dear, poor Bear! Now it is your turn!',
-      frames: [[...cast, ...feedShare(longShare, pig), ...feedShare(compactShare, mouse)]],
+      frames: [[...cast, ...moveShareToOwner(longShare, pig), ...moveShareToOwner(compactShare, mouse)]],
       shapes: [
         ...cast,
         buildSpeechBubble({

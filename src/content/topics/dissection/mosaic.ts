@@ -1,5 +1,6 @@
 import { buildGrid, getCellCenter } from '../../../diagrams/grid';
 import { parsePolyomino } from '../../../diagrams/polyomino';
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import { getItem } from '../../../domain/lists';
 import { createPolygon, TONES, type Shape, type ShapeProps, type Tone } from '../../../scene';
 
@@ -50,10 +51,10 @@ export function buildMosaic(lines: readonly string[], halfTone: Tone): Mosaic {
 
 /** Moves and turns the halves into a row of whole squares whose centres are at height y. */
 export function pairHalves(halves: readonly Shape[], y: number): Shape[] {
-  const middleIndex = (halves.length / 2 - 1) / 2;
+  const pairCount = halves.length / 2;
   return halves.map((half, index) => ({
     ...half,
-    x: (Math.floor(index / 2) - middleIndex) * PAIR_PITCH,
+    x: getCenteredOffset(Math.floor(index / 2), pairCount, PAIR_PITCH),
     y,
     rotation: 180 * (index % 2),
     sequenceIndex: index,

@@ -2,7 +2,7 @@ import { partition, sum } from 'es-toolkit';
 
 import { listCells, type GridLayout } from '../../../diagrams/grid';
 import { buildPiece } from '../../../diagrams/polyomino-piece';
-import { turnShape } from '../../../diagrams/rigid-motion';
+import { rotateShape } from '../../../diagrams/rigid-motion';
 import { getItem } from '../../../domain/lists';
 import { createLabel, markBlue, markTone, type Shape } from '../../../scene';
 
@@ -40,12 +40,13 @@ export function buildCut(cut: Cut): Shape[] {
 /** Adds the number of squares in each part. */
 export function buildCountedCut(cut: Cut): Shape[] {
   const leftCount = sum(cut.leftWidths);
-  const text = `${markBlue(leftCount)} and ${markTone('yellow', cut.columnCount * cut.leftWidths.length - leftCount)}`;
+  const rightCount = cut.columnCount * cut.leftWidths.length - leftCount;
+  const text = `${markBlue(leftCount)} and ${markTone('yellow', rightCount)}`;
   return [...buildCut(cut), createLabel({ id: 'counts', text, y: 58, fontSize: 18, sequenceIndex: 2 })];
 }
 
 /** Turns the left part about the centre of the rectangle, so that it lies on the right part. */
 export function buildTurnedCut(cut: Cut): Shape[] {
   const { left, right } = buildParts(cut);
-  return [{ ...left, id: 'trace', opacity: 0.15, entrance: 'fade' }, right, turnShape(left, 2)];
+  return [{ ...left, id: 'trace', opacity: 0.15, entrance: 'fade' }, right, rotateShape(left, 2)];
 }

@@ -15,12 +15,21 @@ import {
 import { defineTemplate } from '../../define-template';
 import { buildCake, buildCopies } from './sliced-cake';
 
+const CHOICE_COUNT = 4;
+const FILLER_DENOMINATORS = [4, 6, 2];
 const FRACTION_NAMES = ['half', 'third', 'quarter', 'fifth', 'sixth', 'seventh', 'eighth'].map(
   (name) => `one ${name}`,
 );
 
 function formatFraction(partCount: number): string {
   return getItem(FRACTION_NAMES, partCount - 2);
+}
+
+/** The answer, pieceCount, the answer's neighbours and fillers up to CHOICE_COUNT, in ascending order. */
+function listChoiceDenominators(partCount: number, pieceCount: number): number[] {
+  const neighbors = [Math.max(2, partCount - 1), Math.min(8, partCount + 1)];
+  const candidates = uniq([partCount, pieceCount, ...neighbors, ...FILLER_DENOMINATORS]);
+  return candidates.slice(0, CHOICE_COUNT).sort((first, second) => first - second);
 }
 
 function buildUnequalStep(cake: Shape[]): Step {
@@ -62,10 +71,10 @@ export const shadedFraction = defineTemplate({
     },
   }),
   buildChoices: ({ partCount, pieceCount }) =>
-    uniq([partCount, pieceCount, Math.max(2, partCount - 1), Math.min(8, partCount + 1), 4, 6, 2])
-      .slice(0, 4)
-      .sort((first, second) => first - second)
-      .map((count) => ({ id: formatFraction(count), label: formatFraction(count) })),
+    listChoiceDenominators(partCount, pieceCount).map((count) => ({
+      id: formatFraction(count),
+      label: formatFraction(count),
+    })),
   buildHint: (model) => {
     const cake = buildCake(model);
     const copy = getItem(buildCopies(model).stackedCopies, 1);

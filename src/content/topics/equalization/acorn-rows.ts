@@ -43,7 +43,7 @@ interface Layout {
   getSlotCenter: (slot: Slot) => Point;
 }
 
-export function getLayout({ rows, columnCount, stackHeight = 1 }: AcornRows): Layout {
+export function computeRowLayout({ rows, columnCount, stackHeight = 1 }: AcornRows): Layout {
   const { height, maxColumnHeight } = stackHeight > 1 ? STACKED_ROW : SINGLE_ROW;
   const hasSacks = rows.some(({ sackLabel }) => sackLabel !== undefined);
   const left = ROW_LEFT + HEAD_WIDTH + (hasSacks ? SACK_WIDTH : 0);
@@ -81,7 +81,7 @@ function buildRowBackground({ name, sackLabel }: AcornRow, rowIndex: number, hei
  */
 export function buildAcornRows(model: AcornRows, movedCount = 0, giftMotion: Motion = {}): Shape[] {
   const { stackHeight = 1 } = model;
-  const { pitch, rowHeight, getSlotCenter } = getLayout(model);
+  const { pitch, rowHeight, getSlotCenter } = computeRowLayout(model);
   const rows = model.rows.map((row) => ({ ...row, endCount: row.endCount ?? row.startCount }));
 
   function getAcornProps(source: Slot, position: Slot = source): AcornProps {

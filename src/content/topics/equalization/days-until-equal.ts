@@ -20,7 +20,7 @@ interface DailyGift {
 }
 
 /** The rows at the end of day dayNumber, or at the start for 0. Each column is the gift of one day. */
-function buildDay({ mouseCount, dailyCount, dayCount }: DailyGift, dayNumber: number): Shape[] {
+function buildRowsAfterDay({ mouseCount, dailyCount, dayCount }: DailyGift, dayNumber: number): Shape[] {
   const columnCount = 2 * dayCount;
   const model: AcornRows = {
     rows: [
@@ -53,11 +53,11 @@ function buildOpeningSteps(gift: DailyGift): Step[] {
   return [
     {
       text: `Leave ${markPink(mouseCount)} in each sack. The gap is ${difference.text}.`,
-      shapes: appendEquation(buildDay(gift, 0), difference),
+      shapes: appendEquation(buildRowsAfterDay(gift, 0), difference),
     },
     {
       text: `Mouse gains what Lion loses. So each day, the gap closes by ${dailyChange.text}.`,
-      shapes: appendEquation(buildDay(gift, 1), dailyChange),
+      shapes: appendEquation(buildRowsAfterDay(gift, 1), dailyChange),
     },
   ];
 }
@@ -85,12 +85,12 @@ export const daysUntilEqual = defineTemplate({
   buildExplanation: (model) => {
     const { gap, dailyCount, dayCount } = model;
     const days = createCalculation(`${markOrange(gap)} ÷ ${markPurple(2 * dailyCount)}`, dayCount);
-    const lastDay = buildDay(model, dayCount);
+    const lastDay = buildRowsAfterDay(model, dayCount);
     return [
       ...buildOpeningSteps(model),
       {
         text: 'Day by day, the gap shrinks until it is gone.',
-        frames: range(2, dayCount).map((dayNumber) => buildDay(model, dayNumber)),
+        frames: range(2, dayCount).map((dayNumber) => buildRowsAfterDay(model, dayNumber)),
         shapes: lastDay,
       },
       { text: `Closing the whole gap takes ${days.text} days.`, shapes: appendEquation(lastDay, days) },

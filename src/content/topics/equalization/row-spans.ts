@@ -1,6 +1,6 @@
 import { buildBracket } from '../../../diagrams/bracket';
 import { createRect, TONES, type Motion, type Shape, type Tone } from '../../../scene';
-import { getLayout, SACK_WIDTH, type AcornRows } from './acorn-rows';
+import { computeRowLayout, SACK_WIDTH, type AcornRows } from './acorn-rows';
 
 /** `count` columns of one row, from startIndex, which defaults to 0. */
 type SpanProps = Motion & { id: string; rowIndex: number; startIndex?: number; count: number; tone: Tone };
@@ -8,7 +8,7 @@ type SpanProps = Motion & { id: string; rowIndex: number; startIndex?: number; c
 /** An outline around some columns of a row. */
 export function buildSpanBox(model: AcornRows, props: SpanProps): Shape {
   const { rowIndex, startIndex = 0, count, tone } = props;
-  const { pitch, rowHeight, getSlotCenter } = getLayout(model);
+  const { pitch, rowHeight, getSlotCenter } = computeRowLayout(model);
   const center = getSlotCenter({ rowIndex, columnIndex: startIndex + (count - 1) / 2 });
   const size = { width: count * pitch - 1, height: rowHeight - 6, radius: 8 };
   return createRect({
@@ -26,7 +26,7 @@ export function buildSpanBracket(
   model: AcornRows,
   { includesSack = false, ...props }: SpanProps & { label: string | number; includesSack?: boolean },
 ): Shape[] {
-  const sackColumnCount = includesSack ? SACK_WIDTH / getLayout(model).pitch : 0;
+  const sackColumnCount = includesSack ? SACK_WIDTH / computeRowLayout(model).pitch : 0;
   const span = {
     startIndex: (props.startIndex ?? 0) - sackColumnCount,
     count: props.count + sackColumnCount,

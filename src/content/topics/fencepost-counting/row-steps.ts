@@ -18,22 +18,22 @@ export function buildExtraBadge(row: PostRow): Shape {
   return buildBadge({ id: 'extra-badge', text: '+1', x, y });
 }
 
-/** Shows the first gap and asks for the gap count. `scenery` is painted behind the row. */
-export function buildFirstGapStep(row: PostRow, spacing: number, scenery: Shape[]): Step {
+/** Shows the first gap and asks for the gap count. `background` is drawn behind the row. */
+export function buildFirstGapStep(row: PostRow, spacing: number, background: Shape[]): Step {
   const length = row.gaps.length * spacing;
   const firstLabel = getItem(buildGapLabels(row, formatSpacing(spacing)), 0);
   return {
     text: `Count the gaps first. How many gaps of ${formatSpacing(spacing)} fit into ${formatLength(length)}?`,
-    shapes: [...scenery, ...sequenceShapes(row.gaps), getItem(row.gapBadges, 0), firstLabel],
+    shapes: [...background, ...sequenceShapes(row.gaps), getItem(row.gapBadges, 0), firstLabel],
   };
 }
 
-/** Divides the length into numbered gaps. `scenery` is painted behind the row. */
-export function buildGapCountStep(row: PostRow, spacing: number, scenery: Shape[]): Step {
+/** Divides the length into numbered gaps. `background` is drawn behind the row. */
+export function buildGapCountStep(row: PostRow, spacing: number, background: Shape[]): Step {
   const gapCount = row.gaps.length;
   const expression = `${markOrange(gapCount * spacing)} ÷ ${markPurple(spacing)}`;
   const gapLayers = [row.gaps, row.gapBadges, buildGapLabels(row, formatSpacing(spacing))];
-  const shapes = [...scenery, ...gapLayers.flatMap((layer) => sequenceShapes(layer))];
+  const shapes = [...background, ...gapLayers.flatMap((layer) => sequenceShapes(layer))];
   return {
     text: `Count the gaps first. There are ${expression} = ${markPink(gapCount)} gaps.`,
     shapes: appendEquation(shapes, { id: 'gap-count', expression, result: gapCount, tone: 'pink' }),

@@ -3,7 +3,7 @@ import { sumBy, without } from 'es-toolkit';
 import { getItem } from '../../../domain/lists';
 import type { Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildBlankCount } from './blank-count-note';
+import { buildFigureWithBlankCount } from './blank-count-note';
 import { buildCalculationStep } from './calculation-steps';
 import { describeLines } from './describe-lines';
 import { buildNumberFigure, type NumberFigure } from './number-figure';
@@ -12,15 +12,15 @@ import { createPyramid, PYRAMID_PATTERNS, PYRAMID_ROWS, type Deduction } from '.
 function buildOpeningStep(figure: NumberFigure, { bricks }: Deduction): Step {
   return {
     text: 'Look at a brick and the two under it. Start where only one is blank.',
-    shapes: buildNumberFigure(figure, { litLines: [bricks] }),
+    shapes: buildNumberFigure(figure, { highlightedLines: [bricks] }),
   };
 }
 
 function buildBrickStep(figure: NumberFigure, { bricks, resultIndex }: Deduction, stepIndex: number): Step {
   const isUpperBrick = resultIndex === bricks[0];
-  const state = { filledIndexes: figure.blankIndexes.slice(0, stepIndex), litLines: [bricks] };
+  const state = { filledIndexes: figure.blankIndexes.slice(0, stepIndex), highlightedLines: [bricks] };
   return buildCalculationStep(figure, state, {
-    lead: isUpperBrick
+    textPrefix: isUpperBrick
       ? 'This blank is on top, so add:'
       : 'This blank is one part of the brick above, so take away:',
     operandIndexes: without(bricks, resultIndex),
@@ -55,7 +55,11 @@ export const additionPyramid = defineTemplate({
     buildBrickStep(figure, getItem(deductions, 0), 0),
     {
       text: 'These three have only one blank too. Keep going!',
-      shapes: buildBlankCount(figure, getItem(deductions, 1).bricks, figure.blankIndexes.slice(0, 1)),
+      shapes: buildFigureWithBlankCount(
+        figure,
+        getItem(deductions, 1).bricks,
+        figure.blankIndexes.slice(0, 1),
+      ),
     },
   ],
   buildExplanation: ({ figure, deductions }) => [

@@ -1,7 +1,7 @@
 import { getItem } from '../../../domain/lists';
 import { markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildBlankCount } from './blank-count-note';
+import { buildFigureWithBlankCount } from './blank-count-note';
 import { buildLineStep } from './calculation-steps';
 import { describeLines } from './describe-lines';
 import { buildNumberFigure, type NumberFigure } from './number-figure';
@@ -20,8 +20,14 @@ const OPEN_LINE = [0, 3, 4];
 
 function buildLineChoiceSteps(figure: NumberFigure): Step[] {
   return [
-    { text: 'This line has two blanks. It cannot help yet.', shapes: buildBlankCount(figure, OPEN_LINE) },
-    { text: 'This line has only one blank. Start here!', shapes: buildBlankCount(figure, SOLVABLE_LINE) },
+    {
+      text: 'This line has two blanks. It cannot help yet.',
+      shapes: buildFigureWithBlankCount(figure, OPEN_LINE),
+    },
+    {
+      text: 'This line has only one blank. Start here!',
+      shapes: buildFigureWithBlankCount(figure, SOLVABLE_LINE),
+    },
   ];
 }
 
@@ -67,7 +73,7 @@ export const blankInLine = defineTemplate({
   buildExplanation: ({ figure }) => [
     ...buildLineChoiceSteps(figure),
     buildLineStep(figure, {
-      lead: 'The blank is the rest of the total:',
+      textPrefix: 'The blank is the rest of the total:',
       line: SOLVABLE_LINE,
       resultIndex: 0,
     }),

@@ -20,7 +20,7 @@ const CALCULATION_Y = 122;
 
 interface CellCalculation {
   /** The sentence up to the equation. */
-  lead: string;
+  textPrefix: string;
   /** A first operand that is not in a cell. */
   total?: number;
   operandIndexes: readonly number[];
@@ -34,7 +34,7 @@ export function buildCalculationStep(
   state: FigureState,
   calculation: CellCalculation,
 ): Step {
-  const { lead, total, operandIndexes, sign, resultIndex } = calculation;
+  const { textPrefix, total, operandIndexes, sign, resultIndex } = calculation;
   const totals = total === undefined ? [] : [total];
   const before = buildNumberFigure(figure, state);
   const after = buildNumberFigure(figure, {
@@ -70,7 +70,7 @@ export function buildCalculationStep(
     getItem(figure.values, resultIndex),
   );
   return {
-    text: `${lead} ${operandTexts.join(` ${sign} `)} = ${resultText}.`,
+    text: `${textPrefix} ${operandTexts.join(` ${sign} `)} = ${resultText}.`,
     frames: [
       [...before, ...dimShapes(applyMotion(copies, { entrance: 'fade' }))],
       [...before, ...equation.slice(0, -1), hiddenResult],
@@ -82,13 +82,13 @@ export function buildCalculationStep(
 /** Fills the only blank of a line by subtracting its other cells from figure.total. */
 export function buildLineStep(
   figure: NumberFigure,
-  deduction: { lead: string; line: Line; resultIndex: number; filledIndexes?: readonly number[] },
+  deduction: { textPrefix: string; line: Line; resultIndex: number; filledIndexes?: readonly number[] },
 ): Step {
-  const { lead, line, resultIndex, filledIndexes } = deduction;
+  const { textPrefix, line, resultIndex, filledIndexes } = deduction;
   const operandIndexes = without(line, resultIndex);
   return buildCalculationStep(
     figure,
-    { filledIndexes, litLines: [line] },
-    { lead, total: figure.total, operandIndexes, sign: '−', resultIndex },
+    { filledIndexes, highlightedLines: [line] },
+    { textPrefix, total: figure.total, operandIndexes, sign: '−', resultIndex },
   );
 }

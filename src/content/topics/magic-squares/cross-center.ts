@@ -12,14 +12,14 @@ import {
   buildEmptyCross,
   buildSolvedCross,
   buildSplitCross,
-  buildSupply,
+  buildUnplacedNumbers,
   listCrossNumbers,
   type Cross,
 } from './number-cross';
 import { buildTotalSign } from './number-figure';
 
 function buildPuzzle(cross: Cross): Shape[] {
-  return [...buildEmptyCross(), ...buildSupply(cross), buildTotalSign(cross.total)];
+  return [...buildEmptyCross(), ...buildUnplacedNumbers(cross), buildTotalSign(cross.total)];
 }
 
 function buildSplitStep(cross: Cross): Step {
@@ -28,7 +28,7 @@ function buildSplitStep(cross: Cross): Step {
   return {
     text: `Pull the two lines apart. Together they make ${lineSum.text}.`,
     frames: [buildPuzzle(cross)],
-    shapes: appendEquation([...buildSplitCross(total), ...buildSupply(cross)], lineSum),
+    shapes: appendEquation([...buildSplitCross(total), ...buildUnplacedNumbers(cross)], lineSum),
   };
 }
 
@@ -65,14 +65,14 @@ export const crossCenter = defineTemplate({
   ],
   buildExplanation: ({ cross, numbers, center }) => {
     const numberSum = sum(numbers);
-    const hoppingSupply = sequenceShapes(buildSupply(cross), { emphasis: 'hop' });
+    const emphasizedNumbers = sequenceShapes(buildUnplacedNumbers(cross), { emphasis: 'hop' });
     const expression = `${markPurple(2 * cross.total)} − ${markOrange(numberSum)}`;
     const answer = createCalculation(expression, center);
     return [
       buildSplitStep(cross),
       {
         text: `But the five numbers add up to only ${markOrange(numberSum)}.`,
-        shapes: appendEquation([...buildSplitCross(cross.total), ...hoppingSupply], {
+        shapes: appendEquation([...buildSplitCross(cross.total), ...emphasizedNumbers], {
           id: 'numbers',
           expression: numbers.join(' + '),
           result: numberSum,

@@ -68,7 +68,7 @@ export const story: NarratedSection = {
       frames: [[...scene, ...buildPanel(buildNumberFigure(LOCK), 'purple')]],
       shapes: [
         ...scene,
-        ...buildPanel(buildNumberFigure(LOCK, { litLines: [ACROSS_LINE, DOWN_LINE] }), 'purple'),
+        ...buildPanel(buildNumberFigure(LOCK, { highlightedLines: [ACROSS_LINE, DOWN_LINE] }), 'purple'),
       ],
     },
     {

@@ -6,7 +6,7 @@ import { markBlue, markOrange, sequenceShapes, stackVertically, type Shape } fro
 import { buildExample } from '../../build-example';
 import type { LessonScript, NarratedSection } from '../../lesson-script';
 import { additionPyramid } from './addition-pyramid';
-import { buildBlankCount } from './blank-count-note';
+import { buildFigureWithBlankCount } from './blank-count-note';
 import { buildLineStep } from './calculation-steps';
 import { crossCenter } from './cross-center';
 import { ACROSS_LINE, BOTTOM_INDEX, DOWN_LINE, LOCK, MIDDLE_INDEX } from './lesson-lock';
@@ -22,13 +22,13 @@ function buildGuess(middle: number, bottom: number): Shape[] {
   const guessedIndexes = lock.blankIndexes.filter((index) => values[index] !== lock.values[index]);
   return buildNumberFigure(
     { ...lock, values },
-    { filledIndexes: lock.blankIndexes, litLines: [DOWN_LINE], guessedIndexes },
+    { filledIndexes: lock.blankIndexes, highlightedLines: [DOWN_LINE], guessedIndexes },
   );
 }
 
-const oneBlankLine = buildBlankCount(lock, ACROSS_LINE);
+const oneBlankLine = buildFigureWithBlankCount(lock, ACROSS_LINE);
 const sharedMiddle = appendNote(
-  buildNumberFigure(lock, { filledIndexes: [MIDDLE_INDEX], litLines: [ACROSS_LINE, DOWN_LINE] }),
+  buildNumberFigure(lock, { filledIndexes: [MIDDLE_INDEX], highlightedLines: [ACROSS_LINE, DOWN_LINE] }),
   {
     text: 'In both lines',
     tone: 'orange',
@@ -51,20 +51,22 @@ const idea: NarratedSection = {
     {
       text: 'The line going down has two blanks. Lots of pairs could fit.',
       frames: [buildGuess(4, 5), buildGuess(7, 2)],
-      shapes: buildBlankCount(lock, DOWN_LINE),
+      shapes: buildFigureWithBlankCount(lock, DOWN_LINE),
     },
     { text: 'The line going across has only one blank. Start there!', shapes: oneBlankLine },
     {
       text: `${markBlue(2)} and ${markBlue(5)} make ${markBlue(7)}. We need ${markOrange(3)} more to reach 10.`,
-      frames: [stackVertically([buildNumberFigure(lock, { litLines: [ACROSS_LINE] }), dots.slice(0, 7)])],
+      frames: [
+        stackVertically([buildNumberFigure(lock, { highlightedLines: [ACROSS_LINE] }), dots.slice(0, 7)]),
+      ],
       shapes: stackVertically([
-        buildNumberFigure(lock, { filledIndexes: [MIDDLE_INDEX], litLines: [ACROSS_LINE] }),
+        buildNumberFigure(lock, { filledIndexes: [MIDDLE_INDEX], highlightedLines: [ACROSS_LINE] }),
         dots,
       ]),
     },
     {
       text: 'Now the line going down has only one blank too.',
-      shapes: buildBlankCount(lock, DOWN_LINE, [MIDDLE_INDEX]),
+      shapes: buildFigureWithBlankCount(lock, DOWN_LINE, [MIDDLE_INDEX]),
     },
   ],
 };
@@ -92,7 +94,7 @@ const mistake: NarratedSection = {
       }),
     },
     buildLineStep(lock, {
-      lead: 'Use the middle again. The last blank is',
+      textPrefix: 'Use the middle again. The last blank is',
       line: DOWN_LINE,
       resultIndex: BOTTOM_INDEX,
       filledIndexes: [MIDDLE_INDEX],

@@ -4,7 +4,7 @@ import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
 import { markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildBlankCount } from './blank-count-note';
+import { buildFigureWithBlankCount } from './blank-count-note';
 import { buildLineStep } from './calculation-steps';
 import { describeLines } from './describe-lines';
 import { createMagicSquare, SQUARE_PATTERNS } from './magic-square-puzzle';
@@ -36,11 +36,11 @@ export const magicSquareCell = defineTemplate({
   buildHint: ({ figure, fullLine, helperLine }) => [
     {
       text: 'One line is full. Add it up to find the total of every line.',
-      shapes: buildNumberFigure(figure, { litLines: [fullLine] }),
+      shapes: buildNumberFigure(figure, { highlightedLines: [fullLine] }),
     },
     {
       text: 'This line has only one blank. Fill it in, then find the next line like that.',
-      shapes: buildBlankCount(figure, helperLine),
+      shapes: buildFigureWithBlankCount(figure, helperLine),
     },
   ],
   buildExplanation: ({ figure, total, fullLine, helperLine, helperIndex, targetLine }) => {
@@ -49,19 +49,19 @@ export const magicSquareCell = defineTemplate({
     return [
       {
         text: `The full line tells us the total: ${expression} = ${markPurple(total)}.`,
-        shapes: appendEquation(buildNumberFigure(figureWithTotal, { litLines: [fullLine] }), {
+        shapes: appendEquation(buildNumberFigure(figureWithTotal, { highlightedLines: [fullLine] }), {
           expression,
           result: total,
           tone: 'purple',
         }),
       },
       buildLineStep(figureWithTotal, {
-        lead: 'This line has only one blank. It is the rest of the total:',
+        textPrefix: 'This line has only one blank. It is the rest of the total:',
         line: helperLine,
         resultIndex: helperIndex,
       }),
       buildLineStep(figureWithTotal, {
-        lead: 'Now this line has only one blank too. It is',
+        textPrefix: 'Now this line has only one blank too. It is',
         line: targetLine,
         resultIndex: figure.targetIndex,
         filledIndexes: [helperIndex],

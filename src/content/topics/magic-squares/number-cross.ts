@@ -11,7 +11,7 @@ const PITCH = 52;
 const CROSS_X = 18;
 const SPLIT_X = 26;
 const SPLIT_Y = 36;
-const SUPPLY_POSITIONS = [
+const UNPLACED_POSITIONS = [
   { x: -136, y: -48 },
   { x: -84, y: -48 },
   { x: -110, y: 0 },
@@ -54,8 +54,8 @@ function buildToken(value: number, position: Point, tone: Tone = 'orange'): Shap
 }
 
 /** The five numbers, to the left of the cross. */
-export function buildSupply(cross: Cross): Shape[] {
-  return listCrossNumbers(cross).map((value, index) => buildToken(value, getItem(SUPPLY_POSITIONS, index)));
+export function buildUnplacedNumbers(cross: Cross): Shape[] {
+  return listCrossNumbers(cross).map((value, index) => buildToken(value, getItem(UNPLACED_POSITIONS, index)));
 }
 
 export function buildEmptyCross(): Shape[] {
@@ -105,7 +105,7 @@ export function buildDoubledCenter(cross: Cross): Shape[] {
   const lines = buildSplitCross(cross.total);
   const around = [getShape(lines, 'center'), getShape(lines, 'center-copy')];
   const outline = buildOutline({ id: 'doubled', around, tone: 'green', padding: 3, syncWord: 'middle' });
-  return appendNote([...lines, ...buildSupply(cross), outline], {
+  return appendNote([...lines, ...buildUnplacedNumbers(cross), outline], {
     text: 'Counted two times!',
     tone: 'green',
     syncWord: 'counted',

@@ -6,7 +6,7 @@ import { createGroup, createLabel, createPolyline, createRect, TONES } from '../
 import type { PathStyle, Point, Shape, ShapeProps, Tone } from '../../../scene';
 
 const CELL_RADIUS = 23;
-const LIT_LINE_TONES: Tone[] = ['blue', 'pink'];
+const HIGHLIGHT_TONES: Tone[] = ['blue', 'pink'];
 
 /** Cell indexes. */
 export type Line = readonly number[];
@@ -33,17 +33,17 @@ export interface FigureState {
   /** Blanks that show their value. */
   filledIndexes?: readonly number[];
   /** The first is blue and the second is pink. */
-  litLines?: readonly Line[];
+  highlightedLines?: readonly Line[];
   /** Cells that are red. */
   guessedIndexes?: readonly number[];
 }
 
 function getCellTone(figure: NumberFigure, state: FigureState, index: number): Tone {
-  const { litLines = [], guessedIndexes = [] } = state;
+  const { highlightedLines = [], guessedIndexes = [] } = state;
   if (guessedIndexes.includes(index)) return 'red';
   if (index === figure.targetIndex) return 'green';
   if (figure.blankIndexes.includes(index)) return 'orange';
-  return LIT_LINE_TONES[litLines.findIndex((line) => line.includes(index))] ?? 'yellow';
+  return HIGHLIGHT_TONES[highlightedLines.findIndex((line) => line.includes(index))] ?? 'yellow';
 }
 
 function buildStroke({ centers }: NumberFigure, line: Line, props: ShapeProps & PathStyle): Shape {
@@ -52,7 +52,7 @@ function buildStroke({ centers }: NumberFigure, line: Line, props: ShapeProps & 
 }
 
 /** A band behind discs. Cards would hide a band, so each gets an outline. */
-function buildLitLine(figure: NumberFigure, line: Line, tone: Tone): Shape[] {
+function buildLineHighlight(figure: NumberFigure, line: Line, tone: Tone): Shape[] {
   const { centers, cardSize } = figure;
   const { main, bright, tint } = TONES[tone];
   if (!cardSize) {
@@ -60,9 +60,9 @@ function buildLitLine(figure: NumberFigure, line: Line, tone: Tone): Shape[] {
   }
   const size = { width: cardSize.width + 10, height: cardSize.height + 12, radius: 13 };
   const style = { fill: tint, stroke: main, strokeWidth: 2 };
-  return line.map((cellIndex, rank) => {
+  return line.map((cellIndex, indexInLine) => {
     const { x, y } = getItem(centers, cellIndex);
-    return createRect({ id: `lit-${tone}-${rank}`, x, y: y + 1, ...size, ...style });
+    return createRect({ id: `lit-${tone}-${indexInLine}`, x, y: y + 1, ...size, ...style });
   });
 }
 
@@ -81,7 +81,7 @@ export function buildTotalSign(total: number): Shape {
 /** A cell has the id `cell-${index}` when it shows its value, and `blank-${index}` before that. */
 export function buildNumberFigure(figure: NumberFigure, state: FigureState = {}): Shape[] {
   const { values, centers, blankIndexes, targetIndex, connectors = [], cardSize, character, total } = figure;
-  const { filledIndexes = [], litLines = [] } = state;
+  const { filledIndexes = [], highlightedLines = [] } = state;
   const cells = values.map((value, index) => {
     const isSlot = blankIndexes.includes(index) && !filledIndexes.includes(index);
     const content = isSlot
@@ -98,7 +98,9 @@ export function buildNumberFigure(figure: NumberFigure, state: FigureState = {})
       : buildGraphNode({ ...props, radius: CELL_RADIUS });
   });
   return [
-    ...litLines.flatMap((line, index) => buildLitLine(figure, line, getItem(LIT_LINE_TONES, index))),
+    ...highlightedLines.flatMap((line, index) =>
+      buildLineHighlight(figure, line, getItem(HIGHLIGHT_TONES, index)),
+    ),
     ...connectors.map((line) =>
       buildStroke(figure, line, { id: 'connector', stroke: TONES.grey.main, strokeWidth: 5 }),
     ),

@@ -16,7 +16,7 @@ import {
 
 export function buildSlidingSteps(strip: Strip): Step[] {
   const cells = buildStrip(strip);
-  const slidWindow = buildWindow(cells, 1, strip.total);
+  const shiftedWindow = buildWindow(cells, 1, strip.total);
   return [
     {
       text: `These three cards add up to ${markPurple(strip.total)}.`,
@@ -24,11 +24,11 @@ export function buildSlidingSteps(strip: Strip): Step[] {
     },
     {
       text: 'Slide along by one. Two cards stay in, and the total does not change.',
-      shapes: [...cells, ...slidWindow],
+      shapes: [...cells, ...shiftedWindow],
     },
     {
       text: 'So the card that comes in is the same as the card that drops out.',
-      shapes: [...cells, ...slidWindow, ...buildRepeatArrow()],
+      shapes: [...cells, ...shiftedWindow, ...buildRepeatArrow()],
     },
   ];
 }

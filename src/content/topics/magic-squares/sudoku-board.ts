@@ -21,22 +21,22 @@ function getBlankTone({ targetIndex }: Sudoku, index: number): Tone {
   return index === targetIndex ? 'green' : 'orange';
 }
 
-/** The board with the first filledCount cells of the solving order filled, and the peers of litIndex tinted. */
-export function buildSudokuBoard(sudoku: Sudoku, filledCount = 0, litIndex?: number): Shape[] {
+/** The board with the first filledCount cells of the solving order filled, and the peers of highlightedIndex tinted. */
+export function buildSudokuBoard(sudoku: Sudoku, filledCount = 0, highlightedIndex?: number): Shape[] {
   const { values, blankIndexes, solvingOrder, targetIndex } = sudoku;
-  const peerIndexes = litIndex === undefined ? [] : listPeerIndexes(litIndex);
+  const peerIndexes = highlightedIndex === undefined ? [] : listPeerIndexes(highlightedIndex);
   const cells = SUDOKU_INDEXES.map((index) => ({
     ...getSudokuCell(index),
     text: blankIndexes.includes(index) ? undefined : getItem(values, index),
     fill: peerIndexes.includes(index) ? TONES.yellow.tint : undefined,
   }));
-  const cards = solvingOrder.flatMap((index, rank) => {
+  const cards = solvingOrder.flatMap((index, stepIndex) => {
     const center = getCellCenter(LAYOUT, getSudokuCell(index));
     const card = { ...CARD_SIZE, x: center.x, y: center.y - 1, tone: getBlankTone(sudoku, index) };
     const value = getItem(values, index);
-    if (rank < filledCount)
+    if (stepIndex < filledCount)
       return [buildCard({ ...card, id: `candidate-${index}-${value}`, text: value, arcHeight: 24 })];
-    if (index !== targetIndex && index !== litIndex) return [];
+    if (index !== targetIndex && index !== highlightedIndex) return [];
     return [
       buildCard({ ...card, id: `blank-${index}`, text: index === targetIndex ? '?' : '', isSlot: true }),
     ];

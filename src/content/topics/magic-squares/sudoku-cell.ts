@@ -17,30 +17,30 @@ import {
   type Sudoku,
 } from './sudoku-puzzle';
 
-function buildLitBoard(sudoku: Sudoku, filledCount: number, index: number): Shape[] {
+function buildBoardWithCandidates(sudoku: Sudoku, filledCount: number, index: number): Shape[] {
   return [...buildSudokuBoard(sudoku, filledCount, index), ...buildCandidates(sudoku, filledCount, index)];
 }
 
 function buildOpeningStep(sudoku: Sudoku): Step {
   return {
     text: 'We cannot cross out enough numbers for the question mark yet. Fill another square first.',
-    shapes: buildLitBoard(sudoku, 0, sudoku.targetIndex),
+    shapes: buildBoardWithCandidates(sudoku, 0, sudoku.targetIndex),
   };
 }
 
-function buildDeductionSteps(sudoku: Sudoku, rank: number): Step[] {
-  const index = getItem(sudoku.solvingOrder, rank);
+function buildDeductionSteps(sudoku: Sudoku, stepIndex: number): Step[] {
+  const index = getItem(sudoku.solvingOrder, stepIndex);
   const value = getItem(sudoku.values, index);
   const isTarget = index === sudoku.targetIndex;
-  const lead = isTarget ? 'Now go back to the question mark.' : 'Look at this square.';
+  const textPrefix = isTarget ? 'Now go back to the question mark.' : 'Look at this square.';
   return [
     {
-      text: `${lead} Its row, column and box already use ${formatList(without(SUDOKU_NUMBERS, value))}.`,
-      shapes: buildLitBoard(sudoku, rank, index),
+      text: `${textPrefix} Its row, column and box already use ${formatList(without(SUDOKU_NUMBERS, value))}.`,
+      shapes: buildBoardWithCandidates(sudoku, stepIndex, index),
     },
     {
       text: `So it can only be ${isTarget ? markGreen(value) : markOrange(value)}.`,
-      shapes: buildLitBoard(sudoku, rank + 1, index),
+      shapes: buildBoardWithCandidates(sudoku, stepIndex + 1, index),
     },
   ];
 }
@@ -74,7 +74,7 @@ export const sudokuCell = defineTemplate({
   ],
   buildExplanation: ({ sudoku }) => [
     buildOpeningStep(sudoku),
-    ...sudoku.solvingOrder.flatMap((_, rank) => buildDeductionSteps(sudoku, rank)),
+    ...sudoku.solvingOrder.flatMap((_, stepIndex) => buildDeductionSteps(sudoku, stepIndex)),
   ],
   listMistakes: ({ sudoku: { values, blankIndexes, targetIndex } }) => [
     ...without(listPeerIndexes(targetIndex), ...blankIndexes).map((index) => ({

@@ -35,16 +35,11 @@ function searchTargets(groups, isValidGroup, candidates = CANDIDATE_VALUES) {
   const targets = [];
   for (const value of candidates) {
     blank.value = value;
-    if (
-      completedGroups.every((group) =>
-        isValidGroup(
-          group.map((cell) => cell.value),
-          groups.indexOf(group),
-        ),
-      )
-    ) {
-      targets.push(...searchTargets(groups, isValidGroup, candidates));
-    }
+    const isConsistent = completedGroups.every((group) => {
+      const values = group.map((cell) => cell.value);
+      return isValidGroup(values, groups.indexOf(group));
+    });
+    if (isConsistent) targets.push(...searchTargets(groups, isValidGroup, candidates));
   }
   blank.value = undefined;
   return uniq(targets);

@@ -20,5 +20,5 @@ export const tile: Shape[] = buildNumberFigure(
     targetIndex: 2,
     connectors: DIAGONALS,
   },
-  { litLines: DIAGONALS },
+  { highlightedLines: DIAGONALS },
 );

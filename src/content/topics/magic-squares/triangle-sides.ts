@@ -34,14 +34,14 @@ function listCenters(sharedCornerIndex: number, direction: number): Point[] {
 
 function buildCoveredFigure(figure: NumberFigure, filledIndexes: number[] = []): Shape[] {
   const cover = buildCover(getItem(figure.centers, SHARED_INDEX));
-  return [...buildNumberFigure(figure, { litLines: COMPARED_SIDES, filledIndexes }), cover];
+  return [...buildNumberFigure(figure, { highlightedLines: COMPARED_SIDES, filledIndexes }), cover];
 }
 
 function buildOpeningSteps(figure: NumberFigure): Step[] {
   return [
     {
       text: 'We do not know the total. But these two sides share a corner.',
-      shapes: buildNumberFigure(figure, { litLines: COMPARED_SIDES }),
+      shapes: buildNumberFigure(figure, { highlightedLines: COMPARED_SIDES }),
     },
     { text: 'That corner adds the same to both sides. Cover it up!', shapes: buildCoveredFigure(figure) },
   ];

@@ -53,6 +53,7 @@ export function buildRemainderSteps(
 ): Step[] {
   const pairSum = first + second;
   const pair = `${markBlue(first)} + ${markBlue(second)}`;
+  const difference = `${markBlue(pairSum)} − ${markPink(third)}`;
   return [
     buildMatchingStep(figure),
     {
@@ -65,11 +66,8 @@ export function buildRemainderSteps(
       }),
     },
     {
-      text: `The missing number is ${markBlue(pairSum)} − ${markPink(third)} = ${markGreen(target)}.`,
-      shapes: appendEquation(solvedFigure, {
-        expression: `${markBlue(pairSum)} − ${markPink(third)}`,
-        result: target,
-      }),
+      text: `The missing number is ${difference} = ${markGreen(target)}.`,
+      shapes: appendEquation(solvedFigure, { expression: difference, result: target }),
     },
   ];
 }

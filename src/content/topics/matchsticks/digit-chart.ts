@@ -10,10 +10,10 @@ import { createGroup, createRect, TONES, type Shape } from '../../../scene';
 export const DIGITS = range(10);
 const STRIP_PITCH = 32;
 
-/** The ten digits on cards, in two rows. The cards of litDigits are yellow. */
-export function buildDigitChart(litDigits: readonly number[] = []): Picture {
+/** The ten digits on cards, in two rows. The cards of highlightedDigits are yellow. */
+export function buildDigitChart(highlightedDigits: readonly number[] = []): Picture {
   const cards = DIGITS.map((digit) => {
-    const fill = TONES[litDigits.includes(digit) ? 'yellow' : 'blue'].tint;
+    const fill = TONES[highlightedDigits.includes(digit) ? 'yellow' : 'blue'].tint;
     const children = [
       createRect({ id: 'card', width: 56, height: 74, radius: 12, fill }),
       buildMatchstickText({ id: 'digit', text: String(digit), length: 28, x: 0 }),

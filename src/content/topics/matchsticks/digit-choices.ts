@@ -7,7 +7,7 @@ export const STICKS_PER_DIGIT = { min: 2, max: 7 };
 
 export interface DigitChoice {
   digit: number;
-  /** The best digit for this position when sticks are no concern. */
+  /** The best digit for this position without the constraint on the stick count. */
   idealDigit: number;
   /** Sticks for this digit and the later ones. */
   availableCount: number;

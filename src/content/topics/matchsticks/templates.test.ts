@@ -32,7 +32,7 @@ function findStick(sticks, { x, y }) {
 }
 
 /** The two sticks of a plus sign have one centre, so each match is consumed. */
-function countUnmatched(sticks, otherSticks) {
+function countUnmatchedSticks(sticks, otherSticks) {
   const unmatched = [...sticks];
   for (const stick of otherSticks) {
     const index = unmatched.indexOf(findStick(unmatched, stick));
@@ -46,8 +46,8 @@ function listReachableChoices(question, { addedCount, removedCount }) {
   return question.choices.filter((choice) => {
     const sticks = choice.shapes.flatMap(readSticks);
     return (
-      countUnmatched(sticks, startSticks) === addedCount &&
-      countUnmatched(startSticks, sticks) === removedCount
+      countUnmatchedSticks(sticks, startSticks) === addedCount &&
+      countUnmatchedSticks(startSticks, sticks) === removedCount
     );
   });
 }
@@ -79,6 +79,10 @@ function createStickCounter(question) {
   return (number) => sumBy([...String(number)], (digit) => countDigitSticks(digit));
 }
 
+function countSetBits(mask) {
+  return mask.toString(2).replaceAll('0', '').length;
+}
+
 /** Breadth-first search over the sets of broken squares, as bit masks. */
 function countFewestRemovals(sticks, keptCount) {
   const squares = listSquares(sticks, Math.min(...sticks.map(({ y }) => y)));
@@ -90,8 +94,7 @@ function countFewestRemovals(sticks, keptCount) {
   const visited = new Uint8Array(1 << squares.length);
   let masks = [0];
   for (let removalCount = 0; masks.length > 0; removalCount += 1) {
-    if (masks.some((mask) => squares.length - mask.toString(2).replaceAll('0', '').length === keptCount))
-      return [removalCount];
+    if (masks.some((mask) => squares.length - countSetBits(mask) === keptCount)) return [removalCount];
     const nextMasks = [];
     for (const mask of masks) {
       for (const stickMask of stickMasks) {
@@ -104,7 +107,7 @@ function countFewestRemovals(sticks, keptCount) {
   return [];
 }
 
-function isTrue(label) {
+function isTrueEquation(label) {
   const [first, sign, second, , result] = label.split(' ');
   return Number(first) + (sign === '+' ? 1 : -1) * Number(second) === Number(result);
 }
@@ -140,7 +143,7 @@ describeSolvers(templates, {
 
   'mend-equation': ({ question }) =>
     listReachableChoices(question, { addedCount: 1, removedCount: 1 })
-      .filter(({ label }) => isTrue(label))
+      .filter(({ label }) => isTrueEquation(label))
       .map(({ id }) => id),
 
   'fewest-sticks-removed': ({ question, numbers: [keptCount] }) =>
@@ -152,5 +155,5 @@ it('starts mend-equation from a false equation', () => {
 
   const startEquations = questions.map(({ picture }) => picture.description.split(',')[0]);
 
-  expect(startEquations.filter(isTrue)).toEqual([]);
+  expect(startEquations.filter(isTrueEquation)).toEqual([]);
 });

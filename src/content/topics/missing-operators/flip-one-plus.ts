@@ -4,7 +4,7 @@ import { getItem, getPermutation } from '../../../domain/lists';
 import { markGreen } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { createSum } from './expression';
-import { buildAllPlusStep, buildDoubleDropStep, buildHalfGapStep } from './gap-steps';
+import { buildAllPlusStep, buildSignFlipStep, buildHalfGapStep } from './gap-steps';
 import type { SignRow } from './sign-row';
 import { appendGapLine, buildTargetPicture, buildTargetRow } from './target-pictures';
 
@@ -31,7 +31,7 @@ export const flipOnePlus = defineTemplate({
     text: `Change one plus to a minus, so the line makes ${markGreen(target)}. Which number comes just after the minus?`,
     picture: buildTargetPicture(createSum(numbers), target),
   }),
-  buildHint: (model) => [buildAllPlusStep(model), buildDoubleDropStep(model)],
+  buildHint: (model) => [buildAllPlusStep(model), buildSignFlipStep(model)],
   buildExplanation: (model) => {
     const { numbers, target, signIndex, subtrahend } = model;
     const solvedRow: SignRow = {
@@ -41,7 +41,7 @@ export const flipOnePlus = defineTemplate({
     };
     return [
       buildAllPlusStep(model),
-      buildDoubleDropStep(model),
+      buildSignFlipStep(model),
       buildHalfGapStep(model),
       {
         text: `So the ${markGreen(subtrahend)} gets the minus.`,

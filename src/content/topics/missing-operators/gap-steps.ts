@@ -17,7 +17,7 @@ export function buildAllPlusStep({ numbers, target }: TargetPuzzle): Step {
   };
 }
 
-export function buildDoubleDropStep({ numbers, target }: TargetPuzzle): Step {
+export function buildSignFlipStep({ numbers, target }: TargetPuzzle): Step {
   return {
     text: 'Changing plus to minus makes two equal jumps. The number is not added, and then it is taken away.',
     shapes: appendGapLine(buildTargetRow(createSum(numbers), target), {

@@ -16,7 +16,7 @@ const DIGIT_COUNT = 5;
 /** Ordered selections of DIGIT_COUNT digits from 1 to 7. */
 const SELECTION_COUNT = 7 * 6 * 5 * 4 * 3;
 
-function buildNineMoreStep({ numbers, target }: { numbers: number[]; target: number }): Step {
+function buildPlaceValueStep({ numbers, target }: { numbers: number[]; target: number }): Step {
   const addedDots = sequenceShapes(createDotTokens({ id: 'added', count: 9, size: 26, tone: 'pink' }), {
     syncWord: 'Each',
   });
@@ -58,7 +58,7 @@ export const joinDigits = defineTemplate({
     text: `Rub out one plus, so two digits join into one number. The line must make ${markGreen(target)}. What is the joined number?`,
     picture: buildTargetPicture(createSum(numbers), target),
   }),
-  buildHint: (model) => [buildAllPlusStep(model), buildNineMoreStep(model)],
+  buildHint: (model) => [buildAllPlusStep(model), buildPlaceValueStep(model)],
   buildExplanation: (model) => {
     const { numbers, signIndex, tensDigit, joinedNumber, addends, target } = model;
     const markedRow = buildTargetRow({ ...createSum(numbers), tones: { [signIndex]: 'green' } }, target);
@@ -69,7 +69,7 @@ export const joinDigits = defineTemplate({
     };
     return [
       buildAllPlusStep(model),
-      buildNineMoreStep(model),
+      buildPlaceValueStep(model),
       {
         text: `Count the nines in the gap: ${9 * tensDigit} ÷ 9 = ${tensDigit}. So the left digit is ${markGreen(tensDigit)}.`,
         shapes: appendGapLine(markedRow, { start: sum(numbers), target, jumpCount: tensDigit }),

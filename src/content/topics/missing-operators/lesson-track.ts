@@ -66,7 +66,7 @@ export function buildRobot(value: number, motion: Motion = {}): Shape {
 }
 
 /** A labelled arc below the track, from a tile back to a smaller one. */
-export function buildHop({ from, to, ...motion }: Motion & { from: number; to: number }): Shape[] {
+export function buildJumpArrow({ from, to, ...motion }: Motion & { from: number; to: number }): Shape[] {
   return buildArrow({
     id: `hop-${from}-${to}`,
     from: { x: getTileX(from), y: 25 },
@@ -86,7 +86,7 @@ export function buildGapArrow(): Shape[] {
   return buildArrow({ id: 'gap-arrow', from, to, tone: 'pink', syncWord: 'gap' });
 }
 
-/** A labelled panel below the track, from the battery to the last tile. List it before the hops. */
+/** A labelled panel below the track, from the battery to the last tile. List it before the jump arrows. */
 export function buildGapPanel(): Shape {
   const width = getTileX(LAST_VALUE) - getTileX(BATTERY_VALUE);
   const children = [

@@ -10,7 +10,7 @@ import { ending, story } from './lesson-story';
 import {
   buildGapArrow,
   buildGapPanel,
-  buildHop,
+  buildJumpArrow,
   buildRobot,
   buildTrack,
   STORY_NUMBERS,
@@ -29,9 +29,9 @@ const solvedRow = buildRow(['+', '−']);
 const wrongRow = buildRow(['−', '+']);
 const gapPanel = buildGapPanel();
 const markedGap = [gapPanel, ...buildGapArrow()];
-const firstHop = buildHop({ from: 11, to: 9, syncWord: 'back' });
-const secondHop = buildHop({ from: 9, to: 7, syncWord: 'back' });
-const solvedScene = [...attachVerdict(solvedRow, true), buildRobot(7), ...track, ...firstHop, ...secondHop];
+const firstJump = buildJumpArrow({ from: 11, to: 9, syncWord: 'back' });
+const secondJump = buildJumpArrow({ from: 9, to: 7, syncWord: 'back' });
+const solvedScene = [...attachVerdict(solvedRow, true), buildRobot(7), ...track, ...firstJump, ...secondJump];
 
 const idea: NarratedSection = {
   kind: 'idea',
@@ -46,7 +46,7 @@ const idea: NarratedSection = {
     },
     {
       text: 'The 2 is not added any more. That is one jump back.',
-      shapes: [gapPanel, ...solvedRow, buildRobot(9, { syncWord: 'back' }), ...track, ...firstHop],
+      shapes: [gapPanel, ...solvedRow, buildRobot(9, { syncWord: 'back' }), ...track, ...firstJump],
     },
     {
       text: 'Then the 2 is taken away. That is another jump back!',
@@ -55,8 +55,8 @@ const idea: NarratedSection = {
         ...solvedRow,
         buildRobot(7, { syncWord: 'back' }),
         ...track,
-        ...firstHop,
-        ...secondHop,
+        ...firstJump,
+        ...secondJump,
       ],
     },
     {
@@ -76,13 +76,13 @@ const mistake: NarratedSection = {
     },
     {
       text: 'Oops! That makes two jumps of 4. The robot goes back 8, right past the battery.',
-      frames: [[...wrongRow, buildRobot(7), ...track, ...buildHop({ from: 11, to: 7 })]],
+      frames: [[...wrongRow, buildRobot(7), ...track, ...buildJumpArrow({ from: 11, to: 7 })]],
       shapes: [
         ...attachVerdict(wrongRow, false),
         buildRobot(3),
         ...track,
-        ...buildHop({ from: 11, to: 7 }),
-        ...buildHop({ from: 7, to: 3 }),
+        ...buildJumpArrow({ from: 11, to: 7 }),
+        ...buildJumpArrow({ from: 7, to: 3 }),
       ],
     },
   ],

@@ -6,7 +6,7 @@ import { markGreen, markPink } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatList } from '../../text';
 import { evaluateExpression, formatExpression, type Sign } from './expression';
-import { buildAllPlusStep, buildDoubleDropStep, buildHalfGapStep } from './gap-steps';
+import { buildAllPlusStep, buildSignFlipStep, buildHalfGapStep } from './gap-steps';
 import { appendGapLine, buildTargetPicture, buildTargetRow } from './target-pictures';
 
 const CHOICE_COUNT = 4;
@@ -51,7 +51,7 @@ export const plusOrMinus = defineTemplate({
     text: `Each circle needs a plus or a minus. Which line makes ${markGreen(target)}?`,
     picture: buildTargetPicture({ numbers, signs: ['?', '?', '?'] }, target),
   }),
-  buildHint: (model) => [buildAllPlusStep(model), buildDoubleDropStep(model)],
+  buildHint: (model) => [buildAllPlusStep(model), buildSignFlipStep(model)],
   buildExplanation: (model) => {
     const { numbers, signs, target } = model;
     const subtractedIndexes = signs.flatMap((sign, index) => (sign === '−' ? [index + 1] : []));
@@ -61,7 +61,7 @@ export const plusOrMinus = defineTemplate({
     const expression = formatExpression({ numbers, signs });
     return [
       buildAllPlusStep(model),
-      buildDoubleDropStep(model),
+      buildSignFlipStep(model),
       buildHalfGapStep(model),
       {
         text:

@@ -11,7 +11,7 @@ export interface Item {
 
 export const PAYMENT = 50;
 
-export function buildBars(
+export function buildChangeBars(
   items: readonly Item[],
   change?: Pick<BarSegment, 'value' | 'label' | 'isDashed'>,
 ): Shape[] {

@@ -7,16 +7,16 @@ import { buildPricedItem } from '../../../diagrams/price-tag';
 import { arrangeRow } from '../../../diagrams/token-row';
 import { markBlue, markGreen, markPink, markPurple, stackVertically, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildBars, PAYMENT, type Item } from './change-bars';
+import { buildChangeBars, PAYMENT, type Item } from './change-bars';
 
 function buildFirstStep(items: readonly Item[]): Step {
-  return { text: `Everything Cat buys comes out of the ${PAYMENT} cents.`, shapes: buildBars(items) };
+  return { text: `Everything Cat buys comes out of the ${PAYMENT} cents.`, shapes: buildChangeBars(items) };
 }
 
 function buildChangeStep(items: readonly Item[], change: number): Step {
   return {
     text: 'The change is the part that Cat does not spend.',
-    shapes: buildBars(items, { value: change, label: '?', isDashed: true }),
+    shapes: buildChangeBars(items, { value: change, label: '?', isDashed: true }),
   };
 }
 
@@ -65,7 +65,7 @@ export const changeFromItems = defineTemplate({
       buildFirstStep(items),
       {
         text: `The pencils cost ${product} = ${markBlue(pencilCost)} cents.`,
-        shapes: appendEquation(buildBars(items), {
+        shapes: appendEquation(buildChangeBars(items), {
           id: 'product',
           expression: product,
           result: pencilCost,
@@ -74,7 +74,7 @@ export const changeFromItems = defineTemplate({
       },
       {
         text: `With the balloon, Cat spends ${sum} = ${markPurple(cost)} cents.`,
-        shapes: appendEquation(buildBars(items), {
+        shapes: appendEquation(buildChangeBars(items), {
           id: 'sum',
           expression: sum,
           result: cost,
@@ -84,7 +84,7 @@ export const changeFromItems = defineTemplate({
       buildChangeStep(items, change),
       {
         text: `Cat gets back ${difference} = ${markGreen(change)} cents.`,
-        shapes: appendEquation(buildBars(items, { value: change, label: change }), {
+        shapes: appendEquation(buildChangeBars(items, { value: change, label: change }), {
           expression: difference,
           result: change,
         }),

@@ -17,7 +17,7 @@ type Stage = 'apart' | 'pooled' | 'dog-known' | 'both-known';
 /** A narrower segment cannot hold its label. */
 export const MIN_SEGMENT_FRACTION = 0.36;
 
-export function buildBars(shortfalls: Shortfalls, stage: Stage): Shape[] {
+export function buildShortfallBars(shortfalls: Shortfalls, stage: Stage): Shape[] {
   const { catShortfall, dogShortfall, jointShortfall, price } = shortfalls;
   const isCatKnown = stage === 'both-known';
   const isDogKnown = isCatKnown || stage === 'dog-known';

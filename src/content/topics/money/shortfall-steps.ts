@@ -1,10 +1,10 @@
 import { appendEquation } from '../../../diagrams/equation';
 import { getShape, markBlue, markGreen, markPink, markPurple, type Step } from '../../../scene';
-import { buildBars, outlineSegments, type Shortfalls } from './shortfall-bars';
+import { buildShortfallBars, outlineSegments, type Shortfalls } from './shortfall-bars';
 
 function buildOpeningSteps(shortfalls: Shortfalls): Step[] {
   const { jointShortfall } = shortfalls;
-  const apart = buildBars(shortfalls, 'apart');
+  const apart = buildShortfallBars(shortfalls, 'apart');
   // Each share starts hidden behind its owner's bar, so that it slides onto the price bar.
   const hiddenShares = ['cat', 'dog'].map((owner) => ({
     ...getShape(apart, `${owner}-money`),
@@ -21,7 +21,7 @@ function buildOpeningSteps(shortfalls: Shortfalls): Step[] {
     },
     {
       text: `Put their money together. ${outcome}`,
-      shapes: buildBars(shortfalls, 'pooled'),
+      shapes: buildShortfallBars(shortfalls, 'pooled'),
     },
   ];
 }
@@ -37,7 +37,7 @@ export function buildShortfallHint(shortfalls: Shortfalls): Step[] {
     ...buildOpeningSteps(shortfalls),
     {
       text: `${comparison} How many cents does Dog have?`,
-      shapes: outlineSegments(buildBars(shortfalls, 'pooled'), ['cat-gap', 'dog-share']),
+      shapes: outlineSegments(buildShortfallBars(shortfalls, 'pooled'), ['cat-gap', 'dog-share']),
     },
   ];
 }
@@ -46,12 +46,12 @@ export function buildShortfallHint(shortfalls: Shortfalls): Step[] {
 export function buildExactExplanation(shortfalls: Shortfalls): Step[] {
   const { catShortfall, dogShortfall, price } = shortfalls;
   const expression = `${markBlue(dogShortfall)} + ${markPink(catShortfall)}`;
-  const labeledBars = buildBars(shortfalls, 'both-known');
+  const labeledBars = buildShortfallBars(shortfalls, 'both-known');
   return [
     ...buildOpeningSteps(shortfalls),
     {
       text: `Dog’s money is just what Cat needs. So Dog has ${markPink(catShortfall)} cents.`,
-      shapes: outlineSegments(buildBars(shortfalls, 'dog-known'), ['cat-gap', 'dog-share']),
+      shapes: outlineSegments(buildShortfallBars(shortfalls, 'dog-known'), ['cat-gap', 'dog-share']),
     },
     {
       text: `Cat’s money is just what Dog needs. So Cat has ${markBlue(dogShortfall)} cents.`,
@@ -70,12 +70,12 @@ export function buildJointShortfallExplanation(shortfalls: Shortfalls): Step[] {
   const dogAmount = catShortfall - jointShortfall;
   const difference = `${markPink(catShortfall)} − ${markPurple(jointShortfall)}`;
   const total = `${markPink(dogAmount)} + ${markBlue(dogShortfall)}`;
-  const labeledBars = buildBars(shortfalls, 'dog-known');
+  const labeledBars = buildShortfallBars(shortfalls, 'dog-known');
   return [
     ...buildOpeningSteps(shortfalls),
     {
       text: describePartialShare(shortfalls),
-      shapes: outlineSegments(buildBars(shortfalls, 'pooled'), ['cat-gap', 'dog-share']),
+      shapes: outlineSegments(buildShortfallBars(shortfalls, 'pooled'), ['cat-gap', 'dog-share']),
     },
     {
       text: `So Dog has ${difference} = ${markPink(dogAmount)} cents.`,

@@ -36,10 +36,12 @@ const COUNT_WORDS = ['no', 'one', 'two', 'three'];
 const OPENING_TEXT = 'Make a list. Start with as many of the biggest coin as will fit.';
 
 /** Lists the payments of `amount`, those with the most large coins first. */
-function listWays(amount: number, values: readonly CoinValue[]): CoinValue[][] {
+function listCoinCombinations(amount: number, values: readonly CoinValue[]): CoinValue[][] {
   if (amount === 0) return [[]];
   return values.flatMap((value, index) =>
-    value > amount ? [] : listWays(amount - value, values.slice(index)).map((rest) => [value, ...rest]),
+    value > amount
+      ? []
+      : listCoinCombinations(amount - value, values.slice(index)).map((rest) => [value, ...rest]),
   );
 }
 
@@ -74,7 +76,7 @@ export const waysToPay = defineTemplate({
   deriveModel: ({ coinSetIndex, smallestCoinCount }) => {
     const values = getItem(COIN_SETS, coinSetIndex);
     const price = smallestCoinCount * getItem(values, -1);
-    return { values, price, largestValue: getItem(values, 0), ways: listWays(price, values) };
+    return { values, price, largestValue: getItem(values, 0), ways: listCoinCombinations(price, values) };
   },
   satisfiesConstraint: ({ price, largestValue }) => largestValue <= price,
   computeAnswer: ({ ways }) => ways.length,

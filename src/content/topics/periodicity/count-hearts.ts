@@ -12,7 +12,7 @@ import {
   RED_HEART,
   type Bead,
 } from './beads';
-import { buildCloseUp, buildCycle, createCycle } from './cycle';
+import { buildEnlargedBlocks, buildCycle, createCycle } from './cycle';
 import { buildBlockStep, buildFullBlocksStep, buildRemainderStep, buildSkipHintStep } from './cycle-steps';
 
 /** Index 0 is the heart. */
@@ -55,7 +55,7 @@ export const countHearts = defineTemplate({
     buildSkipHintStep(cycle),
     {
       text: 'Every full block has the same number of hearts. Remember the leftover beads too.',
-      shapes: appendNote(buildCloseUp(highlightHearts(block), 3, { blockLabel: '?' }), {
+      shapes: appendNote(buildEnlargedBlocks(highlightHearts(block), 3, { blockLabel: '?' }), {
         text: 'Hearts in each block',
         tone: 'red',
       }),

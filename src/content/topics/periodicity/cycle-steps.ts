@@ -6,13 +6,13 @@ import type { Mistake } from '../../../domain/template';
 import { markBlue, markPink, type Step } from '../../../scene';
 import { formatOrdinal, selectPluralForm } from '../../text';
 import { listVisibleBeads } from './beads';
-import { buildCloseUp, buildCycle, type Cycle } from './cycle';
+import { buildEnlargedBlocks, buildCycle, type Cycle } from './cycle';
 
 export function buildBlockStep({ block }: Cycle): Step {
   return {
     text: `Find the part that repeats. It is a block of ${markBlue(block.length)}.`,
     frames: [buildNecklace(listVisibleBeads(block))],
-    shapes: appendNote(buildCloseUp(block, 2), {
+    shapes: appendNote(buildEnlargedBlocks(block, 2), {
       text: `Blocks of ${block.length}`,
       tone: 'blue',
       syncWord: 'block',
@@ -23,7 +23,7 @@ export function buildBlockStep({ block }: Cycle): Step {
 export function buildSkipHintStep({ block, count }: Cycle): Step {
   return {
     text: `Count on in full blocks towards ${count}. How many are left over?`,
-    shapes: appendNote(buildCloseUp(block, 3), { text: `Keep going to ${count}` }),
+    shapes: appendNote(buildEnlargedBlocks(block, 3), { text: `Keep going to ${count}` }),
   };
 }
 

@@ -13,7 +13,7 @@ import {
   type Shape,
 } from '../../../scene';
 
-const CLOSE_UP_SIZE = { width: 312, height: 130 };
+const ENLARGED_SIZE = { width: 312, height: 130 };
 
 /** The first `count` items of an endless repetition of `block`. */
 export interface Cycle {
@@ -61,13 +61,13 @@ export function buildCycle({ block, count, blockCount, fullCount }: Cycle, view:
 }
 
 /** The first blockCount blocks, enlarged to the width of the scene. */
-export function buildCloseUp(block: Shape[], blockCount: number, view: CycleView = {}): Shape[] {
+export function buildEnlargedBlocks(block: Shape[], blockCount: number, view: CycleView = {}): Shape[] {
   const shapes = buildCycle(createCycle(block, blockCount * block.length), view);
-  const enlargedShapes = fitShapes(shapes, CLOSE_UP_SIZE);
+  const enlargedShapes = fitShapes(shapes, ENLARGED_SIZE);
   return translateShapes(enlargedShapes, { y: getBounds(shapes).top - getBounds(enlargedShapes).top });
 }
 
-/** The cycle with a ring around its last item. */
+/** The cycle with an outline around its last item. */
 export function buildSolvedCycle(cycle: Cycle): Shape[] {
   const shapes = buildCycle(cycle);
   const around = [getShape(shapes, `bead-${cycle.count - 1}`)];

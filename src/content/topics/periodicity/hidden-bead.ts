@@ -26,7 +26,7 @@ const PATTERNS = [
   [0, 1, 1, 2],
 ];
 
-/** The blocks one below the other, with an optional ring around one column. */
+/** The blocks one below the other, with an outline around the column at columnIndex, if given. */
 function buildStack(beads: readonly Shape[], blockSize: number, columnIndex?: number): Shape[] {
   const array = arrangeArray(beads, { columnCount: blockSize, pitch: 30, rowPitch: 31 });
   const stackedBeads = translateShapes(scaleShapes(array, STACK_SCALE), { y: -60 });

@@ -7,7 +7,7 @@ import { getCyclicItem, getItem } from '../../../domain/lists';
 import { getBounds, markBlue, markGreen, markPink, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatOrdinal } from '../../text';
-import { buildCloseUp, buildSolvedCycle, createCycle } from './cycle';
+import { buildEnlargedBlocks, buildSolvedCycle, createCycle } from './cycle';
 import {
   buildFullBlocksStep,
   buildRemainderStep,
@@ -70,7 +70,7 @@ export const lastDigitCycle = defineTemplate({
     buildFirstBlockStep(digits, factor),
     {
       text: 'From there the numbers repeat. Skip the full blocks. How many are left over?',
-      shapes: appendNote(buildCloseUp(buildDigitBeads(digits), 2), { text: `Keep going to ${rank}` }),
+      shapes: appendNote(buildEnlargedBlocks(buildDigitBeads(digits), 2), { text: `Keep going to ${rank}` }),
     },
   ],
   buildExplanation: ({ digits, factor, rank, answer }) => {
@@ -79,7 +79,10 @@ export const lastDigitCycle = defineTemplate({
       buildFirstBlockStep(digits, factor),
       {
         text: `The same rule now gives the same numbers again, in blocks of ${markBlue(BLOCK_SIZE)}.`,
-        shapes: appendNote(buildCloseUp(cycle.block, 2), { text: `Blocks of ${BLOCK_SIZE}`, tone: 'blue' }),
+        shapes: appendNote(buildEnlargedBlocks(cycle.block, 2), {
+          text: `Blocks of ${BLOCK_SIZE}`,
+          tone: 'blue',
+        }),
       },
       buildFullBlocksStep(cycle),
       buildRemainderStep(cycle),

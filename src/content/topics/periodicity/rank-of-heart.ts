@@ -12,7 +12,7 @@ import {
   RED_HEART,
   type Bead,
 } from './beads';
-import { buildCloseUp, buildCycle, buildSolvedCycle, createCycle } from './cycle';
+import { buildEnlargedBlocks, buildCycle, buildSolvedCycle, createCycle } from './cycle';
 import { buildBlockStep } from './cycle-steps';
 
 /** Index 0 is the heart. It is never last, so that the answer is not a whole number of blocks. */
@@ -29,7 +29,7 @@ const MAX_RANK = 30;
 function buildHeartStep(block: readonly Bead[], rankInBlock: number): Step {
   return {
     text: `Each block has one heart. It is always the ${markPink(formatOrdinal(rankInBlock))} bead.`,
-    shapes: buildCloseUp(highlightHearts(block), 2),
+    shapes: buildEnlargedBlocks(highlightHearts(block), 2),
   };
 }
 

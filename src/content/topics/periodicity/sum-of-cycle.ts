@@ -6,7 +6,7 @@ import { getCyclicItem, getPermutation } from '../../../domain/lists';
 import { markGreen, markOrange, markPink } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { buildNecklaceScene, listVisibleBeads } from './beads';
-import { buildCloseUp, buildCycle, createCycle } from './cycle';
+import { buildEnlargedBlocks, buildCycle, createCycle } from './cycle';
 import { buildBlockStep, buildFullBlocksStep, buildRemainderStep, buildSkipHintStep } from './cycle-steps';
 import { buildDigitBeads } from './digits';
 
@@ -47,7 +47,7 @@ export const sumOfCycle = defineTemplate({
       buildSkipHintStep(cycle),
       {
         text: 'Every full block has the same sum. Remember the leftover beads too.',
-        shapes: appendNote(buildCloseUp(cycle.block, 3, { blockLabel: '?' }), {
+        shapes: appendNote(buildEnlargedBlocks(cycle.block, 3, { blockLabel: '?' }), {
           text: `${digits.join(' + ')} = ?`,
           tone: 'orange',
         }),

@@ -45,7 +45,7 @@ const halves = buildPlanks(
 );
 const wrongPlanks = buildPuzzle({ ...puzzle, partSize: 25 }, { isSolved: true });
 const wrongTotal = createCalculation(`${markBlue(35)} + ${markPink(25)}`, 60, 'red');
-const rightTotal = createCalculation(`${markBlue(30)} + ${markPink(20)}`, 50);
+const correctTotal = createCalculation(`${markBlue(30)} + ${markPink(20)}`, 50);
 
 const mistake: NarratedSection = {
   kind: 'mistake',
@@ -64,7 +64,7 @@ const mistake: NarratedSection = {
     },
     {
       text: 'Saw the piece off before you split. Then the total is right.',
-      shapes: appendCalculations(buildPuzzle(puzzle, { isSolved: true }), [rightTotal]),
+      shapes: appendCalculations(buildPuzzle(puzzle, { isSolved: true }), [correctTotal]),
     },
   ],
 };
