@@ -1,6 +1,6 @@
 import type { Mistake } from '../domain/template';
 
 /** Keeps the mistakes whose answer is a positive integer. */
-export function keepEnterableMistakes(mistakes: readonly Mistake<number>[]): Mistake<number>[] {
+export function filterEnterableMistakes(mistakes: readonly Mistake<number>[]): Mistake<number>[] {
   return mistakes.filter(({ answer }) => Number.isInteger(answer) && answer > 0);
 }

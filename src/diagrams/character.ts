@@ -26,7 +26,7 @@ const APPEARANCES = {
 
 export type CharacterName = keyof typeof APPEARANCES;
 
-/** The cast of the whole course. */
+/** Every character in the course. */
 export const CHARACTER_NAMES = Object.keys(APPEARANCES) as CharacterName[];
 
 /** The parts are drawn for a head of this size and scaled as a group. */

@@ -25,14 +25,14 @@ describe('buildChoiceTree', () => {
     expect(shapes.map(({ id }) => id)).toEqual(['tree-1', 'tree-2']);
   });
 
-  it('draws branches for the first grownRootCount roots only', () => {
-    const ids = buildChoiceTree(TREE, { grownRootCount: 1 }).map(({ id }) => id);
+  it('draws branches for the first expandedRootCount roots only', () => {
+    const ids = buildChoiceTree(TREE, { expandedRootCount: 1 }).map(({ id }) => id);
 
     expect(ids.filter((id) => id.endsWith('branch'))).toEqual(['tree-1-2-branch', 'tree-1-3-branch']);
   });
 
-  it('keeps every shape unchanged as the tree grows', () => {
-    const partialTree = buildChoiceTree(TREE, { grownRootCount: 1 });
+  it('keeps every shape unchanged when more roots are expanded', () => {
+    const partialTree = buildChoiceTree(TREE, { expandedRootCount: 1 });
 
     expect(buildChoiceTree(TREE)).toEqual(expect.arrayContaining(partialTree));
   });

@@ -17,11 +17,11 @@ export interface ChoiceTree {
   levelPitch: number;
 }
 
-export interface TreeGrowth {
+export interface TreeExpansion {
   /** Number of visible levels. Defaults to all. */
   levelCount?: number;
   /** Number of roots, from the left, whose branches are visible. Defaults to all. */
-  grownRootCount?: number;
+  expandedRootCount?: number;
 }
 
 export function getTreeNodeId(prefix: readonly number[]): string {
@@ -53,15 +53,15 @@ function buildBranch(parent: Shape, child: Shape): Shape {
   });
 }
 
-/** A tree that grows downwards from roots on y = 0. A node has the same position at every stage of growth. */
-export function buildChoiceTree(tree: ChoiceTree, growth: TreeGrowth = {}): Shape[] {
-  const { levelCount = getItem(tree.paths, 0).length, grownRootCount = Infinity } = growth;
+/** A top-down tree with its roots on y = 0. Node positions do not depend on `expansion`. */
+export function buildChoiceTree(tree: ChoiceTree, expansion: TreeExpansion = {}): Shape[] {
+  const { levelCount = getItem(tree.paths, 0).length, expandedRootCount = Infinity } = expansion;
   const leaves = listLeaves(tree);
   const nodesById = new Map<string, Shape>();
 
   return range(levelCount).flatMap((level) => {
     const entries = leaves
-      .filter(({ rootIndex }) => level === 0 || rootIndex < grownRootCount)
+      .filter(({ rootIndex }) => level === 0 || rootIndex < expandedRootCount)
       .map(({ path, x }) => {
         const prefix = path.slice(0, level + 1);
         return { id: getTreeNodeId(prefix), prefix, x };

@@ -51,12 +51,12 @@ function formatSectorData({ fromMin, toMin }: ClockSector, radius: number): stri
 }
 
 function formatTickData(radius: number, length: number): string {
-  return range(0, 360, DEGREES_PER_NUMERAL)
-    .map(
-      (angleDeg) =>
-        `M${formatPoint(getPointOnCircle(radius, angleDeg))}L${formatPoint(getPointOnCircle(radius - length, angleDeg))}`,
-    )
-    .join('');
+  const ticks = range(0, 360, DEGREES_PER_NUMERAL).map((angleDeg) => {
+    const outerPoint = getPointOnCircle(radius, angleDeg);
+    const innerPoint = getPointOnCircle(radius - length, angleDeg);
+    return `M${formatPoint(outerPoint)}L${formatPoint(innerPoint)}`;
+  });
+  return ticks.join('');
 }
 
 export function buildClockNumerals({ radius, ...props }: ShapeProps & { radius: number }): Shape {

@@ -25,7 +25,7 @@ export interface ColumnSymbol extends Motion {
 /** A carry out of columnIndex, or a borrow into it. */
 interface Transfer extends Motion {
   columnIndex: number;
-  /** Draws the mark in its source column. It hops to the other column in the first frame without this flag. */
+  /** Draws the mark in its source column. It moves to the other column in the first frame without this flag. */
   isPending?: boolean;
 }
 

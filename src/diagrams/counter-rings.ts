@@ -64,10 +64,11 @@ function listSlots(dealing: Dealing): (Point & { size: number })[] {
   const { ringCount, ringCapacity, order } = dealing;
   const rings = buildRings(dealing);
   const innerRadius = getRingRadius(ringCount) - RING_PADDING;
-  const outerCount = ringCapacity >= MIN_CENTERED_CAPACITY ? ringCapacity - 1 : ringCapacity;
-  const sine = Math.sin(
-    Math.PI / (outerCount < ringCapacity ? Math.max(outerCount, MIN_CENTERED_CAPACITY) : outerCount),
-  );
+  const hasCenterSlot = ringCapacity >= MIN_CENTERED_CAPACITY;
+  const outerCount = hasCenterSlot ? ringCapacity - 1 : ringCapacity;
+  // With fewer than MIN_CENTERED_CAPACITY sectors, the outer counters would overlap the centre slot.
+  const sectorCount = hasCenterSlot ? Math.max(outerCount, MIN_CENTERED_CAPACITY) : outerCount;
+  const sine = Math.sin(Math.PI / sectorCount);
   const counterRadius = (innerRadius * sine) / (1 + sine);
   return range(ringCount * ringCapacity).map((index) => {
     const ring = getItem(rings, order === 'share' ? index % ringCount : Math.floor(index / ringCapacity));

@@ -15,7 +15,7 @@ export function buildLamp({ isOn, size, ...props }: ShapeProps & { isOn: boolean
   const { main, bright } = isOn ? TONES.yellow : TONES.grey;
   const style = { fill: bright, stroke: main, strokeWidth: 2 };
   const children = [
-    // The glow of an unlit lamp is transparent, so that both states have the same bounds.
+    // The glow is transparent when isOn is false, so that both states have the same bounds.
     createCircle({ id: 'glow', radius: DRAWING_SIZE / 2, fill: TONES.yellow.tint, opacity: isOn ? 1 : 0 }),
     createRect({ id: 'stem', y: 28, width: 5, height: 24, fill: TONES.purple.main }),
     createRect({ id: 'base', y: 41, width: 30, height: 8, radius: 4, fill: TONES.purple.main }),

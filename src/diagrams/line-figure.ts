@@ -13,7 +13,7 @@ export function buildLineFigure(props: ShapeProps & { pieces: readonly Point[][]
 }
 
 /** A highlighted region of a line figure, with its pieces still visible. */
-export function buildLitRegion({
+export function buildHighlightedRegion({
   region,
   tone,
   ...props
@@ -27,7 +27,7 @@ export function buildLitRegion({
 }
 
 /** A highlighted segment that draws itself. */
-export function buildLitSegment(props: ShapeProps & { segment: Segment; tone: Tone }): Shape {
+export function buildHighlightedSegment(props: ShapeProps & { segment: Segment; tone: Tone }): Shape {
   const points = [props.segment.from, props.segment.to];
   return createPolyline({
     entrance: 'draw',

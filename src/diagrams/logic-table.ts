@@ -68,12 +68,12 @@ function listPeerCells(layout: GridLayout, tick: Cell): Cell[] {
 export function buildLogicTable(
   table: LogicTable,
   marks: readonly TableMark[] = [],
-  litCells: readonly Cell[] = [],
+  highlightedCells: readonly Cell[] = [],
 ): Shape[] {
   const layout = getLayout(table);
   const cells = [
     ...marks.filter((mark) => mark.isTick).map((mark) => ({ ...mark, fill: TONES.green.tint })),
-    ...litCells.map((cell) => ({ ...cell, fill: TONES.yellow.tint })),
+    ...highlightedCells.map((cell) => ({ ...cell, fill: TONES.yellow.tint })),
   ];
   const dividers = range(layout.rowCount, layout.columnCount, layout.rowCount).map((column) => {
     const points = [-1, layout.rowCount].map((row) => getCellCorner(layout, { row, column }));

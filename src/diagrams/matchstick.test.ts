@@ -6,16 +6,16 @@ import { countExtraSticks, countGlyphSticks, getGlyphX, layOutMatchstickText } f
 const GRID = { rowCount: 2, columnCount: 2, cellSize: 41 };
 
 describe('buildMatchstick', () => {
-  const level = buildMatchstick({ id: 'stick', from: { x: 0, y: 10 }, to: { x: 40, y: 10 } });
+  const horizontalStick = buildMatchstick({ id: 'stick', from: { x: 0, y: 10 }, to: { x: 40, y: 10 } });
 
   it('is centred on its segment and turned towards `to`', () => {
-    expect(level).toMatchObject({ x: 20, y: 10, rotation: 90 });
+    expect(horizontalStick).toMatchObject({ x: 20, y: 10, rotation: 90 });
   });
 
   it('has the same drawing in every direction, so that it moves without a crossfade', () => {
-    const slanted = buildMatchstick({ id: 'stick', from: { x: 0, y: 0 }, to: { x: 24, y: 32 } });
+    const diagonalStick = buildMatchstick({ id: 'stick', from: { x: 0, y: 0 }, to: { x: 24, y: 32 } });
 
-    expect(slanted.drawing).toEqual(level.drawing);
+    expect(diagonalStick.drawing).toEqual(horizontalStick.drawing);
   });
 });
 

@@ -1,6 +1,6 @@
 import { listDrawnParts } from '../../test/drawn-parts';
 import { parsePolyomino } from './polyomino';
-import { buildLoosePiece, buildPiece } from './polyomino-piece';
+import { buildCenteredPiece, buildPiece } from './polyomino-piece';
 
 const props = { id: 'piece', cells: parsePolyomino('..##/..##'), tone: 'blue' };
 
@@ -16,8 +16,8 @@ describe('buildPiece', () => {
   });
 });
 
-describe('buildLoosePiece', () => {
+describe('buildCenteredPiece', () => {
   it('centres the piece on the origin', () => {
-    expect(buildLoosePiece({ ...props, cellSize: 10 })).toMatchObject({ x: 0, y: 0 });
+    expect(buildCenteredPiece({ ...props, cellSize: 10 })).toMatchObject({ x: 0, y: 0 });
   });
 });

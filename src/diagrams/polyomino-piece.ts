@@ -29,7 +29,7 @@ type PieceProps = ShapeProps & {
   cells: Polyomino;
   tone: Tone;
   /** Fills the squares with the tone's tint, for a frame or a gap. */
-  isPale?: boolean;
+  isTinted?: boolean;
   /** The pivot of rotation and scale. Defaults to the centre of the piece. */
   origin?: Point;
 };
@@ -44,13 +44,12 @@ export function buildPiece({
   cells,
   layout,
   tone,
-  isPale = false,
+  isTinted = false,
   ...props
 }: PieceProps & { layout: GridLayout }): Shape {
   function formatSubpath(corners: Cell[], cell: Cell): string {
-    return `M${translateCells(corners, cell)
-      .map((corner) => formatPoint(getCellCorner(layout, corner)))
-      .join('L')}`;
+    const points = translateCells(corners, cell).map((corner) => getCellCorner(layout, corner));
+    return `M${points.map(formatPoint).join('L')}`;
   }
   const squares = cells.map((cell) => `${formatSubpath(CORNERS, cell)}Z`);
   const outerSides = cells.flatMap((cell) =>
@@ -59,7 +58,7 @@ export function buildPiece({
     ).map(({ ends }) => formatSubpath(ends, cell)),
   );
   const { main, bright, tint } = TONES[tone];
-  const colors = isPale ? { fill: tint, stroke: bright } : { fill: bright, stroke: WHITE };
+  const colors = isTinted ? { fill: tint, stroke: bright } : { fill: bright, stroke: WHITE };
   const extent = [...cells, ...translateCells(cells, BOTTOM_RIGHT)].map((cell) =>
     getCellCorner(layout, cell),
   );
@@ -71,7 +70,7 @@ export function buildPiece({
 }
 
 /** A piece outside any grid, centred on (x, y). */
-export function buildLoosePiece({ cellSize, ...props }: PieceProps & { cellSize: number }): Shape {
+export function buildCenteredPiece({ cellSize, ...props }: PieceProps & { cellSize: number }): Shape {
   return buildPiece({
     ...props,
     cells: normalizePolyomino(props.cells),
@@ -84,6 +83,6 @@ export function buildPieceChoice(cells: Polyomino, tone: Tone, cellSize: number)
   return {
     id: formatPolyomino(cells),
     label: `A shape made of squares. ${describeCells(normalizePolyomino(cells))}`,
-    shapes: [buildLoosePiece({ id: 'piece', cells, tone, cellSize })],
+    shapes: [buildCenteredPiece({ id: 'piece', cells, tone, cellSize })],
   };
 }

@@ -5,7 +5,7 @@ import {
   parsePolyomino,
   subtractCells,
   translateCells,
-  turnPolyomino,
+  rotatePolyomino,
 } from './polyomino';
 
 const piece = parsePolyomino('#./#./##');
@@ -19,8 +19,8 @@ describe('polyomino', () => {
     [1, '###/#..'],
     [2, '##/.#/.#'],
     [4, '#./#./##'],
-  ])('turns clockwise by %i quarter turns', (quarterTurnCount, expectedPattern) => {
-    expect(formatPolyomino(turnPolyomino(piece, quarterTurnCount))).toBe(expectedPattern);
+  ])('rotates clockwise by %i quarter turns', (quarterTurnCount, expectedPattern) => {
+    expect(formatPolyomino(rotatePolyomino(piece, quarterTurnCount))).toBe(expectedPattern);
   });
 
   it('mirrors cells within their grid', () => {

@@ -54,14 +54,14 @@ export function formatPolyomino(cells: Polyomino): string {
   return lines.map((line) => line.join('')).join('/');
 }
 
-/** Turns clockwise about cell (0, 0) by a non-negative number of quarter turns. Keeps the order of cells. */
+/** Rotates clockwise about cell (0, 0) by a non-negative number of quarter turns. Keeps the order of cells. */
 export function rotateCells(cells: Polyomino, quarterTurnCount: number): Polyomino {
   if (quarterTurnCount === 0) return cells;
   return rotateCells(cells, quarterTurnCount - 1).map(({ row, column }) => ({ row: column, column: -row }));
 }
 
 /** As rotateCells, but the result is normalized. */
-export function turnPolyomino(cells: Polyomino, quarterTurnCount: number): Cell[] {
+export function rotatePolyomino(cells: Polyomino, quarterTurnCount: number): Cell[] {
   return normalizePolyomino(rotateCells(cells, quarterTurnCount));
 }
 

@@ -4,7 +4,8 @@ import { getItem } from '../domain/lists';
 import { createLabel, getBounds, getCenter, type Shape } from '../scene';
 import { buildArrow } from './arrow';
 import type { CharacterName } from './character';
-import { buildQueue, layOutQueue, type Queue, type QueueSpan } from './queue';
+import { buildQueue, type QueueSpan } from './queue';
+import { layOutQueue, type Queue } from './queue-layout';
 
 const ARROW_Y = 20;
 const NOTE_FONT_SIZE = 16;

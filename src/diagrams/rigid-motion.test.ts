@@ -1,6 +1,6 @@
 import { listDrawnParts } from '../../test/drawn-parts';
 import { buildFigureTile, TILE_FIGURES } from './figure-tile';
-import { flipShape, turnShape } from './rigid-motion';
+import { flipShape, rotateShape } from './rigid-motion';
 
 const tile = buildFigureTile({ id: 'tile', figures: TILE_FIGURES, size: 40, x: 100, y: 50 });
 
@@ -9,14 +9,14 @@ function locateHeart(shape) {
   return { x: Math.round(x), y: Math.round(y) };
 }
 
-describe('turnShape', () => {
+describe('rotateShape', () => {
   it('moves the top left corner to the top right', () => {
-    expect(locateHeart(turnShape(tile, 1))).toEqual({ x: 110, y: 40 });
+    expect(locateHeart(rotateShape(tile, 1))).toEqual({ x: 110, y: 40 });
   });
 });
 
 describe.each([0, 1, 2, 3])('flipShape after %i quarter turns', (quarterTurnCount) => {
-  const turnedTile = turnShape(tile, quarterTurnCount);
+  const turnedTile = rotateShape(tile, quarterTurnCount);
   const { x, y } = locateHeart(turnedTile);
 
   it('negates x over a vertical line', () => {

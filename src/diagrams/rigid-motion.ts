@@ -14,8 +14,8 @@ export function flipShape(shape: Shape, orientation: MirrorOrientation): Shape {
   return { ...shape, ...position, ...scale };
 }
 
-/** Turns a shape clockwise about its origin. */
-export function turnShape(shape: Shape, quarterTurnCount: number): Shape {
+/** Rotates a shape clockwise about its origin. */
+export function rotateShape(shape: Shape, quarterTurnCount: number): Shape {
   return { ...shape, rotation: shape.rotation + 90 * quarterTurnCount };
 }
 

@@ -16,11 +16,11 @@ describe('buildRouteTrace', () => {
     expect(getShape(buildRouteTrace(TRACE, 2), 'pen')).toMatchObject({ x: 60, y: 40 });
   });
 
-  it('covers a travelled edge with ink', () => {
+  it('strokes the full length of a travelled edge', () => {
     expect(getBounds([getShape(buildRouteTrace(TRACE, 2), 'ink-1')]).bottom).toBeCloseTo(43);
   });
 
-  it('collapses the ink of the next edge', () => {
+  it('collapses the stroke of the next edge', () => {
     expect(getBounds([getShape(buildRouteTrace(TRACE, 1), 'ink-1')]).bottom).toBeLessThan(1);
   });
 

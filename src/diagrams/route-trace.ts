@@ -21,9 +21,9 @@ export interface RouteTrace {
   strokeWidth?: number;
   /** Rotates the marker, which must be drawn facing up, to the direction of travel. */
   isMarkerRotated?: boolean;
-  /** Painted below the ink. */
+  /** Painted below the edge strokes. */
   background?: readonly Shape[];
-  /** Painted between the ink and the marker. */
+  /** Painted between the edge strokes and the marker. */
   foreground?: readonly Shape[];
 }
 
@@ -55,7 +55,7 @@ function getMarkerRotation(points: readonly Point[], edgeCount: number): number 
   return range(1, edgeCount).reduce((rotation, index) => rotation + getTurnDeg(points, index), initialDeg);
 }
 
-function buildInk(trace: RouteTrace, edgeIndex: number): Shape {
+function buildEdgeStroke(trace: RouteTrace, edgeIndex: number): Shape {
   const from = getItem(trace.points, edgeIndex);
   const to = getItem(trace.points, edgeIndex + 1);
   const origin = { x: 0, y: 0 };
@@ -75,12 +75,13 @@ function buildInk(trace: RouteTrace, edgeIndex: number): Shape {
 /** The scene after the marker has travelled along edgeCount edges, by default all of them. */
 export function buildRouteTrace(trace: RouteTrace, edgeCount: number = trace.points.length - 1): Shape[] {
   const { points, marker, background = [], foreground = [] } = trace;
-  const ink = range(edgeCount).map((edgeIndex) => buildInk(trace, edgeIndex));
+  const strokes = range(edgeCount).map((edgeIndex) => buildEdgeStroke(trace, edgeIndex));
   // The next edge is present but collapsed, so that it extends with the same easing as the marker moves.
-  if (edgeCount < points.length - 1) ink.push({ ...buildInk(trace, edgeCount), scaleX: COLLAPSED_SCALE });
+  if (edgeCount < points.length - 1)
+    strokes.push({ ...buildEdgeStroke(trace, edgeCount), scaleX: COLLAPSED_SCALE });
   const { x, y } = getItem(points, edgeCount);
   const rotation = trace.isMarkerRotated ? getMarkerRotation(points, edgeCount) : marker.rotation;
-  return [...background, ...ink, ...foreground, { ...marker, x, y, rotation }];
+  return [...background, ...strokes, ...foreground, { ...marker, x, y, rotation }];
 }
 
 /** One frame per edge. The previous step or frame must be buildRouteTrace(trace, 0). */

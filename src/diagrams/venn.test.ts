@@ -52,8 +52,8 @@ describe('buildVenn', () => {
     );
   });
 
-  it('ends the lit first region at the crossing points', () => {
-    const shapes = buildVenn({ litRegions: ['first'] });
+  it('ends the highlighted first region at the crossing points', () => {
+    const shapes = buildVenn({ highlightedRegions: ['first'] });
 
     expect(getBounds([getShape(shapes, 'venn-lit-first')]).right).toBeCloseTo(0);
   });

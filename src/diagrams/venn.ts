@@ -39,7 +39,7 @@ export interface Venn {
   /** Separates the rings, so that 'first' and 'second' are whole rings of up to 13 items. */
   isApart?: boolean;
   /** Requires overlapping rings. */
-  litRegions?: readonly VennRegion[];
+  highlightedRegions?: readonly VennRegion[];
   /** Shapes about 26 wide: up to 6 in 'both', 8 in 'neither' and 7 elsewhere. `neither` adds a row to the frame. */
   items?: Partial<Record<VennRegion, readonly Shape[]>>;
   /** Drawn large in the centre of a region without items, otherwise on a disc beside them. */
@@ -84,7 +84,7 @@ function getFrameBottom({ items }: Venn): number {
 
 function buildFrame(venn: Venn): Shape {
   const bottom = getFrameBottom(venn);
-  const fill = TONES[venn.litRegions?.includes('neither') ? 'yellow' : 'grey'].tint;
+  const fill = TONES[venn.highlightedRegions?.includes('neither') ? 'yellow' : 'grey'].tint;
   const outline = { width: 317, height: bottom - FRAME_TOP, radius: 18, strokeWidth: 2 };
   return createRect({
     id: 'venn-frame',
@@ -96,7 +96,7 @@ function buildFrame(venn: Venn): Shape {
 }
 
 /** Each region is bounded by two arcs between the points where the rings cross. */
-function buildLitRegion(region: Exclude<VennRegion, 'neither'>): Shape {
+function buildHighlightedRegion(region: Exclude<VennRegion, 'neither'>): Shape {
   const arcFlags = {
     first: { down: '1 0', up: '0 1' },
     both: { down: '0 1', up: '0 1' },
@@ -109,7 +109,7 @@ function buildLitRegion(region: Exclude<VennRegion, 'neither'>): Shape {
   return createPath({ id: `venn-lit-${region}`, data, fill: TONES.yellow.tint, entrance: 'fade' });
 }
 
-function buildRings({ isApart = false, litRegions = [] }: Venn): Shape[] {
+function buildRings({ isApart = false, highlightedRegions = [] }: Venn): Shape[] {
   const { x, scaleX } = isApart ? APART_RING : { x: RING_X, scaleX: 1 };
   const rings = RINGS.map(({ name, side, tone }) => ({
     name,
@@ -121,7 +121,7 @@ function buildRings({ isApart = false, litRegions = [] }: Venn): Shape[] {
     ...rings.map(({ name, outline, colors }) =>
       createEllipse({ id: `venn-tint-${name}`, ...outline, fill: colors.bright, opacity: 0.2 }),
     ),
-    ...litRegions.filter((region) => region !== 'neither').map(buildLitRegion),
+    ...highlightedRegions.filter((region) => region !== 'neither').map(buildHighlightedRegion),
     ...rings.map(({ name, outline, colors }) =>
       createEllipse({ id: `venn-ring-${name}`, ...outline, stroke: colors.main }),
     ),
@@ -165,7 +165,7 @@ function buildCount(venn: Venn, region: VennRegion): Shape[] {
   return [createGroup({ id, ...position, children })];
 }
 
-/** A blue and a pink ring centred on (0, 0). They slide together, with their items, when isApart ends. */
+/** A blue and a pink ring centred on (0, 0). They slide together, with their items, when isApart becomes false. */
 export function buildVenn(venn: Venn): Shape[] {
   return [
     ...(venn.frameTitle === undefined ? [] : [buildFrame(venn)]),

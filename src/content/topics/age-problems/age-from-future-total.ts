@@ -1,7 +1,7 @@
 import { createCalculation, type Calculation } from '../../../diagrams/calculation';
 import { markGreen, markOrange, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { keepEnterableMistakes } from '../../enterable-mistakes';
+import { filterEnterableMistakes } from '../../enterable-mistakes';
 import type { Candle } from './candle';
 import { buildCandleChart, formatTime, type CandleChart } from './candle-chart';
 import { buildPartyPicture } from './party';
@@ -93,7 +93,7 @@ export const ageFromFutureTotal = defineTemplate({
     ];
   },
   listMistakes: ({ dogAge, gap, yearCount }) =>
-    keepEnterableMistakes([
+    filterEnterableMistakes([
       { answer: dogAge + yearCount, feedback: 'That is Dog’s age in the future, not now.' },
       { answer: dogAge + gap, feedback: 'That is Monkey’s age. Dog is the younger one.' },
       {

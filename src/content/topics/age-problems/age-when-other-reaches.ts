@@ -1,7 +1,7 @@
 import { createCalculation, type Calculation } from '../../../diagrams/calculation';
 import { markBlue, markOrange, markPink, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { keepEnterableMistakes } from '../../enterable-mistakes';
+import { filterEnterableMistakes } from '../../enterable-mistakes';
 import type { Candle } from './candle';
 import { buildCandleChart } from './candle-chart';
 import { buildPartyPicture } from './party';
@@ -92,7 +92,7 @@ export const ageWhenOtherReaches = defineTemplate({
     ];
   },
   listMistakes: ({ gap, yearCount, known, isBearAsked }) =>
-    keepEnterableMistakes([
+    filterEnterableMistakes([
       { answer: gap, feedback: 'That is only the gap between their ages.' },
       { answer: yearCount, feedback: 'That is how many years go by, not an age.' },
       {

@@ -1,7 +1,7 @@
 import { createCalculation } from '../../../diagrams/calculation';
 import { markBlue, markOrange, markPink, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { keepEnterableMistakes } from '../../enterable-mistakes';
+import { filterEnterableMistakes } from '../../enterable-mistakes';
 import { formatTime } from './candle-chart';
 import { buildCurrentYear, buildMeasuredYear, buildTargetYear, type MultipleAges } from './multiple-chart';
 import { buildPartyPicture } from './party';
@@ -85,7 +85,7 @@ export const yearsToMultiple = defineTemplate({
     ];
   },
   listMistakes: ({ bearAge, mouseAge, mouseTargetAge, multiplier }) =>
-    keepEnterableMistakes([
+    filterEnterableMistakes([
       { answer: mouseTargetAge, feedback: 'That is Mouse’s age then, not the number of years.' },
       {
         answer: Math.abs(bearAge - multiplier * mouseAge),

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range, without } from 'es-toolkit';
 
 import { buildChoiceTree, getTreeNodeId, type ChoiceTree } from '../../../diagrams/choice-tree';
 import { appendEquation, buildEquation } from '../../../diagrams/equation';
@@ -29,8 +29,10 @@ import { buildClothes } from './wardrobe';
 
 const outfitTree: ChoiceTree = {
   paths: STORY_OUTFITS.map(({ hatIndex, scarfIndex }) => [hatIndex, scarfIndex]),
-  buildNode: (id, prefix) =>
-    (prefix.length === 1 ? buildHat : buildScarf)(getItem(prefix, -1), { id, size: 42 }),
+  buildNode: (id, prefix) => {
+    const buildGarment = prefix.length === 1 ? buildHat : buildScarf;
+    return buildGarment(getItem(prefix, -1), { id, size: 42 });
+  },
   levelPitch: 64,
 };
 const fullTree = buildChoiceTree(outfitTree);
@@ -63,7 +65,7 @@ const idea: NarratedSection = {
       text: `Start with the red hat. It can go with ${markPink(3)} different scarves.`,
       frames: [buildChoiceTree(outfitTree, { levelCount: 1 })],
       shapes: [
-        ...buildChoiceTree(outfitTree, { grownRootCount: 1 }),
+        ...buildChoiceTree(outfitTree, { expandedRootCount: 1 }),
         ...sequenceShapes(pigs.slice(0, 3), { syncWord: 3 }),
       ],
     },
@@ -88,20 +90,14 @@ const idea: NarratedSection = {
 
 const friends = buildFriendRing(3);
 const greetings = friends.flatMap((friend, index) =>
-  friends.flatMap((partner, partnerIndex) =>
-    partner === friend
-      ? []
-      : [
-          {
-            from: friend.id,
-            to: partner.id,
-            isDirected: true,
-            tone: getItem(FRIEND_TONES, index),
-            bend: index < partnerIndex ? 12 : -12,
-            sequenceIndex: 2 * index,
-          },
-        ],
-  ),
+  without(friends, friend).map((partner) => ({
+    from: friend.id,
+    to: partner.id,
+    isDirected: true,
+    tone: getItem(FRIEND_TONES, index),
+    bend: index < friends.indexOf(partner) ? 12 : -12,
+    sequenceIndex: 2 * index,
+  })),
 );
 const doubleCount = [
   ...buildGraphEdges(friends, greetings),

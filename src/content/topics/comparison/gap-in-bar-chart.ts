@@ -42,7 +42,7 @@ function buildChart({ amounts, tickStep }: Chart, labeledNames: readonly Charact
 }
 
 /** Colours the part of Lion's bar that is above the top of Frog's bar. */
-function addGap(chart: readonly Shape[]): Shape[] {
+function highlightGap(chart: readonly Shape[]): Shape[] {
   const lionBounds = padBounds(getBounds([getShape(chart, 'Lion-bar')]), -1);
   const frogBounds = padBounds(getBounds([getShape(chart, 'Frog-bar')]), -1);
   const bounds = { ...lionBounds, bottom: frogBounds.top };
@@ -105,7 +105,7 @@ export const gapInBarChart = defineTemplate({
     buildReadingStep(model),
     {
       text: `Do the same for Frog. How big is the ${markOrange('gap')}?`,
-      shapes: addGap(buildChart(model, ['Lion'])),
+      shapes: highlightGap(buildChart(model, ['Lion'])),
     },
   ],
   buildExplanation: (model) => {
@@ -118,11 +118,11 @@ export const gapInBarChart = defineTemplate({
       { text: `Do the same for Frog. Frog has ${markPink(frogCount)}.`, shapes: chart },
       {
         text: `The part that sticks up above Frog’s bar is the ${markOrange('gap')}.`,
-        shapes: addGap(chart),
+        shapes: highlightGap(chart),
       },
       {
         text: `Lion has ${expression} = ${markGreen(result)} more.`,
-        shapes: appendEquation(addGap(chart), { expression, result }),
+        shapes: appendEquation(highlightGap(chart), { expression, result }),
       },
     ];
   },

@@ -37,7 +37,7 @@ function buildRowSteps({ rows, hole, wall }: { rows: HoleRow[]; hole: Cell[]; wa
       cells: hole,
       layout,
       tone: 'grey',
-      isPale: true,
+      isTinted: true,
       entrance: 'fade',
       syncWord: 'lines',
     }),

@@ -1,9 +1,9 @@
 import { sortChoices } from '../../../diagrams/choice-review';
 import type { Cell, GridLayout } from '../../../diagrams/grid';
 import { buildBadge, buildVerdict } from '../../../diagrams/marks';
-import { formatPolyomino, turnPolyomino } from '../../../diagrams/polyomino';
+import { formatPolyomino, rotatePolyomino } from '../../../diagrams/polyomino';
 import { buildPiece } from '../../../diagrams/polyomino-piece';
-import { turnShape } from '../../../diagrams/rigid-motion';
+import { rotateShape } from '../../../diagrams/rigid-motion';
 import { getItem } from '../../../domain/lists';
 import { getBounds, type Shape, type Tone } from '../../../scene';
 
@@ -27,7 +27,7 @@ export interface TrayPiece {
 /** Assigns tones and positions after sorting, so that neither reveals the spare piece. */
 export function createTray(cellLists: Cell[][], turnCount: number): TrayPiece[] {
   const pieces = cellLists.map((cells) => ({
-    id: formatPolyomino(turnPolyomino(cells, turnCount)),
+    id: formatPolyomino(rotatePolyomino(cells, turnCount)),
     cells,
     turnCount,
   }));
@@ -44,7 +44,7 @@ export function buildPlacedPiece({ id, cells, tone }: TrayPiece, layout: GridLay
 
 export function buildTrayPiece(piece: TrayPiece, layout: GridLayout): Shape {
   const pose = { x: piece.x, y: TRAY_Y, scaleX: TRAY_SCALE, scaleY: TRAY_SCALE };
-  return turnShape({ ...buildPlacedPiece(piece, layout), ...pose }, piece.turnCount);
+  return rotateShape({ ...buildPlacedPiece(piece, layout), ...pose }, piece.turnCount);
 }
 
 /** The verdict lies beside the piece, towards x = 0, so that it covers none of the squares. */

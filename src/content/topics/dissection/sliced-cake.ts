@@ -15,13 +15,13 @@ interface SlicedCake {
   pieceCount: number;
 }
 
-function buildSlice({ layout, sliceWidth, sliceHeight }: SlicedCake, isPale = false): Shape {
+function buildSlice({ layout, sliceWidth, sliceHeight }: SlicedCake, isTinted = false): Shape {
   return buildPiece({
     id: 'slice',
     cells: listCells({ rowCount: sliceHeight, columnCount: sliceWidth }),
     layout,
     tone: 'pink',
-    isPale,
+    isTinted,
   });
 }
 
@@ -35,7 +35,7 @@ export function buildCake(cake: SlicedCake): Shape[] {
     plainCells.filter(({ column }) => column === layout.columnCount - offset),
   );
   const plainPieces = [...strips, subtractCells(plainCells, strips.flat())].map((cells, index) =>
-    buildPiece({ id: `piece-${index}`, cells, layout, tone: 'yellow', isPale: true }),
+    buildPiece({ id: `piece-${index}`, cells, layout, tone: 'yellow', isTinted: true }),
   );
   return [...plainPieces, buildSlice(cake)];
 }

@@ -5,7 +5,7 @@ import {
   formatPolyomino,
   measurePolyomino,
   parsePolyomino,
-  turnPolyomino,
+  rotatePolyomino,
 } from '../../../diagrams/polyomino';
 import { buildPiece, buildPieceChoice } from '../../../diagrams/polyomino-piece';
 import { getItem } from '../../../domain/lists';
@@ -33,7 +33,7 @@ const SPARE_PATTERNS = ['##', '###', '##./.##', '#.#/###', '###/##./#..'];
 const EQUATION_Y = 168;
 
 function buildFrame(layout: GridLayout): Shape {
-  return buildPiece({ id: 'frame', cells: listCells(layout), layout, tone: 'orange', isPale: true });
+  return buildPiece({ id: 'frame', cells: listCells(layout), layout, tone: 'orange', isTinted: true });
 }
 
 export const sparePiece = defineTemplate({
@@ -58,7 +58,7 @@ export const sparePiece = defineTemplate({
     };
   },
   satisfiesConstraint: ({ usedPieces, spare }) => usedPieces.every((cells) => cells.length !== spare.length),
-  computeAnswer: ({ spare, turnCount }) => formatPolyomino(turnPolyomino(spare, turnCount)),
+  computeAnswer: ({ spare, turnCount }) => formatPolyomino(rotatePolyomino(spare, turnCount)),
   buildQuestion: ({ layout }) => ({
     text: 'Three of the pieces fill this box exactly. You may turn them. Which piece is left over?',
     picture: {
@@ -67,7 +67,7 @@ export const sparePiece = defineTemplate({
     },
   }),
   buildChoices: ({ tray }) =>
-    tray.map(({ cells, turnCount, tone }) => buildPieceChoice(turnPolyomino(cells, turnCount), tone, 18)),
+    tray.map(({ cells, turnCount, tone }) => buildPieceChoice(rotatePolyomino(cells, turnCount), tone, 18)),
   buildHint: ({ layout, tray }) => {
     const scene = [buildFrame(layout), ...tray.map((piece) => buildTrayPiece(piece, layout))];
     return [

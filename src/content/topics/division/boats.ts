@@ -26,7 +26,7 @@ export interface Crossing {
 const HULL_DATA = 'M-76 9H76Q70 29 52 29H-52Q-70 29 -76 9Z';
 const SEATS_WIDTH = 140;
 const HEAD_SIZE = 29;
-const FLEET_LAYOUT = { columnCount: 2, pitch: 160, rowPitch: 50 };
+const BOAT_LAYOUT = { columnCount: 2, pitch: 160, rowPitch: 50 };
 
 function getSeatX(seatIndex: number, seatCount: number): number {
   return getSlotCenter(seatIndex, seatCount, SEATS_WIDTH);
@@ -60,8 +60,8 @@ function buildBoat(boatIndex: number, { animalCount, seatCount }: Crossing, isNu
 /** The animals fill boatCount boats in order. The others wait below, on a pink mat if they cannot fill a boat. */
 export function buildBoats(crossing: Crossing, boatCount: number): Shape[] {
   const { animalCount, seatCount } = crossing;
-  const fleet = range(Math.max(1, boatCount)).map((index) => buildBoat(index, crossing, boatCount > 0));
-  const boats = arrangeArray(fleet, FLEET_LAYOUT);
+  const boatTokens = range(Math.max(1, boatCount)).map((index) => buildBoat(index, crossing, boatCount > 0));
+  const boats = arrangeArray(boatTokens, BOAT_LAYOUT);
   const animals = range(animalCount).map((index) =>
     buildCharacterHead({
       id: `animal-${index}`,
@@ -80,11 +80,11 @@ export function buildBoats(crossing: Crossing, boatCount: number): Shape[] {
       sequenceIndex: boatIndex,
     };
   });
-  const crowd = arrangeArray(animals.slice(riders.length), { columnCount: 10, pitch: HEAD_SIZE + 2 });
-  const waiting = translateShapes(crowd, { y: getBounds(boats).bottom + 25 });
-  const isRemainder = waiting.length > 0 && waiting.length < seatCount;
+  const waitingRows = arrangeArray(animals.slice(riders.length), { columnCount: 10, pitch: HEAD_SIZE + 2 });
+  const waitingAnimals = translateShapes(waitingRows, { y: getBounds(boats).bottom + 25 });
+  const isRemainder = waitingAnimals.length > 0 && waitingAnimals.length < seatCount;
   const mats = isRemainder
-    ? [buildHighlight({ id: 'remainder', around: waiting, tone: 'pink', padding: 3 })]
+    ? [buildHighlight({ id: 'remainder', around: waitingAnimals, tone: 'pink', padding: 3 })]
     : [];
-  return [...boats, ...mats, ...riders, ...waiting];
+  return [...boats, ...mats, ...riders, ...waitingAnimals];
 }

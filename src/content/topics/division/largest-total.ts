@@ -66,10 +66,13 @@ export const largestTotal = defineTemplate({
   ],
   buildExplanation: ({ bagSize, bagCount, packedCount, total, dealing }) => {
     const maxRemainder = bagSize - 1;
-    const overfilled = buildOpenBags(dealing, bagSize);
-    const mat = getShape(overfilled, 'remainder');
+    const overflowShapes = buildOpenBags(dealing, bagSize);
+    const mat = getShape(overflowShapes, 'remainder');
     const verdict = { id: 'verdict', x: getBounds([mat]).right + 18, y: mat.y };
-    const largest = [...buildOpenBags(dealing, maxRemainder), buildVerdict({ ...verdict, isCorrect: true })];
+    const maxRemainderShapes = [
+      ...buildOpenBags(dealing, maxRemainder),
+      buildVerdict({ ...verdict, isCorrect: true }),
+    ];
     const product = `${bagCount} × ${markBlue(bagSize)}`;
     const sum = `${markPurple(packedCount)} + ${markPink(maxRemainder)}`;
     return [
@@ -84,15 +87,15 @@ export const largestTotal = defineTemplate({
       },
       {
         text: `${markBlue(bagSize)} leftover nuts would fill another bag. So there must be fewer.`,
-        shapes: [...overfilled, buildVerdict({ ...verdict, isCorrect: false, syncWord: 'fill' })],
+        shapes: [...overflowShapes, buildVerdict({ ...verdict, isCorrect: false, syncWord: 'fill' })],
       },
       {
         text: `The biggest leftover is one less than a full bag: ${markPink(maxRemainder)} nuts.`,
-        shapes: largest,
+        shapes: maxRemainderShapes,
       },
       {
         text: `So the biggest number is ${sum} = ${markGreen(total)} nuts.`,
-        shapes: appendEquation(largest, { expression: sum, result: total }),
+        shapes: appendEquation(maxRemainderShapes, { expression: sum, result: total }),
       },
     ];
   },

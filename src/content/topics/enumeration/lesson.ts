@@ -33,18 +33,20 @@ const idea: NarratedSection = {
     {
       text: 'Go in order. Start with the smallest digit, 1. Next comes 2 or 3.',
       frames: [buildChoiceTree(CODE_TREE, { levelCount: 1 })],
-      shapes: buildChoiceTree(CODE_TREE, { levelCount: 2, grownRootCount: 1 }),
+      shapes: buildChoiceTree(CODE_TREE, { levelCount: 2, expandedRootCount: 1 }),
     },
     {
       text: 'The digit that is left goes last. That makes two codes.',
       shapes: [
-        ...buildChoiceTree(CODE_TREE, { grownRootCount: 1 }),
+        ...buildChoiceTree(CODE_TREE, { expandedRootCount: 1 }),
         ...sequenceShapes(codes.slice(0, 2), { syncWord: 'makes' }),
       ],
     },
     {
       text: 'Now start with 2. Then start with 3.',
-      frames: [[...buildChoiceTree(CODE_TREE, { grownRootCount: 2 }), ...sequenceShapes(codes.slice(0, 4))]],
+      frames: [
+        [...buildChoiceTree(CODE_TREE, { expandedRootCount: 2 }), ...sequenceShapes(codes.slice(0, 4))],
+      ],
       shapes: [...tree, ...sequenceShapes(codes)],
     },
     {

@@ -23,7 +23,7 @@ interface Option {
 }
 
 /** Counts highlightedNames in each option, and crosses out the options that fail one of the first clueCount clues. */
-function buildCheck(options: Option[], highlightedNames: CollectionFigure[], clueCount: number): Shape[] {
+function buildClueCheck(options: Option[], highlightedNames: CollectionFigure[], clueCount: number): Shape[] {
   const entries = options.map(({ collection, passedClueCount }) => {
     const counts = highlightedNames.map((name) => formatCount(countFigures(collection, name), name));
     const text =
@@ -53,7 +53,7 @@ function buildFirstStep({
 }): Step {
   return {
     text: `Count only the ${exactName}s. Cross out the picture that does not have ${markBlue(exactCount)}.`,
-    shapes: buildCheck(options, [exactName], 1),
+    shapes: buildClueCheck(options, [exactName], 1),
   };
 }
 
@@ -110,18 +110,18 @@ export const countingClues = defineTemplate({
     buildFirstStep(model),
     {
       text: 'Now take the next clue. Which picture can you cross out?',
-      shapes: buildCheck(model.options, model.names.slice(1), 1),
+      shapes: buildClueCheck(model.options, model.names.slice(1), 1),
     },
   ],
   buildExplanation: (model) => [
     buildFirstStep(model),
     {
       text: `We need ${model.comparison}. That crosses out one more picture.`,
-      shapes: buildCheck(model.options, model.names.slice(1), 2),
+      shapes: buildClueCheck(model.options, model.names.slice(1), 2),
     },
     {
       text: `Two pictures are left. Only one of them has ${markPink(model.total)} stickers in all.`,
-      shapes: buildCheck(model.options, model.names, CLUE_COUNT),
+      shapes: buildClueCheck(model.options, model.names, CLUE_COUNT),
     },
   ],
   listMistakes: ({ ids, exactName, comparison }) => [

@@ -9,14 +9,14 @@ import { buildHouse, describeHouse, SIDES, type House } from './house';
 import { PATTERN_TONES } from './panel';
 
 interface Houses {
-  twin: House;
+  correctHouse: House;
   wrongWindow: House;
   wrongDoor: House;
   wrongChimney: House;
 }
 
-function listChoices({ twin, wrongWindow, wrongDoor, wrongChimney }: Houses): Choice[] {
-  const houses = [twin, wrongWindow, wrongDoor, wrongChimney];
+function listChoices({ correctHouse, wrongWindow, wrongDoor, wrongChimney }: Houses): Choice[] {
+  const houses = [correctHouse, wrongWindow, wrongDoor, wrongChimney];
   return sortChoices(
     houses.map((house) => ({
       id: describeHouse(house),
@@ -27,7 +27,7 @@ function listChoices({ twin, wrongWindow, wrongDoor, wrongChimney }: Houses): Ch
 }
 
 function buildComparison(houses: Houses, partId: string, remainingHouses: House[]): Shape[] {
-  const original = scaleShapes(buildHouse(houses.twin), 1.7);
+  const original = scaleShapes(buildHouse(houses.correctHouse), 1.7);
   const review = buildChoiceReview(listChoices(houses), remainingHouses.map(describeHouse));
   return [
     ...original,
@@ -47,27 +47,27 @@ export const exactTwin = defineTemplate({
     toneIndex: { min: 0, max: 2 },
   },
   deriveModel: ({ windowIndex, doorIndex, chimneyIndex, toneIndex }): Houses => {
-    const twin: House = {
+    const correctHouse: House = {
       roofTone: getItem(PATTERN_TONES, toneIndex),
       windowFigure: getItem(FIGURE_NAMES, windowIndex),
       doorSide: getItem(SIDES, doorIndex),
       chimneySide: getItem(SIDES, chimneyIndex),
     };
     return {
-      twin,
-      wrongWindow: { ...twin, windowFigure: getCyclicItem(FIGURE_NAMES, windowIndex + 2) },
-      wrongDoor: { ...twin, doorSide: getCyclicItem(SIDES, doorIndex + 1) },
-      wrongChimney: { ...twin, chimneySide: getCyclicItem(SIDES, chimneyIndex + 1) },
+      correctHouse,
+      wrongWindow: { ...correctHouse, windowFigure: getCyclicItem(FIGURE_NAMES, windowIndex + 2) },
+      wrongDoor: { ...correctHouse, doorSide: getCyclicItem(SIDES, doorIndex + 1) },
+      wrongChimney: { ...correctHouse, chimneySide: getCyclicItem(SIDES, chimneyIndex + 1) },
     };
   },
-  computeAnswer: ({ twin }) => describeHouse(twin),
-  buildQuestion: ({ twin }) => ({
+  computeAnswer: ({ correctHouse }) => describeHouse(correctHouse),
+  buildQuestion: ({ correctHouse }) => ({
     text: 'This is Mouse’s house. Which house is exactly the same?',
-    picture: { shapes: scaleShapes(buildHouse(twin), 1.5), description: describeHouse(twin) },
+    picture: { shapes: scaleShapes(buildHouse(correctHouse), 1.5), description: describeHouse(correctHouse) },
   }),
   buildChoices: (houses) => listChoices(houses),
   buildHint: (houses) => {
-    const remainingHouses = [houses.twin, houses.wrongDoor, houses.wrongChimney];
+    const remainingHouses = [houses.correctHouse, houses.wrongDoor, houses.wrongChimney];
     return [
       {
         text: 'Look at one part at a time. Start with the window.',
@@ -80,19 +80,19 @@ export const exactTwin = defineTemplate({
     ];
   },
   buildExplanation: (houses) => {
-    const { twin, wrongDoor, wrongChimney } = houses;
+    const { correctHouse, wrongDoor, wrongChimney } = houses;
     return [
       {
-        text: `The window is a ${twin.windowFigure}. Cross out the house with a different window.`,
-        shapes: buildComparison(houses, 'window', [twin, wrongDoor, wrongChimney]),
+        text: `The window is a ${correctHouse.windowFigure}. Cross out the house with a different window.`,
+        shapes: buildComparison(houses, 'window', [correctHouse, wrongDoor, wrongChimney]),
       },
       {
-        text: `The door is on the ${twin.doorSide}. That crosses out one more house.`,
-        shapes: buildComparison(houses, 'door', [twin, wrongChimney]),
+        text: `The door is on the ${correctHouse.doorSide}. That crosses out one more house.`,
+        shapes: buildComparison(houses, 'door', [correctHouse, wrongChimney]),
       },
       {
-        text: `The chimney is on the ${twin.chimneySide}. Only one house matches in every part.`,
-        shapes: buildComparison(houses, 'chimney', [twin]),
+        text: `The chimney is on the ${correctHouse.chimneySide}. Only one house matches in every part.`,
+        shapes: buildComparison(houses, 'chimney', [correctHouse]),
       },
     ];
   },

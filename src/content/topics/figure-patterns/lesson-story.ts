@@ -23,7 +23,7 @@ const pigProps = { id: 'Pig', name: 'Pig', x: -22, size: 78 } as const;
 const rabbit = buildCharacter(rabbitProps);
 const pig = buildCharacter(pigProps);
 const sheep = buildStandingSprite({ id: 'sheep', name: 'ewe', x: 110, size: 104 });
-const cast = [rabbit, pig, sheep];
+const characters = [rabbit, pig, sheep];
 const hangingWrongFlag = buildFlag({ ...wrongFlag, y: FLAG_Y });
 
 export const story: NarratedSection = {
@@ -49,7 +49,7 @@ export const story: NarratedSection = {
       shapes: [
         ...bunting,
         gap,
-        ...cast,
+        ...characters,
         buildFlag({ ...wrongFlag, x: 32, y: -46, syncWord: 'flag' }),
         buildSpeechBubble({ speaker: pig, text: 'Easy! A heart!' }),
       ],
@@ -58,7 +58,7 @@ export const story: NarratedSection = {
       text: 'Up it goes. Hmm, something looks wrong. Can you see what?',
       shapes: [
         ...bunting,
-        ...cast,
+        ...characters,
         hangingWrongFlag,
         buildSpeechBubble({ speaker: rabbit, text: 'Not my pattern!', syncWord: 'something' }),
       ],
@@ -70,23 +70,32 @@ const finishedBunting = [
   ...bunting,
   buildFlag({ ...lastFlag, y: FLAG_Y, entrance: 'drop', syncWord: 'red' }),
 ];
-const cheeringCast = [rabbitProps, pigProps].map((props) => buildCharacter({ ...props, isCheering: true }));
+const cheeringCharacters = [rabbitProps, pigProps].map((props) =>
+  buildCharacter({ ...props, isCheering: true }),
+);
 const popper = createSprite({ id: 'popper', name: 'party-popper', x: -62, y: -158, size: 66 });
-const snack: Shape = buildFlag({ ...wrongFlag, x: 48, y: -46, rotation: 50, scaleX: 0.8, scaleY: 0.8 });
+const discardedFlag: Shape = buildFlag({
+  ...wrongFlag,
+  x: 48,
+  y: -46,
+  rotation: 50,
+  scaleX: 0.8,
+  scaleY: 0.8,
+});
 
 export const ending: NarratedSection = {
   kind: 'story',
   steps: [
     {
       text: 'Pig hangs up a red heart, and the party can start!',
-      shapes: [...finishedBunting, ...cheeringCast, sheep, { ...popper, syncWord: 'party' }],
+      shapes: [...finishedBunting, ...cheeringCharacters, sheep, { ...popper, syncWord: 'party' }],
     },
     {
       text: 'And the blue heart? The sheep has it for pudding. Now it is your turn!',
       shapes: [
         ...finishedBunting,
-        ...cheeringCast,
-        snack,
+        ...cheeringCharacters,
+        discardedFlag,
         { ...sheep, emphasis: 'hop', syncWord: 'sheep' },
         popper,
         buildSpeechBubble({ speaker: sheep, text: 'Yum!', syncWord: 'pudding' }),

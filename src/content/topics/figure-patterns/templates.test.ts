@@ -20,7 +20,7 @@ function readFeatures(shapes) {
 }
 
 // For each figure of result, the layers of source that its shape and its fill come from.
-function describeChange(source, result) {
+function listSourceIndexes(source, result) {
   return result.map(({ name, fill }) => [
     source.findIndex((figure) => figure.name === name),
     source.findIndex((figure) => figure.fill === fill),
@@ -69,10 +69,10 @@ describeSolvers(templates, {
     );
     return listMatchingChoiceIds(question, (shapes) => {
       const figures = readFigures(shapes);
-      const countNamed = (name) => figures.filter((figure) => figure.name === name).length;
+      const countFigures = (name) => figures.filter((figure) => figure.name === name).length;
       return (
-        countNamed(exactName) === exactCount &&
-        countNamed(largerName) > countNamed(smallerName) &&
+        countFigures(exactName) === exactCount &&
+        countFigures(largerName) > countFigures(smallerName) &&
         figures.length === total
       );
     });
@@ -80,9 +80,9 @@ describeSolvers(templates, {
 
   'same-change': ({ question }) => {
     const figures = readFigures(question.picture.shapes);
-    const rule = describeChange(figures.slice(0, 2), figures.slice(2, 4));
+    const rule = listSourceIndexes(figures.slice(0, 2), figures.slice(2, 4));
     return listMatchingChoiceIds(question, (shapes) =>
-      isEqual(describeChange(figures.slice(4), readFigures(shapes)), rule),
+      isEqual(listSourceIndexes(figures.slice(4), readFigures(shapes)), rule),
     );
   },
 

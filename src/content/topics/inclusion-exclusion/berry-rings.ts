@@ -6,7 +6,7 @@ import { dimShapes, sequenceShapes, type Shape } from '../../../scene';
 
 export type BerryCounts = Record<VennRegion, number>;
 
-interface BerryView extends Pick<Venn, 'litRegions' | 'counts'> {
+interface BerryView extends Pick<Venn, 'highlightedRegions' | 'counts'> {
   /** Berries in the other regions are dimmed. Defaults to every region. */
   activeRegions?: readonly VennRegion[];
 }

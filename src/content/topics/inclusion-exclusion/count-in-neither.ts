@@ -31,7 +31,11 @@ export const countInNeither = defineTemplate({
   buildHint: (sets) => [
     {
       text: 'First find how many bears are inside the rings. Count the middle only once.',
-      shapes: buildSetRings(sets, { hasFrame: true, filledRegions: ['both'], litRegions: RING_REGIONS }),
+      shapes: buildSetRings(sets, {
+        hasFrame: true,
+        filledRegions: ['both'],
+        highlightedRegions: RING_REGIONS,
+      }),
     },
     {
       text: `The rest of the ${markPurple(sets.total)} bears are outside both rings.`,
@@ -50,7 +54,7 @@ export const countInNeither = defineTemplate({
       },
       {
         text: `So the rings hold ${unionExpression} = ${unionCount} bears.`,
-        shapes: appendEquation(buildSetRings(sets, { ...unionView, litRegions: RING_REGIONS }), {
+        shapes: appendEquation(buildSetRings(sets, { ...unionView, highlightedRegions: RING_REGIONS }), {
           id: 'union',
           expression: unionExpression,
           result: unionCount,
@@ -67,7 +71,7 @@ export const countInNeither = defineTemplate({
           buildSetRings(sets, {
             hasFrame: true,
             filledRegions: [...RING_REGIONS, 'neither'],
-            litRegions: ['neither'],
+            highlightedRegions: ['neither'],
           }),
           { expression: neitherExpression, result: neitherCount },
         ),

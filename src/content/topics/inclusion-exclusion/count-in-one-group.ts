@@ -41,7 +41,11 @@ export const countInOneGroup = defineTemplate({
     buildSkierStep(sets),
     {
       text: describeOverlap(sets),
-      shapes: buildSetRings(sets, { filledRegions: ['both'], unknownRegion: 'first', litRegions: ['both'] }),
+      shapes: buildSetRings(sets, {
+        filledRegions: ['both'],
+        unknownRegion: 'first',
+        highlightedRegions: ['both'],
+      }),
     },
     {
       text: 'How many pandas are left for the rest of the blue ring?',
@@ -51,12 +55,12 @@ export const countInOneGroup = defineTemplate({
   buildExplanation: (sets) => {
     const expression = `${markBlue(sets.firstCount)} − ${markOrange(sets.bothCount)}`;
     const filledRegions = ['first', 'both'] as const;
-    const rings = buildSetRings(sets, { filledRegions, litRegions: ['first'] });
+    const rings = buildSetRings(sets, { filledRegions, highlightedRegions: ['first'] });
     return [
       buildSkierStep(sets),
       {
         text: describeOverlap(sets),
-        shapes: buildSetRings(sets, { filledRegions, unknownRegion: 'first', litRegions: ['both'] }),
+        shapes: buildSetRings(sets, { filledRegions, unknownRegion: 'first', highlightedRegions: ['both'] }),
       },
       {
         text: 'The other pandas in the blue ring can ski but cannot skate.',

@@ -24,11 +24,11 @@ function buildOpeningSteps(berryCounts: BerryCounts, ring: Ring): Step[] {
     {
       text: `Follow the ${ring.color} ring all the way round. Keep only the berries inside it.`,
       frames: [buildBerryRings(berryCounts)],
-      shapes: buildBerryRings(berryCounts, { activeRegions, litRegions: activeRegions }),
+      shapes: buildBerryRings(berryCounts, { activeRegions, highlightedRegions: activeRegions }),
     },
     {
       text: 'The berries in the middle are inside both rings. Do they count?',
-      shapes: buildBerryRings(berryCounts, { activeRegions, litRegions: ['both'] }),
+      shapes: buildBerryRings(berryCounts, { activeRegions, highlightedRegions: ['both'] }),
     },
   ];
 }
@@ -70,7 +70,7 @@ export const countInRegion = defineTemplate({
   }),
   buildHint: ({ berryCounts, ring }) => buildOpeningSteps(berryCounts, ring),
   buildExplanation: ({ berryCounts, berryCount, ring, otherRing, countedRegions, includesOverlap }) => {
-    const view = { activeRegions: countedRegions, litRegions: countedRegions };
+    const view = { activeRegions: countedRegions, highlightedRegions: countedRegions };
     const countedRings = buildBerryRings(berryCounts, { ...view, counts: pick(berryCounts, countedRegions) });
     const verdict = includesOverlap
       ? `Yes! They are inside the ${ring.color} ring, so keep them.`

@@ -30,8 +30,11 @@ export function buildHeads(members: readonly Member[], layout: 'apart' | 'merged
   );
 }
 
-export function buildRings(litRegions: VennRegion[] = []): Shape[] {
-  return [...buildVenn({ titles: TITLES, litRegions }), ...buildHeads([...SKIERS, ...SKATERS], 'merged')];
+export function buildRings(highlightedRegions: VennRegion[] = []): Shape[] {
+  return [
+    ...buildVenn({ titles: TITLES, highlightedRegions }),
+    ...buildHeads([...SKIERS, ...SKATERS], 'merged'),
+  ];
 }
 
 export function buildBadges(

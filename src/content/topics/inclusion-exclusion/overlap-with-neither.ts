@@ -23,11 +23,11 @@ function buildOpeningSteps(sets: SetPair): Step[] {
   return [
     {
       text: `The ${sets.neitherCount} monkeys with no cocoa and no juice stay outside the rings.`,
-      shapes: buildSetRings(sets, { ...view, litRegions: ['neither'] }),
+      shapes: buildSetRings(sets, { ...view, highlightedRegions: ['neither'] }),
     },
     {
       text: `So the rings hold ${expression} = ${sets.unionCount} monkeys.`,
-      shapes: appendEquation(buildSetRings(sets, { ...view, litRegions: RING_REGIONS }), {
+      shapes: appendEquation(buildSetRings(sets, { ...view, highlightedRegions: RING_REGIONS }), {
         id: 'union',
         expression,
         result: sets.unionCount,

@@ -33,7 +33,7 @@ export function buildRuleSketch(
 export function buildSorting(
   { numbers, parity, sizeRule }: RuleRings,
   sortedCount: number,
-  litRegions: readonly VennRegion[],
+  highlightedRegions: readonly VennRegion[],
 ): Shape[] {
   const sortedRegions = SORTING_ORDER.slice(0, sortedCount);
   const ascendingRegions = [...SORTING_ORDER].sort((first, second) => numbers[first] - numbers[second]);
@@ -43,5 +43,5 @@ export function buildSorting(
     const position = region === 'neither' ? OUTSIDE_POSITION : getVennRegionCenter(region);
     return buildCard({ ...card, ...position, tone: region === 'both' ? 'green' : undefined, syncWord: 'It' });
   });
-  return [...buildVenn({ titles: { first: parity, second: sizeRule }, litRegions }), ...cards];
+  return [...buildVenn({ titles: { first: parity, second: sizeRule }, highlightedRegions }), ...cards];
 }

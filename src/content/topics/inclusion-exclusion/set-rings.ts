@@ -8,12 +8,12 @@ import type { SetPair } from './set-pair';
 
 export const RING_REGIONS: VennRegion[] = ['first', 'both', 'second'];
 
-interface RingsView extends Pick<Venn, 'litRegions'> {
+interface RingsView extends Pick<Venn, 'highlightedRegions'> {
   /** Draws a frame that shows the total. */
   hasFrame?: boolean;
   /** These regions show their members and their counts. */
   filledRegions?: readonly VennRegion[];
-  /** This region shows a question mark, and is lit unless litRegions is set. */
+  /** This region shows a question mark, and is highlighted unless highlightedRegions is set. */
   unknownRegion?: VennRegion;
 }
 
@@ -36,7 +36,7 @@ function getTitles({ theme, firstCount, secondCount, total }: SetPair, hasFrame 
   };
 }
 
-function addHalo(head: Shape): Shape {
+function addHighlight(head: Shape): Shape {
   const halo = createCircle({
     id: 'halo',
     radius: 13.5,
@@ -65,7 +65,7 @@ export function buildSetSketch(sets: SetPair, view: Pick<Venn, 'counts'> & { has
 
 /** A ring whose members are not shown keeps its activity, so that it does not appear to have no members. */
 export function buildSetRings(sets: SetPair, view: RingsView): Shape[] {
-  const { hasFrame, filledRegions = [], unknownRegion, litRegions } = view;
+  const { hasFrame, filledRegions = [], unknownRegion, highlightedRegions } = view;
   const members = pick(buildMembers(sets), filledRegions);
   const counts = mapValues(members, (heads) => heads.length);
   const icons = pickBy(buildActivityIcons(sets), (_, region) => region !== unknownRegion);
@@ -74,7 +74,7 @@ export function buildSetRings(sets: SetPair, view: RingsView): Shape[] {
     ...getTitles(sets, hasFrame),
     items: { ...icons, ...emptyRow, ...members },
     counts: unknownRegion ? { ...counts, [unknownRegion]: '?' } : counts,
-    litRegions: litRegions ?? (unknownRegion ? [unknownRegion] : []),
+    highlightedRegions: highlightedRegions ?? (unknownRegion ? [unknownRegion] : []),
   });
 }
 
@@ -85,13 +85,13 @@ export function buildFirstRing(sets: SetPair): Shape[] {
   return buildVenn({ ...getTitles(sets), isApart: true, items });
 }
 
-/** Separate rings, with each member of both groups drawn in both. isMarked adds a halo to those members. */
+/** Separate rings, with each member of both groups drawn in both. isMarked highlights those members. */
 export function buildSeparateRings(
   sets: SetPair,
   view: { hasFrame?: boolean; isMarked?: boolean; hidesNeither?: boolean } = {},
 ): Shape[] {
   const { first, both, second, neither } = buildMembers(sets);
-  const sharedMembers = view.isMarked ? both.map(addHalo) : both;
+  const sharedMembers = view.isMarked ? both.map(addHighlight) : both;
   const copies = copyShapes(sharedMembers);
   const outsideMembers = view.hidesNeither ? [] : neither;
   return buildVenn({
@@ -105,11 +105,11 @@ export function buildSeparateRings(
   });
 }
 
-/** The frame after buildSeparateRings: each copy slides onto its original in the lit overlap. */
+/** The frame after buildSeparateRings: each copy slides onto its original in the highlighted overlap. */
 export function buildMergedRings(sets: SetPair, view: Pick<RingsView, 'hasFrame'> = {}): Shape[] {
   const filledRegions: VennRegion[] = sets.neitherCount > 0 ? [...RING_REGIONS, 'neither'] : RING_REGIONS;
   const sharedIds = buildMembers(sets).both.map(({ id }) => id);
-  return buildSetRings(sets, { ...view, filledRegions, litRegions: ['both'] }).flatMap((shape) =>
+  return buildSetRings(sets, { ...view, filledRegions, highlightedRegions: ['both'] }).flatMap((shape) =>
     sharedIds.includes(shape.id) ? [shape, { ...shape, id: `${shape.id}-copy` }] : [shape],
   );
 }

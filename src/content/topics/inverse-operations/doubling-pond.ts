@@ -4,7 +4,7 @@ import { appendNote } from '../../../diagrams/note';
 import { getItem } from '../../../domain/lists';
 import { markBlue, markGreen, markPurple, stackVertically, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { keepEnterableMistakes } from '../../enterable-mistakes';
+import { filterEnterableMistakes } from '../../enterable-mistakes';
 import { buildPond, buildPondHistory, buildPondSnapshot } from './pond';
 
 /** Indexed by the number of days before the pond is full. */
@@ -64,7 +64,7 @@ export const doublingPond = defineTemplate({
     ];
   },
   listMistakes: ({ fullDay, halvingCount }) =>
-    keepEnterableMistakes([
+    filterEnterableMistakes([
       {
         answer: fullDay / 2 ** halvingCount,
         feedback: 'That shares out the days. But the pads need only one day to double.',

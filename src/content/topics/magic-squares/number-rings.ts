@@ -9,7 +9,7 @@ const SHARED_CARD_SIZE = { width: 52, height: 62, fontSize: 26 };
 export type Rings = Record<'first' | 'second' | 'third' | 'target' | 'blueTotal' | 'pinkTotal', number>;
 
 export interface RingsState {
-  litRegions?: VennRegion[];
+  highlightedRegions?: VennRegion[];
   /** Joins the two shared blanks under one card with this text. */
   sharedText?: string | number;
   isSolved?: boolean;
@@ -17,7 +17,7 @@ export interface RingsState {
 
 export function buildRings(
   rings: Rings,
-  { litRegions, sharedText, isSolved = false }: RingsState = {},
+  { highlightedRegions, sharedText, isSolved = false }: RingsState = {},
 ): Shape[] {
   const isJoined = sharedText !== undefined;
   const blankY = isJoined ? 8 : 23;
@@ -31,7 +31,7 @@ export function buildRings(
     { id: 'target', text: targetText, tone: 'green', isSlot: !isSolved, x: 116, y: -12, syncWord: '=' },
   ];
   const titles = { first: `Total ${rings.blueTotal}`, second: `Total ${rings.pinkTotal}` };
-  const shapes = [...buildVenn({ titles, litRegions }), ...nodes.map(buildGraphNode)];
+  const shapes = [...buildVenn({ titles, highlightedRegions }), ...nodes.map(buildGraphNode)];
   if (!isJoined) return shapes;
   const motion = { syncWord: '=', sequenceIndex: 2 };
   return [

@@ -9,8 +9,8 @@ const PINK_RING_TEXT = `The same block counts in the ${markPink('pink ring')} to
 function buildSharingStep(rings: Rings): Step {
   return {
     text: 'The two middle blanks are inside both rings. Think of them as one block.',
-    frames: [buildRings(rings), buildRings(rings, { litRegions: ['both'] })],
-    shapes: buildRings(rings, { litRegions: ['both'], sharedText: '' }),
+    frames: [buildRings(rings), buildRings(rings, { highlightedRegions: ['both'] })],
+    shapes: buildRings(rings, { highlightedRegions: ['both'], sharedText: '' }),
   };
 }
 
@@ -43,11 +43,11 @@ export const overlappingRings = defineTemplate({
     buildSharingStep(rings),
     {
       text: `Use the ${markBlue('blue ring')} to find what the block is worth.`,
-      shapes: buildRings(rings, { litRegions: ['first', 'both'], sharedText: '' }),
+      shapes: buildRings(rings, { highlightedRegions: ['first', 'both'], sharedText: '' }),
     },
     {
       text: PINK_RING_TEXT,
-      shapes: buildRings(rings, { litRegions: ['both', 'second'], sharedText: '' }),
+      shapes: buildRings(rings, { highlightedRegions: ['both', 'second'], sharedText: '' }),
     },
   ],
   buildExplanation: (rings) => {
@@ -57,8 +57,8 @@ export const overlappingRings = defineTemplate({
       `${markPink(pinkTotal)} − ${markOrange(sharedSum)} − ${markPink(third)}`,
       target,
     );
-    const blueRing = buildRings(rings, { litRegions: ['first', 'both'], sharedText: sharedSum });
-    const pinkState: RingsState = { litRegions: ['both', 'second'], sharedText: sharedSum };
+    const blueRing = buildRings(rings, { highlightedRegions: ['first', 'both'], sharedText: sharedSum });
+    const pinkState: RingsState = { highlightedRegions: ['both', 'second'], sharedText: sharedSum };
     return [
       buildSharingStep(rings),
       {

@@ -45,7 +45,7 @@ export function buildRoad(
       segments: [{ id: 'pink', value: pinkM, label: `${pinkM} m`, tone: 'pink', sequenceIndex: 2 }],
     },
   ];
-  const walks = buildBarModel({ bars, maxValue: totalM, width: ROAD_WIDTH, rowPitch: 41 });
+  const barShapes = buildBarModel({ bars, maxValue: totalM, width: ROAD_WIDTH, rowPitch: 41 });
   const shared = { x: (toTreeM + sharedM / 2) * unitWidth, y: ROAD_Y };
   const highlight = [
     createRect({
@@ -68,7 +68,7 @@ export function buildRoad(
       fill: TONES.yellow.tint,
     }),
     ...translateShapes([...highlight, ...landmarks], { x: -ROAD_WIDTH / 2 }),
-    ...walks,
-    ...buildBracket({ id: 'total', around: walks, side: 'below', label: `${totalM} m`, tone: 'purple' }),
+    ...barShapes,
+    ...buildBracket({ id: 'total', around: barShapes, side: 'below', label: `${totalM} m`, tone: 'purple' }),
   ];
 }

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { buildLitSegment } from '../../../diagrams/line-figure';
+import { buildHighlightedSegment } from '../../../diagrams/line-figure';
 import { listSides } from '../../../diagrams/segments';
 import { createLabel, createPolygon, TONES, type Shape } from '../../../scene';
 
@@ -27,7 +27,7 @@ export function buildStaircase({ widthM, heightM, stepCount }: Staircase, movedE
   const points = [...stepCorners, { x: right, y: top }, { x: right, y: 0 }];
   const edges = listSides(points).map((segment, index) => {
     const isVertical = index % 2 === 0;
-    const edge = buildLitSegment({
+    const edge = buildHighlightedSegment({
       id: `edge-${index}`,
       segment,
       tone: isVertical ? 'pink' : 'blue',

@@ -1,5 +1,3 @@
-import { range } from 'es-toolkit';
-
 import { buildBracket } from '../../../diagrams/bracket';
 import {
   buildCounterArray,
@@ -8,23 +6,11 @@ import {
   type CounterArray,
 } from '../../../diagrams/counter-array';
 import { appendEquation } from '../../../diagrams/equation';
-import { buildVerdict } from '../../../diagrams/marks';
-import { appendNote } from '../../../diagrams/note';
-import { arrangeRow } from '../../../diagrams/token-row';
-import { buildCharacter } from '../../../diagrams/character';
-import { buildPill } from '../../../diagrams/card';
-import {
-  applyMotion,
-  markBlue,
-  markGreen,
-  markPink,
-  sequenceShapes,
-  type Shape,
-  type Tone,
-} from '../../../scene';
+import { applyMotion, markBlue, markGreen, markPink } from '../../../scene';
 import { buildExample } from '../../build-example';
 import type { LessonScript, NarratedSection } from '../../lesson-script';
 import { joinGroups } from './join-groups';
+import { mistake } from './lesson-mistake';
 import { ending, story } from './lesson-story';
 import { seatsFromRanks } from './seats-from-ranks';
 import { timesAsMany } from './times-as-many';
@@ -109,47 +95,6 @@ const idea: NarratedSection = {
         result: 42,
       }),
     },
-  ],
-};
-
-function buildPears(id: string, pearCount: number, tone: Tone): Shape {
-  return buildCounterArray({ id, rowCount: 1, columnCount: pearCount, pitch: 46, tone, sprite: 'pear' });
-}
-
-const request = [
-  buildCharacter({ id: 'Rabbit', name: 'Rabbit', x: -124, y: -38, size: 56 }),
-  buildPill({ id: 'request', text: '3 times as many!', y: -80, fontSize: 20 }),
-  buildCharacter({ id: 'Monkey', name: 'Monkey', x: 124, y: -38, size: 56 }),
-];
-const pearGroups = sequenceShapes(
-  arrangeRow(range(3).map((index) => buildPears(`pears-${index}`, 2, 'blue'))),
-);
-const firstPears = buildPears('pears-0', 2, 'blue');
-const verdict = { id: 'verdict', x: 100, y: 58 };
-const tripledPears = [
-  ...appendEquation([...request, ...pearGroups], { expression: '3 × 2', result: 6 }),
-  buildVerdict({ ...verdict, isCorrect: true, syncWord: 6 }),
-];
-
-const mistake: NarratedSection = {
-  kind: 'mistake',
-  steps: [
-    {
-      text: `Here are ${markBlue(2)} pears. Rabbit wants 3 times as many.`,
-      shapes: [...request, firstPears],
-    },
-    {
-      text: `Monkey adds ${markPink(3)} pears. Oops! That is only 3 more.`,
-      shapes: [
-        ...appendNote([...request, ...arrangeRow([firstPears, buildPears('extra', 3, 'pink')])], {
-          text: 'Only 3 more',
-          tone: 'red',
-          syncWord: 'Oops',
-        }),
-        buildVerdict({ ...verdict, isCorrect: false, syncWord: 'Oops' }),
-      ],
-    },
-    { text: `3 times as many means 3 whole groups. 3 × 2 = ${markGreen(6)}.`, shapes: tripledPears },
   ],
 };
 

@@ -2,7 +2,8 @@ import { appendEquation } from '../../../diagrams/equation';
 import { markBlue, markGreen, markPink } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatOrdinal } from '../../text';
-import { buildRankCompass, buildSeatPlan } from './seat-plan';
+import { buildRankArrows } from './rank-arrows';
+import { buildSeatPlan } from './seat-plan';
 
 const MAX_ROW_COUNT = 6;
 
@@ -26,7 +27,7 @@ export const seatsFromRanks = defineTemplate({
   buildQuestion: (plan) => ({
     text: `Seats stand in equal rows. Rabbit’s seat is ${markBlue(formatOrdinal(plan.frontRank))} from the front and ${markBlue(formatOrdinal(plan.backRank))} from the back. It is ${markPink(formatOrdinal(plan.leftRank))} from the left and ${markPink(formatOrdinal(plan.rightRank))} from the right. How many seats are there?`,
     picture: {
-      shapes: buildRankCompass(plan),
+      shapes: buildRankArrows(plan),
       description: 'Arrows point at Rabbit from the front, back, left and right.',
     },
   }),

@@ -57,10 +57,10 @@ export const countLitLamps = defineTemplate({
       pressCounts,
       initialLamps,
       finalLamps,
-      litLamps: finalLamps.filter(({ isOn }) => isOn),
+      switchedOnLamps: finalLamps.filter(({ isOn }) => isOn),
     };
   },
-  computeAnswer: ({ litLamps }) => litLamps.length,
+  computeAnswer: ({ switchedOnLamps }) => switchedOnLamps.length,
   buildQuestion: ({ startsOn, pressCounts, initialLamps }) => ({
     text: `All these lamps are ${formatLampState(startsOn)}. A press turns a lamp on or off. Each card shows how many times its lamp is pressed. How many lamps end up on?`,
     picture: {
@@ -75,9 +75,9 @@ export const countLitLamps = defineTemplate({
       shapes: appendNote(buildLampRow(initialLamps), { text: 'Odd or even?', syncWord: 'Which' }),
     },
   ],
-  buildExplanation: ({ startsOn, initialLamps, finalLamps, litLamps }) => {
+  buildExplanation: ({ startsOn, initialLamps, finalLamps, switchedOnLamps }) => {
     const finalRow = buildLampRow(finalLamps, true);
-    const badges = litLamps.map(({ pressCount }, index) => {
+    const badges = switchedOnLamps.map(({ pressCount }, index) => {
       const { x } = getShape(finalRow, `lamp-${pressCount}`);
       return buildBadge({
         id: `count-${index}`,
@@ -103,12 +103,12 @@ export const countLitLamps = defineTemplate({
         shapes: appendNote(finalRow, oddNote),
       },
       {
-        text: `Count the lamps that are on. That makes ${markGreen(litLamps.length)}.`,
+        text: `Count the lamps that are on. That makes ${markGreen(switchedOnLamps.length)}.`,
         shapes: appendNote([...finalRow, ...badges], oddNote),
       },
     ];
   },
-  listMistakes: ({ finalLamps, litLamps }) => [
-    { answer: finalLamps.length - litLamps.length, feedback: 'That is how many lamps end up off.' },
+  listMistakes: ({ finalLamps, switchedOnLamps }) => [
+    { answer: finalLamps.length - switchedOnLamps.length, feedback: 'That is how many lamps end up off.' },
   ],
 });

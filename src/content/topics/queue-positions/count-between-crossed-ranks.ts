@@ -1,6 +1,7 @@
 import { buildCharacter } from '../../../diagrams/character';
 import { appendEquation } from '../../../diagrams/equation';
-import { buildQueue, type Queue, type QueueSpan } from '../../../diagrams/queue';
+import { buildQueue, type QueueSpan } from '../../../diagrams/queue';
+import type { Queue } from '../../../diagrams/queue-layout';
 import { createLabel, markBlue, markGreen, markOrange, markPink, markPurple, TONES } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatOrdinal } from '../../text';

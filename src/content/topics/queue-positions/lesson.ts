@@ -1,7 +1,8 @@
 import { appendEquation, buildEquation } from '../../../diagrams/equation';
 import { buildVerdict } from '../../../diagrams/marks';
 import { appendNote } from '../../../diagrams/note';
-import { buildQueue, type Queue, type QueueSpan } from '../../../diagrams/queue';
+import { buildQueue, type QueueSpan } from '../../../diagrams/queue';
+import type { Queue } from '../../../diagrams/queue-layout';
 import { arrangeRow, createSpriteTokens } from '../../../diagrams/token-row';
 import {
   markBlue,

@@ -6,8 +6,10 @@ import { templates } from './templates';
 // A line is the list of its animals' front ranks.
 const ALL_LINES = range(1, 50).map((length) => range(1, length + 1));
 
-function listBetween(line, first, second) {
-  return line.filter((animal) => animal > Math.min(first, second) && animal < Math.max(first, second));
+function listRanksBetween(line, first, second) {
+  return line.filter(
+    (animalRank) => animalRank > Math.min(first, second) && animalRank < Math.max(first, second),
+  );
 }
 
 function listLineLengths(matchesClues) {
@@ -24,9 +26,9 @@ describeSolvers(templates, {
   'total-from-neighbours': ({ numbers: [aheadCount, behindCount] }) =>
     listLineLengths((line) =>
       line.some(
-        (lion) =>
-          listBetween(line, 0, lion).length === aheadCount &&
-          listBetween(line, lion, Infinity).length === behindCount,
+        (lionRank) =>
+          listRanksBetween(line, 0, lionRank).length === aheadCount &&
+          listRanksBetween(line, lionRank, Infinity).length === behindCount,
       ),
     ),
 
@@ -36,11 +38,13 @@ describeSolvers(templates, {
   'rank-from-other-end': ({ numbers: [total, frontRank] }) => [range(total, 0, -1).indexOf(frontRank) + 1],
 
   'count-between-ranks': ({ numbers: [pigRank, catRank] }) => [
-    listBetween(range(1, 50), pigRank, catRank).length,
+    listRanksBetween(range(1, 50), pigRank, catRank).length,
   ],
 
   'total-from-middle': ({ numbers: [rank] }) =>
-    listLineLengths((line) => listBetween(line, 0, rank).length === listBetween(line, rank, Infinity).length),
+    listLineLengths(
+      (line) => listRanksBetween(line, 0, rank).length === listRanksBetween(line, rank, Infinity).length,
+    ),
 
   'rank-after-overtaking': ({ numbers: [startRank, gainCount, lossCount] }) => {
     const runners = range(1, 20).map((rank) => (rank === startRank ? 'Tiger' : 'other'));
@@ -49,14 +53,14 @@ describeSolvers(templates, {
     return [runners.indexOf('Tiger') + 1];
   },
 
-  'total-from-two-ranks': ({ numbers: [bear, backRank, betweenCount] }) =>
+  'total-from-two-ranks': ({ numbers: [bearRank, backRank, betweenCount] }) =>
     listLineLengths((line) => {
-      const mouse = line.at(-backRank);
-      return mouse > bear && listBetween(line, bear, mouse).length === betweenCount;
+      const mouseRank = line.at(-backRank);
+      return mouseRank > bearRank && listRanksBetween(line, bearRank, mouseRank).length === betweenCount;
     }),
 
-  'count-between-crossed-ranks': ({ numbers: [total, koala, backRank] }) => {
+  'count-between-crossed-ranks': ({ numbers: [total, koalaRank, backRank] }) => {
     const line = range(1, total + 1);
-    return [listBetween(line, koala, line.at(-backRank)).length];
+    return [listRanksBetween(line, koalaRank, line.at(-backRank)).length];
   },
 });

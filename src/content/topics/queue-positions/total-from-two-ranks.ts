@@ -1,5 +1,6 @@
 import { appendEquation } from '../../../diagrams/equation';
-import { buildQueue, type Queue, type QueueSpan } from '../../../diagrams/queue';
+import { buildQueue, type QueueSpan } from '../../../diagrams/queue';
+import type { Queue } from '../../../diagrams/queue-layout';
 import { buildQueueSketch } from '../../../diagrams/queue-sketch';
 import { markBlue, markGreen, markPink, markPurple } from '../../../scene';
 import { defineTemplate } from '../../define-template';

@@ -18,8 +18,8 @@ const SAIL_OFFSET = { x: 170, y: -180 };
 
 export const sailTally = createSailTally({ stripeCount: 3 });
 
-function buildLitStripes(rowIndex: number, syncWord: string): Shape[] {
-  return sequenceShapes(translateShapes(getItem(sailTally.rows, rowIndex).litShapes, SAIL_OFFSET), {
+function buildHighlightedStripes(rowIndex: number, syncWord: string): Shape[] {
+  return sequenceShapes(translateShapes(getItem(sailTally.rows, rowIndex).highlightedShapes, SAIL_OFFSET), {
     syncWord,
   });
 }
@@ -70,7 +70,7 @@ export const story: NarratedSection = {
         ...boat,
         { ...pig, emphasis: 'hop' },
         monkey,
-        ...buildLitStripes(0, 'see'),
+        ...buildHighlightedStripes(0, 'see'),
         buildSpeechBubble({ speaker: pig, text: 'Easy! 3!', fontSize: 26 }),
       ],
     },
@@ -80,7 +80,7 @@ export const story: NarratedSection = {
         ...boat,
         pig,
         invertedMonkey,
-        ...buildLitStripes(2, 'whole'),
+        ...buildHighlightedStripes(2, 'whole'),
         buildSpeechBubble({ speaker: monkey, text: 'No, 4!', fontSize: 26, syncWord: 'Wait' }),
       ],
     },

@@ -32,8 +32,12 @@ const windowTally = createRegionTally({
     .map((block) => createBlockRegion(WINDOW_LAYOUT, block)),
 });
 
-function buildLitRow(tally: Tally, rowIndex: number, syncWord: string): Shape[] {
-  return buildTally(tally, rowIndex, sequenceShapes(getItem(tally.rows, rowIndex).litShapes, { syncWord }));
+function buildHighlightedRow(tally: Tally, rowIndex: number, syncWord: string): Shape[] {
+  return buildTally(
+    tally,
+    rowIndex,
+    sequenceShapes(getItem(tally.rows, rowIndex).highlightedShapes, { syncWord }),
+  );
 }
 
 function buildRecapStep(rowIndex: number, text: string, note: string): Step {
@@ -60,13 +64,13 @@ const mistake: NarratedSection = {
     {
       text: `Pig counts the squares in this window. He finds ${markBlue(4)}, and stops.`,
       shapes: [
-        ...buildLitRow(windowTally, 0, 'finds'),
+        ...buildHighlightedRow(windowTally, 0, 'finds'),
         buildCharacter({ id: 'Pig', name: 'Pig', x: 100, y: 68, size: 90 }),
       ],
     },
     {
       text: 'Too soon, Pig! The small pieces join to make one big square.',
-      shapes: buildLitRow(windowTally, 1, 'join'),
+      shapes: buildHighlightedRow(windowTally, 1, 'join'),
     },
     {
       text: `A shape with lines inside still counts. So there are ${markBlue(4)} + ${markPink(1)} = ${markGreen(5)} squares.`,

@@ -1,6 +1,6 @@
 import { groupBy, meanBy, sortBy } from 'es-toolkit';
 
-import { buildLitRegion } from '../../../diagrams/line-figure';
+import { buildHighlightedRegion } from '../../../diagrams/line-figure';
 import type { Region } from '../../../diagrams/polygon-regions';
 import { getItem } from '../../../domain/lists';
 import { createGroup, fitShapes, getBounds, getCenter, translateShapes, type Shape } from '../../../scene';
@@ -45,16 +45,18 @@ export function createRegionTally({
     const tone = getItem(ROW_TONES, rowIndex);
     const shapes = members.map((region, index) => {
       const id = `${noun}-${size}-${index}`;
-      const litRegion = buildLitRegion({ id, region, tone });
-      return marker ? createGroup({ id, children: [litRegion, marker], entrance: 'fade' }) : litRegion;
+      const highlightedRegion = buildHighlightedRegion({ id, region, tone });
+      return marker
+        ? createGroup({ id, children: [highlightedRegion, marker], entrance: 'fade' })
+        : highlightedRegion;
     });
     return {
       name: `${noun} ${describeSize(Number(size))}`,
       tone,
-      litShapes: translateShapes(shapes, offset),
+      highlightedShapes: translateShapes(shapes, offset),
     };
   });
-  const layouts = arrangeTallyRows(groups.map((group) => group.litShapes));
+  const layouts = arrangeTallyRows(groups.map((group) => group.highlightedShapes));
   const rows = groups.map((group, rowIndex): TallyRow => ({ ...group, ...getItem(layouts, rowIndex) }));
   return { noun, figure: translateShapes(figure, offset), overlay: translateShapes(overlay, offset), rows };
 }

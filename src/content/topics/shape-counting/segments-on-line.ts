@@ -1,6 +1,6 @@
 import { range, sum } from 'es-toolkit';
 
-import { buildLitSegment } from '../../../diagrams/line-figure';
+import { buildHighlightedSegment } from '../../../diagrams/line-figure';
 import { getCyclicItem, getItem, getPermutation } from '../../../domain/lists';
 import { createCircle, createLabel, createPolyline, INK, TONES, type Point } from '../../../scene';
 import { defineTemplate } from '../../define-template';
@@ -50,12 +50,12 @@ function createRow(lines: Point[][], gapCount: number): TallyRow {
       to: { x: end.x - DOT_RADIUS, y: end.y },
     })),
   );
-  const litShapes = segments.map((segment, index) =>
-    buildLitSegment({ id: `segment-${gapCount}-${index}`, segment, tone }),
+  const highlightedShapes = segments.map((segment, index) =>
+    buildHighlightedSegment({ id: `segment-${gapCount}-${index}`, segment, tone }),
   );
   // Segments that overlap on the line get separate lanes in the tally.
-  const laneCount = Math.min(gapCount, litShapes.length);
-  const talliedShapes = litShapes.map((shape, index) => ({
+  const laneCount = Math.min(gapCount, highlightedShapes.length);
+  const talliedShapes = highlightedShapes.map((shape, index) => ({
     ...shape,
     y: y + ((index % laneCount) - (laneCount - 1) / 2) * LANE_PITCH,
   }));
@@ -63,7 +63,7 @@ function createRow(lines: Point[][], gapCount: number): TallyRow {
     name: `segments that are ${formatCount(gapCount, 'gap')} long`,
     tone,
     y,
-    litShapes,
+    highlightedShapes,
     talliedShapes,
   };
 }

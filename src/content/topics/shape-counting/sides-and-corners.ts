@@ -1,5 +1,5 @@
 import { buildPill } from '../../../diagrams/card';
-import { buildLineFigure, buildLitSegment } from '../../../diagrams/line-figure';
+import { buildLineFigure, buildHighlightedSegment } from '../../../diagrams/line-figure';
 import { buildBadge } from '../../../diagrams/marks';
 import { listSides, type Segment } from '../../../diagrams/segments';
 import { getItem } from '../../../domain/lists';
@@ -24,7 +24,7 @@ function buildCountedFigure({ feature, figure, sides }: Drawing, count: number):
     const style = { tone: index === 0 ? 'pink' : 'blue', sequenceIndex: 2 * index } as const;
     const position = interpolatePoint(segment.from, segment.to, isSide ? 0.5 : 0);
     return {
-      line: buildLitSegment({ id: `side-${index}`, segment, ...style }),
+      line: buildHighlightedSegment({ id: `side-${index}`, segment, ...style }),
       badge: buildBadge({ id: `count-${index}`, text: index + 1, ...position, ...style }),
     };
   });

@@ -8,16 +8,16 @@ import { markGreen, markTone, sequenceShapes, type Shape, type Step, type Tone }
 
 export const ROW_TONES: Tone[] = ['blue', 'pink', 'purple', 'orange', 'red', 'grey'];
 const BADGE_X = 146;
-/** A longer row lights up within one frame, to keep its step short. */
+/** A longer row is highlighted within one frame, to keep its step short. */
 const MAX_FRAME_COUNT = 9;
 
-/** The shapes of one size. Each lights up on the figure and then moves into the tally. */
+/** The shapes of one size. Each is highlighted on the figure and then moves into the tally. */
 export interface TallyRow {
   /** A plural noun phrase, such as "triangles made of 2 pieces". */
   name: string;
   tone: Tone;
   y: number;
-  litShapes: Shape[];
+  highlightedShapes: Shape[];
   talliedShapes: Shape[];
 }
 
@@ -25,7 +25,7 @@ export interface Tally {
   /** Plural, such as "triangles". */
   noun: string;
   figure: Shape[];
-  /** Painted above the lit shapes. */
+  /** Painted above the highlighted shapes. */
   overlay: Shape[];
   /** Ordered by size. */
   rows: TallyRow[];
@@ -46,37 +46,37 @@ export function buildTally(tally: Tally, rowCount: number, activeShapes: Shape[]
 }
 
 export function countShapes({ rows }: Tally): number {
-  return sumBy(rows, (row) => row.litShapes.length);
+  return sumBy(rows, (row) => row.highlightedShapes.length);
 }
 
 export function buildRowStep(tally: Tally, rowIndex: number): Step {
   const row = getItem(tally.rows, rowIndex);
   const activeFrames =
-    row.litShapes.length > MAX_FRAME_COUNT
-      ? [sequenceShapes(row.litShapes)]
-      : row.litShapes.map((litShape, index) => [...buildRow(row, index), litShape]);
+    row.highlightedShapes.length > MAX_FRAME_COUNT
+      ? [sequenceShapes(row.highlightedShapes)]
+      : row.highlightedShapes.map((highlightedShape, index) => [...buildRow(row, index), highlightedShape]);
   const opening = rowIndex === 0 ? 'Start with' : 'Now look for';
   return {
-    text: `${opening} ${row.name}. We find ${markTone(row.tone, row.litShapes.length)}.`,
+    text: `${opening} ${row.name}. We find ${markTone(row.tone, row.highlightedShapes.length)}.`,
     frames: activeFrames.map((activeShapes) => buildTally(tally, rowIndex, activeShapes)),
     shapes: buildTally(tally, rowIndex + 1),
   };
 }
 
 export function buildTallyHint(tally: Tally): Step[] {
-  const { name, litShapes } = getItem(tally.rows, 1);
+  const { name, highlightedShapes } = getItem(tally.rows, 1);
   return [
     buildRowStep(tally, 0),
     {
       text: `Now look for ${name}. Here is one. Keep going, size by size.`,
-      shapes: buildTally(tally, 1, [{ ...getItem(litShapes, 0), syncWord: 'Here' }]),
+      shapes: buildTally(tally, 1, [{ ...getItem(highlightedShapes, 0), syncWord: 'Here' }]),
     },
   ];
 }
 
 export function buildTallyExplanation(tally: Tally): Step[] {
   const total = countShapes(tally);
-  const expression = tally.rows.map((row) => markTone(row.tone, row.litShapes.length)).join(' + ');
+  const expression = tally.rows.map((row) => markTone(row.tone, row.highlightedShapes.length)).join(' + ');
   return [
     ...range(tally.rows.length).map((rowIndex) => buildRowStep(tally, rowIndex)),
     {
@@ -89,11 +89,11 @@ export function buildTallyExplanation(tally: Tally): Step[] {
 export function listTallyMistakes(tally: Tally): Mistake<number>[] {
   return [
     {
-      answer: getItem(tally.rows, 0).litShapes.length,
+      answer: getItem(tally.rows, 0).highlightedShapes.length,
       feedback: 'That counts only the smallest size. Small parts join to make bigger ones.',
     },
     {
-      answer: countShapes(tally) - getItem(tally.rows, -1).litShapes.length,
+      answer: countShapes(tally) - getItem(tally.rows, -1).highlightedShapes.length,
       feedback: 'That leaves some out. Remember to count the biggest size too.',
     },
   ];

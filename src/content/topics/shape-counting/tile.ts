@@ -8,6 +8,6 @@ export const tile: Shape[] = stackHorizontally(
   rows
     .slice(0, 2)
     .map((row, index) => [
-      createGroup({ id: row.tone, children: [...figure, getItem(row.litShapes, index)] }),
+      createGroup({ id: row.tone, children: [...figure, getItem(row.highlightedShapes, index)] }),
     ]),
 );

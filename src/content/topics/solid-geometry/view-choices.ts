@@ -2,7 +2,7 @@ import { range, uniq } from 'es-toolkit';
 
 import type { CubeSide } from '../../../diagrams/cube-layout';
 import type { Cell } from '../../../diagrams/grid';
-import { formatPolyomino, turnPolyomino } from '../../../diagrams/polyomino';
+import { formatPolyomino, rotatePolyomino } from '../../../diagrams/polyomino';
 
 const MAX_LINE_LENGTH = 3;
 
@@ -50,6 +50,6 @@ export function areChoicesDistinct({ correct, ...wrongChoices }: ViewChoices, si
   if (uniq(wrongPatterns).length < wrongPatterns.length) return false;
   const turnCounts = side === 'top' ? range(4) : [0];
   return turnCounts.every(
-    (turnCount) => !wrongPatterns.includes(formatPolyomino(turnPolyomino(correct, turnCount))),
+    (turnCount) => !wrongPatterns.includes(formatPolyomino(rotatePolyomino(correct, turnCount))),
   );
 }

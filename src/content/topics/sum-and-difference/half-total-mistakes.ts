@@ -1,9 +1,9 @@
 import type { Mistake } from '../../../domain/template';
-import { keepEnterableMistakes } from '../../enterable-mistakes';
+import { filterEnterableMistakes } from '../../enterable-mistakes';
 
 /** The answers that come from halving total first, with and without adding `change` afterwards. */
 export function listHalfTotalMistakes(total: number, change: number): Mistake<number>[] {
-  return keepEnterableMistakes([
+  return filterEnterableMistakes([
     { answer: total / 2, feedback: 'That is half of the total, but the two amounts are not equal.' },
     {
       answer: total / 2 + change,

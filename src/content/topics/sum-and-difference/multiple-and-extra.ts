@@ -1,6 +1,6 @@
 import { markBlue, markGreen, markOrange, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { keepEnterableMistakes } from '../../enterable-mistakes';
+import { filterEnterableMistakes } from '../../enterable-mistakes';
 import { buildCratePicture } from './crate-scene';
 import { buildPuzzle, type TrimPuzzle } from './trim-puzzle';
 import { buildSolution, buildTrimHintStep, buildTrimSteps } from './trim-steps';
@@ -68,7 +68,7 @@ export const multipleAndExtra = defineTemplate({
     ];
   },
   listMistakes: ({ frogCount, multiplier, extraCount, total }) =>
-    keepEnterableMistakes([
+    filterEnterableMistakes([
       {
         answer: (total - extraCount) / multiplier,
         feedback: 'That forgets a part. Frog’s leaves are in the total too.',

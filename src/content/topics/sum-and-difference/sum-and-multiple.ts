@@ -2,7 +2,7 @@ import { createCalculation } from '../../../diagrams/calculation';
 import { appendNote } from '../../../diagrams/note';
 import { markBlue, markPink, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { keepEnterableMistakes } from '../../enterable-mistakes';
+import { filterEnterableMistakes } from '../../enterable-mistakes';
 import { appendCalculations, buildPartBadges, buildPlanks, createParts, type Plank } from './planks';
 
 interface Lengths {
@@ -75,7 +75,7 @@ export const sumAndMultiple = defineTemplate({
     ];
   },
   listMistakes: ({ shortLength, multiplier, total }) =>
-    keepEnterableMistakes([
+    filterEnterableMistakes([
       { answer: shortLength, feedback: 'That is only one part, which is Mouse’s plank.' },
       { answer: total / multiplier, feedback: 'That forgets a part. Mouse’s plank is in the total too.' },
       { answer: total * multiplier, feedback: 'That is longer than both planks together.' },

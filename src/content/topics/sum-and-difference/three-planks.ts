@@ -1,6 +1,6 @@
 import { markGreen, markOrange, markPurple, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { keepEnterableMistakes } from '../../enterable-mistakes';
+import { filterEnterableMistakes } from '../../enterable-mistakes';
 import { buildPuzzle, buildWholePlanks, type TrimPuzzle } from './trim-puzzle';
 import { buildSolution, buildTrimHintStep, buildTrimSteps } from './trim-steps';
 
@@ -76,7 +76,7 @@ export const threePlanks = defineTemplate({
     ];
   },
   listMistakes: ({ shortLength, longLength, firstGap, secondGap, total }) =>
-    keepEnterableMistakes([
+    filterEnterableMistakes([
       {
         answer: (total - firstGap - secondGap) / 3,
         feedback: 'That misses a piece. Bear’s plank has Cat’s extra piece too.',

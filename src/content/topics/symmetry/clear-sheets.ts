@@ -17,29 +17,29 @@ export const clearSheets = defineTemplate({
   kind: 'choice',
   params: { leftCount: { min: 2, max: 3 }, cellOrder: { min: 0, max: ORDER_COUNT - 1 } },
   deriveModel: ({ leftCount, cellOrder }) => {
-    const stacked = getPermutation(SHEET_CELLS, cellOrder).slice(0, leftCount + 2);
-    const leftCells = mirrorCells(stacked.slice(0, leftCount), SHEET_SIZE);
-    const rightCells = stacked.slice(leftCount);
+    const stackedCells = getPermutation(SHEET_CELLS, cellOrder).slice(0, leftCount + 2);
+    const leftCells = mirrorCells(stackedCells.slice(0, leftCount), SHEET_SIZE);
+    const rightCells = stackedCells.slice(leftCount);
     function overlayCells(cells: Cell[]): Cell[] {
       return [...rightCells, ...subtractCells(cells, rightCells)];
     }
-    const slid = overlayCells(leftCells);
-    const upsideDown = overlayCells(
+    const translatedCells = overlayCells(leftCells);
+    const rowReversedCells = overlayCells(
       leftCells.map(({ row, column }) => ({ row: SHEET_SIZE - 1 - row, column })),
     );
-    const reversed = mirrorCells(stacked, SHEET_SIZE);
+    const mirroredCells = mirrorCells(stackedCells, SHEET_SIZE);
     return {
       leftCells,
       rightCells,
-      stacked,
-      slid,
-      upsideDown,
-      reversed,
-      options: [stacked, slid, upsideDown, reversed],
+      stackedCells,
+      translatedCells,
+      rowReversedCells,
+      mirroredCells,
+      options: [stackedCells, translatedCells, rowReversedCells, mirroredCells],
     };
   },
   satisfiesConstraint: ({ options }) => uniq(options.map(describeCells)).length === options.length,
-  computeAnswer: ({ stacked }) => describeCells(stacked),
+  computeAnswer: ({ stackedCells }) => describeCells(stackedCells),
   buildQuestion: (model) => ({
     text: 'These sheets are see-through. Cat flips the left sheet onto the right one, like a page. What does Cat see?',
     picture: {
@@ -86,15 +86,18 @@ export const clearSheets = defineTemplate({
       shapes: attachVerdict(buildSheets(model, 'blue', true), true),
     },
   ],
-  listMistakes: ({ slid, upsideDown, reversed }) => [
+  listMistakes: ({ translatedCells, rowReversedCells, mirroredCells }) => [
     {
-      answer: describeCells(slid),
+      answer: describeCells(translatedCells),
       feedback: 'That slides the sheet across. A flip swaps its left and right.',
     },
     {
-      answer: describeCells(upsideDown),
+      answer: describeCells(rowReversedCells),
       feedback: 'That swaps top and bottom. Each dot must stay in its row.',
     },
-    { answer: describeCells(reversed), feedback: 'That flips the wrong sheet. The right sheet stays still.' },
+    {
+      answer: describeCells(mirroredCells),
+      feedback: 'That flips the wrong sheet. The right sheet stays still.',
+    },
   ],
 });

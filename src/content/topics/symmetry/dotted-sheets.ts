@@ -15,7 +15,7 @@ const film = buildPiece({
   cells: SHEET_CELLS,
   layout,
   tone: 'blue',
-  isPale: true,
+  isTinted: true,
   opacity: 0.55,
 });
 const hinge = [

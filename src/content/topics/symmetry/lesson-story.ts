@@ -1,5 +1,5 @@
 import { buildCharacter } from '../../../diagrams/character';
-import { turnShape } from '../../../diagrams/rigid-motion';
+import { rotateShape } from '../../../diagrams/rigid-motion';
 import { buildSpeechBubble, buildStandingSprite } from '../../../diagrams/story';
 import type { Shape } from '../../../scene';
 import type { NarratedSection } from '../../lesson-script';
@@ -32,15 +32,15 @@ export const story: NarratedSection = {
     },
     {
       text: 'Monkey turns it round, and round, and round.',
-      frames: [1, 2, 3].map((count) => [monkey, ownSandal, turnShape(foundSandal, count)]),
-      shapes: [monkey, ownSandal, turnShape(foundSandal, 4)],
+      frames: [1, 2, 3].map((count) => [monkey, ownSandal, rotateShape(foundSandal, count)]),
+      shapes: [monkey, ownSandal, rotateShape(foundSandal, 4)],
     },
     {
       text: 'It is still a left sandal! Why does turning not help?',
       shapes: [
         { ...monkey, emphasis: 'shake' },
         ownSandal,
-        turnShape(foundSandal, 4),
+        rotateShape(foundSandal, 4),
         buildSpeechBubble({ speaker: monkey, text: 'Now I am dizzy!', fontSize: 26 }),
       ],
     },

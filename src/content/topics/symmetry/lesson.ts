@@ -7,7 +7,7 @@ import {
   buildPin,
   buildTurnArrow,
   flipShape,
-  turnShape,
+  rotateShape,
 } from '../../../diagrams/rigid-motion';
 import type { Shape } from '../../../scene';
 import { buildExample } from '../../build-example';
@@ -40,14 +40,14 @@ function buildCaption(text: string, syncWord?: string): Shape {
 }
 
 function buildTurningSandal(quarterTurnCount: number): Shape[] {
-  return [turnShape({ ...leftSandal, x: 0 }, quarterTurnCount), ...turnGuide];
+  return [rotateShape({ ...leftSandal, x: 0 }, quarterTurnCount), ...turnGuide];
 }
 
 const figureTile = buildFigureTile({ id: 'tile', figures: TILE_FIGURES, size: 104 });
 
 function buildTurningTile(quarterTurnCount: number): Shape[] {
   return [
-    turnShape(figureTile, quarterTurnCount),
+    rotateShape(figureTile, quarterTurnCount),
     ...turnGuide,
     buildCaption('Heart, star, triangle, circle', 'Heart'),
   ];
@@ -87,19 +87,19 @@ const idea: NarratedSection = {
   ],
 };
 
-const upsideDownTwin = turnShape(rightSandal, 2);
+const rotatedRightSandal = rotateShape(rightSandal, 2);
 
 const mistake: NarratedSection = {
   kind: 'mistake',
   steps: [
     {
       text: 'Mirror twins can trick you. Is this the same sandal, just turned round?',
-      shapes: [leftSandal, upsideDownTwin, buildCaption('Just turned?', 'same')],
+      shapes: [leftSandal, rotatedRightSandal, buildCaption('Just turned?', 'same')],
     },
     {
       text: 'Turn it until both point up. No! The stars are on different sides.',
       frames: [
-        [leftSandal, turnShape(rightSandal, 1)],
+        [leftSandal, rotateShape(rightSandal, 1)],
         [leftSandal, rightSandal],
       ],
       shapes: [

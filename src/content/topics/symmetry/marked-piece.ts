@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 import type { Cell } from '../../../diagrams/grid';
 import { measurePolyomino, type Polyomino } from '../../../diagrams/polyomino';
 import { buildPiece } from '../../../diagrams/polyomino-piece';
-import { buildTurnArrow, turnShape } from '../../../diagrams/rigid-motion';
+import { buildTurnArrow, rotateShape } from '../../../diagrams/rigid-motion';
 import { getItem } from '../../../domain/lists';
 import { createGroup, type Shape } from '../../../scene';
 
@@ -20,7 +20,7 @@ export function buildMarkedPiece(cells: Polyomino, quarterTurnCount: number): Sh
     buildPiece({ id: 'marked-cell', cells: [markedCell], layout, tone: 'blue' }),
   ];
   return [
-    turnShape(createGroup({ id: 'piece', children }), quarterTurnCount),
+    rotateShape(createGroup({ id: 'piece', children }), quarterTurnCount),
     ...buildTurnArrow('arrow', 86),
   ];
 }

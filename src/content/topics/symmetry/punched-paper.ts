@@ -12,30 +12,30 @@ const HOLE_CELLS = listCells({ rowCount: 2, columnCount: 2 });
 const SLIDE_FEEDBACK = 'Some of those holes slid across. Opening a fold flips them, like a mirror.';
 
 /** How holes are copied across each crease. The first rule is the correct one. */
-interface Rule {
-  slidesAcross?: boolean;
-  slidesDown?: boolean;
+interface UnfoldRule {
+  translatesX?: boolean;
+  translatesY?: boolean;
   skippedAxis?: 'x' | 'y';
 }
 
-const RULES: Rule[] = [
+const UNFOLD_RULES: UnfoldRule[] = [
   {},
-  { slidesAcross: true, slidesDown: true },
+  { translatesX: true, translatesY: true },
   { skippedAxis: 'x' },
-  { slidesAcross: true },
-  { slidesDown: true },
+  { translatesX: true },
+  { translatesY: true },
   { skippedAxis: 'y' },
 ];
 
 function listQuarterHoles(
   { baseQuarter, holes }: Paper,
   quarter: Point,
-  { slidesAcross, slidesDown, skippedAxis }: Rule,
+  { translatesX, translatesY, skippedAxis }: UnfoldRule,
 ): Cell[] {
   if (skippedAxis && quarter[skippedAxis] !== baseQuarter[skippedAxis]) return [];
   return holes.map(({ row, column }) => ({
-    row: slidesDown && quarter.y !== baseQuarter.y ? 1 - row : row,
-    column: slidesAcross && quarter.x !== baseQuarter.x ? 1 - column : column,
+    row: translatesY && quarter.y !== baseQuarter.y ? 1 - row : row,
+    column: translatesX && quarter.x !== baseQuarter.x ? 1 - column : column,
   }));
 }
 
@@ -47,7 +47,7 @@ function listSheetCells(holes: Cell[], quarter: Point): Cell[] {
   }));
 }
 
-function describeSheet(paper: Paper, rule: Rule): string {
+function describeSheet(paper: Paper, rule: UnfoldRule): string {
   return describeCells(
     QUARTERS.flatMap((quarter) => listSheetCells(listQuarterHoles(paper, quarter, rule), quarter)),
   );
@@ -77,7 +77,7 @@ export const punchedPaper = defineTemplate({
   deriveModel: ({ quarterIndex, firstHoleIndex, secondHoleIndex }) => {
     const holes = uniq([firstHoleIndex, secondHoleIndex]).map((index) => getItem(HOLE_CELLS, index));
     const paper = { baseQuarter: getItem(QUARTERS, quarterIndex), holes };
-    const candidates = RULES.map((rule) => ({ id: describeSheet(paper, rule), rule }));
+    const candidates = UNFOLD_RULES.map((rule) => ({ id: describeSheet(paper, rule), rule }));
     return { paper, options: sortChoices(uniqBy(candidates, ({ id }) => id).slice(0, 4)) };
   },
   satisfiesConstraint: ({ firstHoleIndex, secondHoleIndex }) => firstHoleIndex <= secondHoleIndex,

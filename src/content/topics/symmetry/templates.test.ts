@@ -7,8 +7,8 @@ import { getDistance } from '../../../diagrams/segments';
 import { getBounds, getShape, getWidth } from '../../../scene';
 import { templates } from './templates';
 
-const flipAcross = (point) => ({ ...point, x: -point.x });
-const flipDown = (point) => ({ ...point, y: -point.y });
+const negateX = (point) => ({ ...point, x: -point.x });
+const negateY = (point) => ({ ...point, y: -point.y });
 const readFigures = (shapes) => listDrawnParts(shapes, /heart|star|circle|triangle/);
 
 function rotatePoint(point, angleRad) {
@@ -56,12 +56,12 @@ describeSolvers(templates, {
   'mirror-image': ({ question }) => {
     const { shapes } = question.picture;
     const isMirrorUpright = getShape(shapes, 'mirror').rotation === 0;
-    return listMatchingTiles(question, readFigures(shapes).map(isMirrorUpright ? flipAcross : flipDown));
+    return listMatchingTiles(question, readFigures(shapes).map(isMirrorUpright ? negateX : negateY));
   },
 
   'complete-symmetry': ({ question }) => {
     const squares = listDrawnParts(question.picture.shapes, /^square-/);
-    const positions = [...squares, ...squares.map(flipAcross)].map(
+    const positions = [...squares, ...squares.map(negateX)].map(
       ({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`,
     );
     return [uniq(positions).length - squares.length];
@@ -84,7 +84,7 @@ describeSolvers(templates, {
 
   'clear-sheets': ({ question }) => {
     const dots = listDrawnParts(question.picture.shapes, /dot/).map((dot) =>
-      dot.x < 0 ? flipAcross(dot) : dot,
+      dot.x < 0 ? negateX(dot) : dot,
     );
     const expectedCells = formatOccupiedCells(dots, [getShape(question.picture.shapes, 'film')], 3);
     return listMatchingChoiceIds(
@@ -96,8 +96,8 @@ describeSolvers(templates, {
   'punched-paper': ({ question }) => {
     const sheet = [{ ...question.picture.shapes.at(-1), x: 0 }];
     const holes = listDrawnParts(sheet, /hole/)
-      .flatMap((hole) => [hole, flipDown(hole)])
-      .flatMap((hole) => [hole, flipAcross(hole)]);
+      .flatMap((hole) => [hole, negateY(hole)])
+      .flatMap((hole) => [hole, negateX(hole)]);
     return listMatchingChoiceIds(
       question,
       (shapes) =>
@@ -109,8 +109,8 @@ describeSolvers(templates, {
   'flips-and-turns': ({ question }) => {
     let figures = readFigures(question.picture.shapes);
     for (const clue of question.clues) {
-      if (clue.includes('left to right')) figures = figures.map(flipAcross);
-      if (clue.includes('top to bottom')) figures = figures.map(flipDown);
+      if (clue.includes('left to right')) figures = figures.map(negateX);
+      if (clue.includes('top to bottom')) figures = figures.map(negateY);
       if (clue.includes('quarter turn')) figures = figures.map((figure) => rotatePoint(figure, Math.PI / 2));
     }
     return listMatchingTiles(question, figures);

@@ -1,5 +1,5 @@
 import { buildFigureTile, type TileFigure } from '../../../diagrams/figure-tile';
-import { flipShape, turnShape, type MirrorOrientation } from '../../../diagrams/rigid-motion';
+import { flipShape, rotateShape, type MirrorOrientation } from '../../../diagrams/rigid-motion';
 import { getItem } from '../../../domain/lists';
 import type { Choice } from '../../../domain/template';
 import type { Shape } from '../../../scene';
@@ -23,7 +23,7 @@ export function moveFigures(figures: TileFigure[], moves: readonly Move[]): Tile
 
 export function moveTile(tile: Shape, moves: readonly Move[]): Shape {
   return moves.reduce(
-    (current, move) => (move === 'turn' ? turnShape(current, 1) : flipShape(current, move)),
+    (current, move) => (move === 'turn' ? rotateShape(current, 1) : flipShape(current, move)),
     tile,
   );
 }

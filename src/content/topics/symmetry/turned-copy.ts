@@ -8,11 +8,11 @@ import {
   measurePolyomino,
   mirrorCells,
   parsePolyomino,
-  turnPolyomino,
+  rotatePolyomino,
 } from '../../../diagrams/polyomino';
 import type { Polyomino } from '../../../diagrams/polyomino';
-import { buildLoosePiece, buildPieceChoice } from '../../../diagrams/polyomino-piece';
-import { buildPin, buildTurnArrow, turnShape } from '../../../diagrams/rigid-motion';
+import { buildCenteredPiece, buildPieceChoice } from '../../../diagrams/polyomino-piece';
+import { buildPin, buildTurnArrow, rotateShape } from '../../../diagrams/rigid-motion';
 import { getItem } from '../../../domain/lists';
 import type { Choice } from '../../../domain/template';
 import { translateShapes, type Shape } from '../../../scene';
@@ -35,16 +35,16 @@ function listChoices({ turned, flippedCopies }: { turned: Polyomino; flippedCopi
 }
 
 function buildPinnedPiece(cells: Polyomino, quarterTurnCount: number): Shape[] {
-  const piece = buildLoosePiece({ id: 'piece', cells, tone: 'orange', cellSize: 36 });
-  return [turnShape(piece, quarterTurnCount), buildPin({ id: 'pin' }), ...buildTurnArrow('arrow', 86)];
+  const piece = buildCenteredPiece({ id: 'piece', cells, tone: 'orange', cellSize: 36 });
+  return [rotateShape(piece, quarterTurnCount), buildPin({ id: 'pin' }), ...buildTurnArrow('arrow', 86)];
 }
 
 /** A row of copies, each a quarter turn further. Copies after lastIndex lie on the copy at lastIndex. */
 function buildTurnRow(cells: Polyomino, lastIndex: number): Shape[] {
-  const piece = buildLoosePiece({ id: 'piece', cells, tone: 'orange', cellSize: 17 });
+  const piece = buildCenteredPiece({ id: 'piece', cells, tone: 'orange', cellSize: 17 });
   return range(4).map((index) => {
     const turnCount = Math.min(index, lastIndex);
-    return turnShape(
+    return rotateShape(
       { ...piece, id: `copy-${index}`, x: (turnCount - 1.5) * 78.5, arcHeight: 14 },
       turnCount,
     );
@@ -61,19 +61,19 @@ export const turnedCopy = defineTemplate({
     turnCount: { min: 1, max: 3 },
   },
   deriveModel: ({ patternIndex, startTurnCount, turnCount }) => {
-    const cells = turnPolyomino(parsePolyomino(getItem(PATTERNS, patternIndex)), startTurnCount);
+    const cells = rotatePolyomino(parsePolyomino(getItem(PATTERNS, patternIndex)), startTurnCount);
     const flipped = mirrorCells(cells, measurePolyomino(cells).columnCount);
     return {
       cells,
-      turned: turnPolyomino(cells, turnCount),
-      flippedCopies: range(3).map((index) => turnPolyomino(flipped, startTurnCount + index)),
+      turned: rotatePolyomino(cells, turnCount),
+      flippedCopies: range(3).map((index) => rotatePolyomino(flipped, startTurnCount + index)),
     };
   },
   computeAnswer: ({ turned }) => formatPolyomino(turned),
   buildQuestion: ({ cells }) => ({
     text: 'Lion turns this piece round on the table, without flipping it over. Which piece can Lion get?',
     picture: {
-      shapes: [buildLoosePiece({ id: 'piece', cells, tone: 'orange', cellSize: 27 })],
+      shapes: [buildCenteredPiece({ id: 'piece', cells, tone: 'orange', cellSize: 27 })],
       description: `A shape made of squares. ${describeCells(cells)}`,
     },
   }),
