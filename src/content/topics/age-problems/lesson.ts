@@ -74,7 +74,7 @@ const idea: NarratedSection = {
 };
 
 const wrongTotal = createCalculation(`11 + ${markPurple(3)}`, 14, 'red');
-const rightTotal = createCalculation(`11 + ${markPurple(3)} + ${markPurple(3)}`, 17);
+const correctTotal = createCalculation(`11 + ${markPurple(3)} + ${markPurple(3)}`, 17);
 const verdictProps = { id: 'verdict', x: PANEL_POSITION.x, y: 0, syncWord: '=' };
 
 const mistake: NarratedSection = {
@@ -92,9 +92,9 @@ const mistake: NarratedSection = {
       ],
     },
     {
-      text: `Add the years to everyone. ${rightTotal.text}.`,
+      text: `Add the years to everyone. ${correctTotal.text}.`,
       shapes: [
-        ...buildCandleChart({ ...createChartWithoutGap(3), total: 17, calculations: [rightTotal] }),
+        ...buildCandleChart({ ...createChartWithoutGap(3), total: 17, calculations: [correctTotal] }),
         buildVerdict({ ...verdictProps, isCorrect: true, syncWord: 11 }),
       ],
     },

@@ -22,12 +22,12 @@ function getGap(puzzle: SwapPuzzle): number {
   return Math.abs(puzzle.total - getAssumedTotal(puzzle));
 }
 
-function isTotalRising(puzzle: SwapPuzzle): boolean {
+function isTotalIncreasing(puzzle: SwapPuzzle): boolean {
   return puzzle.total > getAssumedTotal(puzzle);
 }
 
 function formatGap(puzzle: SwapPuzzle): string {
-  return `${markPink(getGap(puzzle))} ${isTotalRising(puzzle) ? 'more' : 'fewer'}`;
+  return `${markPink(getGap(puzzle))} ${isTotalIncreasing(puzzle) ? 'more' : 'fewer'}`;
 }
 
 function formatTrayLabel(puzzle: SwapPuzzle): string {
@@ -37,7 +37,7 @@ function formatTrayLabel(puzzle: SwapPuzzle): string {
 function formatDifference(puzzle: SwapPuzzle): string {
   const total = markPurple(puzzle.total);
   const assumedTotal = markBlue(getAssumedTotal(puzzle));
-  return isTotalRising(puzzle) ? `${total} − ${assumedTotal}` : `${assumedTotal} − ${total}`;
+  return isTotalIncreasing(puzzle) ? `${total} − ${assumedTotal}` : `${assumedTotal} − ${total}`;
 }
 
 /** The expression whose value is swapCount. It omits a division by 1. */
@@ -47,7 +47,7 @@ function formatSwapCount(puzzle: SwapPuzzle): string {
 }
 
 function appendSwapNote(scene: readonly Shape[], puzzle: SwapPuzzle): Shape[] {
-  const sign = isTotalRising(puzzle) ? '+' : '−';
+  const sign = isTotalIncreasing(puzzle) ? '+' : '−';
   return appendNote(scene, { text: `Each swap: ${sign} ${puzzle.art.parts.length}`, tone: 'pink' });
 }
 

@@ -7,12 +7,12 @@ const LEG_COUNTS = { hen: 2, rabbit: 4, beetle: 6 };
 const COUNT_PAIRS = range(20).flatMap((first) => range(20).map((second) => ({ first, second })));
 
 /** Lists the counts of two kinds of item whose values add up to total. */
-function listMixes(firstValue, secondValue, total) {
+function listCountPairs(firstValue, secondValue, total) {
   return COUNT_PAIRS.filter(({ first, second }) => first * firstValue + second * secondValue === total);
 }
 
-function listMixesOfSize(itemCount, firstValue, secondValue, total) {
-  return listMixes(firstValue, secondValue, total).filter(
+function listCountPairsWithSum(itemCount, firstValue, secondValue, total) {
+  return listCountPairs(firstValue, secondValue, total).filter(
     ({ first, second }) => first + second === itemCount,
   );
 }
@@ -28,32 +28,32 @@ describeSolvers(templates, {
   },
 
   'heads-and-legs': ({ text, numbers: [headCount, legTotal] }) =>
-    listMixesOfSize(headCount, 2, 4, legTotal).map(({ first, second }) =>
+    listCountPairsWithSum(headCount, 2, 4, legTotal).map(({ first, second }) =>
       text.includes('How many hens') ? first : second,
     ),
 
   'bicycles-from-wheels': ({ numbers: [riderCount, tricycleWheelCount, wheelTotal] }) =>
-    listMixesOfSize(riderCount, 2, tricycleWheelCount, wheelTotal).map(({ first }) => first),
+    listCountPairsWithSum(riderCount, 2, tricycleWheelCount, wheelTotal).map(({ first }) => first),
 
   'equal-numbers': ({ text, numbers: [legTotal] }) => {
     const [firstLegCount, secondLegCount] = parseLegCounts(text);
-    return listMixes(firstLegCount, secondLegCount, legTotal)
+    return listCountPairs(firstLegCount, secondLegCount, legTotal)
       .filter(({ first, second }) => first === second)
       .map(({ first, second }) => (text.includes('How many animals') ? first + second : second));
   },
 
   'two-coin-values': ({ numbers: [coinCount, total, smallValue, largeValue] }) =>
-    listMixesOfSize(coinCount, smallValue, largeValue, total).map(({ second }) => second),
+    listCountPairsWithSum(coinCount, smallValue, largeValue, total).map(({ second }) => second),
 
   'legs-and-gap': ({ text, numbers: [gap, legTotal] }) => {
     const [firstLegCount, secondLegCount, askedLegCount] = parseLegCounts(text);
-    return listMixes(firstLegCount, secondLegCount, legTotal)
+    return listCountPairs(firstLegCount, secondLegCount, legTotal)
       .filter(({ first, second }) => first - second === gap)
       .map(({ first, second }) => (askedLegCount === firstLegCount ? first : second));
   },
 
   'quiz-with-penalties': ({ numbers: [questionCount, reward, penalty, score] }) =>
-    listMixesOfSize(questionCount, reward, -penalty, score).map(({ first }) => first),
+    listCountPairsWithSum(questionCount, reward, -penalty, score).map(({ first }) => first),
 
   'spare-and-short': ({ numbers: [smallShare, spareCount, largeShare, missingCount] }) =>
     range(1, 50).filter((count) => count * smallShare + spareCount === count * largeShare - missingCount),

@@ -49,7 +49,7 @@ export function buildCardSwap(): Shape[] {
   });
 }
 
-/** Panda's cards, first in Panda's hands, then with their receivers. */
+/** Panda's cards, beside their recipients when isDelivered, and otherwise below Panda. */
 export function buildPandaCards({ friendCount, homeCardCount }: Mail, isDelivered: boolean): Shape[] {
   const friends = buildFriendRing(friendCount);
   const panda = getItem(friends, 0);

@@ -54,7 +54,7 @@ export function buildMenu({ dishCount, drinkCount, fruitCount }: Menu): Shape[] 
   );
 }
 
-export function createTree(menu: Menu): ChoiceTree {
+export function createMealTree(menu: Menu): ChoiceTree {
   const { dishCount, drinkCount } = menu;
   return {
     paths: cartesianProduct(range(dishCount), range(drinkCount)),
@@ -79,7 +79,7 @@ export function buildFruitColumns(menu: Menu, treeShapes: Shape[]): Shape[] {
     createSprite({ id: name, name, size, y: top + (index + 0.5) * size }),
   );
   const children = [buildHighlight({ id: 'tray', around: fruits, tone: 'orange', padding: 2 }), ...fruits];
-  return createTree(menu).paths.map((path, index) =>
+  return createMealTree(menu).paths.map((path, index) =>
     createGroup({
       id: `fruits-${index}`,
       x: getShape(treeShapes, getTreeNodeId(path)).x,

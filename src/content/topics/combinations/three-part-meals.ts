@@ -3,7 +3,7 @@ import { appendEquation } from '../../../diagrams/equation';
 import { getItem } from '../../../domain/lists';
 import { markBlue, markGreen, markOrange, markPink, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildFruitColumns, buildMenu, createTree, type Menu } from './menu';
+import { buildFruitColumns, buildMenu, createMealTree, type Menu } from './menu';
 
 const MAX_PAIR_COUNT = 10;
 
@@ -32,7 +32,7 @@ export const threePartMeals = defineTemplate({
     },
   }),
   buildHint: (model) => {
-    const tree = buildChoiceTree(createTree(model));
+    const tree = buildChoiceTree(createMealTree(model));
     return [
       buildPairStep(model, tree),
       {
@@ -42,7 +42,7 @@ export const threePartMeals = defineTemplate({
     ];
   },
   buildExplanation: (model) => {
-    const tree = buildChoiceTree(createTree(model));
+    const tree = buildChoiceTree(createMealTree(model));
     const lunches = [...tree, ...buildFruitColumns(model, tree)];
     const expression = `${model.pairCount} × ${markOrange(model.fruitCount)}`;
     const result = model.pairCount * model.fruitCount;

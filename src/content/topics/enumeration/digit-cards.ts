@@ -28,7 +28,7 @@ export function selectDigits(digitsIndex: number, count: number): number[] {
     .sort((first, second) => first - second);
 }
 
-/** Rules out reading a 6 as a 9. */
+/** Returns a clue that forbids rotating cards when `digits` includes 6 or 9. */
 export function listCardClues(digits: readonly number[]): string[] {
   return digits.includes(6) || digits.includes(9) ? ['No card may be turned upside down.'] : [];
 }

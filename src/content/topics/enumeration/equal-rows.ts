@@ -74,8 +74,8 @@ export const equalRows = defineTemplate({
   buildExplanation: (model) => {
     const { treeCount, minRowSize, maxRowCount, wideLayouts, tallLayouts, layoutCount } = model;
     const cards = buildLayoutColumn([...wideLayouts, ...tallLayouts]);
-    const turnedLayout = getItem(tallLayouts, 0);
-    const fullList = [...buildTallField(treeCount, turnedLayout.rowCount), ...cards];
+    const transposedLayout = getItem(tallLayouts, 0);
+    const fullList = [...buildTallField(treeCount, transposedLayout.rowCount), ...cards];
     const strikes = cards
       .slice(layoutCount)
       .map((card) => buildStrike({ id: `${card.id}-strike`, over: [card] }));
@@ -93,7 +93,7 @@ export const equalRows = defineTemplate({
       },
       {
         text: 'With even more rows, the same pairs come back, turned round. The rows are different, so they count too.',
-        frames: [buildWideField(treeCount, turnedLayout.rowSize, wideLayouts)],
+        frames: [buildWideField(treeCount, transposedLayout.rowSize, wideLayouts)],
         shapes: fullList,
       },
       ...(strikes.length > 0 ? [strikeStep] : []),

@@ -10,10 +10,10 @@ import type { CardNumbers } from './digit-cards';
 const MAX_NUMBER_COUNT = 25;
 
 /** Lists the strings of `length` different digits, in the order of `digits`. */
-function listEndings(digits: readonly number[], length: number): string[] {
+function listDigitPermutations(digits: readonly number[], length: number): string[] {
   if (length === 0) return [''];
   return digits.flatMap((digit) =>
-    listEndings(without(digits, digit), length - 1).map((ending) => `${digit}${ending}`),
+    listDigitPermutations(without(digits, digit), length - 1).map((ending) => `${digit}${ending}`),
   );
 }
 
@@ -33,7 +33,7 @@ export const numbersWithZero = defineTemplate({
     const rowDigits = selectDigits(digitsIndex, cardCount - 1);
     const digits = [0, ...rowDigits];
     const rows = rowDigits.map((digit) =>
-      listEndings(without(digits, digit), digitCount - 1).map((ending) => `${digit}${ending}`),
+      listDigitPermutations(without(digits, digit), digitCount - 1).map((ending) => `${digit}${ending}`),
     );
     return { digits, rowDigits, rows, rowLength: getItem(rows, 0).length, numberCount: rows.flat().length };
   },
@@ -49,7 +49,7 @@ export const numbersWithZero = defineTemplate({
   listMistakes: ({ rowDigits, digitCount, rowLength, numberCount }) => [
     { answer: numberCount + rowLength, feedback: 'That lets 0 go first. A number cannot start with 0.' },
     {
-      answer: listEndings(rowDigits, digitCount).length,
+      answer: listDigitPermutations(rowDigits, digitCount).length,
       feedback: 'That leaves out the card with 0. It can go anywhere but first.',
     },
   ],

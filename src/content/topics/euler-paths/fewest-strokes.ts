@@ -21,7 +21,7 @@ function buildStrokes(graph: Graph): Shape[] {
       sequenceIndex: 4 * index,
     }),
   );
-  return [buildGraphFigure(graph, { isFaint: true }), ...strokes, ...buildDegreeBadges(graph.vertices)];
+  return [buildGraphFigure(graph, { isDimmed: true }), ...strokes, ...buildDegreeBadges(graph.vertices)];
 }
 
 export const fewestStrokes = defineTemplate({

@@ -47,23 +47,17 @@ export const finishingPoint = defineTemplate({
     const forwardTrail = getItem(graph.trails, 0);
     const trail = isReversed ? [...forwardTrail].reverse() : forwardTrail;
     const end = getItem(trail, -1);
+    const evenVertices = graph.vertices.filter((vertex) => !isOdd(vertex));
     // High degrees first, so that the answer is not simply the vertex with the most edges.
-    const evenVertices = orderBy(
-      shuffleItems(
-        graph.vertices.filter((vertex) => !isOdd(vertex)),
-        random,
-      ),
-      ['degree'],
-      ['desc'],
-    );
-    const letteredVertices = shuffleItems([end, ...evenVertices.slice(0, 3)], random);
+    const distractors = orderBy(shuffleItems(evenVertices, random), ['degree'], ['desc']);
+    const letteredVertices = shuffleItems([end, ...distractors.slice(0, 3)], random);
     const endLetter = getItem(CHOICE_LETTERS, letteredVertices.indexOf(end));
     return {
       graph,
       trail,
       start: getItem(trail, 0),
       end,
-      evenVertex: getItem(evenVertices, 0),
+      evenVertex: getItem(distractors, 0),
       letteredVertices,
       endLetter,
     };

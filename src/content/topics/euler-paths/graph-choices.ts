@@ -96,7 +96,7 @@ interface ReviewTexts {
   trace: string;
 }
 
-/** Starts the method on the first wrong choice. */
+/** Shows the degrees and one unpaired edge of the first wrong choice. */
 export function buildChoiceHint({ graphs, correctGraph }: GraphChoices, unpairedText: string): Step[] {
   const currentGraph = getItem(without(graphs, correctGraph), 0);
   const steps = [buildCountStep(currentGraph), { ...buildUnpairedStep(currentGraph), text: unpairedText }];

@@ -15,7 +15,7 @@ import type { Point, Shape, Tone } from '../../../scene';
 import { isOdd, type Graph, type Vertex } from './euler-graph';
 
 export const CHOICE_LETTERS = ['A', 'B', 'C', 'D'];
-/** Tells strokes, or pairs of edges, apart. Pink is reserved for odd vertices. */
+/** One tone per stroke or pair of edges. Pink is reserved for odd vertices. */
 export const STROKE_TONES: Tone[] = ['blue', 'orange', 'green', 'purple', 'red'];
 const DOT_RADIUS = 7;
 
@@ -33,15 +33,15 @@ export function buildDots(vertices: readonly Vertex[]): Shape[] {
   );
 }
 
-/** Lines and dots as one shape. isFaint draws the lines in grey, as a base for coloured strokes. */
+/** Lines and dots as one shape. isDimmed draws the lines in grey, as a base for coloured strokes. */
 export function buildGraphFigure(
   { vertices, edges }: Pick<Graph, 'vertices' | 'edges'>,
-  { isFaint = false } = {},
+  { isDimmed = false } = {},
 ): Shape {
   const lines = createLineSegments({
     id: 'lines',
     segments: edges,
-    stroke: isFaint ? TONES.grey.bright : TONES.purple.main,
+    stroke: isDimmed ? TONES.grey.bright : TONES.purple.main,
     strokeWidth: 5,
   });
   return createGroup({
@@ -108,7 +108,7 @@ export function buildRaisedPen(position?: Point): Shape {
   return { ...buildPen(position), origin: { x: -6, y: 6 } };
 }
 
-/** A pen that draws the graph's first trail over its faint figure. */
+/** A pen that draws the graph's first trail over its dimmed figure. */
 export function createPenTrace(
   graph: Graph,
   foreground: readonly Shape[] = buildDegreeBadges(graph.vertices),
@@ -119,7 +119,7 @@ export function createPenTrace(
     marker: buildRaisedPen(),
     color: TONES.green.bright,
     strokeWidth: 7,
-    background: [buildGraphFigure(graph, { isFaint: true })],
+    background: [buildGraphFigure(graph, { isDimmed: true })],
     // A sequenceIndex would lengthen every frame of the trace.
     foreground: applyMotion(foreground, { sequenceIndex: 0 }),
   };

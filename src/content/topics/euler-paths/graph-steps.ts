@@ -23,7 +23,7 @@ export function buildPairedFigure(
   countedVertices: readonly Vertex[] = graph.vertices,
 ): Shape[] {
   return [
-    buildGraphFigure(graph, { isFaint: true }),
+    buildGraphFigure(graph, { isDimmed: true }),
     ...buildEdgePairs(graph, vertex),
     ...buildDegreeBadges(countedVertices),
   ];

@@ -27,7 +27,7 @@ function listEdgeMidpoints(graph: Graph, vertex: Vertex): Point[] {
   return neighbors.map((neighbor) => interpolatePoint(vertex, neighbor, 0.5));
 }
 
-/** Lights up and numbers the edges at `vertex`. */
+/** Highlights and numbers the edges at `vertex`. */
 export function buildEdgeCount(graph: Graph, vertex: Vertex): Shape[] {
   const badges = listEdgeMidpoints(graph, vertex).map((midpoint, index) =>
     buildBadge({ id: `edge-count-${index}`, ...midpoint, text: index + 1, sequenceIndex: index }),

@@ -96,7 +96,9 @@ export const story: NarratedSection = {
   ],
 };
 
-const cheeringCast = [CAT, MOUSE].map((character) => buildCharacter({ ...character, isCheering: true }));
+const cheeringCharacters = [CAT, MOUSE].map((character) =>
+  buildCharacter({ ...character, isCheering: true }),
+);
 
 export const ending: NarratedSection = {
   kind: 'story',
@@ -108,7 +110,7 @@ export const ending: NarratedSection = {
     {
       text: 'A whole house in one stroke! Now it is your turn.',
       shapes: [
-        ...buildRouteTrace({ ...completeFlight, background: cheeringCast }),
+        ...buildRouteTrace({ ...completeFlight, background: cheeringCharacters }),
         createSprite({ id: 'cheese', name: 'cheese-wedge', size: 64, y: -172, syncWord: 'house' }),
         createSprite({ id: 'party', name: 'party-popper', size: 76, y: -36, syncWord: 'stroke' }),
       ],

@@ -64,7 +64,7 @@ const mistake: NarratedSection = {
       text: 'Cat started at an even dot. But the pencil cannot end at both odd dots!',
       shapes: appendNote(
         [
-          buildGraphFigure(house, { isFaint: true }),
+          buildGraphFigure(house, { isDimmed: true }),
           failedStroke,
           ...buildDegreeBadges(house.vertices),
           buildRaisedPen(roofVertex),

@@ -20,7 +20,7 @@ function buildHintSteps(graph: Graph, vertex: Vertex): Step[] {
     {
       text: 'Go round the dot, and colour every way out.',
       shapes: [
-        buildGraphFigure(graph, { isFaint: true }),
+        buildGraphFigure(graph, { isDimmed: true }),
         ...buildHalfEdges(graph, vertex, () => 'blue'),
         buildTarget(vertex),
       ],
@@ -48,7 +48,7 @@ export const linesAtPoint = defineTemplate({
     {
       text: `Each way out is one line, so ${markGreen(vertex.degree)} lines meet here.`,
       shapes: appendNote(
-        [buildGraphFigure(graph, { isFaint: true }), ...buildEdgeCount(graph, vertex), buildTarget(vertex)],
+        [buildGraphFigure(graph, { isDimmed: true }), ...buildEdgeCount(graph, vertex), buildTarget(vertex)],
         {
           text: `${vertex.degree} lines`,
           tone: 'green',

@@ -14,7 +14,7 @@ function buildVertexStep(graph: Graph, vertex: Vertex): Step {
   return {
     text: `${vertex.degree} lines meet here. This dot is ${isOdd(vertex) ? markPink('odd') : 'even'}.`,
     shapes: [
-      buildGraphFigure(graph, { isFaint: true }),
+      buildGraphFigure(graph, { isDimmed: true }),
       ...buildHalfEdges(graph, vertex, () => 'blue'),
       ...buildDegreeBadges([vertex]),
     ],

@@ -25,7 +25,7 @@ import { overlapWithNeither } from './overlap-with-neither';
 const apartRings = buildVenn({ titles: TITLES, isApart: true });
 const skiers = buildHeads(SKIERS, 'apart');
 const skaters = buildHeads(SKATERS, 'apart');
-const halos = [...skiers.slice(2), ...skaters.slice(0, 2)].map(({ id, x, y }) =>
+const highlights = [...skiers.slice(2), ...skaters.slice(0, 2)].map(({ id, x, y }) =>
   createCircle({ id: `halo-${id}`, x, y, radius: 24, fill: TONES.yellow.bright }),
 );
 const skierBadges = buildBadges(SKIERS, { tone: 'blue', firstNumber: 1, offsetX: -24 });
@@ -47,7 +47,7 @@ const idea: NarratedSection = {
     },
     {
       text: 'Look! Pig and Frog are in both rings. They did both things.',
-      shapes: [...apartRings, ...applyMotion(halos, { syncWord: 'Pig' }), ...skiers, ...skaters],
+      shapes: [...apartRings, ...applyMotion(highlights, { syncWord: 'Pig' }), ...skiers, ...skaters],
     },
     {
       text: 'There is only one Pig and one Frog. So slide the rings together.',
@@ -92,10 +92,13 @@ const recap: NarratedSection = {
   steps: [
     {
       text: 'For two groups, draw two rings. Ask who is in both.',
-      shapes: appendNote([...apartRings, ...applyMotion(halos, { syncWord: 'Ask' }), ...skiers, ...skaters], {
-        text: 'Who is in both?',
-        syncWord: 'Ask',
-      }),
+      shapes: appendNote(
+        [...apartRings, ...applyMotion(highlights, { syncWord: 'Ask' }), ...skiers, ...skaters],
+        {
+          text: 'Who is in both?',
+          syncWord: 'Ask',
+        },
+      ),
     },
     {
       text: 'Adding the groups counts the middle two times. So take the middle away once.',

@@ -30,7 +30,7 @@ function buildGarment({ word, sprite, x }: Garment, isWorn: boolean, offsetX: nu
   });
 }
 
-/** Mouse with his socks and boots either on his feet or beside him. */
+/** Mouse with the socks and boots on its feet when isWorn, and otherwise beside it. */
 export function buildDressing(isWorn: boolean): Shape[] {
   return [
     buildCharacter({ id: 'Mouse', name: 'Mouse', size: 116, x: MOUSE_X }),

@@ -4,7 +4,7 @@ import { defineTemplate } from '../../define-template';
 import { buildDigitBlocks, getCorrection, type DigitError } from './digit-error';
 import {
   buildBothPages,
-  buildCopy,
+  buildCopiedSum,
   buildCorrectionStep,
   buildErrorStep,
   formatCorrection,
@@ -39,7 +39,7 @@ export const miscopiedSum = defineTemplate({
     },
   }),
   buildHint: ({ tens, ones, wrongSum }) => {
-    const copy = buildCopy(tens.copiedDigit, ones.copiedDigit, wrongSum);
+    const copy = buildCopiedSum(tens.copiedDigit, ones.copiedDigit, wrongSum);
     return [
       buildErrorStep(tens, copy),
       {
@@ -49,16 +49,16 @@ export const miscopiedSum = defineTemplate({
     ];
   },
   buildExplanation: ({ tens, ones, wrongSum, partlyCorrectedSum, correctSum }) => {
-    const partlyCorrectedCopy = buildCopy(tens.correctDigit, ones.copiedDigit, partlyCorrectedSum);
+    const partlyCorrectedCopy = buildCopiedSum(tens.correctDigit, ones.copiedDigit, partlyCorrectedSum);
     const expression = `${markPurple(wrongSum)} ${formatCorrection(tens)} ${formatCorrection(ones)}`;
     return [
-      buildErrorStep(tens, buildCopy(tens.copiedDigit, ones.copiedDigit, wrongSum)),
+      buildErrorStep(tens, buildCopiedSum(tens.copiedDigit, ones.copiedDigit, wrongSum)),
       buildCorrectionStep(tens, wrongSum, partlyCorrectedCopy),
       buildErrorStep(ones, partlyCorrectedCopy),
       buildCorrectionStep(
         ones,
         partlyCorrectedSum,
-        buildCopy(tens.correctDigit, ones.correctDigit, correctSum),
+        buildCopiedSum(tens.correctDigit, ones.correctDigit, correctSum),
       ),
       {
         text: `Both mistakes are undone. Panda should get ${markGreen(correctSum)}.`,

@@ -19,7 +19,7 @@ export function formatCorrection(error: DigitError): string {
   );
 }
 
-export function buildCopy(tensDigit: number, onesDigit: number, total: number): Shape[] {
+export function buildCopiedSum(tensDigit: number, onesDigit: number, total: number): Shape[] {
   return buildBlottedSum({
     id: 'copy',
     x: -96,
@@ -34,7 +34,7 @@ export function buildCopy(tensDigit: number, onesDigit: number, total: number): 
 export function buildBothPages({ tens, ones, wrongSum }: Miscopy, total: number | '?'): Shape[] {
   const digits = { tensDigit: tens.correctDigit, onesDigit: ones.correctDigit };
   return [
-    ...buildCopy(tens.copiedDigit, ones.copiedDigit, wrongSum),
+    ...buildCopiedSum(tens.copiedDigit, ones.copiedDigit, wrongSum),
     buildCharacter({ id: 'Panda', name: 'Panda', size: 62, y: 52 }),
     ...buildBlottedSum({ id: 'original', x: 96, heading: 'Correct sum', ...digits, total, tone: 'green' }),
   ];

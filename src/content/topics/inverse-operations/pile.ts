@@ -27,7 +27,7 @@ function selectLayout(groups: readonly PileGroup[]): { rowCount: number; pitch: 
   return getItem(sortBy(layouts, ['pitch']), -1);
 }
 
-/** Tokens on one tray per group, centred on (0, 0). Token ids run through the groups, so regrouping moves them. */
+/** Tokens on one tray per group, centred on (0, 0). Token ids are consecutive across groups, so regrouping moves them. */
 export function buildGroupedPile(sprite: SpriteName, groups: readonly PileGroup[]): Shape[] {
   const { rowCount, pitch } = selectLayout(groups);
   const scale = pitch / MAX_PITCH;

@@ -36,7 +36,7 @@ export interface AlienField {
   clues: FieldClue[];
 }
 
-function areTouching(first: Cell, second: Cell): boolean {
+function areAdjacent(first: Cell, second: Cell): boolean {
   return Math.abs(first.row - second.row) <= 1 && Math.abs(first.column - second.column) <= 1;
 }
 
@@ -63,12 +63,12 @@ export function createAlienField(params: {
   }
   const clueCells = CLUE_SYMBOLS.flatMap(listSymbolCells);
   const rocks = listSymbolCells('#').map((cell) => {
-    const clueIndex = clueCells.findIndex((clueCell) => areTouching(cell, clueCell));
+    const clueIndex = clueCells.findIndex((clueCell) => areAdjacent(cell, clueCell));
     return { ...cell, clueIndex, hasAlien: alienFlags[clueIndex] === 1 };
   });
   const clues = clueCells.map((cell) => {
-    const touchingRocks = rocks.filter((rock) => areTouching(cell, rock));
-    return { ...cell, rocks: touchingRocks, alienCount: countAliens(touchingRocks) };
+    const adjacentRocks = rocks.filter((rock) => areAdjacent(cell, rock));
+    return { ...cell, rocks: adjacentRocks, alienCount: countAliens(adjacentRocks) };
   });
   return { rocks, clues };
 }

@@ -6,10 +6,6 @@ import { createLabel, createSprite, type Shape, type SpriteName } from '../../..
 /** Each sprite name is also the snack's name in text. */
 export const SNACKS: SpriteName[] = ['carrot', 'cookie', 'doughnut', 'pear'];
 
-/** The range of an index that getPermutation decodes into an order of 3 or 4 items. */
-export const ORDER_OF_3 = { min: 0, max: 5 };
-export const ORDER_OF_4 = { min: 0, max: 23 };
-
 export function buildNameChoices(names: readonly CharacterName[]): Choice[] {
   return names.map((name) => ({ id: name, label: name }));
 }

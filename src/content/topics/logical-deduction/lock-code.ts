@@ -4,9 +4,9 @@ import { getItem, getPermutation, listPermutations } from '../../../domain/lists
 import { markGreen, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { joinDigits } from '../../digits';
-import { ORDER_OF_3, ORDER_OF_4 } from './cast';
 import { buildGuesses, buildLock, SCORE_TEXTS } from './lock-pictures';
 import { LOCK_PUZZLE_FACTORIES, type Digits, type LockPuzzle } from './lock-puzzles';
+import { PERMUTATION_OF_3_RANGE, PERMUTATION_OF_4_RANGE } from './permutation-ranges';
 
 const DIGIT_NAMES: (keyof Digits)[] = ['a', 'b', 'c', 'w', 'x', 'y', 'z'];
 /** The number of ordered selections of 7 digits from 1 to 9. */
@@ -31,8 +31,8 @@ export const lockCode = defineTemplate({
   params: {
     patternIndex: { min: 0, max: LOCK_PUZZLE_FACTORIES.length - 1 },
     digitOrderIndex: { min: 0, max: DIGIT_SELECTION_COUNT - 1 },
-    positionOrderIndex: ORDER_OF_3,
-    guessOrderIndex: ORDER_OF_4,
+    positionOrderIndex: PERMUTATION_OF_3_RANGE,
+    guessOrderIndex: PERMUTATION_OF_4_RANGE,
   },
   deriveModel: ({ patternIndex, digitOrderIndex, positionOrderIndex, guessOrderIndex }) => {
     const digits = zipObject(DIGIT_NAMES, getPermutation(range(1, 10), digitOrderIndex));

@@ -3,7 +3,7 @@ import { animateLogicTable, buildLogicTable } from '../../../diagrams/logic-tabl
 import { getItem, getPermutation } from '../../../domain/lists';
 import { markGreen, markPurple, markTone, scaleShapes } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { ORDER_OF_3, ORDER_OF_4 } from './cast';
+import { PERMUTATION_OF_3_RANGE, PERMUTATION_OF_4_RANGE } from './permutation-ranges';
 import { listPilotDeductions, listRocketClues, listSnackClues, type Pilot } from './pilot-clues';
 import {
   buildRocketWithSnack,
@@ -22,11 +22,11 @@ export const matchTwoFeatures = defineTemplate({
   title: 'Matching two features',
   kind: 'choice',
   params: {
-    nameOrderIndex: ORDER_OF_3,
-    colorOrderIndex: ORDER_OF_3,
-    snackOrderIndex: ORDER_OF_3,
-    snackDeductionIndex: ORDER_OF_3,
-    clueOrderIndex: ORDER_OF_4,
+    nameOrderIndex: PERMUTATION_OF_3_RANGE,
+    colorOrderIndex: PERMUTATION_OF_3_RANGE,
+    snackOrderIndex: PERMUTATION_OF_3_RANGE,
+    snackDeductionIndex: PERMUTATION_OF_3_RANGE,
+    clueOrderIndex: PERMUTATION_OF_4_RANGE,
     askedIndex: { min: 1, max: 2 },
   },
   variableWords: [...PILOT_NAMES, ...ROCKET_COLORS, ...CARGO_SNACKS],

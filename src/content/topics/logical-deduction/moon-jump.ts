@@ -80,10 +80,10 @@ export function buildMoonJump(
 }
 
 /** The ordinal of each slot, on the ground. */
-export function buildRankLabels(litIndex: number): Shape[] {
+export function buildRankLabels(highlightedIndex: number): Shape[] {
   return JUMPERS.map((_, index) => {
-    const scale = index === litIndex ? 1.25 : 1;
-    const tone = index === litIndex ? 'green' : 'purple';
+    const scale = index === highlightedIndex ? 1.25 : 1;
+    const tone = index === highlightedIndex ? 'green' : 'purple';
     const pose = { x: getSlotX(index), y: GROUND_Y, scaleX: scale, scaleY: scale };
     return buildPill({
       id: `rank-${index}`,

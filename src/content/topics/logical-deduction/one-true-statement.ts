@@ -4,7 +4,8 @@ import { getItem, getPermutation } from '../../../domain/lists';
 import { createSprite, getShape, markBlue, markGreen, stackHorizontally, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatList } from '../../text';
-import { buildLineup, buildNameChoices, ORDER_OF_4 } from './cast';
+import { buildLineup, buildNameChoices } from './cast';
+import { PERMUTATION_OF_4_RANGE } from './permutation-ranges';
 import { buildHeldCake, buildStatementRows, buildSuspects, type StatementTag } from './statement-pictures';
 import {
   CLAIM_PATTERNS,
@@ -38,8 +39,8 @@ export const oneTrueStatement = defineTemplate({
   kind: 'choice',
   params: {
     patternIndex: { min: 0, max: CLAIM_PATTERNS.length - 1 },
-    suspectOrderIndex: ORDER_OF_4,
-    speakerOrderIndex: ORDER_OF_4,
+    suspectOrderIndex: PERMUTATION_OF_4_RANGE,
+    speakerOrderIndex: PERMUTATION_OF_4_RANGE,
   },
   variableWords: SUSPECTS,
   deriveModel: ({ patternIndex, suspectOrderIndex, speakerOrderIndex }) => {

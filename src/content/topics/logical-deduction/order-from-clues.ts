@@ -5,8 +5,9 @@ import { buildHighlight } from '../../../diagrams/marks';
 import { getDigits, getItem, getPermutation } from '../../../domain/lists';
 import { getShape, markBlue, markGreen } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildNameChoices, ORDER_OF_3, ORDER_OF_4 } from './cast';
+import { buildNameChoices } from './cast';
 import { buildMoonJump, buildRankLabels, JUMPERS } from './moon-jump';
+import { PERMUTATION_OF_3_RANGE, PERMUTATION_OF_4_RANGE } from './permutation-ranges';
 
 const RANK_NAMES = ['highest', 'second highest', 'second lowest', 'lowest'];
 
@@ -21,9 +22,9 @@ export const orderFromClues = defineTemplate({
   title: 'Order from higher and lower clues',
   kind: 'choice',
   params: {
-    rankingIndex: ORDER_OF_4,
+    rankingIndex: PERMUTATION_OF_4_RANGE,
     reversalBits: { min: 0, max: 7 },
-    clueOrderIndex: { ...ORDER_OF_3, min: 1 },
+    clueOrderIndex: { ...PERMUTATION_OF_3_RANGE, min: 1 },
     askedIndex: { min: 0, max: 3 },
   },
   variableWords: JUMPERS,

@@ -3,7 +3,8 @@ import { getDigits, getItem, getPermutation } from '../../../domain/lists';
 import { markBlue, markGreen, scaleShapes } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatList } from '../../text';
-import { buildHeadChoices, ORDER_OF_3, ORDER_OF_4, SNACKS } from './cast';
+import { buildHeadChoices, SNACKS } from './cast';
+import { PERMUTATION_OF_3_RANGE, PERMUTATION_OF_4_RANGE } from './permutation-ranges';
 import {
   createElimination,
   createSnackTable,
@@ -17,10 +18,10 @@ export const ownerFromNotClues = defineTemplate({
   title: 'Owners from “not” clues',
   kind: 'choice',
   params: {
-    ownerOrderIndex: ORDER_OF_4,
-    snackOrderIndex: ORDER_OF_4,
+    ownerOrderIndex: PERMUTATION_OF_4_RANGE,
+    snackOrderIndex: PERMUTATION_OF_4_RANGE,
     clueFormBits: { min: 0, max: 7 },
-    clueOrderIndex: ORDER_OF_3,
+    clueOrderIndex: PERMUTATION_OF_3_RANGE,
     askedIndex: { min: 2, max: 3 },
   },
   variableWords: [...FRIEND_NAMES, ...SNACKS],

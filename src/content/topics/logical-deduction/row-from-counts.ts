@@ -5,7 +5,7 @@ import { getCyclicItem, getItem, getPermutation } from '../../../domain/lists';
 import { markBlue, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { formatCount, formatOrdinal } from '../../text';
-import { ORDER_OF_3, ORDER_OF_4 } from './cast';
+import { PERMUTATION_OF_3_RANGE, PERMUTATION_OF_4_RANGE } from './permutation-ranges';
 import { countStars, createStarPuzzle, STAR_GRID_SIZE, STAR_PATTERNS, type StarPuzzle } from './star-grid';
 import { buildLineOutline, buildRowChoice, buildStarGrid, formatRowId } from './star-pictures';
 
@@ -39,8 +39,8 @@ export const rowFromCounts = defineTemplate({
   kind: 'choice',
   params: {
     patternIndex: { min: 0, max: STAR_PATTERNS.length - 1 },
-    rowOrderIndex: ORDER_OF_3,
-    columnOrderIndex: ORDER_OF_4,
+    rowOrderIndex: PERMUTATION_OF_3_RANGE,
+    columnOrderIndex: PERMUTATION_OF_4_RANGE,
   },
   deriveModel: ({ patternIndex, rowOrderIndex, columnOrderIndex }) => {
     const pattern = getItem(STAR_PATTERNS, patternIndex);

@@ -3,7 +3,8 @@ import { range, zipWith } from 'es-toolkit';
 import { getCyclicItem, getItem, getPermutation } from '../../../domain/lists';
 import { markBlue, markGreen, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
-import { buildNameChoices, ORDER_OF_3, ORDER_OF_4 } from './cast';
+import { buildNameChoices } from './cast';
+import { PERMUTATION_OF_3_RANGE, PERMUTATION_OF_4_RANGE } from './permutation-ranges';
 import { listDecisiveClues, SEATS, type Passenger } from './seat-clues';
 import {
   buildPassengers,
@@ -50,11 +51,11 @@ export const seatFromNeighbours = defineTemplate({
   title: 'Seats from neighbour clues',
   kind: 'choice',
   params: {
-    nameOrderIndex: ORDER_OF_4,
+    nameOrderIndex: PERMUTATION_OF_4_RANGE,
     seatOrderIndex: { min: 0, max: SEAT_ORDERS.length - 1 },
     mirrorCount: { min: 0, max: 1 },
     clueVariant: { min: 0, max: 1 },
-    clueOrderIndex: ORDER_OF_3,
+    clueOrderIndex: PERMUTATION_OF_3_RANGE,
     askedIndex: { min: 2, max: 3 },
   },
   variableWords: PASSENGER_NAMES,

@@ -40,14 +40,21 @@ function buildHull(): Shape {
   return createGroup({ id: 'hull', children, entrance: 'fade' });
 }
 
-/** A rocket with a row of numbered seats. litSeat is green. */
-export function buildSpaceBus(litSeat?: number): Shape[] {
+/** A rocket with a row of numbered seats. highlightedSeat is green. */
+export function buildSpaceBus(highlightedSeat?: number): Shape[] {
   const seats = SEATS.flatMap((seat) => {
     const x = getSeatX(seat);
-    const style = seat === litSeat ? { fill: TONES.green.tint, stroke: TONES.green.main } : { fill: WHITE };
+    const style =
+      seat === highlightedSeat ? { fill: TONES.green.tint, stroke: TONES.green.main } : { fill: WHITE };
     return [
       createRect({ id: `seat-${seat}`, x, y: -2, width: 54, height: 76, radius: 14, ...style }),
-      buildBadge({ id: `number-${seat}`, text: seat, x, y: 46, tone: seat === litSeat ? 'green' : 'blue' }),
+      buildBadge({
+        id: `number-${seat}`,
+        text: seat,
+        x,
+        y: 46,
+        tone: seat === highlightedSeat ? 'green' : 'blue',
+      }),
     ];
   });
   return [buildHull(), ...seats];

@@ -34,7 +34,8 @@ describeSolvers(templates, {
     const names = listChoiceIds(question);
     const rankings = filterByClues(listPermutations(names), question.clues, (clue) => {
       const [first, second] = findWords(clue, names);
-      return (ranking) => ranking.indexOf(first) < ranking.indexOf(second) === clue.includes('higher');
+      const [higher, lower] = clue.includes('higher') ? [first, second] : [second, first];
+      return (ranking) => ranking.indexOf(higher) < ranking.indexOf(lower);
     });
     const offset = text.includes('second') ? 1 : 0;
     return rankings.map((ranking) => ranking.at(text.includes('highest') ? offset : -1 - offset));
@@ -72,9 +73,12 @@ describeSolvers(templates, {
     );
     const crews = filterByClues(candidates, question.clues, (clue) => {
       const [subject, ...features] = findWords(clue, [...names, ...colors, ...snacks]);
-      return (crew) =>
-        crew.find((pilot) => pilot.includes(subject)).some((word) => features.includes(word)) !==
-        / not? /.test(clue);
+      const isNegated = / not? /.test(clue);
+      return (crew) => {
+        const subjectWords = crew.find((pilot) => pilot.includes(subject));
+        const hasFeature = subjectWords.some((word) => features.includes(word));
+        return hasFeature !== isNegated;
+      };
     });
     return crews.map((crew) => crew[names.indexOf(findWords(text, names)[0])].slice(1).join('-'));
   },

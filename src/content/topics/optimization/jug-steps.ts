@@ -13,11 +13,12 @@ const SLOW_LOG_Y = 23;
 const BEST_LOG_Y = 58;
 
 export function describeMove({ action, jug }: JugMove): string {
-  return {
+  const textsByAction = {
     fill: `Fill the ${jug} jug.`,
     empty: `Empty the ${jug} jug.`,
     pour: `Pour the ${jug} jug into the ${getOtherJug(jug)} jug.`,
-  }[action];
+  };
+  return textsByAction[action];
 }
 
 export function buildTwoPlansStep(capacities: Volumes): Step {

@@ -91,7 +91,7 @@ function getTiltedPose(height: number, spout: Point, direction: number): JugPose
   return { ...getPointOnCircle(height, rotation + 180, rimCenter), rotation };
 }
 
-/** The two frames of a move: the tap or the jug gets into position, and then the water flows. */
+/** The two frames of a move: readyFrame positions the tap or the jug, and flowFrame shows volumesAfter. */
 export function buildMoveFrames(
   capacities: Volumes,
   move: JugMove,

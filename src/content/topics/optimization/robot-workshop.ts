@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { getCenteredOffset } from '../../../diagrams/spacing';
 import {
   createCircle,
   createGroup,
@@ -70,11 +71,12 @@ export function buildSupply(supply: PartSupply, robots: readonly Point[] = []): 
   const { name, count, countPerRobot } = supply;
   const { trayX, tone } = PART_STYLES[name];
   const suppliedRobots = robots.slice(0, countSuppliedRobots(supply));
+  const trayColumnCount = Math.min(count, PARTS_PER_TRAY_ROW);
   const parts = range(count).map((index) => {
     const robotIndex = Math.floor(index / countPerRobot);
     const robot = suppliedRobots[robotIndex];
     const trayPoint = {
-      x: trayX + ((index % PARTS_PER_TRAY_ROW) - (Math.min(count, PARTS_PER_TRAY_ROW) - 1) / 2) * PART_PITCH,
+      x: trayX + getCenteredOffset(index % PARTS_PER_TRAY_ROW, trayColumnCount, PART_PITCH),
       y: 4 + Math.floor(index / PARTS_PER_TRAY_ROW) * PART_PITCH,
     };
     const pose = robot ? { ...getMountPoint(supply, robot, index), sequenceIndex: robotIndex } : trayPoint;

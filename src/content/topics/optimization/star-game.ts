@@ -90,7 +90,7 @@ export function listLosingTurns(game: StarGame, catCount: number): Turn[] {
   ];
 }
 
-/** The stars after playedCount turns. A taken star has flown to a pile below its player. */
+/** The stars after playedCount turns. A taken star is on a pile below its player. */
 export function buildPlayedStars(turns: readonly Turn[], playedCount: number): Shape[] {
   return turns.flatMap(({ player, stars }, turnIndex) => {
     if (turnIndex >= playedCount) return stars;

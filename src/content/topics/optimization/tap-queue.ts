@@ -52,13 +52,9 @@ export function buildTurnLanes(queue: readonly Customer[], { showsWaits }: { sho
       isIdle: true,
       sequenceIndex: laneIndex,
     }));
+    if (showsWaits) return buildLane(axis, { laneIndex, heading, tasks: [...waits, customer] });
     const startMin = sumBy(waits, ({ durationMin }) => durationMin);
-    return buildLane(
-      axis,
-      showsWaits
-        ? { laneIndex, heading, tasks: [...waits, customer] }
-        : { laneIndex, heading, startMin, tasks: [customer] },
-    );
+    return buildLane(axis, { laneIndex, heading, startMin, tasks: [customer] });
   });
 }
 

@@ -51,10 +51,8 @@ export const twoJugs = defineTemplate({
   }),
   buildHint: ({ capacities, bestMoves, slowMoves }) => {
     // The hint must not play the whole of bestMoves.
-    const openingMoves = (bestMoves.length > HINT_MOVE_COUNT ? bestMoves : slowMoves).slice(
-      0,
-      HINT_MOVE_COUNT,
-    );
+    const hintPlan = bestMoves.length > HINT_MOVE_COUNT ? bestMoves : slowMoves;
+    const openingMoves = hintPlan.slice(0, HINT_MOVE_COUNT);
     const jugs = buildJugs(capacities, getItem(openingMoves, -1).volumesAfter);
     return [
       buildTwoPlansStep(capacities),

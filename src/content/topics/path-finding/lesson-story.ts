@@ -17,7 +17,7 @@ const sled = createPath({
   strokeWidth: 6,
   entrance: 'slide-right',
 });
-const cast = [sled, panda, bear];
+const characters = [sled, panda, bear];
 const snowmanParts = [
   createSprite({
     id: 'hat',
@@ -32,12 +32,12 @@ const snowmanParts = [
   createSprite({ id: 'nose', name: 'carrot', size: 38, x: -104, y: -62, rotation: 40, syncWord: 'snowman' }),
 ];
 
-function buildCall(text: string): Shape {
+function buildBearSpeech(text: string): Shape {
   return buildSpeechBubble({ speaker: bear, text, syncWord: 'calls' });
 }
 
 function buildMapScene(sledPose: SledPose): Shape[] {
-  return [...cast, ...translateShapes(buildJunctionMap(sledPose), MAP_OFFSET)];
+  return [...characters, ...translateShapes(buildJunctionMap(sledPose), MAP_OFFSET)];
 }
 
 export const story: NarratedSection = {
@@ -46,7 +46,7 @@ export const story: NarratedSection = {
     {
       text: 'High in the mountains, Bear has baked a pie for Panda.',
       shapes: [
-        ...cast,
+        ...characters,
         buildStandingSprite({ id: 'pie', name: 'pie', size: 84, x: 22, y: 22, syncWord: 'baked' }),
         buildSpeechBubble({ speaker: bear, text: 'Come and get it!', fontSize: 26, syncWord: 'pie' }),
       ],
@@ -57,7 +57,7 @@ export const story: NarratedSection = {
     },
     {
       text: 'Down comes Panda! Bear looks for the pie, and calls: turn right!',
-      shapes: [...buildMapScene('junction'), buildCall('Turn right!')],
+      shapes: [...buildMapScene('junction'), buildBearSpeech('Turn right!')],
     },
     {
       text: 'Panda turns right. Bump! That is a snowman, not a pie! What went wrong?',
@@ -71,8 +71,8 @@ export const ending: NarratedSection = {
   steps: [
     {
       text: 'This time Bear calls: turn left!',
-      frames: [[...buildMapScene('junction'), buildCall('Turn left!')]],
-      shapes: [...buildMapScene('pie'), buildCall('Turn left!')],
+      frames: [[...buildMapScene('junction'), buildBearSpeech('Turn left!')]],
+      shapes: [...buildMapScene('pie'), buildBearSpeech('Turn left!')],
     },
     {
       text: 'Pie at last! Now it is your turn.',

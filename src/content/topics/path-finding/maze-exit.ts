@@ -4,7 +4,7 @@ import { createRandom } from '../../../domain/random';
 import { markGreen, type Shape, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { generateMaze, type Maze } from './maze';
-import { buildGates, buildMaze, buildWalker, createEscapeTrace, GATE_NAMES } from './maze-picture';
+import { buildGates, buildMaze, buildWalker, createSolutionTrace, GATE_NAMES } from './maze-picture';
 
 /** A shorter branch leaves its gate in an enclosure that is small enough to rule out without a search. */
 const MIN_BRANCH_LENGTH = 4;
@@ -45,7 +45,7 @@ export const mazeExit = defineTemplate({
   }),
   buildHint: ({ maze }) => buildFloodFillSteps(maze, 4),
   buildExplanation: ({ maze, gateIndex, gateName }) => {
-    const trace = createEscapeTrace(maze, gateIndex);
+    const trace = createSolutionTrace(maze, gateIndex);
     return [
       ...buildFloodFillSteps(maze, Infinity),
       { text: 'Walls keep the colour away from three gates.', shapes: buildRouteTrace(trace, 0) },

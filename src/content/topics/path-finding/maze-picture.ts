@@ -76,7 +76,7 @@ export function buildWalker(): Shape {
   return buildCharacterHead({ id: 'Tiger', name: 'Tiger', size: 27, ...getCenterOfCell(START_INDEX) });
 }
 
-export function createEscapeTrace(maze: Maze, gateIndex: number): RouteTrace {
+export function createSolutionTrace(maze: Maze, gateIndex: number): RouteTrace {
   return {
     id: 'escape',
     points: simplifyRoute(maze.solutionPath.map(getCenterOfCell)),

@@ -24,7 +24,7 @@ const ROAD_PITCH = 23;
 const DIRECT_ROAD_Y = 57;
 const DIRECT_ROAD_PITCH = 22;
 
-function getRoadMiddle(counts: RoadCounts, leg: Leg, index: number): Point {
+function getRoadMidpoint(counts: RoadCounts, leg: Leg, index: number): Point {
   if (leg === 'direct') {
     const side = index % 2 === 0 ? -1 : 1;
     return { x: 0, y: side * (DIRECT_ROAD_Y + Math.floor(index / 2) * DIRECT_ROAD_PITCH) };
@@ -45,16 +45,16 @@ function formatRoadData(leg: Leg, { x, y }: Point): string {
 /** Roads from the start to a middle stop, from there to the goal, and directly from the start to the goal. */
 export function buildParallelRoads(
   counts: RoadCounts,
-  isLit: (leg: Leg, index: number) => boolean = () => true,
+  isHighlighted: (leg: Leg, index: number) => boolean = () => true,
 ): Shape[] {
   const roads = LEGS.flatMap((leg) =>
     range(counts[leg]).map((index) =>
       createPath({
         id: `road-${leg}-${index}`,
-        data: formatRoadData(leg, getRoadMiddle(counts, leg, index)),
+        data: formatRoadData(leg, getRoadMidpoint(counts, leg, index)),
         stroke: TONES[LEG_TONES[leg]].bright,
         strokeWidth: 6,
-        opacity: isLit(leg, index) ? 1 : DIMMED_OPACITY,
+        opacity: isHighlighted(leg, index) ? 1 : DIMMED_OPACITY,
         entrance: 'draw',
       }),
     ),
@@ -73,7 +73,7 @@ export function buildParallelRoads(
 
 /** Numbers the roads of one leg from top to bottom. */
 export function buildRoadBadges(counts: RoadCounts, leg: Leg): Shape[] {
-  const midpoints = range(counts[leg]).map((index) => getRoadMiddle(counts, leg, index));
+  const midpoints = range(counts[leg]).map((index) => getRoadMidpoint(counts, leg, index));
   const badges = sortBy(midpoints, ['y']).map((midpoint, index) =>
     buildBadge({ id: `badge-${leg}-${index}`, text: index + 1, tone: LEG_TONES[leg], ...midpoint }),
   );

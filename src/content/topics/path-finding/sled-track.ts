@@ -102,7 +102,7 @@ export function buildMittenStep(): Step {
   };
 }
 
-/** The sled waits on a corner while the next edge lights up in the tone of its side. */
+/** The sled on track[pointIndex], with the next edge highlighted in the tone of its side. */
 export function buildTurnStep(track: readonly Point[], pointIndex: number): Step {
   const side = getTurnSide(track, pointIndex);
   const tone = SIDE_TONES[side];

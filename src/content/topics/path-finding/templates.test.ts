@@ -113,16 +113,16 @@ describeSolvers(templates, {
         ends: readPathPoints(road),
         minutes: Number(readText(getShape(picture.shapes, `${road.id}-sign`))),
       }));
-    function listTripTimes(point, unusedRoads) {
+    function listTripDurations(point, unusedRoads) {
       if (isSamePoint(point, getShape(picture.shapes, 'honey'))) return [0];
       return unusedRoads
         .filter(({ ends }) => ends.some((end) => isSamePoint(end, point)))
         .flatMap((road) => {
           const next = road.ends.find((end) => !isSamePoint(end, point));
-          return listTripTimes(next, without(unusedRoads, road)).map((minutes) => minutes + road.minutes);
+          return listTripDurations(next, without(unusedRoads, road)).map((minutes) => minutes + road.minutes);
         });
     }
-    return [Math.min(...listTripTimes(getShape(picture.shapes, 'Bear'), roads))];
+    return [Math.min(...listTripDurations(getShape(picture.shapes, 'Bear'), roads))];
   },
 
   'routes-via-stop': ({ question: { picture } }) => {

@@ -102,7 +102,7 @@ function buildSeatedCounts(rocketCount: number, seatedCount: number): Shape[] {
   });
 }
 
-/** The first seatedCount aliens are dealt into the rockets in turn, and the others wait below. */
+/** The first seatedCount aliens are assigned to the rockets round-robin. The others are in rows below. */
 export function buildBoarding(
   { rocketCount, alienCount }: Fleet,
   seatedCount: number,

@@ -15,7 +15,7 @@ function listSelections(question) {
   return cartesianProduct(...ballCounts.map((count) => range(count + 1)));
 }
 
-function findSurePickCount(question, reachesGoal) {
+function findMinGuaranteedPickCount(question, reachesGoal) {
   const failingSizes = new Set(
     listSelections(question)
       .filter((selection) => !reachesGoal(selection))
@@ -31,15 +31,18 @@ function solveNamedColor({ text, question }) {
   const [, countText, color] = text.match(/getting (a|\d+) (\w+)/);
   const goalCount = countText === 'a' ? 1 : Number(countText);
   const colorIndex = Object.keys(countPicturedBalls(question)).indexOf(color);
-  return findSurePickCount(question, (selection) => selection[colorIndex] >= goalCount);
+  return findMinGuaranteedPickCount(question, (selection) => selection[colorIndex] >= goalCount);
 }
 
 function solveSameColor({ numbers, question }) {
-  return findSurePickCount(question, (selection) => Math.max(...selection) >= numbers.at(-1));
+  return findMinGuaranteedPickCount(question, (selection) => Math.max(...selection) >= numbers.at(-1));
 }
 
 function solveDistinctColors({ numbers, question }) {
-  return findSurePickCount(question, (selection) => selection.filter(Boolean).length >= numbers.at(-1));
+  return findMinGuaranteedPickCount(
+    question,
+    (selection) => selection.filter(Boolean).length >= numbers.at(-1),
+  );
 }
 
 /** Lists every way to write total as partCount parts of at most maxPart, in descending order. */

@@ -13,7 +13,7 @@ export interface BottleDeal {
   swapPrice: number;
 }
 
-/** Lists the bottles at hand at the start and after each round of swaps. */
+/** Lists the available bottles at the start and after each round of swaps. */
 export function listBottleRounds({ fullCount, emptyCount, swapPrice }: BottleDeal): BottleRound[] {
   const rounds: BottleRound[] = [];
   let round: BottleRound = {

@@ -14,7 +14,7 @@ import { buildBottleDeal } from './bottles';
 const MAX_BOTTLE_COUNT = 13;
 const ROUND_COUNT_RANGE = { min: 3, max: 4 };
 
-function formatEmpties({ emptyIds, fullIds }: BottleRound): string {
+function formatEmptyCount({ emptyIds, fullIds }: BottleRound): string {
   return formatCount(emptyIds.length + fullIds.length, 'empty bottle');
 }
 
@@ -27,7 +27,7 @@ function buildRoundSteps(deal: BottleDeal, rounds: readonly BottleRound[]): Step
       emptyIds.length > 0 ? `He swaps ${swappedCount}, keeps ${emptyIds.length}` : 'He swaps them';
     const previous = rounds[index - 1];
     const text = previous
-      ? `Now he has ${formatEmpties(previous)}. ${swapText}, and drinks ${drinkCount} more.`
+      ? `Now he has ${formatEmptyCount(previous)}. ${swapText}, and drinks ${drinkCount} more.`
       : `Act it out. First Monkey drinks his ${drinkCount} full bottles.`;
     return playFrames(text, frames);
   });
@@ -76,7 +76,7 @@ export const bottleSwaps = defineTemplate({
     return [
       ...steps,
       {
-        text: `Now he has ${formatEmpties(getItem(rounds, -1))}. That is not enough to swap.`,
+        text: `Now he has ${formatEmptyCount(getItem(rounds, -1))}. That is not enough to swap.`,
         shapes: appendNote(shapes, { text: 'No more swaps', syncWord: 'not' }),
       },
       {

@@ -13,29 +13,12 @@ import {
   translateShapes,
 } from '../../../scene';
 import type { Shape } from '../../../scene';
+import type { Weighing } from './weighing-plan';
 
 const COIN_PITCH = 22;
 const PILE_PITCH = 107;
 const PILE_Y = -26;
 const ASIDE_Y = 60;
-
-export interface Weighing {
-  candidateCount: number;
-  /** The number of coins on each pan. */
-  panCount: number;
-  asideCount: number;
-  /** The size of the largest pile, which holds the light coin in the worst case. */
-  remainingCount: number;
-}
-
-/** Splits the candidate coins into three near-equal piles until one coin remains. */
-export function listWeighings(candidateCount: number): Weighing[] {
-  if (candidateCount === 1) return [];
-  const panCount = Math.round(candidateCount / 3);
-  const asideCount = candidateCount - 2 * panCount;
-  const remainingCount = Math.max(panCount, asideCount);
-  return [{ candidateCount, panCount, asideCount, remainingCount }, ...listWeighings(remainingCount)];
-}
 
 function createCoins(count: number): Shape[] {
   const children = [

@@ -5,7 +5,8 @@ import { getItem } from '../../../domain/lists';
 import { markBlue, markGreen } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { playFrames } from '../../play-frames';
-import { buildCoinPile, listWeighingFrames, listWeighings } from './coin-weighings';
+import { buildCoinPile, listWeighingFrames } from './coin-weighings';
+import { listWeighings } from './weighing-plan';
 import { buildLowerBoundStep, buildThreePilesStep, buildWeighingSteps } from './weighing-steps';
 
 export const fewestWeighings = defineTemplate({

@@ -102,13 +102,13 @@ export function listHopFrames(track: HopTrack, lastHopCount: number): Shape[][] 
     }),
   }));
   // Hoppers that face each other stand behind their positions, so that they meet side by side.
-  const setback = track.right.hopLength < 0 ? 15 : 0;
+  const positionOffset = track.right.hopLength < 0 ? 15 : 0;
   return range(lastHopCount + 1).map((hopCount) => [
     ...buildGap(track, hopCount),
     ...lanes,
     ...drawnHoppers.flatMap(({ hopper, arcs, character }) => [
       ...arcs.slice(0, hopCount).flat(),
-      { ...character, x: getHopperX(track, hopper, hopCount) - Math.sign(hopper.hopLength) * setback },
+      { ...character, x: getHopperX(track, hopper, hopCount) - Math.sign(hopper.hopLength) * positionOffset },
     ]),
   ]);
 }

@@ -5,10 +5,10 @@ import { appendEquation } from '../../../diagrams/equation';
 import { markBlue, markGreen, markPink, type Step } from '../../../scene';
 import { defineTemplate } from '../../define-template';
 import { playFrames } from '../../play-frames';
-import { buildKnownStretch, buildMinuteStretches, buildTurtle, type Walk } from './turtle-walk';
+import { buildKnownSegment, buildMinuteSegments, buildTurtle, type Walk } from './turtle-walk';
 
 function buildOpeningStep(walk: Walk): Step {
-  const road = buildKnownStretch(walk);
+  const road = buildKnownSegment(walk);
   return playFrames(
     `Turtle walks ${markBlue(`${walk.speed * walk.sampleMin} m`)} in ${markPink(walk.sampleMin)} minutes.`,
     [0, walk.sampleMin].map((elapsedMin) => [...road, ...buildTurtle(walk, elapsedMin)]),
@@ -31,7 +31,7 @@ export const steadyPace = defineTemplate({
     const { text, shapes } = buildOpeningStep(walk);
     const totalBracket = buildBracket({
       id: 'total-time',
-      around: buildKnownStretch(walk),
+      around: buildKnownSegment(walk),
       side: 'below',
       label: `? m in ${totalMin} min`,
       tone: 'green',
@@ -48,7 +48,7 @@ export const steadyPace = defineTemplate({
     buildOpeningStep(walk),
     {
       text: 'Cut that into one equal part for each minute. How many metres is one part?',
-      shapes: buildMinuteStretches(walk, sampleMin, '?'),
+      shapes: buildMinuteSegments(walk, sampleMin, '?'),
     },
   ],
   buildExplanation: ({ speed, sampleMin, totalMin, walk, sampleDistance, distance }) => {
@@ -58,7 +58,7 @@ export const steadyPace = defineTemplate({
       buildOpeningStep(walk),
       {
         text: `So in one minute she walks ${quotient} = ${markBlue(`${speed} m`)}.`,
-        shapes: appendEquation(buildMinuteStretches(walk, sampleMin), {
+        shapes: appendEquation(buildMinuteSegments(walk, sampleMin), {
           id: 'speed',
           expression: quotient,
           result: speed,
@@ -67,11 +67,11 @@ export const steadyPace = defineTemplate({
       },
       playFrames(
         `Let her walk on. Every minute adds another ${markBlue(`${speed} m`)}.`,
-        range(sampleMin + 1, totalMin + 1).map((elapsedMin) => buildMinuteStretches(walk, elapsedMin)),
+        range(sampleMin + 1, totalMin + 1).map((elapsedMin) => buildMinuteSegments(walk, elapsedMin)),
       ),
       {
         text: `In ${markPink(totalMin)} minutes she walks ${expression} = ${markGreen(`${distance} m`)}.`,
-        shapes: appendEquation(buildMinuteStretches(walk, totalMin), { expression, result: `${distance} m` }),
+        shapes: appendEquation(buildMinuteSegments(walk, totalMin), { expression, result: `${distance} m` }),
       },
     ];
   },

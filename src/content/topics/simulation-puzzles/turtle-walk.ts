@@ -36,7 +36,7 @@ export function buildTurtle({ totalMin }: Walk, elapsedMin: number): Shape[] {
 }
 
 /** The road as one bar for the known distance and a dashed bar for the rest. */
-export function buildKnownStretch(walk: Walk): Shape[] {
+export function buildKnownSegment(walk: Walk): Shape[] {
   const { speed, sampleMin } = walk;
   const stretch = buildRoad(walk, [
     { id: 'stretch', value: sampleMin, label: `${speed * sampleMin} m`, tone: 'blue' },
@@ -55,7 +55,7 @@ export function buildKnownStretch(walk: Walk): Shape[] {
 }
 
 /** The dashed road with one bar for each of elapsedMin minutes. Each bar shows `label`. */
-export function buildMinuteStretches(
+export function buildMinuteSegments(
   walk: Walk,
   elapsedMin: number,
   label: string | number = walk.speed,

@@ -2,8 +2,9 @@ import { appendNote } from '../../../diagrams/note';
 import { applyMotion, type Shape, type Step } from '../../../scene';
 import { playFrames } from '../../play-frames';
 import { formatCount } from '../../text';
-import { buildCoinPile, buildThreePiles, listWeighingFrames, type Weighing } from './coin-weighings';
+import { buildCoinPile, buildThreePiles, listWeighingFrames } from './coin-weighings';
 import { listChainLinks } from './weighing-chain';
+import type { Weighing } from './weighing-plan';
 
 export function buildThreePilesStep(weighing: Weighing): Step {
   const { candidateCount } = weighing;

@@ -39,13 +39,13 @@ export const countStackCubes = defineTemplate({
     },
   }),
   buildHint: ({ heights, cubes }) => {
-    const litCubes = cubes.map((cube) =>
+    const markedCubes = cubes.map((cube) =>
       cube.row + cube.column === 0 ? { ...cube, tone: 'blue' as const } : cube,
     );
-    const { stack, badges } = buildTowers(heights, litCubes);
+    const { stack, badges } = buildTowers(heights, markedCubes);
     const cornerTower = buildTowers(
       heights,
-      litCubes.filter((cube) => cube.tone === 'blue'),
+      markedCubes.filter((cube) => cube.tone === 'blue'),
     ).stack;
     return [
       {

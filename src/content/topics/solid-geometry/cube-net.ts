@@ -92,7 +92,7 @@ export function getTopFace(faces: readonly NetFace[]): NetFace {
 }
 
 /** Returns the quarter turns that put the faces between the base and the top face furthest from the viewer. */
-export function findClearestRotation(cells: readonly Cell[], baseIndex: number): number {
+export function findLeastOccludedRotation(cells: readonly Cell[], baseIndex: number): number {
   function scoreOcclusion(quarterTurnCount: number): number {
     const faces = foldNet(rotateCells(cells, quarterTurnCount), baseIndex);
     const { path } = getTopFace(faces);

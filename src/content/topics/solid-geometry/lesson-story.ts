@@ -16,13 +16,13 @@ export const LOOKOUT: HeightMap = [
 const lionLayout = layOutStack(measureStack(LOOKOUT), { height: 178, x: -88, y: -48 });
 const rabbitLayout = layOutStack(measureStack(LOOKOUT), { height: 178, x: 88, y: -48 });
 
-function getSummit(layout: StackLayout, level: number): Point {
+function getTowerTopPoint(layout: StackLayout, level: number): Point {
   return projectPosition(layout, { row: 0.5, column: 0.5, level });
 }
 
 const lionCubes = listCubes(LOOKOUT, 'blue');
 const lionLookout = buildCubes(lionCubes, lionLayout);
-const lion = buildCharacter({ id: 'Lion', name: 'Lion', size: 66, ...getSummit(lionLayout, 3) });
+const lion = buildCharacter({ id: 'Lion', name: 'Lion', size: 66, ...getTowerTopPoint(lionLayout, 3) });
 const scene = [...lionLookout, lion];
 const countBadges = buildVisibleCubeBadges(LOOKOUT, lionLayout);
 
@@ -40,8 +40,8 @@ const collapsedLookout = buildCubes(
 
 const rabbit = buildCharacter({ id: 'Rabbit', name: 'Rabbit', size: 66, x: 140, y: 18 });
 const watchingRabbit: Shape = { ...rabbit, x: 80, y: 0 };
-const highRabbit: Shape = { ...rabbit, ...getSummit(rabbitLayout, 3), arcHeight: 50 };
-const fallenRabbit: Shape = { ...rabbit, ...getSummit(rabbitLayout, 1), rotation: 24 };
+const highRabbit: Shape = { ...rabbit, ...getTowerTopPoint(rabbitLayout, 3), arcHeight: 50 };
+const fallenRabbit: Shape = { ...rabbit, ...getTowerTopPoint(rabbitLayout, 1), rotation: 24 };
 
 export const story: NarratedSection = {
   kind: 'story',
@@ -87,7 +87,7 @@ const cheeringRabbit = buildCharacter({
   name: 'Rabbit',
   size: 66,
   isCheering: true,
-  ...getSummit(rabbitLayout, 3),
+  ...getTowerTopPoint(rabbitLayout, 3),
 });
 
 export const ending: NarratedSection = {

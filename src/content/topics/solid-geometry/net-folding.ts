@@ -15,7 +15,7 @@ import {
   TONES,
 } from '../../../scene';
 import type { Point, Shape } from '../../../scene';
-import { findClearestRotation, foldNet, getTopFace, movePosition, type NetFace } from './cube-net';
+import { findLeastOccludedRotation, foldNet, getTopFace, movePosition, type NetFace } from './cube-net';
 import { getFaceStyle, type Net } from './net-pictures';
 
 const FOLDING_AREA = { width: 310, height: 215 };
@@ -51,7 +51,7 @@ function layOutFaces(faces: readonly NetFace[]): StackLayout {
   return { cubeSize, origin: { x: -x * cubeSize, y: -y * cubeSize } };
 }
 
-/** Paints the faces from the bottom up and from far to near. */
+/** Returns the faces in drawing order: from the bottom up, and from far to near. */
 function buildFaces(
   { stickers, baseIndex }: Net,
   faces: readonly NetFace[],
@@ -80,7 +80,7 @@ function buildFaces(
 }
 
 export function createFolding(net: Net): Folding {
-  const quarterTurnCount = findClearestRotation(net.cells, net.baseIndex);
+  const quarterTurnCount = findLeastOccludedRotation(net.cells, net.baseIndex);
   const cells = rotateCells(net.cells, quarterTurnCount);
   const cubeFaces = foldNet(cells, net.baseIndex);
   const { path } = getTopFace(cubeFaces);

@@ -61,15 +61,19 @@ export function buildSideBlock(size: StackSize, isSplit: boolean): Shape[] {
   return translateShapes(buildBlock(size, { width: 150, height: 132 }, isSplit ? LAYER_GAP : 0), { x: -80 });
 }
 
-/** One layer from above, with each cube's number of painted faces. The cubes with litFaceCount are blue. */
-export function buildLayerMap(size: StackSize, layer: 'outer' | 'middle', litFaceCount?: number): Shape[] {
+/** One layer from above, with each cube's number of painted faces. highlightedFaceCount is shown in blue. */
+export function buildLayerMap(
+  size: StackSize,
+  layer: 'outer' | 'middle',
+  highlightedFaceCount?: number,
+): Shape[] {
   const { level, heading, y } =
     layer === 'outer'
       ? { level: 0, heading: 'top or bottom', y: -38 }
       : { level: 1, heading: 'each middle layer', y: 57 };
   const cells = listCells(size).map((cell) => {
     const faceCount = countPaintedFaces(size, { ...cell, level });
-    const fill = faceCount === litFaceCount ? TONES.blue.bright : undefined;
+    const fill = faceCount === highlightedFaceCount ? TONES.blue.bright : undefined;
     return { ...cell, text: faceCount, fill, syncWord: faceCount };
   });
   const headingY = -(size.rowCount * MAP_CELL_SIZE) / 2 - 10;

@@ -16,13 +16,13 @@ import {
   listBlockCubes,
 } from './painted-block';
 
-function formatPaint(faceCount: number): string {
+function formatPaintedFaceCount(faceCount: number): string {
   return markBlue(faceCount === 0 ? 'no red faces' : `exactly ${formatCount(faceCount, 'red face')}`);
 }
 
 function describeOuterLayer(cubeCount: number, faceCount: number): string {
   if (faceCount === 0) return 'Every cube there has paint.';
-  return `That layer has ${formatCount(cubeCount, 'cube')} with ${formatPaint(faceCount)}.`;
+  return `That layer has ${formatCount(cubeCount, 'cube')} with ${formatPaintedFaceCount(faceCount)}.`;
 }
 
 function buildOpeningSteps(size: StackSize, block: Shape[]): Step[] {
@@ -62,7 +62,7 @@ export const paintedCubes = defineTemplate({
     matches.length > 0 && (faceCount < 3 || levelCount === 3),
   computeAnswer: ({ matches }) => matches.length,
   buildQuestion: ({ size, faceCount }) => ({
-    text: `Monkey paints the outside of this block red, even the bottom. How many of its small cubes have ${formatPaint(faceCount)}?`,
+    text: `Monkey paints the outside of this block red, even the bottom. How many of its small cubes have ${formatPaintedFaceCount(faceCount)}?`,
     picture: {
       shapes: stackHorizontally([
         [buildCharacter({ id: 'Monkey', name: 'Monkey', size: 62 })],
@@ -91,7 +91,7 @@ export const paintedCubes = defineTemplate({
         shapes: [...outerPicture, ...buildLayerMap(size, 'middle')],
       },
       {
-        text: `A middle layer has ${formatCount(getItem(layerCounts, 1), 'cube')} with ${formatPaint(faceCount)}.`,
+        text: `A middle layer has ${formatCount(getItem(layerCounts, 1), 'cube')} with ${formatPaintedFaceCount(faceCount)}.`,
         shapes: picture,
       },
       {

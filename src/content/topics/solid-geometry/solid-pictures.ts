@@ -37,7 +37,7 @@ export function buildSolid(faces: readonly Part[], edges: readonly Part[]): Shap
   return createGroup({ id: 'solid', children, entrance: 'fade' });
 }
 
-export function buildLitPart(points: Part, tone: Tone, props: ShapeProps): Shape {
+export function buildHighlightedPart(points: Part, tone: Tone, props: ShapeProps): Shape {
   const { main, bright } = TONES[tone];
   if (points.length === 1) {
     return createCircle({
@@ -66,23 +66,24 @@ function buildTally({ location }: PartGroup, groupIndex: number, count: number):
 
 /** The highlighted parts of one group, and their count to the right of the solid. */
 export function buildCountedGroup(group: PartGroup, groupIndex: number): Shape[] {
-  const litParts = group.parts.map((part, partIndex) => {
+  const highlightedParts = group.parts.map((part, partIndex) => {
     const props = part.length > 2 ? { opacity: 0.3 } : { sequenceIndex: partIndex };
-    return buildLitPart(part, getItem(GROUP_TONES, groupIndex), {
+    return buildHighlightedPart(part, getItem(GROUP_TONES, groupIndex), {
       id: `part-${groupIndex}-${partIndex}`,
       ...props,
     });
   });
-  return [...translateShapes(litParts, SOLID_OFFSET), ...buildTally(group, groupIndex, group.parts.length)];
+  return [
+    ...translateShapes(highlightedParts, SOLID_OFFSET),
+    ...buildTally(group, groupIndex, group.parts.length),
+  ];
 }
 
 /** Near faces overlap far ones, so each frame highlights a single face. */
 export function listFaceFrames(group: PartGroup, groupIndex: number): Shape[][] {
-  return group.parts.map((face, faceIndex) => [
-    ...translateShapes(
-      [buildLitPart(face, getItem(GROUP_TONES, groupIndex), { id: `part-${groupIndex}-${faceIndex}` })],
-      SOLID_OFFSET,
-    ),
-    ...buildTally(group, groupIndex, faceIndex + 1),
-  ]);
+  const tone = getItem(GROUP_TONES, groupIndex);
+  return group.parts.map((face, faceIndex) => {
+    const highlight = buildHighlightedPart(face, tone, { id: `part-${groupIndex}-${faceIndex}` });
+    return [...translateShapes([highlight], SOLID_OFFSET), ...buildTally(group, groupIndex, faceIndex + 1)];
+  });
 }

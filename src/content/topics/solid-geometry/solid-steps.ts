@@ -1,7 +1,13 @@
 import { getItem } from '../../../domain/lists';
 import { markTone, translateShapes, type Shape, type Step } from '../../../scene';
 import { formatCount } from '../../text';
-import { buildCountedGroup, buildLitPart, GROUP_TONES, listFaceFrames, SOLID_OFFSET } from './solid-pictures';
+import {
+  buildCountedGroup,
+  buildHighlightedPart,
+  GROUP_TONES,
+  listFaceFrames,
+  SOLID_OFFSET,
+} from './solid-pictures';
 import type { Part, PartGroup, PartName } from './solids';
 
 export const DEFINITIONS: Record<PartName, string> = {
@@ -11,7 +17,7 @@ export const DEFINITIONS: Record<PartName, string> = {
 };
 
 export function buildDefinitionStep(solid: Shape, partName: PartName, parts: readonly Part[]): Step {
-  const sample = buildLitPart(getItem(parts, 0), 'blue', { id: 'sample', syncWord: 'is' });
+  const sample = buildHighlightedPart(getItem(parts, 0), 'blue', { id: 'sample', syncWord: 'is' });
   return { text: DEFINITIONS[partName], shapes: [solid, sample] };
 }
 

@@ -7,7 +7,13 @@ import { markGreen, markTone, translateShapes, type Shape, type Step } from '../
 import { formatCount } from '../../text';
 import { listViewSquares } from './stack-view';
 import { buildTowerMap } from './tower-map';
-import { buildFlatView, buildLitLine, buildLitStack, getSightLine, LINE_TONES } from './view-pictures';
+import {
+  buildFlatView,
+  buildHighlightedLine,
+  buildHighlightedStack,
+  getSightLine,
+  LINE_TONES,
+} from './view-pictures';
 import type { ViewScene } from './view-pictures';
 
 const MAP_OFFSET = { x: -102 };
@@ -25,7 +31,7 @@ function buildSightArrow(scene: ViewScene, lineIndex: number): Shape[] {
 export function buildIntroStep(scene: ViewScene): Step {
   return {
     text: 'Each arrow points along a line of towers. The line looks as tall as its tallest tower.',
-    shapes: [...buildMap(scene, 0), ...buildLitStack(scene, 0), ...buildSightArrow(scene, 0)],
+    shapes: [...buildMap(scene, 0), ...buildHighlightedStack(scene, 0), ...buildSightArrow(scene, 0)],
   };
 }
 
@@ -35,7 +41,7 @@ export function buildTallestTowerStep(scene: ViewScene, maxHeight: number, lineI
     text: `Find the tallest tower in the ${tone} line. Koala sees ${markTone(tone, formatCount(maxHeight, 'square'))} there.`,
     shapes: [
       ...buildMap(scene, lineIndex + 1),
-      ...buildLitLine(scene, lineIndex),
+      ...buildHighlightedLine(scene, lineIndex),
       ...buildSightArrow(scene, lineIndex),
     ],
   };
@@ -52,7 +58,7 @@ export function buildTotalStep(scene: ViewScene, maxHeights: readonly number[]):
   const flatView = translateShapes(buildFlatView(squares, 27), { x: STACK_AREA.x, y: 6 });
   return {
     text: `Here is Koala’s view. It has ${expression} = ${markGreen(total)} squares.`,
-    frames: [[...map, ...buildLitStack(scene, lineCount)]],
+    frames: [[...map, ...buildHighlightedStack(scene, lineCount)]],
     shapes: appendEquation([...map, ...flatView], { expression, result: total }),
   };
 }

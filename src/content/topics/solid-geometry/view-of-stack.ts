@@ -14,7 +14,7 @@ import {
 } from './height-map';
 import { countSquaresByColumn, listViewSquares } from './stack-view';
 import { areChoicesDistinct, createViewChoices } from './view-choices';
-import { buildLitStack, buildViewedStack, buildViewer } from './view-pictures';
+import { buildHighlightedStack, buildViewedStack, buildViewer } from './view-pictures';
 import { buildFlatViewStep, buildLineStep } from './view-steps';
 
 const SIDE_NAMES: Record<CubeSide, string> = { top: 'above', front: 'the front', right: 'the right side' };
@@ -51,7 +51,7 @@ export const viewOfStack = defineTemplate({
   buildHint: ({ scene, lineLengths }) => [
     {
       text: 'Panda sees only the faces that the arrow points at. Take one line of towers at a time.',
-      shapes: [...buildLitStack(scene, 0), ...buildViewer(scene, 'Panda')],
+      shapes: [...buildHighlightedStack(scene, 0), ...buildViewer(scene, 'Panda')],
     },
     buildLineStep(scene, getItem(lineLengths, 0), 0),
   ],

@@ -84,11 +84,11 @@ function buildViewedFace({ layout, side }: ViewScene, square: ViewSquare): Shape
 }
 
 /** Grey cubes on their board, with the faces that form the first lineCount columns of the view coloured. */
-function buildLitCubes(scene: ViewScene, cubes: readonly Cube[], lineCount: number): Shape[] {
+function buildHighlightedCubes(scene: ViewScene, cubes: readonly Cube[], lineCount: number): Shape[] {
   const { heights, side, layout } = scene;
-  const litSquares = listViewSquares(heights, side).filter((square) => square.column < lineCount);
+  const highlightedSquares = listViewSquares(heights, side).filter((square) => square.column < lineCount);
   const shapes = cubes.flatMap((cube) => {
-    const square = litSquares.find(
+    const square = highlightedSquares.find(
       ({ cube: { row, column, level } }) =>
         row === cube.row && column === cube.column && level === cube.level,
     );
@@ -98,16 +98,16 @@ function buildLitCubes(scene: ViewScene, cubes: readonly Cube[], lineCount: numb
 }
 
 /** The whole stack, with its first lineCount lines of sight coloured. */
-export function buildLitStack(scene: ViewScene, lineCount: number): Shape[] {
-  return buildLitCubes(scene, listCubes(scene.heights, 'grey'), lineCount);
+export function buildHighlightedStack(scene: ViewScene, lineCount: number): Shape[] {
+  return buildHighlightedCubes(scene, listCubes(scene.heights, 'grey'), lineCount);
 }
 
 /** Only the towers in one line of sight, so that no other tower occludes their coloured faces. */
-export function buildLitLine(scene: ViewScene, lineIndex: number): Shape[] {
+export function buildHighlightedLine(scene: ViewScene, lineIndex: number): Shape[] {
   const cubes = listCubes(scene.heights, 'grey').filter(
     (cube) => getViewColumn(cube, scene.side) === lineIndex,
   );
-  return buildLitCubes(scene, cubes, lineIndex + 1);
+  return buildHighlightedCubes(scene, cubes, lineIndex + 1);
 }
 
 /** The squares of the view while they lie on the stack. They have the same ids as in buildFlatView. */

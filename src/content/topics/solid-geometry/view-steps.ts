@@ -4,7 +4,13 @@ import { getItem } from '../../../domain/lists';
 import { markTone, stackVertically, translateShapes, type Step } from '../../../scene';
 import { formatCount } from '../../text';
 import { listViewSquares } from './stack-view';
-import { buildFlatView, buildLitStack, buildViewedFaces, buildViewer, LINE_TONES } from './view-pictures';
+import {
+  buildFlatView,
+  buildHighlightedStack,
+  buildViewedFaces,
+  buildViewer,
+  LINE_TONES,
+} from './view-pictures';
 import type { ViewScene } from './view-pictures';
 
 const COLUMN_NAMES = ['On the left', 'In the middle', 'On the right'];
@@ -19,13 +25,13 @@ export function buildLineStep(scene: ViewScene, lineLength: number, lineIndex: n
   const subject = scene.side === 'top' ? 'the tower tops show' : 'the tallest tower shows';
   return {
     text: `${lineName}, ${subject} ${markTone(getItem(LINE_TONES, lineIndex), formatCount(lineLength, 'square'))}.`,
-    shapes: [...buildLitStack(scene, lineIndex + 1), ...buildViewer(scene, 'Panda')],
+    shapes: [...buildHighlightedStack(scene, lineIndex + 1), ...buildViewer(scene, 'Panda')],
   };
 }
 
 /** Copies of the coloured faces leave the stack and form the flat view beside it. */
 export function buildFlatViewStep(scene: ViewScene): Step {
-  const stack = [...buildLitStack(scene, LINE_TONES.length), ...buildViewer(scene, 'Panda')];
+  const stack = [...buildHighlightedStack(scene, LINE_TONES.length), ...buildViewer(scene, 'Panda')];
   const squares = copyShapes(buildFlatView(listViewSquares(scene.heights, scene.side), 32));
   const caption = buildPill({
     id: 'caption',
