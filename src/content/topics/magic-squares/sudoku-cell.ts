@@ -32,7 +32,8 @@ function buildDeductionSteps(sudoku: Sudoku, stepIndex: number): Step[] {
   const index = getItem(sudoku.solvingOrder, stepIndex);
   const value = getItem(sudoku.values, index);
   const isTarget = index === sudoku.targetIndex;
-  const textPrefix = isTarget ? 'Now go back to the question mark.' : 'Look at this square.';
+  const rowNumber = Math.floor(index / SUDOKU_NUMBERS.length) + 1;
+  const textPrefix = isTarget ? 'Now go back to the question mark.' : `Look at this blank in row ${rowNumber}.`;
   return [
     {
       text: `${textPrefix} Its row, column and box already use ${formatList(without(SUDOKU_NUMBERS, value))}.`,

@@ -2,18 +2,20 @@ import {
   createGroup,
   createLabel,
   createPolyline,
+  createRect,
   SCENE_WIDTH,
   TONES,
-  WHITE,
   type Shape,
 } from '../../../scene';
-import type { JugMove, JugName } from './jug-plans';
+import type { JugMove, JugName, Volumes } from './jug-plans';
 import { JUG_STYLES } from './jugs';
 
 const MAX_ENTRY_PITCH = 66;
 const JUG_WIDTH_TO_PITCH_RATIO = 0.35;
 const JUG_GAP = 3.5;
 const BASE_Y = 14;
+/** Light enough for the volume label on top of it. */
+const WATER_COLOR = '#A9D8FF';
 
 /** A row has one entry for each move, and one for its verdict. */
 function getEntryPitch(moveCount: number): number {
@@ -24,7 +26,7 @@ export function getLogX(moveIndex: number, moveCount: number): number {
   return (moveIndex - moveCount / 2) * getEntryPitch(moveCount);
 }
 
-function buildLogJug(jug: JugName, volume: number, width: number): Shape[] {
+function buildLogJug(jug: JugName, volume: number, capacity: number, width: number): Shape[] {
   const { side, tone } = JUG_STYLES[jug];
   const color = TONES[tone].main;
   const x = (side * (width + JUG_GAP)) / 2;
@@ -35,18 +37,30 @@ function buildLogJug(jug: JugName, volume: number, width: number): Shape[] {
     { x: x + width / 2, y: BASE_Y },
     { x: x + width / 2, y: rimY },
   ];
-  const fill = volume > 0 ? TONES.blue.tint : WHITE;
+  const depth = ((BASE_Y - rimY) * volume) / capacity;
+  const water = createRect({
+    id: `${jug}-water`,
+    x,
+    y: BASE_Y - depth / 2,
+    width,
+    height: depth,
+    fill: WATER_COLOR,
+  });
   return [
-    createPolyline({ id: jug, points, fill, stroke: color, strokeWidth: 1.5 }),
+    ...(volume > 0 ? [water] : []),
+    createPolyline({ id: jug, points, stroke: color, strokeWidth: 1.5 }),
     createLabel({ id: `${jug}-volume`, text: volume, x, y: (rimY + BASE_Y) / 2, fontSize: 16 }),
   ];
 }
 
 /** A row with a small picture of both jugs after each move. */
-export function buildMoveLog(moves: readonly JugMove[], y: number): Shape[] {
+export function buildMoveLog(capacities: Volumes, moves: readonly JugMove[], y: number): Shape[] {
   const jugWidth = getEntryPitch(moves.length) * JUG_WIDTH_TO_PITCH_RATIO;
   return moves.map(({ volumesAfter: { small, big } }, index) => {
-    const children = [...buildLogJug('small', small, jugWidth), ...buildLogJug('big', big, jugWidth)];
+    const children = [
+      ...buildLogJug('small', small, capacities.small, jugWidth),
+      ...buildLogJug('big', big, capacities.big, jugWidth),
+    ];
     return createGroup({ id: `log-${y}-${index}`, x: getLogX(index, moves.length), y, children });
   });
 }

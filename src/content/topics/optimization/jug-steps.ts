@@ -41,8 +41,8 @@ export function buildPlanSteps(
 ): Step[] {
   const moveCount = bestMoves.length;
   const triedMoves = slowMoves.slice(0, moveCount);
-  const slowLog = buildMoveLog(triedMoves, SLOW_LOG_Y);
-  const bestLog = buildMoveLog(bestMoves, BEST_LOG_Y);
+  const slowLog = buildMoveLog(capacities, triedMoves, SLOW_LOG_Y);
+  const bestLog = buildMoveLog(capacities, bestMoves, BEST_LOG_Y);
   const verdictX = getLogX(moveCount, moveCount);
   const rejectedLog = [
     ...slowLog,

@@ -9,7 +9,10 @@ import { buildTapScene, buildTurnLanes, buildWeightedLanes, listWaitsMin, type C
 
 function buildOpeningSteps(queue: readonly Customer[]): Step[] {
   return [
-    { text: 'Suppose the slowest goes first.', shapes: buildTurnLanes(queue, { showsWaits: false }) },
+    {
+      text: 'First see what goes wrong if the slowest starts.',
+      shapes: buildTurnLanes(queue, { showsWaits: false }),
+    },
     {
       text: 'Dotted bars show waiting. Two animals wait through that long turn!',
       shapes: buildTurnLanes(queue, { showsWaits: true }),

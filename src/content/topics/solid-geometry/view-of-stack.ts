@@ -45,7 +45,7 @@ export const viewOfStack = defineTemplate({
   buildChoices: ({ views }) =>
     sortChoices(Object.values(views).map((cells) => buildPieceChoice(cells, 'yellow', 16))),
   buildQuestion: ({ heights, side }) => ({
-    text: `Panda looks at these cubes from ${markRed(SIDE_NAMES[side])}. What does Panda see?`,
+    text: `What does Panda see from ${markRed(SIDE_NAMES[side])}?`,
     picture: { shapes: buildViewedStack(heights, side, 'Panda'), description: describeHeightMap(heights) },
   }),
   buildHint: ({ scene, lineLengths }) => [

@@ -13,6 +13,9 @@ const PICTURE_INSET = 14;
 /** Border, padding and the radio indicator beside a label. */
 const LABEL_INSET = 56;
 const MAX_LABEL_FONT_SCALE = 1.3;
+/** Short labels are larger, because they differ in one character, as "12 ÷ 4" and "12 + 4" do. */
+const MAX_SHORT_LABEL_LENGTH = 6;
+const SHORT_LABEL_FONT_INCREASE = 5;
 const PICTURE_HEIGHT_FRACTION = 0.125;
 const MAX_PICTURE_WIDTH_FRACTION = 0.88;
 /** In spare height, a choice can exceed the scale limit of other pictures by this factor. */
@@ -48,7 +51,9 @@ function getAvailableCellHeight(availableHeight: number, rowCount: number): numb
 }
 
 function getTextLayout(choices: Choice[], viewport: Viewport, availableHeight: number): ChoiceLayout {
-  const { fontSize, cellHeight } = getTextSizes(viewport);
+  const { fontSize: regularFontSize, cellHeight } = getTextSizes(viewport);
+  const areLabelsShort = choices.every(({ label }) => label.length <= MAX_SHORT_LABEL_LENGTH);
+  const fontSize = regularFontSize + (areLabelsShort ? SHORT_LABEL_FONT_INCREASE : 0);
   const labelWidth = Math.max(...choices.map(({ label }) => estimateTextWidth(label, fontSize)));
   const minCellWidth = labelWidth * Math.min(viewport.fontScale, MAX_LABEL_FONT_SCALE) + LABEL_INSET;
   const maxColumnCount = choices.length === 3 ? 3 : 2;

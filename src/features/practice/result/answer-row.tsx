@@ -94,7 +94,8 @@ const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
     justifyContent: 'center',
-    padding: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADII.button,
     borderWidth: BORDER_WIDTH,
     borderColor: COLORS.border,
