@@ -32,8 +32,7 @@ export function useNavigate(): Navigate {
   }
 
   return {
-    // In a transition, the new screen's render does not delay the first frame after the tap.
-    push: (href) => runAction(() => router.push(href, { inTransition: true })),
+    push: (href) => runAction(() => router.push(href)),
     replace: (href) => runAction(() => router.replace(href)),
     dismissTo: (href) => runAction(() => router.dismissTo(href)),
     goBack: (fallbackHref = '/') =>

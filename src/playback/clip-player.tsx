@@ -1,6 +1,5 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 
-import { Deferred } from '../components/deferred';
 import { IconButton } from '../components/icon-button';
 import { MediaFailure } from '../components/media-failure';
 import { Sheet } from '../components/sheet';
@@ -41,21 +40,18 @@ function PlayerSheet({ template, steps, ...sheetProps }: ClipPlayerProps): React
       <IconButton {...REPLAY_ACTION} onPress={() => playback.playStep(0)} />
     </>
   );
-  // The sheet is deferred, so that the player loads the voice while it renders.
   return (
-    <Deferred>
-      <Sheet {...sheetProps} headerRight={isPlayable && controls}>
-        {isPlayable ? (
-          <ClipBody steps={steps} timings={plan.timings} playback={playback} layout={layout} />
-        ) : (
-          <>
-            <MediaFailure layout="inline" onRetry={retryClip} />
-            <ClipTranscript steps={steps} layout={layout} />
-          </>
-        )}
-        {isPlaying && <KeepAwake />}
-      </Sheet>
-    </Deferred>
+    <Sheet {...sheetProps} headerRight={isPlayable && controls}>
+      {isPlayable ? (
+        <ClipBody steps={steps} timings={plan.timings} playback={playback} layout={layout} />
+      ) : (
+        <>
+          <MediaFailure layout="inline" onRetry={retryClip} />
+          <ClipTranscript steps={steps} layout={layout} />
+        </>
+      )}
+      {isPlaying && <KeepAwake />}
+    </Sheet>
   );
 }
 

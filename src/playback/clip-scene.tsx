@@ -22,13 +22,14 @@ export function ClipScene({
   limits,
   hasLoaded,
 }: ClipSceneProps): ReactElement | null {
-  const tracks = useMemo(() => buildTimeline(steps, timings), [steps, timings]);
-  const viewport = useMemo(() => getBounds(steps.flatMap(listFrames).flat()), [steps]);
-  if (tracks.length === 0) return null;
+  const shapes = useMemo(() => steps.flatMap(listFrames).flat(), [steps]);
+  const viewport = useMemo(() => getBounds(shapes), [shapes]);
+  const tracks = useMemo(() => (hasLoaded ? buildTimeline(steps, timings) : []), [hasLoaded, steps, timings]);
+  if (shapes.length === 0) return null;
   return (
     <ClipStage viewport={viewport} limits={limits}>
       <SceneView
-        tracks={hasLoaded ? tracks : []}
+        tracks={tracks}
         timeSec={playback.timeSec}
         stepIndex={playback.stepIndex}
         upcomingStepIndex={playback.upcomingStepIndex}

@@ -1,5 +1,5 @@
 import { Redirect, useNavigation } from 'expo-router';
-import { useDeferredValue, useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useNavigate } from '../../components/use-navigate';
@@ -32,24 +32,7 @@ function getPhaseKey({ id, questions, questionIndex }: PracticeSet): string {
   return `${id}/${questionIndex}/${questions[questionIndex]?.result ? 'graded' : 'ungraded'}`;
 }
 
-/** Shows a question, its result, or the summary. A new phase renders after the first frame that follows the tap. */
-function SetPhases({ set, onExit }: SummaryProps): ReactElement {
-  const displayedSet = useDeferredValue(set);
-  const phaseKey = getPhaseKey(displayedSet);
-  // A tap on the outgoing phase would apply to the store's current question.
-  const isPending = phaseKey !== getPhaseKey(set);
-  return (
-    <View style={styles.screen}>
-      {isSetFinished(displayedSet) ? (
-        <SummaryScreen set={displayedSet} onExit={onExit} />
-      ) : (
-        <QuestionScreen key={displayedSet.id} set={displayedSet} onExit={onExit} />
-      )}
-      <DoubleTapGuard viewKey={phaseKey} isPending={isPending} />
-    </View>
-  );
-}
-
+/** Shows the active set's current phase: a question, its result, or the summary. */
 export function PracticeScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigate = useNavigate();
@@ -65,8 +48,18 @@ export function PracticeScreen(): ReactElement {
 
   if (!set) return <Redirect href="/" />;
 
-  const originHref = getOriginHref(set.scope);
-  return <SetPhases set={set} onExit={() => navigate.dismissTo(originHref)} />;
+  const { scope } = set;
+  const exitSet = (): void => navigate.dismissTo(getOriginHref(scope));
+  return (
+    <View style={styles.screen}>
+      {isSetFinished(set) ? (
+        <SummaryScreen set={set} onExit={exitSet} />
+      ) : (
+        <QuestionScreen key={set.id} set={set} onExit={exitSet} />
+      )}
+      <DoubleTapGuard viewKey={getPhaseKey(set)} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

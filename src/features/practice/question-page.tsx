@@ -1,7 +1,8 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement, type RefObject } from 'react';
+import { Activity, useEffect, useMemo, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { loadQuestion } from '../../content/templates';
+import { gradeAnswer } from '../../domain/grading';
 import type { SetQuestion } from '../../domain/records';
 import { useAppDispatch } from '../../store/hooks';
 import { hintOpened } from '../../store/slices/practice';
@@ -51,19 +52,12 @@ export function QuestionPage({
   }
 
   if (!question) return null;
+  // Until grading, the result of a correct answer renders hidden, at idle priority.
+  const displayedResult = result ?? gradeAnswer(question.answer, question.answer, hintUsed);
   return (
     <>
       <View style={[styles.body, { gap }]}>
-        {result ? (
-          <ResultView
-            question={question}
-            result={result}
-            text={getResultText(question, result, { hintUsed, questionIndex })}
-            isNewResult={wasUngradedOnMount}
-            rewardRef={rewardRef}
-            onOpenExplanation={() => setVisibleClip('explanation')}
-          />
-        ) : (
+        {!result && (
           <QuestionView
             question={question}
             positionLabel={positionLabel}
@@ -71,6 +65,16 @@ export function QuestionPage({
             onOpenHint={openHint}
           />
         )}
+        <Activity mode={result ? 'visible' : 'hidden'}>
+          <ResultView
+            question={question}
+            result={displayedResult}
+            text={getResultText(question, displayedResult, { hintUsed, questionIndex })}
+            isNewResult={wasUngradedOnMount}
+            rewardRef={rewardRef}
+            onOpenExplanation={() => setVisibleClip('explanation')}
+          />
+        </Activity>
       </View>
       {wasUngradedOnMount && result?.correct && (
         <CoinFlight coins={result.coins} sourceRef={rewardRef} targetRef={balanceRef} />

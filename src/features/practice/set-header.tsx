@@ -7,7 +7,6 @@ import { IconButton } from '../../components/icon-button';
 import { isChallenge } from '../../domain/practice-set';
 import type { PracticeSet } from '../../domain/records';
 import { useAppSelector } from '../../store/hooks';
-import { selectActiveSet } from '../../store/selectors/practice';
 import { selectCoinBalance } from '../../store/selectors/profile';
 import { ProgressPills } from './progress-pills';
 import { COIN_ARRIVAL_MS } from './result/coin-flight';
@@ -18,10 +17,8 @@ interface SetHeaderProps {
   onExit: () => void;
 }
 
-/** `set` is the deferred set on screen. The marks come from the store, so they appear on the first frame after a tap. */
 export function SetHeader({ set, balanceRef, onExit }: SetHeaderProps): ReactElement {
   const coinBalance = useAppSelector(selectCoinBalance);
-  const questions = useAppSelector((state) => selectActiveSet(state)?.questions) ?? set.questions;
   const isInChallenge = isChallenge(set);
   return (
     <Header
@@ -40,7 +37,7 @@ export function SetHeader({ set, balanceRef, onExit }: SetHeaderProps): ReactEle
         )
       }
     >
-      <ProgressPills set={{ ...set, questions }} />
+      <ProgressPills set={set} />
     </Header>
   );
 }

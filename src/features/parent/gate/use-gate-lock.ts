@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { startTransition, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 
 interface GateLock {
@@ -23,5 +23,5 @@ export function useGateLock(): GateLock {
     }, []),
   );
 
-  return { isLocked, unlockGate: () => startTransition(() => setIsLocked(false)) };
+  return { isLocked, unlockGate: () => setIsLocked(false) };
 }
