@@ -8,7 +8,7 @@ export function getDrawing(page: Page): Locator {
 }
 
 /** Drags one touch through `points`, whose coordinates are fractions of the canvas size. */
-async function drawStroke(page: Page, points: Point[]): Promise<void> {
+export async function drawStroke(page: Page, points: Point[]): Promise<void> {
   const canvas = getDrawing(page);
   // Waits until the double-tap guard no longer covers the canvas.
   await canvas.hover();
