@@ -3,7 +3,7 @@ import { buildGraphNode } from '../../../diagrams/graph';
 import { getCellCenter, getCellCorner, listCells } from '../../../diagrams/grid';
 import { simplifyRoute, type RouteTrace } from '../../../diagrams/route-trace';
 import { getItem } from '../../../domain/lists';
-import { createPath, createRect, TONES, type Point, type Shape } from '../../../scene';
+import { createLineSegments, createRect, TONES, type Point, type Shape } from '../../../scene';
 import { EXIT_INDICES, getMazeCell, MAZE_SIZE, START_INDEX, type Maze } from './maze';
 
 export const GATE_NAMES = ['A', 'B', 'C', 'D'];
@@ -16,21 +16,26 @@ function getCenterOfCell(cellIndex: number): Point {
 
 function buildWalls({ passages }: Maze): Shape {
   const passageKeys = new Set(passages.map(({ from, to }) => `${Math.min(from, to)}-${Math.max(from, to)}`));
-  const innerWalls = listCells(LAYOUT).map((cell, index) => {
-    const { x, y } = getCellCorner(LAYOUT, cell);
-    const hasLeftWall = cell.column > 0 && !passageKeys.has(`${index - 1}-${index}`);
-    const hasTopWall = cell.row > 0 && !passageKeys.has(`${index - LAYOUT.columnCount}-${index}`);
-    return (
-      (hasLeftWall ? `M${x} ${y}V${y + CELL_SIZE}` : '') + (hasTopWall ? `M${x} ${y}H${x + CELL_SIZE}` : '')
-    );
-  });
   const { x: left, y: top } = getCellCorner(LAYOUT, { row: 0, column: 0 });
   // The side walls leave a gap beside each corner cell.
-  const outerWalls = [1, -1].map(
-    (sign) => `M${left} ${sign * top}H${-left}M${sign * left} ${top + CELL_SIZE}V${-top - CELL_SIZE}`,
-  );
-  const data = [...outerWalls, ...innerWalls].join('');
-  return createPath({ id: 'walls', data, stroke: TONES.blue.main, strokeWidth: 4, entrance: 'fade' });
+  const segments = [1, -1].flatMap((sign) => [
+    { from: { x: left, y: sign * top }, to: { x: -left, y: sign * top } },
+    { from: { x: sign * left, y: top + CELL_SIZE }, to: { x: sign * left, y: -top - CELL_SIZE } },
+  ]);
+  listCells(LAYOUT).forEach((cell, index) => {
+    const from = getCellCorner(LAYOUT, cell);
+    const hasLeftWall = cell.column > 0 && !passageKeys.has(`${index - 1}-${index}`);
+    const hasTopWall = cell.row > 0 && !passageKeys.has(`${index - LAYOUT.columnCount}-${index}`);
+    if (hasLeftWall) segments.push({ from, to: { x: from.x, y: from.y + CELL_SIZE } });
+    if (hasTopWall) segments.push({ from, to: { x: from.x + CELL_SIZE, y: from.y } });
+  });
+  return createLineSegments({
+    id: 'walls',
+    segments,
+    stroke: TONES.blue.main,
+    strokeWidth: 4,
+    entrance: 'fade',
+  });
 }
 
 /** The reachable cells less than fillDepth moves from the start fill in order of distance. */
