@@ -69,8 +69,8 @@ module.exports = {
       roots: ['<rootDir>/src', '<rootDir>/tools', '<rootDir>/plugins'],
       testMatch: ['**/*.test.ts'],
       transform: { '\\.(m?js|tsx?)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-      // Jest's sandbox makes each access to a global slow, and the content suite calls Math often.
-      sandboxInjectedGlobals: ['Math'],
+      // Jest's sandbox makes each access to a global slow, and the content suite uses these for every shape.
+      sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object', 'String'],
       transformIgnorePatterns: ['/node_modules/(?!d3-)'],
     },
     // These tests render every screen many times, and only Android has a Back button.
