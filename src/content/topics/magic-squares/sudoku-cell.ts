@@ -33,7 +33,9 @@ function buildDeductionSteps(sudoku: Sudoku, stepIndex: number): Step[] {
   const value = getItem(sudoku.values, index);
   const isTarget = index === sudoku.targetIndex;
   const rowNumber = Math.floor(index / SUDOKU_NUMBERS.length) + 1;
-  const textPrefix = isTarget ? 'Now go back to the question mark.' : `Look at this blank in row ${rowNumber}.`;
+  const textPrefix = isTarget
+    ? 'Now go back to the question mark.'
+    : `Look at this blank in row ${rowNumber}.`;
   return [
     {
       text: `${textPrefix} Its row, column and box already use ${formatList(without(SUDOKU_NUMBERS, value))}.`,

@@ -4,7 +4,7 @@ import { describeSolvers } from '../../../../test/describe-solvers';
 import { parsePathNumbers, readPathPoints, readText } from '../../../../test/read-question';
 import { getDistance } from '../../../diagrams/segments';
 import { filterByIdPrefix } from '../../../diagrams/shape-ids';
-import { getShape } from '../../../scene';
+import { getPointBounds, getShape } from '../../../scene';
 import { templates } from './templates';
 
 const COMPASS_OFFSETS = { north: [0, -1], east: [1, 0], south: [0, 1], west: [-1, 0] };
@@ -22,14 +22,14 @@ function getHeading(from, to) {
 }
 
 function readWalls(shapes) {
-  return getShape(shapes, 'walls')
-    .drawing.data.match(/M[^M]+/g)
-    .map((command) => {
-      const [left, top, end] = parsePathNumbers(command);
-      return command.includes('H')
-        ? { left, top, right: end, bottom: top }
-        : { left, top, right: left, bottom: end };
-    });
+  const { data } = getShape(shapes, 'walls').drawing;
+  return Array.from(data.matchAll(/M(\S+) (\S+)L(\S+) ([^M]+)/g), (match) => {
+    const [fromX, fromY, toX, toY] = match.slice(1).map(Number);
+    return getPointBounds([
+      { x: fromX, y: fromY },
+      { x: toX, y: toY },
+    ]);
+  });
 }
 
 function solveStreets({ question: { picture } }) {
