@@ -34,8 +34,6 @@ module.exports = defineConfig([
     rules: {
       ...Object.assign({}, ...typescriptEslint.configs.strict.map((config) => config.rules)),
       '@typescript-eslint/consistent-type-imports': 'error',
-      // The rule would compute the strongly connected components again for every file.
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       // tsc reports the same errors, and these rules parse every imported package.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
