@@ -1,7 +1,7 @@
 import { catalog } from '../../src/content/catalog';
 import { STORAGE_VERSION } from '../../src/store/persistence/snapshot';
 import { LESSON, TOPIC } from '../support/content';
-import { rejectRandomValues, rejectStorageWrites } from '../support/faults';
+import { rejectRandomValues, rejectStorageCalls } from '../support/faults';
 import { buildAttempt, buildSet } from '../support/seed';
 import { SNAPSHOT_STORAGE_KEY } from '../support/storage';
 import type { AppState } from './app-state';
@@ -51,11 +51,19 @@ export const HOME_STATES: AppState[] = [
   {
     name: 'notice-failed-write',
     isVariant: true,
-    injectFault: rejectStorageWrites,
+    injectFault: (page) => rejectStorageCalls(page, 'setItem'),
     expectedErrorPattern: /Injected fault/,
     route: TOPIC_ROUTE,
     buttonNames: [/^Practise/],
     expectedText: 'Progress could not be saved',
+  },
+  {
+    name: 'notice-unavailable-storage',
+    isVariant: true,
+    injectFault: (page) => rejectStorageCalls(page, 'getItem'),
+    expectedErrorPattern: /Injected fault/,
+    route: '/',
+    expectedText: 'Your progress could not be opened',
   },
   { name: 'unknown-route', route: '/unknown', expectedText: 'We can’t find that page' },
   {

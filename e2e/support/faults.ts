@@ -2,12 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { getButton } from './locators';
 
-export async function rejectStorageWrites(page: Page): Promise<void> {
-  await page.addInitScript(() => {
-    Storage.prototype.setItem = () => {
+export async function rejectStorageCalls(page: Page, methodName: 'getItem' | 'setItem'): Promise<void> {
+  await page.addInitScript((name) => {
+    Storage.prototype[name] = () => {
       throw new Error('Injected fault');
     };
-  });
+  }, methodName);
 }
 
 /** The gate draws its factors while it renders, so the exception reaches the error boundary. */
