@@ -22,14 +22,7 @@ function getHeading(from, to) {
 }
 
 function readWalls(shapes) {
-  const { data } = getShape(shapes, 'walls').drawing;
-  return Array.from(data.matchAll(/M(\S+) (\S+)L(\S+) ([^M]+)/g), (match) => {
-    const [fromX, fromY, toX, toY] = match.slice(1).map(Number);
-    return getPointBounds([
-      { x: fromX, y: fromY },
-      { x: toX, y: toY },
-    ]);
-  });
+  return chunk(readPathPoints(getShape(shapes, 'walls')), 2).map(getPointBounds);
 }
 
 function solveStreets({ question: { picture } }) {
