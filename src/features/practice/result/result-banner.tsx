@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Coin } from '../../../components/coin';
+import { Deferred } from '../../../components/deferred';
 import { MotiView } from '../../../components/moti-view';
 import { RichText } from '../../../components/rich-text';
 import { Teacher } from '../../../components/teacher';
@@ -47,9 +48,14 @@ export function ResultBanner({ result, text, speech, rewardRef }: ResultBannerPr
       )}
       <View style={styles.details}>
         <View style={styles.row}>
-          <MotiView from={{ scale: 0.2 }} animate={{ scale: 1 }} transition={MARK_TRANSITION}>
-            <ResultMark correct={correct} iconSize={18} style={styles.mark} />
-          </MotiView>
+          {/* Deferred mounts nothing while the result is hidden. Reanimated warns when a hidden view renders again. */}
+          <View style={styles.mark}>
+            <Deferred>
+              <MotiView from={{ scale: 0.2 }} animate={{ scale: 1 }} transition={MARK_TRANSITION}>
+                <ResultMark correct={correct} iconSize={18} style={styles.mark} />
+              </MotiView>
+            </Deferred>
+          </View>
           <Text
             role="heading"
             variant="heading"

@@ -1,10 +1,9 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, type View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Deferred } from '../../../components/deferred';
 import { MediaFailure } from '../../../components/media-failure';
-import { MotiView } from '../../../components/moti-view';
-import { RADII, SPACING } from '../../../components/theme';
+import { RADII } from '../../../components/theme';
 import { useAnnouncement } from '../../../components/use-announcement';
 import { useInitialFeedback } from '../../../components/use-initial-feedback';
 import type { PreparedQuestion } from '../../../domain/prepare-question';
@@ -49,12 +48,7 @@ export function ResultView({
 
   return (
     <>
-      <MotiView
-        from={{ opacity: 0.3, translateY: SPACING.sm }}
-        animate={{ opacity: 1, translateY: 0 }}
-        transition={{ type: 'timing', duration: 180 }}
-        style={styles.content}
-      >
+      <View style={styles.content}>
         <ScrollArea contentStyle={{ gap }}>
           <ResultBanner result={result} text={text} speech={speech} rewardRef={rewardRef} />
           {speech.hasFailed && (
@@ -65,7 +59,7 @@ export function ResultView({
             <QuestionRecap question={question} />
           </Deferred>
         </ScrollArea>
-      </MotiView>
+      </View>
       <ResultActions correct={result.correct} onOpenExplanation={onOpenExplanation} />
     </>
   );
