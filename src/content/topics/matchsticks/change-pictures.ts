@@ -52,10 +52,10 @@ export function buildDifference(change: TextChange, length: number): Shape[] {
 /** Plays a change of one stick. A stick that is only added or only removed rests to the right of the text. */
 export function animateChange(change: TextChange, length: number): ChangeAnimation {
   const { kept, added, removed } = splitSticks(change, length);
-  const keptSticks = buildMatchstickGroup({ id: 'start', sticks: kept });
+  const remainingSticks = buildMatchstickGroup({ id: 'start', sticks: kept });
   const id = `moved-${change.startText}`;
   const tone = added.length > 0 ? 'green' : 'pink';
-  const sparePose = { x: getBounds([keptSticks]).right + length, y: 0, rotation: 20 };
+  const sparePose = { x: getBounds([remainingSticks]).right + length, y: 0, rotation: 20 };
   const spareStick = { ...getItem([...added, ...removed], 0), ...sparePose };
   const before = buildMatchstick({ ...(removed[0] ?? spareStick), id, tone, entrance: 'fade' });
   const after = buildMatchstick({ ...(added[0] ?? spareStick), id, tone, arcHeight: length });
@@ -63,10 +63,10 @@ export function animateChange(change: TextChange, length: number): ChangeAnimati
   const gaps = removed.map((stick) => buildMatchstickGaps({ id: `${id}-gap`, sticks: [stick] }));
   return {
     frames: [
-      [keptSticks, before],
-      [...gaps, keptSticks, lifted],
+      [remainingSticks, before],
+      [...gaps, remainingSticks, lifted],
     ],
-    shapes: [keptSticks, after],
+    shapes: [remainingSticks, after],
     gaps,
   };
 }

@@ -26,9 +26,9 @@ export function buildSharedStickStep(cells: readonly Cell[]): Step {
 
 export function buildRemovalSteps(cells: readonly Cell[], brokenCount: number): Step[] {
   const pairCount = Math.floor(brokenCount / 2);
-  const keptSticks = buildPathSticks(cells, brokenCount);
+  const remainingSticks = buildPathSticks(cells, brokenCount);
   const sticks = listBreakingSticks(cells, brokenCount);
-  const y = getBounds([keptSticks]).bottom + 34;
+  const y = getBounds([remainingSticks]).bottom + 34;
   const pile = layOutMatchstickPile({
     id: 'pile',
     count: sticks.length,
@@ -43,7 +43,7 @@ export function buildRemovalSteps(cells: readonly Cell[], brokenCount: number): 
     const shapes = sticks.map((stick, index) =>
       buildMatchstick({ ...stick, ...positions[index], id: stick.id, tone: 'blue' }),
     );
-    return [keptSticks, ...sequenceShapes(shapes, { arcHeight: 24, entrance: 'fade' })];
+    return [remainingSticks, ...sequenceShapes(shapes, { arcHeight: 24, entrance: 'fade' })];
   }
 
   const pairedCells = buildCountedCells(PATH_LAYOUT, cells.slice(0, 2 * pairCount), 'pink');

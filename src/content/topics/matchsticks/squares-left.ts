@@ -9,7 +9,7 @@ import { defineTemplate } from '../../define-template';
 import { formatCount } from '../../text';
 import { buildCountedCells, buildSquareFill } from './square-marks';
 import {
-  buildKeptSticks,
+  buildRemainingSticks,
   buildMarkedGrid,
   buildRemovalStep,
   buildSummary,
@@ -39,7 +39,7 @@ export const squaresLeft = defineTemplate({
     const removedSticks = uniq(
       [firstStickIndex, secondStickIndex, thirdStickIndex].map((index) => getCyclicItem(sticks, index)),
     );
-    const grid = { layout, keptSticks: subtractSticks(sticks, removedSticks), removedSticks };
+    const grid = { layout, remainingSticks: subtractSticks(sticks, removedSticks), removedSticks };
     const [smallSquares, bigSquares] = partition(listIntactSquares(grid), ({ size }) => size === 1);
     return { grid, smallSquares, bigSquares, squareCount: smallSquares.length + bigSquares.length };
   },
@@ -57,16 +57,16 @@ export const squaresLeft = defineTemplate({
     buildRemovalStep(grid),
     {
       text: 'Count the small squares first, like this one.',
-      shapes: [buildSquareFill(grid.layout, getItem(smallSquares, 0), 'purple'), buildKeptSticks(grid)],
+      shapes: [buildSquareFill(grid.layout, getItem(smallSquares, 0), 'purple'), buildRemainingSticks(grid)],
     },
     {
       text: 'Then look for big squares. Only their outside sticks matter.',
-      shapes: [buildSquareFill(grid.layout, getItem(bigSquares, 0), 'pink'), buildKeptSticks(grid)],
+      shapes: [buildSquareFill(grid.layout, getItem(bigSquares, 0), 'pink'), buildRemainingSticks(grid)],
     },
   ],
   buildExplanation: ({ grid, smallSquares, bigSquares, squareCount }) => {
-    const kept = buildKeptSticks(grid);
-    const counted = [...buildCountedCells(grid.layout, smallSquares, 'purple'), kept];
+    const remainingSticks = buildRemainingSticks(grid);
+    const counted = [...buildCountedCells(grid.layout, smallSquares, 'purple'), remainingSticks];
     const summary = buildSummary(grid, counted, bigSquares);
     const expression = `${markPurple(smallSquares.length)} + ${markPink(bigSquares.length)}`;
     return [
@@ -77,7 +77,7 @@ export const squaresLeft = defineTemplate({
       },
       {
         text: `A big square needs only its outside sticks. You can see ${markPink(formatCount(bigSquares.length, 'big square'))}.`,
-        frames: bigSquares.map((square) => [buildSquareFill(grid.layout, square, 'pink'), kept]),
+        frames: bigSquares.map((square) => [buildSquareFill(grid.layout, square, 'pink'), remainingSticks]),
         shapes: summary,
       },
       {

@@ -10,7 +10,7 @@ import { buildLiftedStick, buildSquareFill, type Square } from './square-marks';
 
 interface StickGrid {
   layout: GridLayout;
-  keptSticks: Matchstick[];
+  remainingSticks: Matchstick[];
   removedSticks: Matchstick[];
 }
 
@@ -28,33 +28,33 @@ export function listIntactSquares({ layout, removedSticks }: StickGrid): Square[
   });
 }
 
-export function buildKeptSticks({ keptSticks }: StickGrid): Shape {
-  return buildMatchstickGroup({ id: 'kept', sticks: keptSticks });
+export function buildRemainingSticks({ remainingSticks }: StickGrid): Shape {
+  return buildMatchstickGroup({ id: 'kept', sticks: remainingSticks });
 }
 
 export function buildMarkedGrid(grid: StickGrid): Shape[] {
   return [
-    buildKeptSticks(grid),
+    buildRemainingSticks(grid),
     ...grid.removedSticks.map((stick) => buildMatchstick({ ...stick, tone: 'blue' })),
   ];
 }
 
 export function buildRemovalStep(grid: StickGrid): Step {
-  const kept = buildKeptSticks(grid);
+  const remainingSticks = buildRemainingSticks(grid);
   return {
     text: 'Take the blue sticks away. A square with a gap does not count.',
-    frames: [buildMarkedGrid(grid), [kept, ...grid.removedSticks.map(buildLiftedStick)]],
-    shapes: [kept],
+    frames: [buildMarkedGrid(grid), [remainingSticks, ...grid.removedSticks.map(buildLiftedStick)]],
+    shapes: [remainingSticks],
   };
 }
 
 /** A small copy of the grid for each square, with that square filled. */
 function buildThumbnails(grid: StickGrid, squares: readonly Square[]): Shape[] {
-  const kept = buildKeptSticks(grid);
+  const remainingSticks = buildRemainingSticks(grid);
   const copies = squares.map((square, index) =>
     createGroup({
       id: `thumbnail-${index}`,
-      children: [buildSquareFill(grid.layout, square, 'pink'), kept],
+      children: [buildSquareFill(grid.layout, square, 'pink'), remainingSticks],
       sequenceIndex: index,
     }),
   );
