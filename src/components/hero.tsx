@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
@@ -55,15 +55,11 @@ interface HeroLayout {
 
 export function useHeroLayout(): HeroLayout {
   const [isScrolled, setIsScrolled] = useState(false);
-  const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
   return {
     isScrolled,
     scrollProps: {
-      onScroll: (event) => {
-        // A throttled event can arrive after the screen is hidden, with an offset of 0.
-        if (navigation.isFocused()) setIsScrolled(event.nativeEvent.contentOffset.y > SPACING.sm);
-      },
+      onScroll: (event) => setIsScrolled(event.nativeEvent.contentOffset.y > SPACING.sm),
       scrollEventThrottle: 32,
       // Overscroll would expose the page background above the sky.
       bounces: false,
