@@ -1,6 +1,5 @@
-import { memoize } from 'es-toolkit';
-
 import { LESSON_FRAME } from '../scene/lesson-frame';
+import type { Bounds } from '../scene/shape';
 import type { BackdropId } from './backdrop-ids';
 import { traceRect } from './path-data';
 import type { BackdropColors, BackdropDefinition } from './scenery/backdrop-definition';
@@ -12,10 +11,10 @@ import { ORCHARD } from './scenery/orchard';
 import { SPACE } from './scenery/space';
 import { TOWN } from './scenery/town';
 import { WORKSHOP } from './scenery/workshop';
-import { buildSvg, defineVerticalGradient, drawGroup, drawPath } from './svg';
+import { buildCroppedSvg, buildSvg, defineVerticalGradient, drawPath } from './svg';
 
 /** Both SVGs have the size of LESSON_FRAME. */
-export interface BackdropArt extends BackdropColors {
+interface BackdropArt extends BackdropColors {
   scenerySvg: string;
   foregroundSvg: string;
 }
@@ -23,9 +22,15 @@ export interface BackdropArt extends BackdropColors {
 const FLAT_SKY_BOTTOM = 12;
 const HORIZON_Y = 215;
 const FLAT_GROUND_TOP = 300;
+/** The scenery above its flat ground. */
+export const LANDSCAPE_BOUNDS: Bounds = {
+  left: 0,
+  top: 0,
+  right: LESSON_FRAME.width,
+  bottom: FLAT_GROUND_TOP,
+};
 /** The strip of the scenery that holds its landmarks. */
-const BANNER = { top: 149, width: LESSON_FRAME.width, height: 100 };
-export const BANNER_ASPECT_RATIO = BANNER.width / BANNER.height;
+export const BANNER_BOUNDS: Bounds = { ...LANDSCAPE_BOUNDS, top: 149, bottom: 249 };
 
 const DEFINITIONS: Record<BackdropId, BackdropDefinition> = {
   meadow: MEADOW,
@@ -62,7 +67,7 @@ export function getBackdropColors(id: BackdropId): BackdropColors {
   return { skyColor, groundColor, accentColor, isDark };
 }
 
-function buildBackdrop(id: BackdropId): BackdropArt {
+export function getBackdrop(id: BackdropId): BackdropArt {
   return {
     ...getBackdropColors(id),
     scenerySvg: buildSvg(LESSON_FRAME, drawBackground(id)),
@@ -70,9 +75,6 @@ function buildBackdrop(id: BackdropId): BackdropArt {
   };
 }
 
-export function buildBannerSvg(id: BackdropId): string {
-  return buildSvg(BANNER, [drawGroup({ x: 0, y: -BANNER.top }, drawBackground(id))]);
+export function buildScenerySvg(id: BackdropId, bounds: Bounds): string {
+  return buildCroppedSvg(bounds, drawBackground(id));
 }
-
-/** Builds the backdrop on the first call with id and caches it. */
-export const getBackdrop: (id: BackdropId) => BackdropArt = memoize(buildBackdrop);

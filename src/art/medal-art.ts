@@ -1,4 +1,4 @@
-import { memoize, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 
 import { getPointOnCircle } from '../scene/geometry';
 import { TONES, WHITE } from '../scene/palette';
@@ -15,9 +15,10 @@ import {
 } from './path-data';
 import { drawGroup, drawMirroredPair, drawPath, drawRoundedPath, drawStroke } from './svg';
 
-export type Medal = 'bronze' | 'silver' | 'gold';
 /** 'trophy' represents a challenge without a medal. */
-export type Award = Medal | 'trophy';
+export const AWARDS = ['bronze', 'silver', 'gold', 'trophy'] as const;
+export type Award = (typeof AWARDS)[number];
+export type Medal = Exclude<Award, 'trophy'>;
 
 type Metal = Record<'light' | 'main' | 'shade' | 'dark', string>;
 
@@ -149,6 +150,6 @@ const AWARD_RENDERERS: Record<Award, () => string[]> = {
   trophy: drawTrophy,
 };
 
-export const getAwardSvg: (award: Award) => string = memoize((award: Award) =>
-  buildMedalSvg(AWARD_RENDERERS[award]()),
-);
+export function buildAwardSvg(award: Award): string {
+  return buildMedalSvg(AWARD_RENDERERS[award]());
+}

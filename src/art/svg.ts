@@ -1,4 +1,5 @@
-import type { Size } from '../scene/shape';
+import { getHeight, getWidth } from '../scene/geometry';
+import type { Bounds, Size } from '../scene/shape';
 
 /** Applied in the order translate, rotate, scale. isMirrored negates the x scale. */
 export interface Placement {
@@ -12,6 +13,12 @@ export interface Placement {
 export function buildSvg({ width, height }: Size, elements: readonly string[]): string {
   const attributes = `width="${width}" height="${height}" viewBox="0 0 ${width} ${height}"`;
   return `<svg xmlns="http://www.w3.org/2000/svg" ${attributes}>${elements.join('')}</svg>`;
+}
+
+/** Returns the part of the drawing that lies within bounds. */
+export function buildCroppedSvg(bounds: Bounds, elements: readonly string[]): string {
+  const size = { width: getWidth(bounds), height: getHeight(bounds) };
+  return buildSvg(size, [drawGroup({ x: -bounds.left, y: -bounds.top }, elements)]);
 }
 
 export function drawPath(color: string, pathData: string, opacity = 1): string {
@@ -59,9 +66,4 @@ export function defineVerticalGradient({
   const axis = `gradientUnits="userSpaceOnUse" x1="0" y1="${topY}" x2="0" y2="${bottomY}"`;
   const stops = `<stop offset="0" stop-color="${topColor}"/><stop offset="1" stop-color="${bottomColor}"/>`;
   return `<defs><linearGradient id="${id}" ${axis}>${stops}</linearGradient></defs>`;
-}
-
-/** Prefixes every id and id reference, so that two mounted copies of svg share no definition. */
-export function prefixSvgIds(svg: string, prefix: string): string {
-  return svg.replaceAll(' id="', ` id="${prefix}`).replaceAll('url(#', `url(#${prefix}`);
 }

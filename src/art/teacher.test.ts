@@ -1,6 +1,15 @@
 import { listUnportableElementNames } from '../../test/svg-elements';
 import { measureMinMargin } from '../../test/svg-pixels';
-import { buildTeacherLayers, buildTeacherSvg, TEACHER_POSES } from './teacher';
+import { buildCroppedSvg } from './svg';
+import {
+  buildTeacherLayers,
+  buildTeacherSvg,
+  drawUntiltedLayer,
+  TEACHER_LAYER_BOUNDS,
+  TEACHER_LAYER_IDS,
+  TEACHER_MOUTHS,
+  TEACHER_POSES,
+} from './teacher';
 
 describe.each(TEACHER_POSES)('buildTeacherSvg with pose %s', (pose) => {
   it('leaves a margin inside TEACHER_SIZE', async () => {
@@ -10,6 +19,15 @@ describe.each(TEACHER_POSES)('buildTeacherSvg with pose %s', (pose) => {
   it('uses only portable elements', () => {
     expect(listUnportableElementNames(buildTeacherSvg({ pose }))).toEqual([]);
   });
+});
+
+it.each(TEACHER_LAYER_IDS)('TEACHER_LAYER_BOUNDS contains every variant of the %s layer', async (layerId) => {
+  const variants = TEACHER_POSES.flatMap((pose) => [
+    drawUntiltedLayer(layerId, { pose, isBlinking: true }),
+    ...TEACHER_MOUTHS.map((mouth) => drawUntiltedLayer(layerId, { pose, mouth })),
+  ]);
+
+  expect(await measureMinMargin(buildCroppedSvg(TEACHER_LAYER_BOUNDS[layerId], variants))).toBeGreaterThan(0);
 });
 
 describe('buildTeacherLayers', () => {

@@ -1,4 +1,4 @@
-import type { Point } from '../scene/shape';
+import type { Bounds, Point } from '../scene/shape';
 import { buildSvg } from './svg';
 import { drawBody, drawLeftArm, drawRightArm, drawTail } from './teacher-parts/body';
 import { drawEyes, drawHead, drawMouth } from './teacher-parts/head';
@@ -9,9 +9,11 @@ export * from './teacher-parts/teacher-types';
 export const TEACHER_SIZE = { width: 240, height: 260 } as const;
 
 /** In paint order. Left and right are the viewer's; rightArm holds the pointer in the talk pose. */
-const LAYER_IDS = ['tail', 'body', 'head', 'eyes', 'mouth', 'leftArm', 'rightArm'] as const;
+export const TEACHER_LAYER_IDS = ['tail', 'body', 'head', 'eyes', 'mouth', 'leftArm', 'rightArm'] as const;
 
-export type TeacherLayerId = (typeof LAYER_IDS)[number];
+export type TeacherLayerId = (typeof TEACHER_LAYER_IDS)[number];
+
+const HEAD_LAYER_IDS: TeacherLayerId[] = ['head', 'eyes', 'mouth'];
 
 const NECK: Point = { x: 120, y: 152 };
 
@@ -26,6 +28,17 @@ export const TEACHER_PIVOTS: Record<TeacherLayerId, Point> = {
   rightArm: { x: 152, y: 178 },
 };
 
+/** Each contains its layer in every pose, without the head tilt. */
+export const TEACHER_LAYER_BOUNDS: Record<TeacherLayerId, Bounds> = {
+  tail: { left: 10, top: 147, right: 100, bottom: 241 },
+  body: { left: 77, top: 150, right: 163, bottom: 255 },
+  head: { left: 27, top: 11, right: 213, bottom: 166 },
+  eyes: { left: 71, top: 56, right: 172, bottom: 119 },
+  mouth: { left: 102, top: 129, right: 138, bottom: 159 },
+  leftArm: { left: 21, top: 142, right: 100, bottom: 225 },
+  rightArm: { left: 126, top: 105, right: 236, bottom: 225 },
+};
+
 const POSE_DEFAULTS: Record<TeacherPose, { mouth: TeacherMouth; headTiltDeg: number }> = {
   idle: { mouth: 'closed', headTiltDeg: 0 },
   talk: { mouth: 'small', headTiltDeg: 0 },
@@ -34,7 +47,7 @@ const POSE_DEFAULTS: Record<TeacherPose, { mouth: TeacherMouth; headTiltDeg: num
   wave: { mouth: 'wide', headTiltDeg: -5 },
 };
 
-interface TeacherOptions {
+export interface TeacherOptions {
   pose: TeacherPose;
   /** Defaults to the mouth of the pose. */
   mouth?: TeacherMouth;
@@ -48,22 +61,24 @@ export interface TeacherLayer {
   pivot: Point;
 }
 
-function drawLayer(id: TeacherLayerId, { pose, mouth, isBlinking = false }: TeacherOptions): string {
-  const defaults = POSE_DEFAULTS[pose];
-  function applyHeadTilt(markup: string): string {
-    return `<g transform="rotate(${defaults.headTiltDeg} ${NECK.x} ${NECK.y})">${markup}</g>`;
-  }
+export function getHeadTiltDeg(pose: TeacherPose): number {
+  return POSE_DEFAULTS[pose].headTiltDeg;
+}
+
+/** Draws the layer without the pose's head tilt. */
+export function drawUntiltedLayer(id: TeacherLayerId, options: TeacherOptions): string {
+  const { pose, mouth = POSE_DEFAULTS[pose].mouth, isBlinking = false } = options;
   switch (id) {
     case 'tail':
       return drawTail();
     case 'body':
       return drawBody();
     case 'head':
-      return applyHeadTilt(drawHead());
+      return drawHead();
     case 'eyes':
-      return applyHeadTilt(drawEyes(pose, isBlinking));
+      return drawEyes(pose, isBlinking);
     case 'mouth':
-      return applyHeadTilt(drawMouth(pose, mouth ?? defaults.mouth));
+      return drawMouth(pose, mouth);
     case 'leftArm':
       return drawLeftArm(pose);
     case 'rightArm':
@@ -71,18 +86,24 @@ function drawLayer(id: TeacherLayerId, { pose, mouth, isBlinking = false }: Teac
   }
 }
 
-export function buildTeacherLayerSvg(id: TeacherLayerId, options: TeacherOptions): string {
-  return buildSvg(TEACHER_SIZE, [drawLayer(id, options)]);
+function drawLayer(id: TeacherLayerId, options: TeacherOptions): string {
+  const markup = drawUntiltedLayer(id, options);
+  if (!HEAD_LAYER_IDS.includes(id)) return markup;
+  return `<g transform="rotate(${getHeadTiltDeg(options.pose)} ${NECK.x} ${NECK.y})">${markup}</g>`;
 }
 
 /** Returns the layers in paint order. Stacked without rotation, they equal buildTeacherSvg(options). */
 export function buildTeacherLayers(options: TeacherOptions): TeacherLayer[] {
-  return LAYER_IDS.map((id) => ({ id, svg: buildTeacherLayerSvg(id, options), pivot: TEACHER_PIVOTS[id] }));
+  return TEACHER_LAYER_IDS.map((id) => ({
+    id,
+    svg: buildSvg(TEACHER_SIZE, [drawLayer(id, options)]),
+    pivot: TEACHER_PIVOTS[id],
+  }));
 }
 
 /** Returns the elements without an svg root, for use inside another drawing. */
 export function drawTeacher(options: TeacherOptions): string {
-  return LAYER_IDS.map((id) => drawLayer(id, options)).join('');
+  return TEACHER_LAYER_IDS.map((id) => drawLayer(id, options)).join('');
 }
 
 export function buildTeacherSvg(options: TeacherOptions): string {

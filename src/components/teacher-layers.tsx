@@ -1,86 +1,94 @@
-import { uniq } from 'es-toolkit';
-import { memo, useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
-import { SvgXml } from 'react-native-svg';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import Animated, { type CSSStyle } from 'react-native-reanimated';
 
 import {
-  buildTeacherLayerSvg,
+  TEACHER_LAYER_BOUNDS,
+  TEACHER_MOUTHS,
+  TEACHER_PIVOTS,
+  TEACHER_SIZE,
   type TeacherLayerId,
-  type TeacherMouth,
   type TeacherPose,
 } from '../art/teacher';
-import { useCyclePhase, VariantLayer } from './teacher-motion';
+import { getHeight, getWidth } from '../scene/geometry';
+import { ArtImage, type ArtImageName } from './art-image';
+import { MOUTH_ANIMATIONS } from './teacher-animations';
 
-const BLINK_PERIOD_MS = 3700;
+const BLINK_INTERVAL_MS = 3600;
 const BLINK_DURATION_MS = 140;
-const MOUTH_FRAME_MS = 115;
-const MOUTH_FRAMES: TeacherMouth[] = [
-  'small',
-  'wide',
-  'small',
-  'round',
-  'closed',
-  'wide',
-  'round',
-  'small',
-  'wide',
-  'small',
-  'closed',
-];
 
-interface TeacherLayerImageProps {
+function convertToWidthPercent(units: number): `${number}%` {
+  return `${(100 * units) / TEACHER_SIZE.width}%`;
+}
+
+function convertToHeightPercent(units: number): `${number}%` {
+  return `${(100 * units) / TEACHER_SIZE.height}%`;
+}
+
+export function getTransformOrigin(layerId: TeacherLayerId): (string | number)[] {
+  const { x, y } = TEACHER_PIVOTS[layerId];
+  return [convertToWidthPercent(x), convertToHeightPercent(y), 0];
+}
+
+interface LayerImageProps {
   layerId: TeacherLayerId;
-  pose: TeacherPose;
-  mouth?: TeacherMouth;
-  isBlinking?: boolean;
+  name: ArtImageName;
+  isHidden?: boolean;
 }
 
-export const TeacherLayerImage = memo(function TeacherLayerImage({
-  layerId,
-  ...options
-}: TeacherLayerImageProps): ReactElement {
-  return (
-    <View style={StyleSheet.absoluteFill}>
-      <SvgXml xml={buildTeacherLayerSvg(layerId, options)} width="100%" height="100%" />
-    </View>
-  );
-});
+/** The parent must cover the whole figure. */
+export function LayerImage({ layerId, name, isHidden }: LayerImageProps): ReactElement {
+  const bounds = TEACHER_LAYER_BOUNDS[layerId];
+  const frame = {
+    left: convertToWidthPercent(bounds.left),
+    top: convertToHeightPercent(bounds.top),
+    width: convertToWidthPercent(getWidth(bounds)),
+    height: convertToHeightPercent(getHeight(bounds)),
+  };
+  return <ArtImage name={name} style={[styles.image, frame, isHidden && styles.hidden]} />;
+}
 
+type AnimatedLayerProps = PropsWithChildren<{
+  /** Selects the pivot. */
+  layerId: TeacherLayerId;
+  animation: CSSStyle<ViewStyle> | false;
+}>;
+
+export function AnimatedLayer({ layerId, animation, children }: AnimatedLayerProps): ReactElement {
+  const transformOrigin = getTransformOrigin(layerId);
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, { transformOrigin }, animation]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+/** Uses a timeout, because a repeating animation would run on every frame of an otherwise idle screen. */
 export function BlinkingEyes({ pose, isRunning }: { pose: TeacherPose; isRunning: boolean }): ReactElement {
-  const blinkCount = useSharedValue(0);
-  const isBlinking = useDerivedValue(() => !Number.isInteger(blinkCount.get()));
-  // A repeating animation would run on every frame of an otherwise idle screen.
+  const [isBlinking, setIsBlinking] = useState(false);
   useEffect(() => {
-    if (!isRunning) return undefined;
-    const intervalId = setInterval(() => {
-      blinkCount.set(withTiming(Math.floor(blinkCount.get()) + 1, { duration: BLINK_DURATION_MS }));
-    }, BLINK_PERIOD_MS);
-    return () => clearInterval(intervalId);
-  }, [blinkCount, isRunning]);
+    if (!isRunning && !isBlinking) return undefined;
+    const delayMs = isBlinking ? BLINK_DURATION_MS : BLINK_INTERVAL_MS;
+    const timeoutId = setTimeout(() => setIsBlinking(!isBlinking), delayMs);
+    return () => clearTimeout(timeoutId);
+  }, [isBlinking, isRunning]);
   return (
     <>
-      {[false, true].map((variant) => (
-        <VariantLayer key={String(variant)} variant={variant} activeVariant={isBlinking}>
-          <TeacherLayerImage layerId="eyes" pose={pose} isBlinking={variant} />
-        </VariantLayer>
-      ))}
+      <LayerImage layerId="eyes" name={`teacher/eyes/${pose}`} isHidden={isBlinking} />
+      <LayerImage layerId="eyes" name={`teacher/blink/${pose}`} isHidden={!isBlinking} />
     </>
   );
 }
 
-export function TalkingMouth({ pose }: { pose: TeacherPose }): ReactElement {
-  const phase = useCyclePhase({ periodMs: MOUTH_FRAMES.length * MOUTH_FRAME_MS, isRunning: true });
-  const activeMouth = useDerivedValue(
-    () => MOUTH_FRAMES[Math.floor(phase.get() * MOUTH_FRAMES.length)] ?? 'closed',
-  );
-  return (
-    <>
-      {uniq(MOUTH_FRAMES).map((mouth) => (
-        <VariantLayer key={mouth} variant={mouth} activeVariant={activeMouth}>
-          <TeacherLayerImage layerId="mouth" pose={pose} mouth={mouth} />
-        </VariantLayer>
-      ))}
-    </>
-  );
+export function TalkingMouth(): ReactElement[] {
+  return TEACHER_MOUTHS.map((mouth) => (
+    <AnimatedLayer key={mouth} layerId="mouth" animation={MOUTH_ANIMATIONS[mouth]}>
+      <LayerImage layerId="mouth" name={`teacher/speech/${mouth}`} />
+    </AnimatedLayer>
+  ));
 }
+
+const styles = StyleSheet.create({
+  image: { position: 'absolute' },
+  hidden: { opacity: 0 },
+});

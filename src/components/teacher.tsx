@@ -1,19 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
 
-import { TEACHER_PIVOTS, TEACHER_SIZE, type TeacherLayerId, type TeacherPose } from '../art/teacher';
-import type { Point } from '../scene/shape';
+import { getHeadTiltDeg, TEACHER_SIZE, type TeacherLayerId, type TeacherPose } from '../art/teacher';
 import { Deferred } from './deferred';
-import { BlinkingEyes, TalkingMouth, TeacherLayerImage } from './teacher-layers';
-import { OscillatingLayer, useCyclePhase } from './teacher-motion';
-
-// The cycle counts are finite, so that an idle screen stops updating styles on every frame.
-const TAIL_SWAY = { periodMs: 2400, cycleCount: 6 };
-const GESTURE = { periodMs: 560, cycleCount: 4 };
-const SPEECH_PERIOD_MS = 2000;
-const JUMP_HEIGHT_UNITS = 16;
+import { GESTURE_ANIMATIONS, JUMP_ANIMATION, SPEECH_ANIMATIONS, TAIL_ANIMATION } from './teacher-animations';
+import { AnimatedLayer, BlinkingEyes, getTransformOrigin, LayerImage, TalkingMouth } from './teacher-layers';
 
 interface TeacherProps {
   pose: TeacherPose;
@@ -24,49 +17,46 @@ interface TeacherProps {
   isPaused?: boolean;
 }
 
-/** Each layer is a static SVG in its own view, and only view styles are animated. */
-function TeacherFigure({ pose, size, isTalking = false, isPaused = false }: TeacherProps): ReactElement {
+/** Each layer is an image. The animations are declarative, so no JavaScript runs for a frame. */
+function TeacherFigure({ pose, isTalking = false, isPaused = false }: TeacherProps): ReactElement {
   const isFocused = useIsFocused();
   const isAnimated = !useReducedMotion() && isFocused && !isPaused;
-  const isGesturing = pose === 'cheer' || pose === 'wave';
-  const scale = size / TEACHER_SIZE.width;
-  const jumpHeight = pose === 'cheer' ? JUMP_HEIGHT_UNITS * scale : 0;
+  const isGesturing = isAnimated && (pose === 'cheer' || pose === 'wave');
+  const isSpeaking = isAnimated && isTalking;
+  const tiltStyle = {
+    transformOrigin: getTransformOrigin('head'),
+    transform: [{ rotate: `${getHeadTiltDeg(pose)}deg` }],
+  };
 
-  const tailPhase = useCyclePhase({ ...TAIL_SWAY, isRunning: isAnimated });
-  const speechPhase = useCyclePhase({ periodMs: SPEECH_PERIOD_MS, isRunning: isAnimated && isTalking });
-  const gesturePhase = useCyclePhase({ ...GESTURE, isRunning: isAnimated && isGesturing });
-  const armPhase = isGesturing ? gesturePhase : speechPhase;
-  const armAmplitudeDeg = isGesturing ? 12 : 3;
-  const jumpStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: -jumpHeight * Math.sin(gesturePhase.get() * Math.PI) }],
-  }));
+  function renderImage(layerId: TeacherLayerId): ReactElement {
+    return <LayerImage layerId={layerId} name={`teacher/${layerId}/${pose}`} />;
+  }
 
-  function getPivot(layerId: TeacherLayerId): Point {
-    return { x: TEACHER_PIVOTS[layerId].x * scale, y: TEACHER_PIVOTS[layerId].y * scale };
+  function renderArm(layerId: 'leftArm' | 'rightArm'): ReactElement {
+    const animation = isGesturing ? GESTURE_ANIMATIONS[layerId] : isSpeaking && SPEECH_ANIMATIONS[layerId];
+    return (
+      <AnimatedLayer layerId={layerId} animation={animation}>
+        {renderImage(layerId)}
+      </AnimatedLayer>
+    );
   }
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, jumpStyle]}>
-      <OscillatingLayer phase={tailPhase} amplitudeDeg={5} pivot={getPivot('tail')}>
-        <TeacherLayerImage layerId="tail" pose={pose} />
-      </OscillatingLayer>
-      <TeacherLayerImage layerId="body" pose={pose} />
-      <OscillatingLayer phase={speechPhase} amplitudeDeg={-2} pivot={getPivot('head')}>
-        <TeacherLayerImage layerId="head" pose={pose} />
-        <BlinkingEyes pose={pose} isRunning={isAnimated} />
-        {isAnimated && isTalking ? (
-          <TalkingMouth pose={pose} />
-        ) : (
-          <TeacherLayerImage layerId="mouth" pose={pose} />
-        )}
-      </OscillatingLayer>
-      <OscillatingLayer phase={armPhase} amplitudeDeg={-armAmplitudeDeg} pivot={getPivot('leftArm')}>
-        <TeacherLayerImage layerId="leftArm" pose={pose} />
-      </OscillatingLayer>
-      <OscillatingLayer phase={armPhase} amplitudeDeg={armAmplitudeDeg} pivot={getPivot('rightArm')}>
-        <TeacherLayerImage layerId="rightArm" pose={pose} />
-      </OscillatingLayer>
-    </Animated.View>
+    <AnimatedLayer layerId="body" animation={isAnimated && pose === 'cheer' && JUMP_ANIMATION}>
+      <AnimatedLayer layerId="tail" animation={isAnimated && TAIL_ANIMATION}>
+        {renderImage('tail')}
+      </AnimatedLayer>
+      {renderImage('body')}
+      <AnimatedLayer layerId="head" animation={isSpeaking && SPEECH_ANIMATIONS.head}>
+        <View style={[StyleSheet.absoluteFill, tiltStyle]}>
+          {renderImage('head')}
+          <BlinkingEyes pose={pose} isRunning={isAnimated} />
+          {isSpeaking ? <TalkingMouth /> : renderImage('mouth')}
+        </View>
+      </AnimatedLayer>
+      {renderArm('leftArm')}
+      {renderArm('rightArm')}
+    </AnimatedLayer>
   );
 }
 

@@ -8,6 +8,10 @@ export function getHeight(bounds: Bounds): number {
   return bounds.bottom - bounds.top;
 }
 
+export function getAspectRatio(bounds: Bounds): number {
+  return getWidth(bounds) / getHeight(bounds);
+}
+
 export function getCenter(bounds: Bounds): Point {
   return { x: (bounds.left + bounds.right) / 2, y: (bounds.top + bounds.bottom) / 2 };
 }

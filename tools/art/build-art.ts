@@ -1,5 +1,6 @@
-import { createCanvas } from '@napi-rs/canvas';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { createCanvas, loadImage } from '@napi-rs/canvas';
+import { uniqBy } from 'es-toolkit';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import {
@@ -9,50 +10,49 @@ import {
   buildFaviconSvg,
   buildSplashSvg,
 } from '../../src/art/app-icons';
-import { BACKDROP_IDS } from '../../src/art/backdrop-ids';
-import { BANNER_ASPECT_RATIO, buildBannerSvg } from '../../src/art/backdrops';
 import { ASSETS_DIRECTORY } from '../paths';
 import { rasterizeSvg } from '../render/images';
 import { runCommand } from '../run-command';
+import { generateArtIndex, getArtFileName, listArtImages } from './art-images';
 
-interface ArtImage {
-  /** Relative to assets/. */
-  assetPath: string;
-  svg: string;
-  widthPx: number;
-  /** Default 1. */
-  aspectRatio?: number;
-}
-
-const IMAGES: ArtImage[] = [
-  { assetPath: 'app-icons/icon.png', widthPx: 1024, svg: buildAppIconSvg() },
-  { assetPath: 'app-icons/adaptive-foreground.png', widthPx: 1024, svg: buildAdaptiveForegroundSvg() },
-  { assetPath: 'app-icons/adaptive-monochrome.png', widthPx: 1024, svg: buildAdaptiveMonochromeSvg() },
-  { assetPath: 'app-icons/splash.png', widthPx: 1024, svg: buildSplashSvg() },
-  { assetPath: 'app-icons/favicon.png', widthPx: 96, svg: buildFaviconSvg() },
-  ...BACKDROP_IDS.map((id) => ({
-    assetPath: `banners/${id}.png`,
-    widthPx: 1260,
-    aspectRatio: BANNER_ASPECT_RATIO,
-    svg: buildBannerSvg(id),
-  })),
+const APP_ICONS = [
+  { fileName: 'icon.png', sizePx: 1024, svg: buildAppIconSvg() },
+  { fileName: 'adaptive-foreground.png', sizePx: 1024, svg: buildAdaptiveForegroundSvg() },
+  { fileName: 'adaptive-monochrome.png', sizePx: 1024, svg: buildAdaptiveMonochromeSvg() },
+  { fileName: 'splash.png', sizePx: 1024, svg: buildSplashSvg() },
+  { fileName: 'favicon.png', sizePx: 96, svg: buildFaviconSvg() },
 ];
 
-async function renderPng({ svg, widthPx, aspectRatio = 1 }: ArtImage): Promise<Buffer> {
-  const heightPx = Math.round(widthPx / aspectRatio);
+/** assetPath is relative to assets/. */
+async function writePng(assetPath: string, svg: string, widthPx: number, heightPx: number): Promise<void> {
   const canvas = createCanvas(widthPx, heightPx);
   canvas.getContext('2d').drawImage(await rasterizeSvg(svg, widthPx, heightPx), 0, 0);
-  return canvas.encode('png');
+  const filePath = path.join(ASSETS_DIRECTORY, assetPath);
+  await mkdir(path.dirname(filePath), { recursive: true });
+  await writeFile(filePath, await canvas.encode('png'));
+  console.log(`Wrote assets/${assetPath}`);
 }
 
-/** Renders the drawings of src/art that the app uses as images. */
-async function buildArt(): Promise<void> {
-  for (const image of IMAGES) {
-    const filePath = path.join(ASSETS_DIRECTORY, image.assetPath);
-    await mkdir(path.dirname(filePath), { recursive: true });
-    await writeFile(filePath, await renderPng(image));
-    console.log(`Wrote assets/${image.assetPath}`);
+async function writeArtImages(): Promise<void> {
+  const images = listArtImages();
+  await rm(path.join(ASSETS_DIRECTORY, 'art'), { recursive: true, force: true });
+  for (const image of uniqBy(images, ({ svg }) => svg)) {
+    const { svg, pixelsPerUnit } = image;
+    const { width, height } = await loadImage(Buffer.from(svg));
+    await writePng(
+      `art/${getArtFileName(image, images)}`,
+      svg,
+      width * pixelsPerUnit,
+      height * pixelsPerUnit,
+    );
   }
+  await writeFile(path.join(ASSETS_DIRECTORY, 'art-images.ts'), generateArtIndex(images));
+}
+
+async function buildArt(): Promise<void> {
+  for (const { fileName, sizePx, svg } of APP_ICONS)
+    await writePng(`app-icons/${fileName}`, svg, sizePx, sizePx);
+  await writeArtImages();
 }
 
 void runCommand(buildArt);

@@ -1,10 +1,7 @@
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import type { ReactElement } from 'react';
 
-import { getCertificateArt } from '../../art/certificate-art';
 import type { CertificateArtId } from '../../art/certificate-art-ids';
-import { Deferred } from '../../components/deferred';
+import { ArtImage } from '../../components/art-image';
 
 interface MedalProps {
   artAsset: CertificateArtId;
@@ -12,17 +9,7 @@ interface MedalProps {
   size: number;
 }
 
-function MedalDrawing({ artAsset, size }: MedalProps): ReactElement {
-  return <SvgXml xml={getCertificateArt(artAsset).medalSvg} width={size} height={size} />;
-}
-
 /** Decorative: the certificate's title is always beside it. */
-export const Medal = memo(function Medal({ artAsset, size }: MedalProps): ReactElement {
-  return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <Deferred>
-        <MedalDrawing artAsset={artAsset} size={size} />
-      </Deferred>
-    </View>
-  );
-});
+export function Medal({ artAsset, size }: MedalProps): ReactElement {
+  return <ArtImage name={`medal/${artAsset}`} style={{ width: size, height: size }} />;
+}

@@ -1,8 +1,7 @@
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import type { ReactElement } from 'react';
 
-import { getAwardSvg, type Award } from '../../art/medal-art';
+import type { Award } from '../../art/medal-art';
+import { ArtImage } from '../../components/art-image';
 
 interface AwardPictureProps {
   award: Award;
@@ -11,10 +10,6 @@ interface AwardPictureProps {
 }
 
 /** Decorative: the medal's name is always beside it. */
-export const AwardPicture = memo(function AwardPicture({ award, size }: AwardPictureProps): ReactElement {
-  return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <SvgXml xml={getAwardSvg(award)} width="100%" height="100%" />
-    </View>
-  );
-});
+export function AwardPicture({ award, size }: AwardPictureProps): ReactElement {
+  return <ArtImage name={`award/${award}`} resizeMode="contain" style={{ width: size, height: size }} />;
+}

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { BANNER_IMAGES } from '../../../assets/banners';
-import { BANNER_ASPECT_RATIO, getBackdropColors } from '../../art/backdrops';
+import { BANNER_BOUNDS, getBackdropColors } from '../../art/backdrops';
+import { ArtImage } from '../../components/art-image';
 import { Icon } from '../../components/icon';
 import { formatStarCount } from '../../components/stars';
 import { Text } from '../../components/text';
 import { COLORS, RADII, SPACING } from '../../components/theme';
 import type { Unit } from '../../content/content-schema';
+import { getAspectRatio } from '../../scene/geometry';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnitStarCount } from '../../store/selectors/progress';
 
@@ -21,8 +22,8 @@ export function UnitBanner({ unit, maxStarCount }: UnitBannerProps): ReactElemen
   const { accentColor } = getBackdropColors(unit.backdropId);
   return (
     <View style={[styles.banner, { backgroundColor: accentColor }]}>
-      <View aria-hidden style={styles.picture}>
-        <Image source={BANNER_IMAGES[unit.backdropId]} fadeDuration={0} style={styles.image} />
+      <View style={styles.picture}>
+        <ArtImage name={`banner/${unit.backdropId}`} style={styles.image} />
       </View>
       <View style={styles.titleRow}>
         <View aria-hidden style={styles.orderBadge}>
@@ -57,7 +58,7 @@ export function UnitBanner({ unit, maxStarCount }: UnitBannerProps): ReactElemen
 
 const styles = StyleSheet.create({
   banner: { borderRadius: RADII.card, overflow: 'hidden' },
-  picture: { aspectRatio: BANNER_ASPECT_RATIO },
+  picture: { aspectRatio: getAspectRatio(BANNER_BOUNDS) },
   image: { position: 'absolute', width: '100%', height: '100%' },
   titleRow: {
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { BackdropArt } from '../../art/backdrops';
+import type { BackdropId } from '../../art/backdrop-ids';
 import { Confetti } from '../../components/confetti';
 import { StarCelebration } from '../../components/star-celebration';
 import { SPACING } from '../../components/theme';
@@ -26,14 +26,14 @@ import { useLessonPlayback } from './use-lesson-playback';
 interface LessonPlayerProps {
   lesson: Lesson;
   media: TopicMedia;
-  backdrop: BackdropArt;
+  backdropId: BackdropId;
   layout: LessonLayout;
   onPractise: () => void;
   onError: () => void;
 }
 
 export function LessonPlayer(props: LessonPlayerProps): ReactElement {
-  const { lesson, media, backdrop, layout, onPractise, onError } = props;
+  const { lesson, media, backdropId, layout, onPractise, onError } = props;
   const areCaptionsVisible = useAppSelector((state) => selectCaptionsOn(state) || !selectSoundOn(state));
   const [captions] = useState(() => loadCaptions(media, lesson.id));
   const player = usePlayer(media.video);
@@ -60,7 +60,7 @@ export function LessonPlayer(props: LessonPlayerProps): ReactElement {
       {/* At a cue, a child who counts on the picture with a finger must not start the solution. */}
       <LessonVideo
         player={player}
-        backdrop={backdrop}
+        backdropId={backdropId}
         layout={layout}
         hasStarted={playback.hasStarted}
         isPressable={!prompt}

@@ -1,10 +1,10 @@
-import { useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
 
-import type { BackdropArt } from '../../art/backdrops';
-import { prefixSvgIds } from '../../art/svg';
+import type { BackdropId } from '../../art/backdrop-ids';
+import { getBackdropColors } from '../../art/backdrops';
 import type { TeacherPose } from '../../art/teacher';
+import { Landscape } from '../../components/backdrop';
 import { Teacher } from '../../components/teacher';
 import { COLORS, RADII } from '../../components/theme';
 import { getCenter, getWidth, TEACHER_BOUNDS } from '../../scene';
@@ -13,7 +13,7 @@ import { isVideoInset, type LessonLayout } from './lesson-layout';
 const VIDEO_BORDER_WIDTH = 4;
 
 interface SceneryProps {
-  backdrop: BackdropArt;
+  backdropId: BackdropId;
   layout: LessonLayout;
 }
 
@@ -21,13 +21,14 @@ interface SceneryProps {
  * Continues the video's sky and ground to the screen's edges. The video's side edges are not flat colours,
  * so a video that is narrower than the screen gets a border.
  */
-export function VideoSurround({ backdrop, layout }: SceneryProps): ReactElement {
+export function VideoSurround({ backdropId, layout }: SceneryProps): ReactElement {
+  const { skyColor, groundColor } = getBackdropColors(backdropId);
   const { video, scale } = layout;
   const groundTop = video.top + getCenter(TEACHER_BOUNDS).y * scale;
   const borderInset = video.left - VIDEO_BORDER_WIDTH;
   return (
-    <View style={[StyleSheet.absoluteFill, { backgroundColor: backdrop.skyColor }]}>
-      <View style={[StyleSheet.absoluteFill, { top: groundTop, backgroundColor: backdrop.groundColor }]} />
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: skyColor }]}>
+      <View style={[StyleSheet.absoluteFill, { top: groundTop, backgroundColor: groundColor }]} />
       {isVideoInset(layout) && (
         <View
           style={[
@@ -42,14 +43,14 @@ export function VideoSurround({ backdrop, layout }: SceneryProps): ReactElement 
 
 /** The video's scenery and teacher, shown while the video has no frame to display. */
 export function VideoPoster({
-  backdrop,
+  backdropId,
   layout: { video, scale },
   pose,
 }: SceneryProps & { pose: TeacherPose }): ReactElement {
-  const sceneryXml = prefixSvgIds(backdrop.scenerySvg, useId());
+  const { groundColor } = getBackdropColors(backdropId);
   return (
-    <View aria-hidden style={[styles.positioned, video]}>
-      <SvgXml xml={sceneryXml} width="100%" height="100%" />
+    <View aria-hidden style={[styles.positioned, video, { backgroundColor: groundColor }]}>
+      <Landscape backdropId={backdropId} />
       <View
         style={[styles.positioned, { left: TEACHER_BOUNDS.left * scale, top: TEACHER_BOUNDS.top * scale }]}
       >

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TOPIC_MEDIA } from '../../../assets/topic-media';
-import { getBackdrop } from '../../art/backdrops';
+import { getBackdropColors } from '../../art/backdrops';
 import { MediaFailure } from '../../components/media-failure';
 import { NotFoundScreen } from '../../components/not-found-screen';
 import { useNavigate } from '../../components/use-navigate';
@@ -32,7 +32,8 @@ function TopicLesson({ topic, unit }: { topic: Topic; unit: Unit }): ReactElemen
   const { width, height } = useWindowDimensions();
   const layout = getLessonLayout({ width, height, insets: useSafeAreaInsets() });
   const [failedPart, setFailedPart] = useState<'video' | 'practice' | null>(null);
-  const backdrop = getBackdrop(unit.backdropId);
+  const { backdropId } = unit;
+  const { isDark } = getBackdropColors(backdropId);
   const lesson = findLesson(topic.lessonId);
   const media = TOPIC_MEDIA[topic.id];
 
@@ -43,11 +44,11 @@ function TopicLesson({ topic, unit }: { topic: Topic; unit: Unit }): ReactElemen
 
   return (
     <View style={styles.screen}>
-      <StatusBar style={backdrop.isDark ? 'light' : 'dark'} />
-      <VideoSurround backdrop={backdrop} layout={layout} />
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <VideoSurround backdropId={backdropId} layout={layout} />
       <LessonHeader
         title={topic.title}
-        isDark={backdrop.isDark}
+        isDark={isDark}
         layout={layout}
         onClose={() => navigate.goBack(`/topic/${topic.id}`)}
       />
@@ -55,14 +56,14 @@ function TopicLesson({ topic, unit }: { topic: Topic; unit: Unit }): ReactElemen
         <LessonPlayer
           lesson={lesson}
           media={media}
-          backdrop={backdrop}
+          backdropId={backdropId}
           layout={layout}
           onPractise={openPractice}
           onError={() => setFailedPart('video')}
         />
       ) : (
         <>
-          <VideoPoster backdrop={backdrop} layout={layout} pose="think" />
+          <VideoPoster backdropId={backdropId} layout={layout} pose="think" />
           <CaptionBubble text="Oops! Let’s give it another go." layout={layout} />
           <View style={[styles.failure, layout.content]}>
             <MediaFailure onRetry={failedPart === 'practice' ? openPractice : () => setFailedPart(null)} />

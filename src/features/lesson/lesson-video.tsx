@@ -2,14 +2,14 @@ import { VideoView, type VideoPlayer } from 'expo-video';
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import type { BackdropArt } from '../../art/backdrops';
+import type { BackdropId } from '../../art/backdrop-ids';
 import { RADII } from '../../components/theme';
 import { isVideoInset, type LessonLayout } from './lesson-layout';
 import { VideoPoster } from './lesson-scenery';
 
 interface LessonVideoProps {
   player: VideoPlayer;
-  backdrop: BackdropArt;
+  backdropId: BackdropId;
   layout: LessonLayout;
   hasStarted: boolean;
   isPressable: boolean;
@@ -18,7 +18,7 @@ interface LessonVideoProps {
 
 export function LessonVideo({
   player,
-  backdrop,
+  backdropId,
   layout,
   hasStarted,
   isPressable,
@@ -49,7 +49,7 @@ export function LessonVideo({
         />
       </Pressable>
       {/* Android shows a black view until the first frame, and that frame precedes the seek of a resumed lesson. */}
-      {!(hasFirstFrame && hasStarted) && <VideoPoster backdrop={backdrop} layout={layout} pose="wave" />}
+      {!(hasFirstFrame && hasStarted) && <VideoPoster backdropId={backdropId} layout={layout} pose="wave" />}
     </>
   );
 }

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Image, type ImageResizeMode, type ImageStyle, type StyleProp } from 'react-native';
+
+import { ART_IMAGES } from '../../assets/art-images';
+
+/** `npm run art:build` renders the images. */
+export type ArtImageName = keyof typeof ART_IMAGES;
+
+interface ArtImageProps {
+  name: ArtImageName;
+  /** Must set width and height. The default is the file's size in pixels. */
+  style: StyleProp<ImageStyle>;
+  resizeMode?: ImageResizeMode;
+}
+
+/** Decorative. On Android, resizeMethod decodes it at the displayed size, which saves memory and prevents aliasing. */
+export function ArtImage({ name, style, resizeMode }: ArtImageProps): ReactElement {
+  return (
+    <Image
+      aria-hidden
+      source={ART_IMAGES[name]}
+      resizeMode={resizeMode}
+      resizeMethod="resize"
+      fadeDuration={0}
+      style={style}
+    />
+  );
+}

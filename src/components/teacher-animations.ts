@@ -1,0 +1,77 @@
+import { range } from 'es-toolkit';
+import type { ViewStyle } from 'react-native';
+import { css, type CSSStyle, type CSSAnimationSettings } from 'react-native-reanimated';
+
+import type { TeacherMouth } from '../art/teacher';
+
+// The iteration counts are finite, so that an idle screen requests no frames.
+const TAIL_SWAY = { animationDuration: 2400, animationIterationCount: 6 };
+const GESTURE = { animationDuration: 560, animationIterationCount: 4 };
+const SPEECH = { animationDuration: 2000, animationIterationCount: 'infinite' } as const;
+
+const MOUTH_FRAME_MS = 115;
+const MOUTH_FRAMES: TeacherMouth[] = [
+  'small',
+  'wide',
+  'small',
+  'round',
+  'closed',
+  'wide',
+  'round',
+  'small',
+  'wide',
+  'small',
+  'closed',
+];
+
+/** Approximates one period of a sine wave. */
+function createSway(amplitudeDeg: number, timing: CSSAnimationSettings): CSSStyle<ViewStyle> {
+  const animationName = css.keyframes({
+    '0%': { transform: [{ rotate: '0deg' }], animationTimingFunction: 'ease-out' },
+    '25%': { transform: [{ rotate: `${amplitudeDeg}deg` }], animationTimingFunction: 'ease-in-out' },
+    '75%': { transform: [{ rotate: `${-amplitudeDeg}deg` }], animationTimingFunction: 'ease-in' },
+    '100%': { transform: [{ rotate: '0deg' }] },
+  });
+  return { ...timing, animationName };
+}
+
+/** Shows a layer in the frames of MOUTH_FRAMES that equal `mouth`. */
+function createMouthCycle(mouth: TeacherMouth): CSSStyle<ViewStyle> {
+  const frameCount = MOUTH_FRAMES.length;
+  const keyframes = range(frameCount + 1).map((frameIndex) => [
+    `${(100 * frameIndex) / frameCount}%`,
+    { opacity: MOUTH_FRAMES[frameIndex] === mouth ? 1 : 0 },
+  ]);
+  return {
+    animationName: css.keyframes(Object.fromEntries(keyframes)),
+    animationDuration: frameCount * MOUTH_FRAME_MS,
+    animationIterationCount: 'infinite',
+    animationTimingFunction: 'step-end',
+  };
+}
+
+export const TAIL_ANIMATION = createSway(5, TAIL_SWAY);
+
+export const JUMP_ANIMATION: CSSStyle<ViewStyle> = {
+  ...GESTURE,
+  animationName: css.keyframes({
+    '0%': { transform: [{ translateY: '0%' }], animationTimingFunction: 'ease-out' },
+    '50%': { transform: [{ translateY: '-6%' }], animationTimingFunction: 'ease-in' },
+    '100%': { transform: [{ translateY: '0%' }] },
+  }),
+};
+
+export const GESTURE_ANIMATIONS = { leftArm: createSway(-12, GESTURE), rightArm: createSway(12, GESTURE) };
+
+export const SPEECH_ANIMATIONS = {
+  head: createSway(-2, SPEECH),
+  leftArm: createSway(-3, SPEECH),
+  rightArm: createSway(3, SPEECH),
+};
+
+export const MOUTH_ANIMATIONS: Record<TeacherMouth, CSSStyle<ViewStyle>> = {
+  closed: createMouthCycle('closed'),
+  small: createMouthCycle('small'),
+  wide: createMouthCycle('wide'),
+  round: createMouthCycle('round'),
+};
