@@ -4,11 +4,13 @@ import { registerApp } from '../src/register-app';
 import { createFileService } from '../src/services/file-service';
 import { browserFileService } from './browser-file-service';
 import { ignoreSupersededPlayRequests } from './browser-playback';
+import { disableTextSelection } from './browser-selection';
 import { openBrowserStorage } from './browser-storage';
 import { openFileStorage } from './file-storage';
 
 if (Platform.OS === 'web') {
   ignoreSupersededPlayRequests();
+  disableTextSelection();
   registerApp({ openStorage: openBrowserStorage, files: browserFileService });
 } else {
   registerApp({ openStorage: openFileStorage, files: createFileService() });
