@@ -1,8 +1,9 @@
+import { getHeight, getWidth } from '../scene/geometry';
 import type { Bounds, Point } from '../scene/shape';
-import { buildSvg } from './svg';
+import { buildSvg, drawGroup } from './svg';
 import { drawBody, drawLeftArm, drawRightArm, drawTail } from './teacher-parts/body';
 import { drawEyes, drawHead, drawMouth } from './teacher-parts/head';
-import type { TeacherMouth, TeacherPose } from './teacher-parts/teacher-types';
+import { TEACHER_MOUTHS, type TeacherMouth, type TeacherPose } from './teacher-parts/teacher-types';
 
 export * from './teacher-parts/teacher-types';
 
@@ -90,6 +91,16 @@ function drawLayer(id: TeacherLayerId, options: TeacherOptions): string {
   const markup = drawUntiltedLayer(id, options);
   if (!HEAD_LAYER_IDS.includes(id)) return markup;
   return `<g transform="rotate(${getHeadTiltDeg(options.pose)} ${NECK.x} ${NECK.y})">${markup}</g>`;
+}
+
+/** Returns a column of the talk pose's mouths, in the order of TEACHER_MOUTHS. Each cell has the mouth layer's bounds. */
+export function buildMouthStripSvg(): string {
+  const bounds = TEACHER_LAYER_BOUNDS.mouth;
+  const cellHeight = getHeight(bounds);
+  const cells = TEACHER_MOUTHS.map((mouth, index) =>
+    drawGroup({ x: -bounds.left, y: index * cellHeight - bounds.top }, [drawMouth('talk', mouth)]),
+  );
+  return buildSvg({ width: getWidth(bounds), height: cells.length * cellHeight }, cells);
 }
 
 /** Returns the layers in paint order. Stacked without rotation, they equal buildTeacherSvg(options). */

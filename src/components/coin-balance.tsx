@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { Coin } from './coin';
-import { MotiView } from './moti-view';
 import { Text } from './text';
 import { BORDER_WIDTH, COLORS, MIN_TOUCH_SIZE, RADII, SPACING } from './theme';
 import { useAnimatedCount } from './use-animated-count';
@@ -18,14 +17,17 @@ export function CoinBalance({ coinBalance, delayMs = 0 }: CoinBalanceProps): Rea
   const animatedBalance = useAnimatedCount(coinBalance, delayMs);
   const displayedBalance = useReducedMotion() ? coinBalance : animatedBalance;
   const isCounting = displayedBalance !== coinBalance;
+  const coinStyle = {
+    transform: [{ scale: isCounting ? 1.3 : 1 }],
+    transitionProperty: 'transform',
+    transitionDuration: 160,
+    transitionDelay: isCounting ? delayMs : 0,
+  } as const;
   return (
     <View accessible role="img" aria-label={`Balance: ${coinBalance} coins`} style={styles.container}>
-      <MotiView
-        animate={{ scale: isCounting ? 1.3 : 1 }}
-        transition={{ type: 'timing', duration: 160, delay: isCounting ? delayMs : 0 }}
-      >
+      <Animated.View style={coinStyle}>
         <Coin />
-      </MotiView>
+      </Animated.View>
       <Text variant="button" maxFontSizeMultiplier={1.1}>
         {displayedBalance}
       </Text>

@@ -2,13 +2,15 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { BackdropId } from '../art/backdrop-ids';
 import { getBackdropColors } from '../art/backdrops';
 import { Backdrop } from './backdrop';
-import { MotiView } from './moti-view';
 import { BORDER_WIDTH, COLORS, CONTENT_COLUMN, HEADER_HEIGHT, RADII, SPACING } from './theme';
+
+const FADE_TRANSITION = { transitionProperty: 'opacity', transitionDuration: 150 } as const;
 
 type HeroProps = PropsWithChildren<{ backdropId: BackdropId }>;
 
@@ -37,10 +39,13 @@ export function HeroHeader({
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       {isFocused && isOverDarkSky && <StatusBar style="light" />}
-      <MotiView
-        animate={{ opacity: isScrolled ? 1 : 0 }}
-        transition={{ type: 'timing', duration: 150 }}
-        style={[StyleSheet.absoluteFill, styles.headerBackground]}
+      <Animated.View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.headerBackground,
+          FADE_TRANSITION,
+          { opacity: isScrolled ? 1 : 0 },
+        ]}
       />
       <View style={CONTENT_COLUMN}>{children}</View>
     </View>

@@ -1,15 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Easing, useReducedMotion } from 'react-native-reanimated';
+import { css, cubicBezier, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MotiView } from './moti-view';
+import { EnteringView } from './entering-view';
 import { Text } from './text';
 import { COLORS, MAX_CONTENT_WIDTH, RADII, SPACING } from './theme';
 import { useTouchGuard } from './use-touch-guard';
 
-const SLIDE_DISTANCE = 240;
-const SLIDE_TRANSITION = { type: 'timing', duration: 240, easing: Easing.out(Easing.cubic) } as const;
+const SLIDE_ANIMATION = {
+  animationName: css.keyframes({
+    from: { transform: [{ translateY: 240 }] },
+    to: { transform: [{ translateY: 0 }] },
+  }),
+  animationDuration: 240,
+  animationTimingFunction: cubicBezier(0.33, 1, 0.68, 1),
+};
 
 interface SheetProps {
   isVisible: boolean;
@@ -51,10 +57,8 @@ export function Sheet({
       navigationBarTranslucent
     >
       <View style={[styles.scrim, { paddingTop: insets.top + SPACING.md, pointerEvents }]}>
-        <MotiView
-          from={{ translateY: SLIDE_DISTANCE }}
-          animate={{ translateY: 0 }}
-          transition={SLIDE_TRANSITION}
+        <EnteringView
+          animation={SLIDE_ANIMATION}
           onAccessibilityEscape={onClose}
           style={[styles.panel, { paddingBottom: insets.bottom + SPACING.md }]}
         >
@@ -69,7 +73,7 @@ export function Sheet({
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
-        </MotiView>
+        </EnteringView>
         <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={StyleSheet.absoluteFill} />
       </View>
       {guard.isActive && (

@@ -1,8 +1,7 @@
-import { range } from 'es-toolkit';
 import type { ViewStyle } from 'react-native';
 import { css, type CSSStyle, type CSSAnimationSettings } from 'react-native-reanimated';
 
-import type { TeacherMouth } from '../art/teacher';
+import { TEACHER_MOUTHS, type TeacherMouth } from '../art/teacher';
 
 // The iteration counts are finite, so that an idle screen requests no frames.
 const TAIL_SWAY = { animationDuration: 2400, animationIterationCount: 6 };
@@ -35,18 +34,10 @@ function createSway(amplitudeDeg: number, timing: CSSAnimationSettings): CSSStyl
   return { ...timing, animationName };
 }
 
-/** Shows a layer in the frames of MOUTH_FRAMES that equal `mouth`. */
-function createMouthCycle(mouth: TeacherMouth): CSSStyle<ViewStyle> {
-  const frameCount = MOUTH_FRAMES.length;
-  const keyframes = range(frameCount + 1).map((frameIndex) => [
-    `${(100 * frameIndex) / frameCount}%`,
-    { opacity: MOUTH_FRAMES[frameIndex] === mouth ? 1 : 0 },
-  ]);
+/** Returns the style that moves the mouth strip so that its window shows `mouth`. */
+export function getMouthStyle(mouth: TeacherMouth): Pick<ViewStyle, 'transform'> {
   return {
-    animationName: css.keyframes(Object.fromEntries(keyframes)),
-    animationDuration: frameCount * MOUTH_FRAME_MS,
-    animationIterationCount: 'infinite',
-    animationTimingFunction: 'step-end',
+    transform: [{ translateY: `${(-100 * TEACHER_MOUTHS.indexOf(mouth)) / TEACHER_MOUTHS.length}%` }],
   };
 }
 
@@ -69,9 +60,16 @@ export const SPEECH_ANIMATIONS = {
   rightArm: createSway(3, SPEECH),
 };
 
-export const MOUTH_ANIMATIONS: Record<TeacherMouth, CSSStyle<ViewStyle>> = {
-  closed: createMouthCycle('closed'),
-  small: createMouthCycle('small'),
-  wide: createMouthCycle('wide'),
-  round: createMouthCycle('round'),
+export const MOUTH_ANIMATION: CSSStyle<ViewStyle> = {
+  animationName: css.keyframes(
+    Object.fromEntries(
+      MOUTH_FRAMES.map((mouth, frameIndex) => [
+        `${(100 * frameIndex) / MOUTH_FRAMES.length}%`,
+        getMouthStyle(mouth),
+      ]),
+    ),
+  ),
+  animationDuration: MOUTH_FRAMES.length * MOUTH_FRAME_MS,
+  animationIterationCount: 'infinite',
+  animationTimingFunction: 'step-end',
 };

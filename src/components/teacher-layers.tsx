@@ -1,5 +1,5 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { type CSSStyle } from 'react-native-reanimated';
 
 import {
@@ -12,7 +12,7 @@ import {
 } from '../art/teacher';
 import { getHeight, getWidth } from '../scene/geometry';
 import { ArtImage, type ArtImageName } from './art-image';
-import { MOUTH_ANIMATIONS } from './teacher-animations';
+import { getMouthStyle, MOUTH_ANIMATION } from './teacher-animations';
 
 const BLINK_INTERVAL_MS = 3600;
 const BLINK_DURATION_MS = 140;
@@ -30,22 +30,28 @@ export function getTransformOrigin(layerId: TeacherLayerId): (string | number)[]
   return [convertToWidthPercent(x), convertToHeightPercent(y), 0];
 }
 
+/** Positions a layer's image in a parent that covers the whole figure. */
+function getLayerFrame(
+  layerId: TeacherLayerId,
+): Pick<ViewStyle, 'position' | 'left' | 'top' | 'width' | 'height'> {
+  const bounds = TEACHER_LAYER_BOUNDS[layerId];
+  return {
+    position: 'absolute',
+    left: convertToWidthPercent(bounds.left),
+    top: convertToHeightPercent(bounds.top),
+    width: convertToWidthPercent(getWidth(bounds)),
+    height: convertToHeightPercent(getHeight(bounds)),
+  };
+}
+
 interface LayerImageProps {
   layerId: TeacherLayerId;
   name: ArtImageName;
   isHidden?: boolean;
 }
 
-/** The parent must cover the whole figure. */
 export function LayerImage({ layerId, name, isHidden }: LayerImageProps): ReactElement {
-  const bounds = TEACHER_LAYER_BOUNDS[layerId];
-  const frame = {
-    left: convertToWidthPercent(bounds.left),
-    top: convertToHeightPercent(bounds.top),
-    width: convertToWidthPercent(getWidth(bounds)),
-    height: convertToHeightPercent(getHeight(bounds)),
-  };
-  return <ArtImage name={name} style={[styles.image, frame, isHidden && styles.hidden]} />;
+  return <ArtImage name={name} style={[getLayerFrame(layerId), isHidden && styles.hidden]} />;
 }
 
 type AnimatedLayerProps = PropsWithChildren<{
@@ -80,15 +86,20 @@ export function BlinkingEyes({ pose, isRunning }: { pose: TeacherPose; isRunning
   );
 }
 
-export function TalkingMouth(): ReactElement[] {
-  return TEACHER_MOUTHS.map((mouth) => (
-    <AnimatedLayer key={mouth} layerId="mouth" animation={MOUTH_ANIMATIONS[mouth]}>
-      <LayerImage layerId="mouth" name={`teacher/speech/${mouth}`} />
-    </AnimatedLayer>
-  ));
+/** A window onto the mouth strip, so that one animation shows every mouth. */
+export function TalkingMouth({ isRunning }: { isRunning: boolean }): ReactElement {
+  return (
+    <View style={[getLayerFrame('mouth'), styles.mouthWindow]}>
+      <Animated.View style={[styles.mouthStrip, getMouthStyle('small'), isRunning && MOUTH_ANIMATION]}>
+        <ArtImage name="teacher/mouth-strip" resizeMode="stretch" style={styles.stripImage} />
+      </Animated.View>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  image: { position: 'absolute' },
   hidden: { opacity: 0 },
+  mouthWindow: { overflow: 'hidden' },
+  mouthStrip: { position: 'absolute', width: '100%', height: `${100 * TEACHER_MOUTHS.length}%` },
+  stripImage: { width: '100%', height: '100%' },
 });

@@ -12,6 +12,7 @@ interface TeacherProps {
   pose: TeacherPose;
   /** Width in dp. */
   size: number;
+  /** Applies to the talk pose. */
   isTalking?: boolean;
   /** Stops every animation, as the screen's loss of focus does. */
   isPaused?: boolean;
@@ -51,7 +52,7 @@ function TeacherFigure({ pose, isTalking = false, isPaused = false }: TeacherPro
         <View style={[StyleSheet.absoluteFill, tiltStyle]}>
           {renderImage('head')}
           <BlinkingEyes pose={pose} isRunning={isAnimated} />
-          {isSpeaking ? <TalkingMouth /> : renderImage('mouth')}
+          {pose === 'talk' ? <TalkingMouth isRunning={isSpeaking} /> : renderImage('mouth')}
         </View>
       </AnimatedLayer>
       {renderArm('leftArm')}

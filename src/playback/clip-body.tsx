@@ -23,7 +23,7 @@ interface ClipBodyProps {
 }
 
 export function ClipBody({ steps, timings, playback, layout }: ClipBodyProps): ReactElement {
-  const { status, timeSec, stepIndex, isInSpeech } = playback;
+  const { status, stepIndex, isInSpeech } = playback;
   const soundOn = useAppSelector(selectSoundOn);
   // The scene and the teacher are slow to mount, so they wait until the player has loaded the audio.
   const [hasLoaded, setHasLoaded] = useState(false);
@@ -38,7 +38,7 @@ export function ClipBody({ steps, timings, playback, layout }: ClipBodyProps): R
         limits={layout.sceneLimits}
         hasLoaded={hasLoaded}
       />
-      <StepBars timings={timings} timeSec={timeSec} stepIndex={stepIndex} onSelectStep={playback.playStep} />
+      <StepBars timings={timings} playback={playback} />
       <View style={styles.narration}>
         <View style={[styles.teacher, { width: layout.teacherSize }]}>
           {hasLoaded && (

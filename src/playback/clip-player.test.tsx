@@ -77,6 +77,15 @@ describe('ClipPlayer', () => {
     expect(getPlayer()).toMatchObject({ playing: false, timeUpdateEventInterval: 0 });
   });
 
+  it('pauses the fill of the current step on "Pause"', async () => {
+    await renderWithVoice(ClipScreen);
+
+    await pressButton('Pause');
+
+    const [track] = screen.getByRole('tab', { selected: true }).children;
+    expect(track.children[0]).toHaveStyle({ animationPlayState: 'paused' });
+  });
+
   it.each(['Replay', 'Play'])('restarts on "%s" after the end', async (name) => {
     const { emitTimeUpdates, emitEnd, getPlayer } = await renderWithVoice(ClipScreen);
     await emitTimeUpdates(secondStepSec);

@@ -1,5 +1,6 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 
+import { Deferred } from '../components/deferred';
 import { IconButton } from '../components/icon-button';
 import { MediaFailure } from '../components/media-failure';
 import { Sheet } from '../components/sheet';
@@ -40,18 +41,21 @@ function PlayerSheet({ template, steps, ...sheetProps }: ClipPlayerProps): React
       <IconButton {...REPLAY_ACTION} onPress={() => playback.playStep(0)} />
     </>
   );
+  // Deferred, so that the player loads the audio while the sheet renders.
   return (
-    <Sheet {...sheetProps} headerRight={isPlayable && controls}>
-      {isPlayable ? (
-        <ClipBody steps={steps} timings={plan.timings} playback={playback} layout={layout} />
-      ) : (
-        <>
-          <MediaFailure layout="inline" onRetry={retryClip} />
-          <ClipTranscript steps={steps} layout={layout} />
-        </>
-      )}
-      {isPlaying && <KeepAwake />}
-    </Sheet>
+    <Deferred>
+      <Sheet {...sheetProps} headerRight={isPlayable && controls}>
+        {isPlayable ? (
+          <ClipBody steps={steps} timings={plan.timings} playback={playback} layout={layout} />
+        ) : (
+          <>
+            <MediaFailure layout="inline" onRetry={retryClip} />
+            <ClipTranscript steps={steps} layout={layout} />
+          </>
+        )}
+        {isPlaying && <KeepAwake />}
+      </Sheet>
+    </Deferred>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ClipPlan } from '../narration/plan-clip';
 import { findStepIndex } from '../scene';
 
-/** Exceeds the time update interval plus the duration of a render. */
-const MOUNT_LOOKAHEAD_SEC = 0.35;
+/** Exceeds the time update interval plus the duration of mounting a large step on a slow phone. */
+const MOUNT_LOOKAHEAD_SEC = 0.8;
 
 /** The part of a clip's time that React renders. It changes a few times per sentence. */
 export interface ClipPosition {

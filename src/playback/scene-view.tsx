@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion, type SharedValue } from 'react-native-reanimated';
 
@@ -20,7 +20,10 @@ interface SceneViewProps {
 
 /** Plays a timeline on the UI thread. React renders only when the set of mounted tracks changes. */
 export function SceneView(props: SceneViewProps): ReactElement {
-  const { tracks, timeSec, stepIndex, upcomingStepIndex, viewport, scale } = props;
+  const { tracks, timeSec, viewport, scale } = props;
+  // A step can add dozens of tracks, so they mount in an interruptible render.
+  const stepIndex = useDeferredValue(props.stepIndex);
+  const upcomingStepIndex = useDeferredValue(props.upcomingStepIndex);
   const isMotionReduced = useReducedMotion();
   const { width, height } = getCanvasLayout(viewport, scale);
   const center = getCenter(viewport);

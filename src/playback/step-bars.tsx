@@ -1,34 +1,38 @@
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useDerivedValue,
-  useReducedMotion,
-  type SharedValue,
-} from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 import { COLORS, MIN_TOUCH_SIZE, RADII, SPACING } from '../components/theme';
 import type { StepTiming } from '../scene';
+import type { ClipPlayback } from './use-clip-playback';
 
 const BAR_GAP = 6;
+const FILL_KEYFRAMES = css.keyframes({
+  from: { transform: [{ scaleX: 0 }] },
+  to: { transform: [{ scaleX: 1 }] },
+});
 
 interface StepBarsProps {
   timings: readonly StepTiming[];
-  timeSec: SharedValue<number>;
-  stepIndex: number;
-  onSelectStep: (stepIndex: number) => void;
+  playback: ClipPlayback;
 }
 
-function StepFill({ timing, timeSec }: { timing: StepTiming; timeSec: SharedValue<number> }): ReactElement {
-  const { startSec, endSec } = timing;
-  const progress = useDerivedValue(() => clamp((timeSec.get() - startSec) / (endSec - startSec), 0, 1));
-  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
-  return <Animated.View style={[styles.fill, animatedStyle]} />;
+/** Fills during the step, from mount. The animation is declarative, so no JavaScript runs for a frame. */
+function GrowingFill({ timing, isPlaying }: { timing: StepTiming; isPlaying: boolean }): ReactElement {
+  const animation = {
+    animationName: FILL_KEYFRAMES,
+    animationDuration: 1000 * (timing.endSec - timing.startSec),
+    animationTimingFunction: 'linear',
+    animationFillMode: 'both',
+    animationPlayState: isPlaying ? 'running' : 'paused',
+  } as const;
+  return <Animated.View style={[styles.fill, animation]} />;
 }
 
 /** Each bar is at least MIN_TOUCH_SIZE wide. A row that overflows the sheet scrolls to follow stepIndex. */
-export function StepBars({ timings, timeSec, stepIndex, onSelectStep }: StepBarsProps): ReactElement {
+export function StepBars({ timings, playback }: StepBarsProps): ReactElement {
+  const { status, stepIndex, seekCount, playStep } = playback;
+  const completedStepCount = status === 'ended' ? timings.length : stepIndex;
   const scrollViewRef = useRef<ScrollView>(null);
   const animated = !useReducedMotion();
   const isInSecondHalf = stepIndex >= timings.length / 2;
@@ -56,7 +60,7 @@ export function StepBars({ timings, timeSec, stepIndex, onSelectStep }: StepBars
           role="tab"
           aria-label={`Step ${index + 1} of ${timings.length}`}
           aria-selected={index === stepIndex}
-          onPress={() => onSelectStep(index)}
+          onPress={() => playStep(index)}
           style={styles.target}
         >
           {({ pressed }) => (
@@ -67,7 +71,10 @@ export function StepBars({ timings, timeSec, stepIndex, onSelectStep }: StepBars
                 pressed && styles.pressedTrack,
               ]}
             >
-              <StepFill timing={timing} timeSec={timeSec} />
+              {index < completedStepCount && <View style={styles.fill} />}
+              {index === completedStepCount && (
+                <GrowingFill key={seekCount} timing={timing} isPlaying={status === 'playing'} />
+              )}
             </View>
           )}
         </Pressable>

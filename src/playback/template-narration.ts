@@ -33,3 +33,10 @@ export async function loadTemplateAudio(
   ]);
   return { topicAudio, sharedAudio };
 }
+
+/** Loads the audio, then evaluates the fragment indexes, so that the first clip of a topic starts as fast as later ones. */
+export async function preloadNarration(template: NarratedTemplate, voice: Voice): Promise<void> {
+  await loadTemplateAudio(template, voice);
+  getTopicMedia(template).loadNarrationIndex();
+  SHARED_NARRATION.loadNarrationIndex();
+}

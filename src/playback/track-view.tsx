@@ -45,9 +45,11 @@ export const TrackView = memo(function TrackView(props: TrackViewProps): ReactEl
 
   const intervals = useMemo(() => listMotionIntervals(keyframes), [keyframes]);
   const sampleTimeSec = useDerivedValue(() => getSampleTimeSec(intervals, timeSec.get(), isMotionReduced));
-  const state = useDerivedValue(() => getStateAt(keyframes, sampleTimeSec.get()));
   const animatedStyle = useAnimatedStyle(() => {
-    const { x, y, rotation, scaleX, scaleY, opacity, strokeProgress } = state.get();
+    const { x, y, rotation, scaleX, scaleY, opacity, strokeProgress } = getStateAt(
+      keyframes,
+      sampleTimeSec.get(),
+    );
     return {
       opacity: isTraced ? opacity : opacity * strokeProgress,
       transform: [
@@ -68,7 +70,7 @@ export const TrackView = memo(function TrackView(props: TrackViewProps): ReactEl
     >
       <Svg width={width} height={height} viewBox={viewBox}>
         {tracedDrawing ? (
-          <TracedPath drawing={tracedDrawing} state={state} />
+          <TracedPath drawing={tracedDrawing} keyframes={keyframes} timeSec={sampleTimeSec} />
         ) : (
           <ShapeDrawing shape={shape} />
         )}

@@ -12,6 +12,8 @@ import { usePlaybackClock } from './use-playback-clock';
 export interface ClipPlayback extends ClipPosition {
   status: PlaybackStatus;
   timeSec: SharedValue<number>;
+  /** Increases with each playStep. */
+  seekCount: number;
   togglePlayback: () => void;
   playStep: (stepIndex: number) => void;
 }
@@ -25,6 +27,7 @@ export function useClipPlayback(
   const { status, startClip, stopClip, getSession } = useNarration(template);
   const clock = usePlaybackClock(status === 'playing');
   const [position, setPosition] = useState(INITIAL_CLIP_POSITION);
+  const [seekCount, setSeekCount] = useState(0);
 
   function loadClip(): void {
     if (!plan) return;
@@ -44,6 +47,7 @@ export function useClipPlayback(
     if (!getSession()?.isActive) loadClip();
     clock.setTime(timing.startSec);
     setPosition(getClipPosition(plan, timing.startSec));
+    setSeekCount(seekCount + 1);
     getSession()?.seekTo(timing.startSec);
     getSession()?.play();
   }
@@ -71,6 +75,7 @@ export function useClipPlayback(
     ...(plan && endSec !== null ? getClipPosition(plan, endSec) : position),
     status: plan ? status : 'failed',
     timeSec: clock.timeSec,
+    seekCount,
     togglePlayback,
     playStep,
   };

@@ -5,7 +5,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { assembleClip } from '../narration/assemble-clip';
 import type { ClipPlan } from '../narration/plan-clip';
 import type { PlaybackListener, PlaybackSession, PlaybackStatus } from './playback-session';
-import { loadTemplateAudio, type NarratedTemplate } from './template-narration';
+import { loadTemplateAudio, preloadNarration, type NarratedTemplate } from './template-narration';
 import { useVoice } from './voice-provider';
 
 interface Narration {
@@ -16,14 +16,14 @@ interface Narration {
   getSession: () => PlaybackSession | null;
 }
 
-/** Preloads the audio of the template's topic, and stops its own clip on unmount or when the screen loses focus. */
+/** Preloads the narration of the template's topic, and stops its own clip on unmount or when the screen loses focus. */
 export function useNarration(template: NarratedTemplate): Narration {
   const voice = useVoice();
   const sessionRef = useRef<PlaybackSession | null>(null);
   const [status, setStatus] = useState<PlaybackStatus>('closed');
 
   // startClip repeats a failed read and reports the error.
-  useEffect(() => void loadTemplateAudio(template, voice).catch(noop), [template, voice]);
+  useEffect(() => void preloadNarration(template, voice).catch(noop), [template, voice]);
 
   const startClip = useCallback<Narration['startClip']>(
     (getPlan, onTimeUpdate) => {

@@ -8,10 +8,10 @@ import { buildCoinSvg } from '../../src/art/coin';
 import { AWARDS, buildAwardSvg } from '../../src/art/medal-art';
 import { buildCroppedSvg } from '../../src/art/svg';
 import {
+  buildMouthStripSvg,
   drawUntiltedLayer,
   TEACHER_LAYER_BOUNDS,
   TEACHER_LAYER_IDS,
-  TEACHER_MOUTHS,
   TEACHER_POSES,
   type TeacherLayerId,
   type TeacherOptions,
@@ -51,7 +51,7 @@ export function listArtImages(): ArtImage[] {
       ...TEACHER_LAYER_IDS.map((layerId) => createTeacherImage(`${layerId}/${pose}`, layerId, { pose })),
       createTeacherImage(`blink/${pose}`, 'eyes', { pose, isBlinking: true }),
     ]),
-    ...TEACHER_MOUTHS.map((mouth) => createTeacherImage(`speech/${mouth}`, 'mouth', { pose: 'talk', mouth })),
+    createImage('teacher/mouth-strip', buildMouthStripSvg()),
   ];
 }
 

@@ -1,14 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { css, cubicBezier } from 'react-native-reanimated';
 
-import { MotiView } from '../../components/moti-view';
+import { EnteringView } from '../../components/entering-view';
 import { Text } from '../../components/text';
 import { COLORS, RADII, SPACING } from '../../components/theme';
 import { isChallenge } from '../../domain/practice-set';
 import type { PracticeSet } from '../../domain/records';
 import { TONES } from '../../scene/palette';
 import { formatSetPosition } from './format-set-position';
-import { MARK_TRANSITION, ResultMark } from './result-mark';
+import { ResultMark } from './result-mark';
+
+const POP_ANIMATION = {
+  animationName: css.keyframes({ from: { transform: [{ scale: 0.4 }] }, to: { transform: [{ scale: 1 }] } }),
+  animationDuration: 320,
+  animationTimingFunction: cubicBezier(0.3, 1.9, 0.6, 1),
+};
 
 export function ProgressPills({ set }: { set: PracticeSet }): ReactElement {
   const areMarksHidden = isChallenge(set);
@@ -32,13 +39,9 @@ export function ProgressPills({ set }: { set: PracticeSet }): ReactElement {
           ]}
         >
           {result && !areMarksHidden && (
-            <MotiView
-              from={{ scale: index === set.questionIndex ? 0.4 : 1 }}
-              animate={{ scale: 1 }}
-              transition={MARK_TRANSITION}
-            >
+            <EnteringView animation={index === set.questionIndex && POP_ANIMATION}>
               <ResultMark correct={result.correct} iconSize={13} style={styles.mark} />
-            </MotiView>
+            </EnteringView>
           )}
         </View>
       ))}

@@ -1,7 +1,8 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { css } from 'react-native-reanimated';
 
-import { MotiView } from '../../../components/moti-view';
+import { EnteringView } from '../../../components/entering-view';
 import { SPACING } from '../../../components/theme';
 import { useAnnouncement } from '../../../components/use-announcement';
 import type { PreparedQuestion } from '../../../domain/prepare-question';
@@ -20,6 +21,14 @@ import { ChoiceInput } from './choice-input';
 import { NumberInput } from './number-input';
 import { QuestionCard } from './question-card';
 import { getAvailableChoicesHeight, getQuestionLayout } from './question-layout';
+
+const CARD_ANIMATION = {
+  animationName: css.keyframes({
+    from: { opacity: 0.3, transform: [{ translateX: SPACING.lg }] },
+    to: { opacity: 1, transform: [{ translateX: 0 }] },
+  }),
+  animationDuration: 200,
+};
 
 interface QuestionViewProps {
   question: PreparedQuestion;
@@ -61,14 +70,9 @@ export function QuestionView({
       {isDrawing ? (
         <DrawingView {...textProps} drawing={drawing} onClose={() => setIsDrawing(false)} />
       ) : (
-        <MotiView
-          from={{ opacity: 0.3, translateX: SPACING.lg }}
-          animate={{ opacity: 1, translateX: 0 }}
-          transition={{ type: 'timing', duration: 200 }}
-          style={styles.card}
-        >
+        <EnteringView animation={CARD_ANIMATION} style={styles.card}>
           <QuestionCard {...textProps} onDraw={() => setIsDrawing(true)} />
-        </MotiView>
+        </EnteringView>
       )}
       {/* Stays mounted while hidden, which keeps the typed digits or the selected choice. */}
       <View style={isDrawing && styles.hidden}>
