@@ -37,6 +37,17 @@ export function createHistory(): History {
   };
 }
 
+/** Copies everything that addAttempt mutates. */
+export function copyHistory(history: History): History {
+  return {
+    ...history,
+    templateStats: { ...history.templateStats },
+    topicStats: { ...history.topicStats },
+    dailyCounts: { ...history.dailyCounts },
+    bestChallengeScores: { ...history.bestChallengeScores },
+  };
+}
+
 function updateTopicStat(stat: TopicStat, attempt: Attempt): TopicStat {
   return {
     attemptCount: stat.attemptCount + 1,
@@ -58,7 +69,7 @@ function addCompletedSet(history: History, { completedSet, localDate }: Attempt)
   }
 }
 
-/** Mutates history, which is an Immer draft or a history under construction. */
+/** Mutates history and its records, but no TemplateStat or TopicStat. */
 export function addAttempt(history: History, attempt: Attempt): void {
   const { templateStats, topicStats, dailyCounts } = history;
   const { templateId, topicId, localDate } = attempt;

@@ -20,7 +20,7 @@ const combinedReducer = combineReducers({
 });
 
 export type RootState = ReturnType<typeof combinedReducer>;
-export type ThunkExtra = Pick<AttemptLog, 'readAttempts'>;
+export type ThunkExtra = Pick<AttemptLog, 'openLog' | 'readAttempts'>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
 
 /** Checks the preconditions that span slices, so that an action applies to all of them or to none. */

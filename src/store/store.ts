@@ -5,6 +5,7 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { noop } from 'es-toolkit';
 
 import type { Services } from '../services/services';
 import { createAttemptLog } from './persistence/attempt-log';
@@ -60,7 +61,7 @@ export function createAppStore({ openStorage }: Pick<Services, 'openStorage'>): 
     console.warn(`Failed to load the state: ${String(error)}`);
     return buildStore(
       { ...createInitialState(), notices: ['unavailable-storage'] },
-      { readAttempts: () => [] },
+      { openLog: noop, readAttempts: () => [] },
       [],
     );
   }

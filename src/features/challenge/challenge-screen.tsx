@@ -8,12 +8,12 @@ import { MediaFailure } from '../../components/media-failure';
 import { NotFoundScreen } from '../../components/not-found-screen';
 import { Text } from '../../components/text';
 import { COLORS } from '../../components/theme';
-import { useFocusedSelector } from '../../components/use-focused-selector';
 import { useNavigate } from '../../components/use-navigate';
 import { findUnit } from '../../content/catalog';
 import type { Unit } from '../../content/content-schema';
 import { CHALLENGE_SET_SIZE, findMedal } from '../../domain/challenge';
 import type { SetScope } from '../../domain/records';
+import { useAppSelector } from '../../store/hooks';
 import { selectBestChallengeScore } from '../../store/selectors/challenge';
 import { selectFinishedSet, selectUnfinishedSet } from '../../store/selectors/practice';
 import { formatSetPosition } from '../practice/format-set-position';
@@ -31,9 +31,9 @@ function ChallengeDetails({ unit }: { unit: Unit }): ReactElement {
   const scope: SetScope = { kind: 'challenge', unitId: unit.id };
   const navigate = useNavigate();
   const isCompact = useIsHeroCompact();
-  const bestScore = useFocusedSelector((state) => selectBestChallengeScore(state, unit.id));
-  const unfinishedSet = useFocusedSelector((state) => selectUnfinishedSet(state, scope));
-  const finishedSet = useFocusedSelector((state) => selectFinishedSet(state, scope));
+  const bestScore = useAppSelector((state) => selectBestChallengeScore(state, unit.id));
+  const unfinishedSet = useAppSelector((state) => selectUnfinishedSet(state, scope));
+  const finishedSet = useAppSelector((state) => selectFinishedSet(state, scope));
   const { hasFailed, launchSet } = useSetLauncher(scope, () => navigate.push('/practice'));
   const buttonProps = unfinishedSet
     ? { label: 'Continue', badge: formatSetPosition(unfinishedSet) }

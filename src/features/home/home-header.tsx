@@ -4,13 +4,13 @@ import { CoinBalance } from '../../components/coin-balance';
 import { Header } from '../../components/header';
 import { IconButton } from '../../components/icon-button';
 import { COLORS } from '../../components/theme';
-import { useFocusedSelector } from '../../components/use-focused-selector';
 import { useNavigate } from '../../components/use-navigate';
+import { useAppSelector } from '../../store/hooks';
 import { selectCoinBalance } from '../../store/selectors/profile';
 
 export function HomeHeader(): ReactElement {
   const navigate = useNavigate();
-  const coinBalance = useFocusedSelector(selectCoinBalance);
+  const coinBalance = useAppSelector(selectCoinBalance);
   return (
     <Header
       left={<CoinBalance coinBalance={coinBalance} />}

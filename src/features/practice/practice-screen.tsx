@@ -1,5 +1,5 @@
 import { Redirect, useNavigation } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useNavigate } from '../../components/use-navigate';
@@ -32,12 +32,16 @@ function getPhaseKey({ id, questions, questionIndex }: PracticeSet): string {
   return `${id}/${questionIndex}/${questions[questionIndex]?.result ? 'graded' : 'ungraded'}`;
 }
 
-/** Shows the active set's current phase: a question, its result, or the summary. */
+/**
+ * Shows the active set's current phase: a question, its result, or the summary.
+ * The header shows a change in the first frame after a tap. The rest follows in an interruptible render.
+ */
 export function PracticeScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigate = useNavigate();
   const navigation = useNavigation();
   const set = useAppSelector(selectActiveSet);
+  const deferredSet = useDeferredValue(set);
 
   // Only removal of the route is a deliberate exit. Android also unmounts the screen when it destroys the app.
   useEffect(() => {
@@ -48,16 +52,22 @@ export function PracticeScreen(): ReactElement {
 
   if (!set) return <Redirect href="/" />;
 
+  const displayedSet = deferredSet ?? set;
   const { scope } = set;
   const exitSet = (): void => navigate.dismissTo(getOriginHref(scope));
   return (
     <View style={styles.screen}>
-      {isSetFinished(set) ? (
-        <SummaryScreen set={set} onExit={exitSet} />
+      {isSetFinished(displayedSet) ? (
+        <SummaryScreen set={displayedSet} onExit={exitSet} />
       ) : (
-        <QuestionScreen key={set.id} set={set} onExit={exitSet} />
+        <QuestionScreen
+          key={displayedSet.id}
+          set={displayedSet}
+          headerSet={isSetFinished(set) ? displayedSet : set}
+          onExit={exitSet}
+        />
       )}
-      <DoubleTapGuard viewKey={getPhaseKey(set)} />
+      <DoubleTapGuard viewKey={`${getPhaseKey(set)} ${getPhaseKey(displayedSet)}`} />
     </View>
   );
 }

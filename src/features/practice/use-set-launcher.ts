@@ -1,8 +1,13 @@
-import { useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import type { SetScope } from '../../domain/records';
+import { getSetKey } from '../../domain/practice-set';
+import type { SetQuestion, SetScope } from '../../domain/records';
 import { useAppDispatch } from '../../store/hooks';
-import { openSet } from '../../store/thunks/practice';
+import { drawNextQuestions, openSet } from '../../store/thunks/practice';
+
+/** Longer than a screen transition. */
+export const DRAW_DELAY_MS = 600;
 
 interface SetLauncher {
   /** The latest launchSet found no working template. */
@@ -10,12 +15,30 @@ interface SetLauncher {
   launchSet: () => void;
 }
 
+/** Draws the questions shortly after the screen gains focus, so that launchSet does not have to. */
 export function useSetLauncher(scope: SetScope, onSetOpened: () => void): SetLauncher {
   const dispatch = useAppDispatch();
   const [hasFailed, setHasFailed] = useState(false);
+  const drawnQuestionsRef = useRef<SetQuestion[]>([]);
+  const drawAhead = useEffectEvent(() => {
+    drawnQuestionsRef.current = dispatch(drawNextQuestions(scope));
+  });
+  // Home offers the review, and a launch must evaluate no template.
+  const isDrawnAhead = useIsFocused() && scope.kind !== 'review';
+  const setKey = getSetKey(scope);
+
+  useEffect(() => {
+    if (!isDrawnAhead) return undefined;
+    const timeoutId = setTimeout(() => drawAhead(), DRAW_DELAY_MS);
+    return () => {
+      clearTimeout(timeoutId);
+      // Answers on another screen change the selection.
+      drawnQuestionsRef.current = [];
+    };
+  }, [isDrawnAhead, setKey]);
 
   function launchSet(): void {
-    const isOpened = dispatch(openSet(scope));
+    const isOpened = dispatch(openSet(scope, drawnQuestionsRef.current));
     setHasFailed(!isOpened);
     if (isOpened) onSetOpened();
   }

@@ -6,6 +6,7 @@ import { COLORS } from '../../components/theme';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsFirstRun } from '../../store/selectors/profile';
 import { ErrorScreen } from './error-screen';
+import { ScreenStoreProvider } from './screen-store-provider';
 import { useLaunchRoute } from './use-launch-route';
 
 export function RootStack(): ReactElement {
@@ -21,6 +22,7 @@ export function RootStack(): ReactElement {
   return (
     <Stack
       unstable_screenErrorBoundary={ErrorScreen}
+      screenLayout={({ children }) => <ScreenStoreProvider>{children}</ScreenStoreProvider>}
       screenOptions={{
         headerShown: false,
         animation: pushAnimation,

@@ -1,14 +1,17 @@
 import '../../../test/mock-course';
 
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { answerQuestions } from '../../../test/fixtures/practice-actions';
 import { createTemplateStats } from '../../../test/fixtures/records';
+import { TEMPLATE_LOADERS } from '../../../test/fixtures/templates';
 import { createProgressState } from '../../../test/progress-state';
-import { createTestStore, renderApp } from '../../../test/render-app';
+import { advanceTimers, createTestStore, renderApp } from '../../../test/render-app';
 import { pressButton } from '../../../test/user-actions';
 import { selectActiveSet } from '../../store/selectors/practice';
 import { setExited } from '../../store/slices/practice';
+import { DRAW_DELAY_MS } from '../practice/use-set-launcher';
 
 function renderTopic(topicSeed = {}) {
   return renderApp('/topic/sums', { state: createProgressState({ sums: topicSeed }) });
@@ -66,5 +69,37 @@ describe('TopicScreen', () => {
     await pressButton('Continue, Question 3 of 5');
 
     expect(selectActiveSet(store.getState())?.questionIndex).toBe(2);
+  });
+});
+
+describe('questions that are drawn ahead', () => {
+  it('start no set before the tap', async () => {
+    const { store } = await renderTopic();
+
+    await advanceTimers(DRAW_DELAY_MS);
+
+    expect(store.getState().practice.sets).toEqual({});
+  });
+
+  it('load the templates before the tap', async () => {
+    await renderTopic();
+    TEMPLATE_LOADERS.sums.mockClear();
+
+    await advanceTimers(DRAW_DELAY_MS);
+
+    expect(TEMPLATE_LOADERS.sums).toHaveBeenCalled();
+  });
+
+  it('are discarded when another screen records answers', async () => {
+    const { store } = await renderTopic();
+    await advanceTimers(DRAW_DELAY_MS);
+    await act(() => router.push('/challenge/unit'));
+    await act(() => answerQuestions(store, [true, true, true, true, false]));
+    const missedTemplateId = selectActiveSet(store.getState()).questions[4].templateId;
+    await act(() => router.back());
+
+    await pressButton(/^Practise/);
+
+    expect(selectActiveSet(store.getState()).questions[0].templateId).toBe(missedTemplateId);
   });
 });

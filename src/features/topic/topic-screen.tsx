@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CoinBalance } from '../../components/coin-balance';
@@ -9,10 +9,10 @@ import { NotFoundScreen } from '../../components/not-found-screen';
 import { Stars } from '../../components/stars';
 import { Text } from '../../components/text';
 import { COLORS, SPACING } from '../../components/theme';
-import { useFocusedSelector } from '../../components/use-focused-selector';
 import { useNavigate } from '../../components/use-navigate';
 import { findLesson, findTopic, findUnit } from '../../content/catalog';
 import type { Topic, Unit } from '../../content/content-schema';
+import { useAppSelector } from '../../store/hooks';
 import { selectUnfinishedSet } from '../../store/selectors/practice';
 import { selectCoinBalance } from '../../store/selectors/profile';
 import { selectTopicProgress } from '../../store/selectors/progress';
@@ -30,10 +30,11 @@ export function TopicScreen(): ReactElement {
 
 function TopicDetails({ topic, unit }: { topic: Topic; unit: Unit }): ReactElement {
   const navigate = useNavigate();
-  const coinBalance = useFocusedSelector(selectCoinBalance);
-  const progress = useFocusedSelector((state) => selectTopicProgress(state, topic.id));
-  const unfinishedSet = useFocusedSelector((state) =>
-    selectUnfinishedSet(state, { kind: 'topic', topicId: topic.id }),
+  const coinBalance = useAppSelector(selectCoinBalance);
+  const progress = useAppSelector((state) => selectTopicProgress(state, topic.id));
+  // Deferred, so that starting a set does not render this screen before the navigation does.
+  const unfinishedSet = useDeferredValue(
+    useAppSelector((state) => selectUnfinishedSet(state, { kind: 'topic', topicId: topic.id })),
   );
   const isCompact = useIsHeroCompact();
   const bodyVariant = isCompact ? 'caption' : 'body';

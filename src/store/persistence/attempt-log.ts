@@ -6,6 +6,8 @@ import { parseJson } from './parse-json';
 import { ATTEMPTS_INSTANCE_ID } from './storage-keys';
 
 export interface AttemptLog {
+  /** Optional: every other method opens the storage instance too. */
+  openLog: () => void;
   writeAttempt: (attempt: Attempt) => void;
   /** Omits an attempt that is missing or unreadable, and leaves its stored value in place. */
   readAttempts: (indexes: readonly number[]) => Attempt[];
@@ -28,6 +30,7 @@ export function createAttemptLog(openStorage: Services['openStorage']): AttemptL
   }
 
   return {
+    openLog: getStorage,
     writeAttempt: (attempt) => getStorage().set(String(attempt.index), JSON.stringify(attempt)),
     readAttempts: (indexes) => compact(indexes.map(readAttempt)),
     listIndexes: () =>

@@ -24,3 +24,14 @@ export function readMissedAttempts(topicId: string): AppThunk<Attempt[]> {
 export function readAttempt(attemptIndex: number): AppThunk<Attempt | undefined> {
   return (dispatch) => dispatch(readAttempts([attemptIndex]))[0];
 }
+
+/** A failure is only logged, because the next write opens the log again and raises the notice. */
+export function preloadAttemptLog(): AppThunk {
+  return (_dispatch, _getState, { openLog }) => {
+    try {
+      openLog();
+    } catch (error) {
+      console.warn(`Failed to open the attempt log: ${String(error)}`);
+    }
+  };
+}

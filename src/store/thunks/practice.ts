@@ -19,17 +19,24 @@ interface UngradedQuestion {
   question: PreparedQuestion;
 }
 
+/** Returns the questions of a new set without starting it. Returns none when the scope has an unfinished set. */
+export function drawNextQuestions(scope: SetScope): AppThunk<SetQuestion[]> {
+  return (_dispatch, getState) =>
+    selectUnfinishedSet(getState(), scope) ? [] : drawSetQuestions(scope, selectTemplateStats(getState()));
+}
+
 /**
  * Activates the scope's unfinished set, or a new set when there is none.
+ * drawnQuestions is a result of drawNextQuestions since the latest answer. When it is empty, the set is drawn now.
  * Returns false when the scope is unknown or has no working template.
  */
-export function openSet(scope: SetScope): AppThunk<boolean> {
+export function openSet(scope: SetScope, drawnQuestions: SetQuestion[] = []): AppThunk<boolean> {
   return (dispatch, getState) => {
     if (selectUnfinishedSet(getState(), scope)) {
       dispatch(setContinued(scope));
       return true;
     }
-    const questions = drawSetQuestions(scope, selectTemplateStats(getState()));
+    const questions = drawnQuestions.length > 0 ? drawnQuestions : dispatch(drawNextQuestions(scope));
     if (questions.length === 0) return false;
     const initialStarCount = selectScopeStarCount(getState(), scope);
     const startedAt = new Date().toISOString();

@@ -9,9 +9,10 @@ interface GateEquationProps {
   question: GateQuestion;
   input: string;
   isInvalid: boolean;
+  isSolved: boolean;
 }
 
-export function GateEquation({ question, input, isInvalid }: GateEquationProps): ReactElement {
+export function GateEquation({ question, input, isInvalid, isSolved }: GateEquationProps): ReactElement {
   return (
     <View style={styles.equation}>
       <Text variant="title">{`${question.leftFactor} × ${question.rightFactor} =`}</Text>
@@ -19,7 +20,7 @@ export function GateEquation({ question, input, isInvalid }: GateEquationProps):
         accessible
         role="status"
         aria-label={`Your answer: ${input || 'empty'}`}
-        style={[styles.answer, isInvalid && styles.invalid]}
+        style={[styles.answer, isInvalid && styles.invalid, isSolved && styles.solved]}
       >
         <Text variant="title" align="center" color={input ? COLORS.text : COLORS.textSecondary}>
           {input || '?'}
@@ -45,4 +46,5 @@ const styles = StyleSheet.create({
     borderColor: COLORS.primary,
   },
   invalid: { borderColor: COLORS.wrong, backgroundColor: COLORS.wrongTint },
+  solved: { borderColor: COLORS.correct, backgroundColor: COLORS.correctTint },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, useTransition, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Header } from '../../../components/header';
@@ -26,6 +26,8 @@ export function GateScreen({ onCorrectAnswer }: { onCorrectAnswer: () => void })
   const [question] = useState(drawGateQuestion);
   const [input, setInput] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  // The solved equation is visible while the parent area renders.
+  const [isOpening, startOpening] = useTransition();
   const isShortWindow = height / fontScale < MIN_REGULAR_HEIGHT;
   const isNarrowWindow = width / fontScale < MIN_REGULAR_WIDTH;
   useAnnouncement(errorMessage);
@@ -37,7 +39,7 @@ export function GateScreen({ onCorrectAnswer }: { onCorrectAnswer: () => void })
 
   function handleSubmit(): void {
     if (input === '') setErrorMessage('Enter a number');
-    else if (isGateAnswerCorrect(question, input)) onCorrectAnswer();
+    else if (isGateAnswerCorrect(question, input)) startOpening(onCorrectAnswer);
     else navigate.dismissTo('/');
   }
 
@@ -65,7 +67,12 @@ export function GateScreen({ onCorrectAnswer }: { onCorrectAnswer: () => void })
         <Text variant="heading" align="center">
           For grown-ups
         </Text>
-        <GateEquation question={question} input={input} isInvalid={errorMessage !== null} />
+        <GateEquation
+          question={question}
+          input={input}
+          isInvalid={errorMessage !== null}
+          isSolved={isOpening}
+        />
         <Text
           role={errorMessage ? 'alert' : undefined}
           variant="caption"
