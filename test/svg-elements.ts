@@ -1,6 +1,6 @@
 const PORTABLE_ELEMENT_NAMES = ['svg', 'g', 'path', 'defs', 'linearGradient', 'stop'];
 
-export function listElementNames(svg: string) {
+function listElementNames(svg: string) {
   return Array.from(svg.matchAll(/<(\w+)/g), (match) => match[1]);
 }
 

@@ -61,13 +61,13 @@ function drawBackground(id: BackdropId): string[] {
   ];
 }
 
-/** Draws nothing, unlike getBackdrop. */
+/** Draws nothing, unlike buildBackdrop. */
 export function getBackdropColors(id: BackdropId): BackdropColors {
   const { skyColor, groundColor, accentColor, isDark } = DEFINITIONS[id];
   return { skyColor, groundColor, accentColor, isDark };
 }
 
-export function getBackdrop(id: BackdropId): BackdropArt {
+export function buildBackdrop(id: BackdropId): BackdropArt {
   return {
     ...getBackdropColors(id),
     scenerySvg: buildSvg(LESSON_FRAME, drawBackground(id)),

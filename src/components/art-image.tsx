@@ -6,6 +6,9 @@ import { ART_IMAGES } from '../../assets/art-images';
 /** `npm run art:build` renders the images. */
 export type ArtImageName = keyof typeof ART_IMAGES;
 
+/** Decodes the file at about two times the displayed size, which saves memory and limits aliasing. */
+const ANDROID_PROPS = { resizeMethod: 'resize', resizeMultiplier: 2, fadeDuration: 0 } as const;
+
 interface ArtImageProps {
   name: ArtImageName;
   /** Must set width and height. The default is the file's size in pixels. */
@@ -13,16 +16,9 @@ interface ArtImageProps {
   resizeMode?: ImageResizeMode;
 }
 
-/** Decorative. On Android, resizeMethod decodes it at the displayed size, which saves memory and prevents aliasing. */
+/** Decorative. */
 export function ArtImage({ name, style, resizeMode }: ArtImageProps): ReactElement {
   return (
-    <Image
-      aria-hidden
-      source={ART_IMAGES[name]}
-      resizeMode={resizeMode}
-      resizeMethod="resize"
-      fadeDuration={0}
-      style={style}
-    />
+    <Image aria-hidden source={ART_IMAGES[name]} resizeMode={resizeMode} style={style} {...ANDROID_PROPS} />
   );
 }

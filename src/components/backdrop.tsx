@@ -29,9 +29,12 @@ export function Backdrop({ backdropId, style, children }: BackdropProps): ReactE
   const { skyColor, groundColor } = getBackdropColors(backdropId);
   return (
     <View style={[styles.box, { backgroundColor: skyColor }, style]}>
-      <View style={[styles.ground, { backgroundColor: groundColor }]}>
-        <View style={styles.anchor}>
-          <Landscape backdropId={backdropId} />
+      {/* On a phone, a percentage position excludes the parent's padding, so this parent has none. */}
+      <View style={[StyleSheet.absoluteFill, styles.scenery]}>
+        <View style={[styles.ground, { backgroundColor: groundColor }]}>
+          <View style={styles.anchor}>
+            <Landscape backdropId={backdropId} />
+          </View>
         </View>
       </View>
       {children}
@@ -43,7 +46,8 @@ const styles = StyleSheet.create({
   landscape: { aspectRatio: getAspectRatio(LANDSCAPE_BOUNDS) },
   image: { position: 'absolute', width: '100%', height: '100%' },
   box: { overflow: 'hidden' },
-  ground: { position: 'absolute', top: '75%', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  scenery: { pointerEvents: 'none' },
+  ground: { position: 'absolute', top: '75%', left: 0, right: 0, bottom: 0 },
   // A percentage margin is relative to the parent's width.
   anchor: { marginTop: `${(-100 * ANCHOR_Y) / getWidth(LANDSCAPE_BOUNDS)}%` },
 });

@@ -12,5 +12,10 @@ export function EnteringView({
   ...props
 }: ViewProps & { animation: CSSStyle<ViewStyle> | false }): ReactElement {
   const isMotionReduced = useReducedMotion();
-  return <Animated.View {...props} style={[style, !isMotionReduced && animation]} />;
+  return (
+    <Animated.View
+      {...props}
+      style={[style, !isMotionReduced && animation && { animationFillMode: 'backwards', ...animation }]}
+    />
+  );
 }

@@ -12,7 +12,9 @@ interface SpeechBubbleProps extends ViewProps {
 export function SpeechBubble({ tailSide, style, children, ...props }: SpeechBubbleProps): ReactElement {
   return (
     <View style={[styles.bubble, style]} {...props}>
-      <View style={[styles.tail, styles[tailSide]]} />
+      <View style={[StyleSheet.absoluteFill, styles[tailSide]]}>
+        <View style={styles.tail} />
+      </View>
       {children}
     </View>
   );
@@ -27,13 +29,13 @@ const styles = StyleSheet.create({
     boxShadow: '0 4px 0 rgba(34, 38, 75, 0.1)',
   },
   tail: {
-    position: 'absolute',
+    margin: -7,
     width: 18,
     height: 18,
     borderRadius: 4,
     backgroundColor: COLORS.card,
     transform: [{ rotate: '45deg' }],
   },
-  left: { left: -7, top: '50%', marginTop: -9 },
-  bottom: { bottom: -7, alignSelf: 'center' },
+  left: { justifyContent: 'center', pointerEvents: 'none' },
+  bottom: { justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'none' },
 });

@@ -4,9 +4,9 @@ import { css, type CSSStyle, type CSSAnimationSettings } from 'react-native-rean
 import { TEACHER_MOUTHS, type TeacherMouth } from '../art/teacher';
 
 // The iteration counts are finite, so that an idle screen requests no frames.
-const TAIL_SWAY = { animationDuration: 2400, animationIterationCount: 6 };
-const GESTURE = { animationDuration: 560, animationIterationCount: 4 };
-const SPEECH = { animationDuration: 2000, animationIterationCount: 'infinite' } as const;
+const TAIL_TIMING = { animationDuration: 2400, animationIterationCount: 6 };
+const GESTURE_TIMING = { animationDuration: 560, animationIterationCount: 4 };
+const SPEECH_TIMING = { animationDuration: 2000, animationIterationCount: 'infinite' } as const;
 
 const MOUTH_FRAME_MS = 115;
 const MOUTH_FRAMES: TeacherMouth[] = [
@@ -24,7 +24,7 @@ const MOUTH_FRAMES: TeacherMouth[] = [
 ];
 
 /** Approximates one period of a sine wave. */
-function createSway(amplitudeDeg: number, timing: CSSAnimationSettings): CSSStyle<ViewStyle> {
+function createOscillation(amplitudeDeg: number, timing: CSSAnimationSettings): CSSStyle<ViewStyle> {
   const animationName = css.keyframes({
     '0%': { transform: [{ rotate: '0deg' }], animationTimingFunction: 'ease-out' },
     '25%': { transform: [{ rotate: `${amplitudeDeg}deg` }], animationTimingFunction: 'ease-in-out' },
@@ -34,17 +34,17 @@ function createSway(amplitudeDeg: number, timing: CSSAnimationSettings): CSSStyl
   return { ...timing, animationName };
 }
 
-/** Returns the style that moves the mouth strip so that its window shows `mouth`. */
+/** Returns the style that moves the mouth strip so that its viewport shows `mouth`. */
 export function getMouthStyle(mouth: TeacherMouth): Pick<ViewStyle, 'transform'> {
   return {
     transform: [{ translateY: `${(-100 * TEACHER_MOUTHS.indexOf(mouth)) / TEACHER_MOUTHS.length}%` }],
   };
 }
 
-export const TAIL_ANIMATION = createSway(5, TAIL_SWAY);
+export const TAIL_ANIMATION = createOscillation(5, TAIL_TIMING);
 
 export const JUMP_ANIMATION: CSSStyle<ViewStyle> = {
-  ...GESTURE,
+  ...GESTURE_TIMING,
   animationName: css.keyframes({
     '0%': { transform: [{ translateY: '0%' }], animationTimingFunction: 'ease-out' },
     '50%': { transform: [{ translateY: '-6%' }], animationTimingFunction: 'ease-in' },
@@ -52,12 +52,15 @@ export const JUMP_ANIMATION: CSSStyle<ViewStyle> = {
   }),
 };
 
-export const GESTURE_ANIMATIONS = { leftArm: createSway(-12, GESTURE), rightArm: createSway(12, GESTURE) };
+export const GESTURE_ANIMATIONS = {
+  leftArm: createOscillation(-12, GESTURE_TIMING),
+  rightArm: createOscillation(12, GESTURE_TIMING),
+};
 
 export const SPEECH_ANIMATIONS = {
-  head: createSway(-2, SPEECH),
-  leftArm: createSway(-3, SPEECH),
-  rightArm: createSway(3, SPEECH),
+  head: createOscillation(-2, SPEECH_TIMING),
+  leftArm: createOscillation(-3, SPEECH_TIMING),
+  rightArm: createOscillation(3, SPEECH_TIMING),
 };
 
 export const MOUTH_ANIMATION: CSSStyle<ViewStyle> = {

@@ -86,11 +86,13 @@ export function BlinkingEyes({ pose, isRunning }: { pose: TeacherPose; isRunning
   );
 }
 
-/** A window onto the mouth strip, so that one animation shows every mouth. */
+/** Clips the mouth strip, so that one animation shows every mouth. */
 export function TalkingMouth({ isRunning }: { isRunning: boolean }): ReactElement {
+  // On iOS a removed animation keeps its last frame until a style changes, so this style changes with isRunning.
+  const baseStyle = getMouthStyle(isRunning ? 'closed' : 'small');
   return (
-    <View style={[getLayerFrame('mouth'), styles.mouthWindow]}>
-      <Animated.View style={[styles.mouthStrip, getMouthStyle('small'), isRunning && MOUTH_ANIMATION]}>
+    <View style={[getLayerFrame('mouth'), styles.mouthViewport]}>
+      <Animated.View style={[styles.mouthStrip, baseStyle, isRunning && MOUTH_ANIMATION]}>
         <ArtImage name="teacher/mouth-strip" resizeMode="stretch" style={styles.stripImage} />
       </Animated.View>
     </View>
@@ -99,7 +101,7 @@ export function TalkingMouth({ isRunning }: { isRunning: boolean }): ReactElemen
 
 const styles = StyleSheet.create({
   hidden: { opacity: 0 },
-  mouthWindow: { overflow: 'hidden' },
+  mouthViewport: { overflow: 'hidden' },
   mouthStrip: { position: 'absolute', width: '100%', height: `${100 * TEACHER_MOUTHS.length}%` },
   stripImage: { width: '100%', height: '100%' },
 });

@@ -1,24 +1,29 @@
+import { debounce } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
 export const DOUBLE_TAP_INTERVAL_MS = 250;
 
 interface TouchGuard {
   isActive: boolean;
-  /** Call on each intercepted touch, so that the guard outlasts a series of fast taps of any length. */
+  /**
+   * Call on each intercepted touch, so that the guard outlasts a series of fast taps of any length.
+   * It sets no state, which would interrupt the render that the first tap started.
+   */
   restartTimeout: () => void;
 }
 
 /** Active for DOUBLE_TAP_INTERVAL_MS after viewKey changes. */
 export function useTouchGuard(viewKey: string | boolean, isInitiallyActive = false): TouchGuard {
   const [guard, setGuard] = useState({ viewKey, isActive: isInitiallyActive });
-  const restartTimeout = (): void => setGuard({ viewKey, isActive: true });
-  if (guard.viewKey !== viewKey) restartTimeout();
+  if (guard.viewKey !== viewKey) setGuard({ viewKey, isActive: true });
+  const [restartTimeout] = useState(() =>
+    debounce(() => setGuard((previous) => ({ ...previous, isActive: false })), DOUBLE_TAP_INTERVAL_MS),
+  );
 
   useEffect(() => {
-    if (!guard.isActive) return undefined;
-    const timeoutId = setTimeout(() => setGuard({ ...guard, isActive: false }), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timeoutId);
-  }, [guard]);
+    if (guard.isActive) restartTimeout();
+    return restartTimeout.cancel;
+  }, [guard, restartTimeout]);
 
-  return { isActive: guard.isActive, restartTimeout };
+  return { isActive: guard.isActive, restartTimeout: () => restartTimeout() };
 }

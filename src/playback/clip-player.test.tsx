@@ -38,6 +38,11 @@ async function pressButton(name: string) {
   await advanceTimers(0);
 }
 
+function getCurrentFill() {
+  const [track] = screen.getByRole('tab', { selected: true }).children;
+  return track.children[0];
+}
+
 function listVisibleSentences() {
   return sentences.filter((sentence) => screen.queryByText(sentence));
 }
@@ -77,13 +82,20 @@ describe('ClipPlayer', () => {
     expect(getPlayer()).toMatchObject({ playing: false, timeUpdateEventInterval: 0 });
   });
 
+  it('starts the fill of a step at the time of the player', async () => {
+    const { emitTimeUpdates } = await renderWithVoice(ClipScreen);
+
+    await emitTimeUpdates(secondStepSec + 0.25);
+
+    expect(getCurrentFill()).toHaveStyle({ animationDelay: expect.closeTo(-250) });
+  });
+
   it('pauses the fill of the current step on "Pause"', async () => {
     await renderWithVoice(ClipScreen);
 
     await pressButton('Pause');
 
-    const [track] = screen.getByRole('tab', { selected: true }).children;
-    expect(track.children[0]).toHaveStyle({ animationPlayState: 'paused' });
+    expect(getCurrentFill()).toHaveStyle({ animationPlayState: 'paused' });
   });
 
   it.each(['Replay', 'Play'])('restarts on "%s" after the end', async (name) => {

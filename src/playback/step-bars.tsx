@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
@@ -17,16 +17,19 @@ interface StepBarsProps {
   playback: ClipPlayback;
 }
 
-/** Fills during the step, from mount. The animation is declarative, so no JavaScript runs for a frame. */
-function GrowingFill({ timing, isPlaying }: { timing: StepTiming; isPlaying: boolean }): ReactElement {
+/** Fills from the player's position at mount. The animation is declarative, so no JavaScript runs for a frame. */
+function AnimatedFill({ timing, playback }: { timing: StepTiming; playback: ClipPlayback }): ReactElement {
+  const { startSec, endSec } = timing;
+  const [initialPositionSec] = useState(playback.getPositionSec);
   const animation = {
     animationName: FILL_KEYFRAMES,
-    animationDuration: 1000 * (timing.endSec - timing.startSec),
+    animationDuration: 1000 * (endSec - startSec),
+    animationDelay: 1000 * (startSec - initialPositionSec),
     animationTimingFunction: 'linear',
     animationFillMode: 'both',
-    animationPlayState: isPlaying ? 'running' : 'paused',
+    animationPlayState: playback.status === 'playing' ? 'running' : 'paused',
   } as const;
-  return <Animated.View style={[styles.fill, animation]} />;
+  return <Animated.View style={[styles.fill, styles.emptyFill, animation]} />;
 }
 
 /** Each bar is at least MIN_TOUCH_SIZE wide. A row that overflows the sheet scrolls to follow stepIndex. */
@@ -73,7 +76,7 @@ export function StepBars({ timings, playback }: StepBarsProps): ReactElement {
             >
               {index < completedStepCount && <View style={styles.fill} />}
               {index === completedStepCount && (
-                <GrowingFill key={seekCount} timing={timing} isPlaying={status === 'playing'} />
+                <AnimatedFill key={seekCount} timing={timing} playback={playback} />
               )}
             </View>
           )}
@@ -98,4 +101,6 @@ const styles = StyleSheet.create({
   currentTrack: { backgroundColor: COLORS.primaryTintEdge },
   pressedTrack: { height: 16 },
   fill: { flex: 1, transformOrigin: 'left', backgroundColor: COLORS.primary },
+  // A phone can draw one frame before the animation starts.
+  emptyFill: { transform: [{ scaleX: 0 }] },
 });

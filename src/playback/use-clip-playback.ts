@@ -14,6 +14,8 @@ export interface ClipPlayback extends ClipPosition {
   timeSec: SharedValue<number>;
   /** Increases with each playStep. */
   seekCount: number;
+  /** The player's latest reported time. */
+  getPositionSec: () => number;
   togglePlayback: () => void;
   playStep: (stepIndex: number) => void;
 }
@@ -76,6 +78,7 @@ export function useClipPlayback(
     status: plan ? status : 'failed',
     timeSec: clock.timeSec,
     seekCount,
+    getPositionSec: () => getSession()?.positionSec ?? 0,
     togglePlayback,
     playStep,
   };

@@ -2,7 +2,7 @@ import { createCanvas, type Canvas } from '@napi-rs/canvas';
 import { clamp } from 'es-toolkit';
 
 import type { BackdropId } from '../../src/art/backdrop-ids';
-import { getBackdrop } from '../../src/art/backdrops';
+import { buildBackdrop } from '../../src/art/backdrops';
 import { LESSON_FRAME, VIDEO_PIXEL_RATIO, type Bounds } from '../../src/scene';
 import { drawShape } from '../render/draw-shape';
 import { rasterizeSvg } from '../render/images';
@@ -26,7 +26,7 @@ export async function createStageLayers(
   steps: readonly TimedLessonStep[],
   backdropId: BackdropId,
 ): Promise<LayerSource> {
-  const { skyColor, scenerySvg, foregroundSvg } = getBackdrop(backdropId);
+  const { skyColor, scenerySvg, foregroundSvg } = buildBackdrop(backdropId);
   const scenery = await rasterizeSvg(scenerySvg, width * VIDEO_PIXEL_RATIO, height * VIDEO_PIXEL_RATIO);
   const foreground = await rasterizeSvg(foregroundSvg, scenery.width, scenery.height);
 

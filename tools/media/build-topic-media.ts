@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 
-import { getBackdrop } from '../../src/art/backdrops';
+import { buildBackdrop } from '../../src/art/backdrops';
 import { buildTeacherSvg } from '../../src/art/teacher';
 import type { Lesson } from '../../src/content/content-schema';
 import type { TopicSource } from '../content/topic-sources';
@@ -20,7 +20,7 @@ import { hashNarrationInput, writeNarration } from './write-narration';
 const RENDERER_REVISION = 1;
 
 function hashVideoInput({ lesson, backdropId }: TopicSource): string {
-  const art = [getBackdrop(backdropId), buildTeacherSvg({ pose: 'talk' })];
+  const art = [buildBackdrop(backdropId), buildTeacherSvg({ pose: 'talk' })];
   return hashJson([composeLesson(lesson), art, ENCODER_ARGS, RENDERER_REVISION, VOICE_SETTINGS_HASH]);
 }
 

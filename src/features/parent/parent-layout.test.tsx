@@ -1,6 +1,6 @@
 import '../../../test/mock-course';
 
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { spyOnAppState } from '../../../test/app-state';
@@ -65,6 +65,20 @@ describe('ParentLayout', () => {
     await pressButton('Parents');
 
     expect(queryHeading('Parent gate')).toBeOnTheScreen();
+  });
+
+  it('clears the answer when the app enters the background during the unlock', async () => {
+    const { emitAppState } = spyOnAppState();
+    await renderApp('/parent');
+    for (const digit of String(readGateProduct())) await pressButton(digit);
+
+    // The outer act defers the unlock transition until both events have occurred.
+    await act(async () => {
+      await fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
+      await emitAppState('background');
+    });
+
+    expect(screen.getByRole('status', { name: 'Your answer: empty' })).toBeOnTheScreen();
   });
 
   it('locks when another route is pushed above it', async () => {

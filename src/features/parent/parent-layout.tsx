@@ -10,7 +10,7 @@ const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: CO
 
 /** Mounts no route under /parent while the gate is locked. */
 export function ParentLayout(): ReactElement {
-  const { isLocked, unlockCount, unlockGate } = useGateLock();
+  const { isLocked, gateKey, unlockGate } = useGateLock();
   const [draft, setDraft] = useState<string | null>(null);
 
   function handleCorrectAnswer(): void {
@@ -19,7 +19,7 @@ export function ParentLayout(): ReactElement {
     if (draft !== null) router.push('/parent/settings');
   }
 
-  if (isLocked) return <GateScreen key={unlockCount} onCorrectAnswer={handleCorrectAnswer} />;
+  if (isLocked) return <GateScreen key={gateKey} onCorrectAnswer={handleCorrectAnswer} />;
   return (
     <NicknameDraftContext value={{ draft, setDraft }}>
       <Stack screenOptions={SCREEN_OPTIONS}>

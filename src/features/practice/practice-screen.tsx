@@ -34,7 +34,7 @@ function getPhaseKey({ id, questions, questionIndex }: PracticeSet): string {
 
 /**
  * Shows the active set's current phase: a question, its result, or the summary.
- * The header shows a change in the first frame after a tap. The rest follows in an interruptible render.
+ * Within the questions, the header shows a change in the first frame after a tap. The rest follows in an interruptible render.
  */
 export function PracticeScreen(): ReactElement {
   const dispatch = useAppDispatch();

@@ -11,7 +11,7 @@ import { TONES } from '../../scene/palette';
 import { formatSetPosition } from './format-set-position';
 import { ResultMark } from './result-mark';
 
-const POP_ANIMATION = {
+const SCALE_IN_ANIMATION = {
   animationName: css.keyframes({ from: { transform: [{ scale: 0.4 }] }, to: { transform: [{ scale: 1 }] } }),
   animationDuration: 320,
   animationTimingFunction: cubicBezier(0.3, 1.9, 0.6, 1),
@@ -39,7 +39,7 @@ export function ProgressPills({ set }: { set: PracticeSet }): ReactElement {
           ]}
         >
           {result && !areMarksHidden && (
-            <EnteringView animation={index === set.questionIndex && POP_ANIMATION}>
+            <EnteringView animation={index === set.questionIndex && SCALE_IN_ANIMATION}>
               <ResultMark correct={result.correct} iconSize={13} style={styles.mark} />
             </EnteringView>
           )}

@@ -8,7 +8,7 @@ import { pressButton } from '../../../test/user-actions';
 import { ATTEMPTS_INSTANCE_ID } from '../../store/persistence/storage-keys';
 import { PRELOAD_DELAY_MS } from './use-preloaded-attempt-log';
 
-async function readFirstQuestion(services) {
+async function openSetAndAwaitPreload(services) {
   await renderApp('/topic/sums', { services });
   await pressButton(/^Practise/);
   await advanceTimers(PRELOAD_DELAY_MS);
@@ -17,7 +17,7 @@ async function readFirstQuestion(services) {
 it('opens the attempt log before the first answer', async () => {
   const services = createTestServices();
 
-  await readFirstQuestion(services);
+  await openSetAndAwaitPreload(services);
 
   expect(services.disk.openedInstanceIds).toContain(ATTEMPTS_INSTANCE_ID);
 });
@@ -30,7 +30,7 @@ it('keeps the question on screen when the attempt log cannot be opened', async (
     return services.openStorage(instanceId);
   }
 
-  await readFirstQuestion({ ...services, openStorage });
+  await openSetAndAwaitPreload({ ...services, openStorage });
 
   expect(screen.getByRole('button', { name: 'Submit' })).toBeOnTheScreen();
 });

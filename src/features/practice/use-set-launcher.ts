@@ -20,25 +20,26 @@ export function useSetLauncher(scope: SetScope, onSetOpened: () => void): SetLau
   const dispatch = useAppDispatch();
   const [hasFailed, setHasFailed] = useState(false);
   const drawnQuestionsRef = useRef<SetQuestion[]>([]);
-  const drawAhead = useEffectEvent(() => {
+  const preloadQuestions = useEffectEvent(() => {
     drawnQuestionsRef.current = dispatch(drawNextQuestions(scope));
   });
-  // Home offers the review, and a launch must evaluate no template.
-  const isDrawnAhead = useIsFocused() && scope.kind !== 'review';
+  // The review is on Home, which must evaluate no template when the app starts.
+  const isPreloadEnabled = useIsFocused() && scope.kind !== 'review';
   const setKey = getSetKey(scope);
 
   useEffect(() => {
-    if (!isDrawnAhead) return undefined;
-    const timeoutId = setTimeout(() => drawAhead(), DRAW_DELAY_MS);
+    if (!isPreloadEnabled) return undefined;
+    const timeoutId = setTimeout(() => preloadQuestions(), DRAW_DELAY_MS);
     return () => {
       clearTimeout(timeoutId);
       // Answers on another screen change the selection.
       drawnQuestionsRef.current = [];
     };
-  }, [isDrawnAhead, setKey]);
+  }, [isPreloadEnabled, setKey]);
 
   function launchSet(): void {
     const isOpened = dispatch(openSet(scope, drawnQuestionsRef.current));
+    drawnQuestionsRef.current = [];
     setHasFailed(!isOpened);
     if (isOpened) onSetOpened();
   }

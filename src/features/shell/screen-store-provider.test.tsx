@@ -12,13 +12,13 @@ async function changeNicknameAboveHome() {
   await act(() => store.dispatch(nicknameChanged('Leo')));
 }
 
-it('does not render a covered screen after a store change', async () => {
+it('ScreenStoreProvider does not render a covered screen after a store change', async () => {
   await changeNicknameAboveHome();
 
   expect(screen.getByText('Hi, Mia!', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
-it('shows the change when the screen has the focus again', async () => {
+it('ScreenStoreProvider shows the change when the screen has the focus again', async () => {
   await changeNicknameAboveHome();
 
   await act(() => router.back());

@@ -32,10 +32,11 @@ function TopicDetails({ topic, unit }: { topic: Topic; unit: Unit }): ReactEleme
   const navigate = useNavigate();
   const coinBalance = useAppSelector(selectCoinBalance);
   const progress = useAppSelector((state) => selectTopicProgress(state, topic.id));
-  // Deferred, so that starting a set does not render this screen before the navigation does.
-  const unfinishedSet = useDeferredValue(
-    useAppSelector((state) => selectUnfinishedSet(state, { kind: 'topic', topicId: topic.id })),
+  const storedSet = useAppSelector((state) =>
+    selectUnfinishedSet(state, { kind: 'topic', topicId: topic.id }),
   );
+  // Only the start of a set is deferred, so that this screen does not change before the navigation renders.
+  const unfinishedSet = useDeferredValue(storedSet !== undefined) ? storedSet : undefined;
   const isCompact = useIsHeroCompact();
   const bodyVariant = isCompact ? 'caption' : 'body';
   const lesson = findLesson(topic.lessonId);

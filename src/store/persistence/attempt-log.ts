@@ -6,7 +6,7 @@ import { parseJson } from './parse-json';
 import { ATTEMPTS_INSTANCE_ID } from './storage-keys';
 
 export interface AttemptLog {
-  /** Optional: every other method opens the storage instance too. */
+  /** Opens the storage instance now. Otherwise the first call of another method does. */
   openLog: () => void;
   writeAttempt: (attempt: Attempt) => void;
   /** Omits an attempt that is missing or unreadable, and leaves its stored value in place. */

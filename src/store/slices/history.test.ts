@@ -3,7 +3,7 @@ import { buildHistory } from '../../domain/history';
 import { attemptRecorded } from '../events';
 import { historyReducer } from './history';
 
-it('does not mutate the previous history', () => {
+it('historyReducer does not mutate the previous history', () => {
   const firstAttempts = [createAttempt({ index: 0 })];
   const previousHistory = buildHistory(firstAttempts);
   const completedSet = { scope: { kind: 'challenge', unitId: 'unit' }, correctCount: 7 } as const;

@@ -27,7 +27,7 @@ export function GateScreen({ onCorrectAnswer }: { onCorrectAnswer: () => void })
   const [input, setInput] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   // The solved equation is visible while the parent area renders.
-  const [isOpening, startOpening] = useTransition();
+  const [isUnlocking, startUnlockTransition] = useTransition();
   const isShortWindow = height / fontScale < MIN_REGULAR_HEIGHT;
   const isNarrowWindow = width / fontScale < MIN_REGULAR_WIDTH;
   useAnnouncement(errorMessage);
@@ -39,7 +39,7 @@ export function GateScreen({ onCorrectAnswer }: { onCorrectAnswer: () => void })
 
   function handleSubmit(): void {
     if (input === '') setErrorMessage('Enter a number');
-    else if (isGateAnswerCorrect(question, input)) startOpening(onCorrectAnswer);
+    else if (isGateAnswerCorrect(question, input)) startUnlockTransition(onCorrectAnswer);
     else navigate.dismissTo('/');
   }
 
@@ -71,7 +71,7 @@ export function GateScreen({ onCorrectAnswer }: { onCorrectAnswer: () => void })
           question={question}
           input={input}
           isInvalid={errorMessage !== null}
-          isSolved={isOpening}
+          isSolved={isUnlocking}
         />
         <Text
           role={errorMessage ? 'alert' : undefined}

@@ -4,15 +4,15 @@ import { AppState } from 'react-native';
 
 interface GateLock {
   isLocked: boolean;
-  /** The key of the gate. A lock that interrupts an unlocking transition must not leave the solved question on screen. */
-  unlockCount: number;
+  /** Changes with each unlock, so that a lock during the unlock transition does not leave the solved question on screen. */
+  gateKey: number;
   unlockGate: () => void;
 }
 
 /** Starts locked, and locks again when the calling route loses focus or the app enters the background. */
 export function useGateLock(): GateLock {
   const [isLocked, setIsLocked] = useState(true);
-  const [unlockCount, setUnlockCount] = useState(0);
+  const [gateKey, setGateKey] = useState(0);
 
   useFocusEffect(
     useCallback(() => {
@@ -28,8 +28,8 @@ export function useGateLock(): GateLock {
 
   function unlockGate(): void {
     setIsLocked(false);
-    setUnlockCount(unlockCount + 1);
+    setGateKey(gateKey + 1);
   }
 
-  return { isLocked, unlockCount, unlockGate };
+  return { isLocked, gateKey, unlockGate };
 }
