@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_INTERVAL_MS } from '../src/components/use-touch-guard';
 import { createAppStore, type AppStore } from '../src/store/store';
 import { openTopicSet } from '../src/store/thunks/practice';
 import { advanceTimers, createTestServices, renderApp } from './render-app';
@@ -16,6 +17,6 @@ export async function renderPractice(topicId: string, { state, arrangeStore }: P
   arrangeStore?.(store);
   jest.clearAllMocks();
   const app = await renderApp('/', { services });
-  await advanceTimers(300);
+  await advanceTimers(DOUBLE_TAP_INTERVAL_MS);
   return app;
 }

@@ -1,7 +1,8 @@
 import { debounce } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
-export const DOUBLE_TAP_INTERVAL_MS = 250;
+/** Longer than the 300 ms that the platforms allow for a double tap, because a child's taps are further apart. */
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface TouchGuard {
   isActive: boolean;

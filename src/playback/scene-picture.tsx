@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { Deferred } from '../components/deferred';
 import { getBounds, type Shape } from '../scene';
 import { getCanvasLayout, getFitScale, type SizeLimits } from './canvas-layout';
 import { PosedShapes } from './shape-drawing';
@@ -12,8 +11,6 @@ interface ScenePictureProps extends Partial<SizeLimits> {
   shapes: readonly Shape[];
   /** Text alternative. Omit it when a parent, such as a choice button, has the accessibility label. */
   description?: string;
-  /** Reserves the picture's size at once, and draws it after the first frame. */
-  isDeferred?: boolean;
 }
 
 /** Returns the largest scale at which every picture fits. Pass it to each ScenePicture as maxScale. */
@@ -23,18 +20,10 @@ export function getCommonScale(pictures: readonly (readonly Shape[])[], limits: 
 
 /** A static picture, cropped to the bounds of `shapes` and scaled to fit the limits. */
 export const ScenePicture = memo(function ScenePicture(props: ScenePictureProps): ReactElement {
-  const {
-    shapes,
-    description,
-    isDeferred = false,
-    maxWidth = Infinity,
-    maxHeight = Infinity,
-    maxScale,
-  } = props;
+  const { shapes, description, maxWidth = Infinity, maxHeight = Infinity, maxScale } = props;
   const bounds = getBounds(shapes);
   const scale = getFitScale(bounds, { maxWidth, maxHeight, maxScale });
   const isDescribed = description !== undefined;
-  const drawing = <PosedShapes shapes={shapes} />;
   return (
     <View
       accessible={isDescribed}
@@ -43,7 +32,9 @@ export const ScenePicture = memo(function ScenePicture(props: ScenePictureProps)
       aria-label={description}
       style={styles.picture}
     >
-      <Svg {...getCanvasLayout(bounds, scale)}>{isDeferred ? <Deferred>{drawing}</Deferred> : drawing}</Svg>
+      <Svg {...getCanvasLayout(bounds, scale)}>
+        <PosedShapes shapes={shapes} />
+      </Svg>
     </View>
   );
 });

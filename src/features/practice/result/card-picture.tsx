@@ -13,7 +13,7 @@ export function CardPicture(picture: Picture): ReactElement {
   const { pictureLimits, height } = useViewport();
   return (
     <View style={styles.fullWidth}>
-      <ScenePicture {...picture} {...pictureLimits} maxHeight={MAX_HEIGHT_FRACTION * height} isDeferred />
+      <ScenePicture {...picture} {...pictureLimits} maxHeight={MAX_HEIGHT_FRACTION * height} />
     </View>
   );
 }

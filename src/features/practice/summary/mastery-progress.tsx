@@ -8,7 +8,7 @@ import { COLORS, SPACING } from '../../../components/theme';
 import type { TopicProgress } from '../../../domain/mastery';
 
 function describeProgress({ masteredCount, templateCount }: TopicProgress): string {
-  if (masteredCount === 0) return 'Get a puzzle right twice in a row to master it.';
+  if (masteredCount === 0) return 'To master a puzzle, solve it two times in a row with no hint.';
   return `${masteredCount} of ${templateCount} puzzles mastered`;
 }
 
