@@ -10,7 +10,7 @@ export function ScreenStoreProvider({ children }: PropsWithChildren): ReactEleme
   const store = useStore();
   const navigation = useNavigation();
   const screenStore = useMemo(() => {
-    function subscribe(listener: () => void): () => void {
+    function subscribeWhileFocused(listener: () => void): () => void {
       const unsubscribeFromFocus = navigation.addListener('focus', listener);
       const unsubscribeFromStore = store.subscribe(() => {
         if (navigation.isFocused()) listener();
@@ -20,7 +20,7 @@ export function ScreenStoreProvider({ children }: PropsWithChildren): ReactEleme
         unsubscribeFromStore();
       };
     }
-    return { ...store, subscribe };
+    return { ...store, subscribe: subscribeWhileFocused };
   }, [store, navigation]);
   return <Provider store={screenStore}>{children}</Provider>;
 }
