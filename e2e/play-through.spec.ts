@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 
 import { submitCorrectAnswer, tapButton, tapButtons } from './support/actions';
 import { test } from './support/fixtures';
-import { getHeading, getLessonVideo, getSetPosition, getVoicePlayer } from './support/locators';
-import { expectPlayback } from './support/media';
+import { getHeading, getLessonVideo, getSetPosition } from './support/locators';
+import { expectPlayback, findVoicePlayer } from './support/media';
 
 test('A play-through from first run to a certificate logs no warning or error', async ({
   page,
@@ -26,11 +26,11 @@ test('A play-through from first run to a certificate logs no warning or error', 
 
   await test.step('play the first question and its explanation', async () => {
     await tapButton(page, 'Read to me');
-    await expectPlayback(getVoicePlayer(page));
+    await expectPlayback(await findVoicePlayer(page));
     await submitCorrectAnswer(page);
     await tapButton(page, 'Watch explanation');
     await expect(page.getByRole('dialog', { name: 'Explanation' })).toBeVisible();
-    await expectPlayback(getVoicePlayer(page));
+    await expectPlayback(await findVoicePlayer(page));
     await tapButtons(page, ['Got it', 'Next']);
   });
 

@@ -4,15 +4,8 @@ import { stripMarks } from '../src/scene';
 import { readNumbers, submitCorrectAnswer, submitNumber, tapButton } from './support/actions';
 import { getQuestion, TOPIC } from './support/content';
 import { test } from './support/fixtures';
-import {
-  getBalance,
-  getButton,
-  getHeading,
-  getReward,
-  getSetPosition,
-  getVoicePlayer,
-} from './support/locators';
-import { expectPlayback } from './support/media';
+import { getBalance, getButton, getHeading, getReward, getSetPosition } from './support/locators';
+import { expectPlayback, findVoicePlayer } from './support/media';
 import { buildAttempt, buildSet } from './support/seed';
 import { readAttempts, readSnapshot } from './support/storage';
 
@@ -73,7 +66,7 @@ test('Correct answer with hint', async ({ page, launchApp }) => {
   await tapButton(page, 'Hint');
 
   await expect(page.getByRole('dialog', { name: 'Hint' })).toBeVisible();
-  await expectPlayback(getVoicePlayer(page));
+  await expectPlayback(await findVoicePlayer(page));
 
   await tapButton(page, 'Let me try');
   await submitCorrectAnswer(page);

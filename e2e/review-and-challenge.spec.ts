@@ -4,8 +4,8 @@ import { range, uniq } from 'es-toolkit';
 import { catalog } from '../src/content/catalog';
 import { submitCorrectAnswer, tapButton, tapButtons } from './support/actions';
 import { test } from './support/fixtures';
-import { getBalance, getButton, getHeading, getSetPosition, getVoicePlayer } from './support/locators';
-import { expectPlayback } from './support/media';
+import { getBalance, getButton, getHeading, getSetPosition } from './support/locators';
+import { expectPlayback, findVoicePlayer } from './support/media';
 import { buildAttempt } from './support/seed';
 import { readAttempts } from './support/storage';
 
@@ -52,7 +52,7 @@ test('Unit challenge', async ({ page, launchApp }) => {
   await tapButton(page, 'Question 10, right');
   await expect(page.getByRole('list', { name: 'Solution' })).toBeVisible();
   await tapButton(page, 'Watch explanation');
-  await expectPlayback(getVoicePlayer(page));
+  await expectPlayback(await findVoicePlayer(page));
   await tapButtons(page, ['Got it', 'Finish', 'Done', 'Back']);
 
   await expect(getButton(page, 'Unit 1 Challenge, Gold medal')).toBeVisible();

@@ -5,9 +5,9 @@ import { spyOnAppState } from './app-state';
 
 /** Drives expo-video's mock. Call it before rendering. Events go to the player of the latest playback session. */
 export function spyOnPlayback() {
-  const addPlayerListener = jest
-    .spyOn(Object.getPrototypeOf(createVideoPlayer(null)), 'addListener')
-    .mockClear();
+  const playerPrototype = Object.getPrototypeOf(createVideoPlayer(null));
+  const addPlayerListener = jest.spyOn(playerPrototype, 'addListener').mockClear();
+  const replaceSource = jest.spyOn(playerPrototype, 'replaceAsync').mockClear();
 
   /** Returns the player of each session, in order. */
   function listPlayers() {
@@ -23,6 +23,8 @@ export function spyOnPlayback() {
     ...spyOnAppState(),
     listPlayers,
     getPlayer,
+    /** Returns the player whose source was replaced last. It need not have a session. */
+    getLastLoadedPlayer: () => replaceSource.mock.contexts.at(-1),
     emitTimeUpdates: (...timesSec: number[]) =>
       act(() => timesSec.forEach((currentTime) => getPlayer().emit('timeUpdate', { currentTime }))),
     emitEnd: () =>

@@ -4,8 +4,8 @@ import { TOPIC_SET_SIZE } from '../../src/domain/practice-set';
 import { splitWords } from '../../src/scene/rich-text';
 import { submitCorrectAnswer, submitNumber, tapButton } from '../support/actions';
 import { getQuestion, hasPictureChoices, hasTextChoices, TOPIC } from '../support/content';
-import { getButton, getVoicePlayer } from '../support/locators';
-import { setPlaybackRate, expectPlayback } from '../support/media';
+import { getButton } from '../support/locators';
+import { expectPlayback, findVoicePlayer, setPlaybackRate } from '../support/media';
 import { buildAttempt, buildSet } from '../support/seed';
 import { readCurrentQuestion } from '../support/storage';
 import type { AppState } from './app-state';
@@ -29,8 +29,9 @@ function buildSummary(correctCount, attempts = []) {
 
 async function playClipToEnd(page, buttonName) {
   await tapButton(page, buttonName);
-  await expectPlayback(getVoicePlayer(page));
-  await setPlaybackRate(getVoicePlayer(page), 16);
+  const player = await findVoicePlayer(page);
+  await expectPlayback(player);
+  await setPlaybackRate(player, 16);
   await getButton(page, 'Play').waitFor();
 }
 

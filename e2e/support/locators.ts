@@ -28,8 +28,3 @@ export function getTotal(page: Page, name: string): Locator {
 export function getLessonVideo(page: Page): Locator {
   return getButton(page, 'Lesson video').locator('video');
 }
-
-/** The voice player is hidden from the accessibility tree. It is the only player with an assembled source. */
-export function getVoicePlayer(page: Page): Locator {
-  return page.locator('video[src^="blob:"]');
-}

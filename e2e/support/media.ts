@@ -1,4 +1,4 @@
-import { expect, type Locator } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 const MIN_PLAYED_SEC = 0.3;
 
@@ -7,6 +7,16 @@ function readPlayedEndSec(player: Locator): Promise<number> {
   return player.evaluate(({ played }: HTMLVideoElement) =>
     played.length > 0 ? played.end(played.length - 1) : 0,
   );
+}
+
+/** Waits until one of the two voice players plays, and returns it. Only they have an assembled source. */
+export async function findVoicePlayer(page: Page): Promise<Locator> {
+  const sourceUrl = await page.waitForFunction(
+    () =>
+      [...document.querySelectorAll('video')].find(({ src, paused }) => src.startsWith('blob:') && !paused)
+        ?.src,
+  );
+  return page.locator(`video[src="${await sourceUrl.jsonValue()}"]`);
 }
 
 export async function expectPlayback(player: Locator, { isMuted = false } = {}): Promise<void> {

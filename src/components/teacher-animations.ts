@@ -57,11 +57,7 @@ export const GESTURE_ANIMATIONS = {
   rightArm: createOscillation(12, GESTURE_TIMING),
 };
 
-export const SPEECH_ANIMATIONS = {
-  head: createOscillation(-2, SPEECH_TIMING),
-  leftArm: createOscillation(-3, SPEECH_TIMING),
-  rightArm: createOscillation(3, SPEECH_TIMING),
-};
+export const NOD_ANIMATION = createOscillation(-2, SPEECH_TIMING);
 
 export const MOUTH_ANIMATION: CSSStyle<ViewStyle> = {
   animationName: css.keyframes(

@@ -1,12 +1,15 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { getHeadTiltDeg, TEACHER_SIZE, type TeacherLayerId, type TeacherPose } from '../art/teacher';
 import { Deferred } from './deferred';
-import { GESTURE_ANIMATIONS, JUMP_ANIMATION, SPEECH_ANIMATIONS, TAIL_ANIMATION } from './teacher-animations';
+import { GESTURE_ANIMATIONS, JUMP_ANIMATION, NOD_ANIMATION, TAIL_ANIMATION } from './teacher-animations';
 import { AnimatedLayer, BlinkingEyes, getTransformOrigin, LayerImage, TalkingMouth } from './teacher-layers';
+
+/** True for a teacher behind a sheet. It stops every animation. */
+export const TeacherCoveredContext = createContext(false);
 
 interface TeacherProps {
   pose: TeacherPose;
@@ -21,7 +24,8 @@ interface TeacherProps {
 /** Each layer is an image. The animations are declarative, so no JavaScript runs for a frame. */
 function TeacherFigure({ pose, isTalking = false, isPaused = false }: TeacherProps): ReactElement {
   const isFocused = useIsFocused();
-  const isAnimated = !useReducedMotion() && isFocused && !isPaused;
+  const isCovered = use(TeacherCoveredContext);
+  const isAnimated = !useReducedMotion() && isFocused && !isCovered && !isPaused;
   const isGesturing = isAnimated && (pose === 'cheer' || pose === 'wave');
   const isSpeaking = isAnimated && isTalking;
   const tiltStyle = {
@@ -34,9 +38,8 @@ function TeacherFigure({ pose, isTalking = false, isPaused = false }: TeacherPro
   }
 
   function renderArm(layerId: 'leftArm' | 'rightArm'): ReactElement {
-    const animation = isGesturing ? GESTURE_ANIMATIONS[layerId] : isSpeaking && SPEECH_ANIMATIONS[layerId];
     return (
-      <AnimatedLayer layerId={layerId} animation={animation}>
+      <AnimatedLayer layerId={layerId} animation={isGesturing && GESTURE_ANIMATIONS[layerId]}>
         {renderImage(layerId)}
       </AnimatedLayer>
     );
@@ -48,7 +51,7 @@ function TeacherFigure({ pose, isTalking = false, isPaused = false }: TeacherPro
         {renderImage('tail')}
       </AnimatedLayer>
       {renderImage('body')}
-      <AnimatedLayer layerId="head" animation={isSpeaking && SPEECH_ANIMATIONS.head}>
+      <AnimatedLayer layerId="head" animation={isSpeaking && NOD_ANIMATION}>
         <View style={[StyleSheet.absoluteFill, tiltStyle]}>
           {renderImage('head')}
           <BlinkingEyes pose={pose} isRunning={isAnimated} />

@@ -1,7 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TEACHER_SIZE } from '../art/teacher';
 import { RichText } from '../components/rich-text';
 import { SpeechBubble } from '../components/speech-bubble';
 import { Teacher } from '../components/teacher';
@@ -22,44 +21,41 @@ interface ClipBodyProps {
   layout: ClipLayout;
 }
 
+interface SentenceProps {
+  text: string;
+  isCurrent: boolean;
+  layout: ClipLayout;
+}
+
+function Sentence({ text, isCurrent, layout }: SentenceProps): ReactElement {
+  return (
+    <View aria-hidden={!isCurrent} style={[styles.sentence, !isCurrent && styles.hidden]}>
+      <RichText
+        text={text}
+        maxFontSizeMultiplier={MAX_SENTENCE_FONT_SCALE}
+        style={[styles.text, layout.textStyle]}
+      />
+    </View>
+  );
+}
+
 export function ClipBody({ steps, timings, playback, layout }: ClipBodyProps): ReactElement {
   const { status, stepIndex, isInSpeech } = playback;
   const soundOn = useAppSelector(selectSoundOn);
-  // The scene and the teacher are slow to mount, so they wait until the player has loaded the audio.
-  const [hasLoaded, setHasLoaded] = useState(false);
-  if (!hasLoaded && (status === 'playing' || status === 'paused')) setHasLoaded(true);
 
   return (
     <View>
-      <ClipScene
-        steps={steps}
-        timings={timings}
-        playback={playback}
-        limits={layout.sceneLimits}
-        hasLoaded={hasLoaded}
-      />
+      <ClipScene steps={steps} timings={timings} playback={playback} limits={layout.sceneLimits} />
       <StepBars timings={timings} playback={playback} />
       <View style={styles.narration}>
-        <View style={[styles.teacher, { width: layout.teacherSize }]}>
-          {hasLoaded && (
-            <Teacher pose="talk" size={layout.teacherSize} isTalking={status === 'playing' && isInSpeech} />
-          )}
+        <View>
+          <Teacher pose="talk" size={layout.teacherSize} isTalking={status === 'playing' && isInSpeech} />
           {!soundOn && <MutedBadge size={28} style={styles.mutedBadge} />}
         </View>
         <SpeechBubble tailSide="left" style={styles.bubble}>
           <View style={styles.sentenceStack}>
             {steps.map(({ text }, index) => (
-              <View
-                key={index}
-                aria-hidden={index !== stepIndex}
-                style={[styles.sentence, index !== stepIndex && styles.hidden]}
-              >
-                <RichText
-                  text={text}
-                  maxFontSizeMultiplier={MAX_SENTENCE_FONT_SCALE}
-                  style={[styles.text, layout.textStyle]}
-                />
-              </View>
+              <Sentence key={index} text={text} isCurrent={index === stepIndex} layout={layout} />
             ))}
           </View>
         </SpeechBubble>
@@ -78,7 +74,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.sheet,
     backgroundColor: COLORS.primaryTint,
   },
-  teacher: { aspectRatio: TEACHER_SIZE.width / TEACHER_SIZE.height },
   mutedBadge: { position: 'absolute', left: 2, bottom: 0 },
   bubble: {
     flex: 1,

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { advanceTimers } from '../../test/render-app';
@@ -9,13 +10,14 @@ import { DOUBLE_TAP_INTERVAL_MS } from '../components/use-touch-guard';
 import { stripMarks } from '../scene';
 import { ClipPlayer } from './clip-player';
 import { planSteps } from './plan-steps';
+import { CLIP_PRELOAD_DELAY_MS } from './use-preloaded-plan';
 
 const steps = question.buildExplanation();
 const sentences = steps.map((step) => stripMarks(step.text));
 const secondStepSec = planSteps(template, steps)?.timings[1].startSec ?? NaN;
 
-function ClipScreen() {
-  const [isVisible, setIsVisible] = useState(true);
+function ClipScreen({ shouldPreload = false }) {
+  const [isVisible, setIsVisible] = useState(!shouldPreload);
   const closeSheet = () => setIsVisible(false);
   return (
     <>
@@ -25,6 +27,7 @@ function ClipScreen() {
         steps={steps}
         title="Explanation"
         isVisible={isVisible}
+        shouldPreload={shouldPreload}
         onClose={closeSheet}
         footer={<Button label="Close" onPress={closeSheet} />}
       />
@@ -133,6 +136,49 @@ describe('ClipPlayer', () => {
 
     expect(screen.getByRole('img', { name: 'Sound is off' })).toBeOnTheScreen();
     expect(getPlayer()).toMatchObject({ playing: true, muted: true });
+  });
+});
+
+describe('ClipPlayer with shouldPreload', () => {
+  async function renderPreloadedClip() {
+    const voice = await renderWithVoice(() => <ClipScreen shouldPreload />);
+    await advanceTimers(CLIP_PRELOAD_DELAY_MS);
+    return { ...voice, standbyPlayer: voice.getLastLoadedPlayer() };
+  }
+
+  it('plays the file that it loaded while closed', async () => {
+    const { standbyPlayer } = await renderPreloadedClip();
+
+    await pressButton('Open');
+
+    expect(standbyPlayer).toMatchObject({ playing: true, source: { uri: 'file:///audio-1.mp3' } });
+  });
+
+  it('pauses and rewinds the closed clip when a headset button starts it', async () => {
+    const { standbyPlayer } = await renderPreloadedClip();
+
+    standbyPlayer.currentTime = 0.1;
+    standbyPlayer.play();
+
+    expect(standbyPlayer).toMatchObject({ playing: false, currentTime: 0 });
+  });
+
+  it('loads the clip again after it closes', async () => {
+    const { getLastLoadedPlayer } = await renderPreloadedClip();
+    await pressButton('Open');
+
+    await pressButton('Close');
+    await advanceTimers(CLIP_PRELOAD_DELAY_MS);
+
+    expect(getLastLoadedPlayer()).toMatchObject({ playing: false, source: { uri: 'file:///audio-2.mp3' } });
+  });
+
+  it('deletes the file when another screen covers the clip', async () => {
+    const { files } = await renderPreloadedClip();
+
+    await act(() => router.push('/other'));
+
+    expect(files.deleteAudioUri.mock.calls).toEqual([['file:///audio-1.mp3']]);
   });
 });
 

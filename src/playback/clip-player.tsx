@@ -5,6 +5,7 @@ import { IconButton } from '../components/icon-button';
 import { MediaFailure } from '../components/media-failure';
 import { Sheet } from '../components/sheet';
 import { useSafeAreaDimensions } from '../components/use-safe-area-dimensions';
+import type { ClipPlan } from '../narration/plan-clip';
 import type { Step } from '../scene';
 import { ClipBody } from './clip-body';
 import { getClipLayout } from './clip-layout';
@@ -15,33 +16,41 @@ import { isPlayRequested } from './playback-session';
 import type { NarratedTemplate } from './template-narration';
 import { getPlayPauseAction, REPLAY_ACTION } from './transport-actions';
 import { useClipPlayback } from './use-clip-playback';
+import { usePreloadedPlan } from './use-preloaded-plan';
 
 interface ClipPlayerProps extends Omit<ComponentProps<typeof Sheet>, 'headerRight' | 'children'> {
   template: NarratedTemplate;
   /** Read each time isVisible becomes true. */
   steps: readonly Step[];
+  /** Loads the audio before the sheet opens. At most one ClipPlayer of a screen may set this. */
+  shouldPreload?: boolean;
 }
 
-function PlayerSheet({ template, steps, ...sheetProps }: ClipPlayerProps): ReactElement {
+interface PlayerSheetProps extends Omit<ClipPlayerProps, 'shouldPreload'> {
+  preloadedPlan: ClipPlan | null;
+}
+
+function PlayerSheet({ template, steps, preloadedPlan, ...sheetProps }: PlayerSheetProps): ReactElement {
   const { width, height, fontScale } = useSafeAreaDimensions();
   const layout = getClipLayout(width, height, fontScale);
-  const [plan, setPlan] = useState(() => planSteps(template, steps));
+  const [plan, setPlan] = useState(() => preloadedPlan ?? planSteps(template, steps));
   const playback = useClipPlayback(template, plan, sheetProps.isVisible);
-  const isPlaying = isPlayRequested(playback.status);
+  const { status, togglePlayback, playStep } = playback;
+  const isPlaying = isPlayRequested(status);
 
   function retryClip(): void {
-    if (plan) playback.playStep(0);
+    if (plan) playStep(0);
     else setPlan(planSteps(template, steps));
   }
 
-  const isPlayable = plan !== null && playback.status !== 'failed';
+  const isPlayable = plan !== null && status !== 'failed';
   const controls = (
     <>
-      <IconButton {...getPlayPauseAction(isPlaying)} onPress={playback.togglePlayback} />
-      <IconButton {...REPLAY_ACTION} onPress={() => playback.playStep(0)} />
+      <IconButton {...getPlayPauseAction(isPlaying)} onPress={togglePlayback} />
+      <IconButton {...REPLAY_ACTION} onPress={() => playStep(0)} />
     </>
   );
-  // Deferred, so that the player loads the audio while the sheet renders.
+  // Deferred, so that the voice does not wait for the sheet to render.
   return (
     <Deferred>
       <Sheet {...sheetProps} headerRight={isPlayable && controls}>
@@ -63,10 +72,11 @@ function PlayerSheet({ template, steps, ...sheetProps }: ClipPlayerProps): React
  * A Sheet that plays a hint or an explanation while isVisible. It renders the Sheet itself, because its
  * controls are in the Sheet's header. Each opening starts from the first step.
  */
-export function ClipPlayer(props: ClipPlayerProps): ReactElement | null {
+export function ClipPlayer({ shouldPreload, ...props }: ClipPlayerProps): ReactElement | null {
+  const preloadedPlan = usePreloadedPlan({ ...props, shouldPreload });
   const [{ wasVisible, openCount }, setVisibility] = useState({ wasVisible: false, openCount: 0 });
   if (props.isVisible !== wasVisible) {
     setVisibility({ wasVisible: props.isVisible, openCount: props.isVisible ? openCount + 1 : openCount });
   }
-  return openCount > 0 ? <PlayerSheet key={openCount} {...props} /> : null;
+  return openCount > 0 ? <PlayerSheet key={openCount} {...props} preloadedPlan={preloadedPlan} /> : null;
 }

@@ -11,20 +11,12 @@ interface ClipSceneProps {
   timings: readonly StepTiming[];
   playback: ClipPlayback;
   limits: SizeLimits;
-  /** The stage is empty while false. */
-  hasLoaded: boolean;
 }
 
-export function ClipScene({
-  steps,
-  timings,
-  playback,
-  limits,
-  hasLoaded,
-}: ClipSceneProps): ReactElement | null {
+export function ClipScene({ steps, timings, playback, limits }: ClipSceneProps): ReactElement | null {
   const shapes = useMemo(() => steps.flatMap(listFrames).flat(), [steps]);
   const viewport = useMemo(() => getBounds(shapes), [shapes]);
-  const tracks = useMemo(() => (hasLoaded ? buildTimeline(steps, timings) : []), [hasLoaded, steps, timings]);
+  const tracks = useMemo(() => buildTimeline(steps, timings), [steps, timings]);
   if (shapes.length === 0) return null;
   return (
     <ClipStage viewport={viewport} limits={limits}>

@@ -33,14 +33,15 @@ export function useClipPlayback(
 
   function loadClip(): void {
     if (!plan) return;
-    startClip(
-      () => plan,
-      ({ positionSec }) => {
+    startClip({
+      getPlan: () => plan,
+      preloadKey: plan,
+      onTimeUpdate: ({ positionSec }) => {
         clock.syncTime(positionSec);
         const nextPosition = getClipPosition(plan, positionSec);
         setPosition((previous) => (isEqual(previous, nextPosition) ? previous : nextPosition));
       },
-    );
+    });
   }
 
   function playStep(stepIndex: number): void {

@@ -6,12 +6,17 @@ import { assembleClip } from '../narration/assemble-clip';
 import type { ClipPlan } from '../narration/plan-clip';
 import type { PlaybackListener, PlaybackSession, PlaybackStatus } from './playback-session';
 import { loadTemplateAudio, preloadNarration, type NarratedTemplate } from './template-narration';
+import type { VoiceClip } from './voice-channel';
 import { useVoice } from './voice-provider';
+
+interface ClipRequest extends Pick<VoiceClip, 'preloadKey'>, Pick<PlaybackListener, 'onTimeUpdate'> {
+  getPlan: () => ClipPlan;
+}
 
 interface Narration {
   status: PlaybackStatus;
   /** Interrupts any other narration. When getPlan throws, the status becomes 'failed'. */
-  startClip: (getPlan: () => ClipPlan, onTimeUpdate?: PlaybackListener['onTimeUpdate']) => void;
+  startClip: (request: ClipRequest) => void;
   stopClip: () => void;
   getSession: () => PlaybackSession | null;
 }
@@ -26,10 +31,13 @@ export function useNarration(template: NarratedTemplate): Narration {
   useEffect(() => void preloadNarration(template, voice).catch(noop), [template, voice]);
 
   const startClip = useCallback<Narration['startClip']>(
-    (getPlan, onTimeUpdate) => {
-      const loadAudio = async (): Promise<Uint8Array> =>
+    ({ getPlan, preloadKey, onTimeUpdate }) => {
+      const assembleAudio = async (): Promise<Uint8Array> =>
         assembleClip(getPlan(), await loadTemplateAudio(template, voice));
-      sessionRef.current = voice.channel.startClip(loadAudio, { onStatusChange: setStatus, onTimeUpdate });
+      sessionRef.current = voice.channel.startClip(
+        { preloadKey, assembleAudio },
+        { onStatusChange: setStatus, onTimeUpdate },
+      );
     },
     [template, voice],
   );

@@ -20,7 +20,7 @@ export function useSpeech(template: NarratedTemplate): Speech {
   const speakTexts = useCallback(
     (texts: readonly string[]) => {
       const segments = texts.map((text) => ({ text, minDurationSec: 0 }));
-      startClip(() => planTemplateClip(template, segments));
+      startClip({ getPlan: () => planTemplateClip(template, segments) });
     },
     [template, startClip],
   );

@@ -3,22 +3,30 @@ import { createVideoPlayer } from 'expo-video';
 import { AppState } from 'react-native';
 
 import { createTestServices } from '../../test/render-app';
-import { VoiceChannel } from './voice-channel';
+import { AudioSource } from './audio-source';
+import { VoiceChannel, type VoiceClip } from './voice-channel';
 
 jest.useFakeTimers();
 
-function createChannel() {
-  const player = createVideoPlayer(null);
-  const { files } = createTestServices();
-  const channel = new VoiceChannel(player, files);
-  player.addListener('sourceChange', () => channel.deleteObsoleteFiles());
+async function assembleByte() {
+  return Uint8Array.of(1);
+}
 
-  function startClip(loadAudio = async () => Uint8Array.of(1)) {
+function createChannel() {
+  const { files } = createTestServices();
+  const [activeSource, standbySource] = range(2).map(() => {
+    const source = new AudioSource(createVideoPlayer(null), files);
+    source.player.addListener('sourceChange', () => source.deleteObsoleteFiles());
+    return source;
+  });
+  const channel = new VoiceChannel(activeSource, standbySource);
+
+  function startClip(clip: VoiceClip = { assembleAudio: assembleByte }) {
     const onStatusChange = jest.fn();
-    const session = channel.startClip(loadAudio, { onStatusChange });
+    const session = channel.startClip(clip, { onStatusChange });
     return { session, getStatus: () => onStatusChange.mock.lastCall[0] };
   }
-  return { player, files, channel, startClip };
+  return { player: activeSource.player, standbyPlayer: standbySource.player, files, channel, startClip };
 }
 
 function flushPromises() {
@@ -101,7 +109,9 @@ describe('VoiceChannel', () => {
 
   it('sets the status to failed when the audio cannot be loaded', async () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(noop);
-    const { getStatus } = createChannel().startClip(() => Promise.reject(new Error('Missing file')));
+    const { getStatus } = createChannel().startClip({
+      assembleAudio: () => Promise.reject(new Error('Missing file')),
+    });
 
     await flushPromises();
 
@@ -121,5 +131,95 @@ describe('VoiceChannel', () => {
       files.createAudioUri.mock.results.map(({ value }) => value),
     );
     expect(player.listenerCount('timeUpdate')).toBe(0);
+  });
+});
+
+describe('VoiceChannel with a preloaded clip', () => {
+  const clip = { preloadKey: {}, assembleAudio: assembleByte };
+
+  it('does not interrupt the playing clip', async () => {
+    const { player, standbyPlayer, channel, startClip } = createChannel();
+    startClip();
+
+    await channel.preloadClip(clip);
+    await flushPromises();
+
+    expect([player.playing, standbyPlayer.playing]).toEqual([true, false]);
+  });
+
+  it('plays the preloaded file', async () => {
+    const { standbyPlayer, channel, startClip } = createChannel();
+    await channel.preloadClip(clip);
+
+    startClip(clip);
+    await flushPromises();
+
+    expect(standbyPlayer).toMatchObject({ playing: true, source: { uri: 'file:///audio-1.mp3' } });
+  });
+
+  it('unloads the interrupted clip', async () => {
+    const { player, channel, startClip } = createChannel();
+    startClip();
+    await channel.preloadClip(clip);
+
+    startClip(clip);
+    await flushPromises();
+
+    expect(player).toMatchObject({ playing: false, source: null });
+  });
+
+  it.each([
+    ['another preloadKey', {}],
+    ['no preloadKey', undefined],
+  ])('loads a clip with %s into the active player', async (_description, preloadKey) => {
+    const { player, standbyPlayer, channel, startClip } = createChannel();
+    await channel.preloadClip(clip);
+
+    startClip({ ...clip, preloadKey });
+    await flushPromises();
+
+    expect([player.playing, standbyPlayer.playing]).toEqual([true, false]);
+  });
+
+  it('loads the clip again when the preload is pending', async () => {
+    const { player, channel, startClip } = createChannel();
+    void channel.preloadClip({ ...clip, assembleAudio: () => new Promise(noop) });
+
+    startClip(clip);
+    await flushPromises();
+
+    expect(player.playing).toBe(true);
+  });
+
+  it('loads the clip again when the standby player has an error', async () => {
+    const { player, standbyPlayer, channel, startClip } = createChannel();
+    await channel.preloadClip(clip);
+    Object.assign(standbyPlayer, { status: 'error' });
+
+    startClip(clip);
+    await flushPromises();
+
+    expect(player.playing).toBe(true);
+  });
+
+  it('writes no file for a preload that was cancelled while pending', async () => {
+    const { files, channel } = createChannel();
+
+    const preload = channel.preloadClip(clip);
+    channel.cancelPreload();
+    await preload;
+
+    expect(files.createAudioUri).not.toHaveBeenCalled();
+  });
+
+  it('does not access a player in cancelPreload after close', async () => {
+    const { standbyPlayer, channel } = createChannel();
+    await channel.preloadClip(clip);
+    const replaceSource = jest.spyOn(standbyPlayer, 'replaceAsync');
+
+    channel.close();
+    channel.cancelPreload();
+
+    expect(replaceSource).not.toHaveBeenCalled();
   });
 });

@@ -1,27 +1,40 @@
-import type { VideoPlayer } from 'expo-video';
-
-import type { FileService } from '../services/services';
+import type { AudioSource } from './audio-source';
 import { PlaybackSession, type PlaybackListener } from './playback-session';
 
-/** Plays MP3 bytes on one long-lived player. Starting a clip closes the previous clip's session. */
+export interface VoiceClip {
+  /** startClip uses the preloaded clip when their keys are identical. */
+  preloadKey?: object;
+  assembleAudio: () => Promise<Uint8Array>;
+}
+
+/**
+ * Plays one clip at a time on the active source, while the standby source holds the clip that is likely to follow.
+ * Starting that clip swaps the two.
+ */
 export class VoiceChannel {
   private session: PlaybackSession | null = null;
-  private currentUri: string | null = null;
-  /** The player can hold these files open until its source has changed. */
-  private obsoleteUris: string[] = [];
+  private preload: { key: object; isLoaded: boolean } | null = null;
 
   constructor(
-    private readonly player: VideoPlayer,
-    private readonly files: FileService,
+    private activeSource: AudioSource,
+    private standbySource: AudioSource,
   ) {}
 
-  startClip(loadAudio: () => Promise<Uint8Array>, listener: PlaybackListener): PlaybackSession {
+  /** Closes the previous clip's session. */
+  startClip({ preloadKey, assembleAudio }: VoiceClip, listener: PlaybackListener): PlaybackSession {
     this.closeSession();
-    const session = new PlaybackSession(this.player, listener);
+    const isPreloaded = this.isPreloaded(preloadKey);
+    if (isPreloaded) {
+      [this.activeSource, this.standbySource] = [this.standbySource, this.activeSource];
+      this.cancelPreload();
+    }
+    const source = this.activeSource;
+    const session = new PlaybackSession(source.player, listener);
     this.session = session;
     void session.open(async () => {
-      const audio = await loadAudio();
-      if (session.isActive) await this.replaceSource(this.files.createAudioUri(audio));
+      if (isPreloaded) return;
+      const audio = await assembleAudio();
+      if (session.isActive) await source.loadAudio(audio);
     });
     return session;
   }
@@ -30,23 +43,53 @@ export class VoiceChannel {
   stopClip(session: PlaybackSession): void {
     if (session !== this.session) return;
     this.closeSession();
-    // Android emits no sourceChange event for a null source.
-    void this.replaceSource(null).then(() => this.deleteObsoleteFiles());
+    this.activeSource.unloadAudio();
   }
 
-  closeSession(): void {
+  /** Replaces the preloaded clip. After a rejection, startClip loads the clip itself. */
+  async preloadClip({ preloadKey, assembleAudio }: Required<VoiceClip>): Promise<void> {
+    const preload = { key: preloadKey, isLoaded: false };
+    this.preload = preload;
+    const audio = await assembleAudio();
+    if (this.preload !== preload) return;
+    await this.standbySource.loadAudio(audio);
+    if (this.preload !== preload) return;
+    // A player can start by itself when its source changes.
+    this.standbySource.player.pause();
+    preload.isLoaded = true;
+  }
+
+  cancelPreload(): void {
+    if (this.preload === null) return;
+    this.preload = null;
+    this.standbySource.unloadAudio();
+  }
+
+  /** Call when the player of `source` starts. A headset button must not play a hint that was never opened. */
+  handlePlaybackStart(source: AudioSource): void {
+    if (source !== this.standbySource) return;
+    source.player.pause();
+    source.player.currentTime = 0;
+  }
+
+  /** Call before the players are released. */
+  close(): void {
+    this.closeSession();
+    this.preload = null;
+  }
+
+  private closeSession(): void {
     this.session?.close();
     this.session = null;
   }
 
-  /** Call on the player's sourceChange event. */
-  deleteObsoleteFiles(): void {
-    for (const uri of this.obsoleteUris.splice(0)) this.files.deleteAudioUri(uri);
-  }
-
-  private replaceSource(uri: string | null): Promise<void> {
-    if (this.currentUri !== null) this.obsoleteUris.push(this.currentUri);
-    this.currentUri = uri;
-    return this.player.replaceAsync(uri);
+  private isPreloaded(preloadKey: object | undefined): boolean {
+    const { preload, standbySource } = this;
+    return (
+      preload !== null &&
+      preload.key === preloadKey &&
+      preload.isLoaded &&
+      standbySource.player.status !== 'error'
+    );
   }
 }

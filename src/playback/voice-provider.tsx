@@ -11,6 +11,7 @@ import {
 import { HiddenVideoView } from '../components/hidden-video-view';
 import { useServices } from '../services/services-context';
 import { cacheLastAsset, type ReadAsset } from './asset-cache';
+import { AudioSource } from './audio-source';
 import { usePlayer } from './use-player';
 import { VoiceChannel } from './voice-channel';
 
@@ -28,25 +29,41 @@ export function useVoice(): Voice {
   return voice;
 }
 
-/** Owns the one player that speaks questions, feedback, hints and explanations. */
-export function VoiceProvider({ children }: PropsWithChildren): ReactElement {
+function useAudioSource(): AudioSource {
   const { files } = useServices();
   const player = usePlayer(null);
+  const source = useMemo(() => new AudioSource(player, files), [player, files]);
+  useEventListener(player, 'sourceChange', () => source.deleteObsoleteFiles());
+  return source;
+}
+
+function SourceView({ source, channel }: { source: AudioSource; channel: VoiceChannel }): ReactElement {
+  useEventListener(source.player, 'playingChange', ({ isPlaying }) => {
+    if (isPlaying) channel.handlePlaybackStart(source);
+  });
+  return <HiddenVideoView player={source.player} />;
+}
+
+/** Owns the two players that speak questions, feedback, hints and explanations. */
+export function VoiceProvider({ children }: PropsWithChildren): ReactElement {
+  const { files } = useServices();
+  const firstSource = useAudioSource();
+  const secondSource = useAudioSource();
   const voice = useMemo(
     () => ({
-      channel: new VoiceChannel(player, files),
+      channel: new VoiceChannel(firstSource, secondSource),
       readTopicAudio: cacheLastAsset((assetModule) => files.readAssetBytes(assetModule)),
       readSharedAudio: cacheLastAsset((assetModule) => files.readAssetBytes(assetModule)),
     }),
-    [player, files],
+    [firstSource, secondSource, files],
   );
-  useEventListener(player, 'sourceChange', () => voice.channel.deleteObsoleteFiles());
-  useLayoutEffect(() => () => voice.channel.closeSession(), [voice]);
+  useLayoutEffect(() => () => voice.channel.close(), [voice]);
 
   return (
     <VoiceContext value={voice}>
       {children}
-      <HiddenVideoView player={player} />
+      <SourceView source={firstSource} channel={voice.channel} />
+      <SourceView source={secondSource} channel={voice.channel} />
     </VoiceContext>
   );
 }

@@ -3,7 +3,9 @@ import { router } from 'expo-router';
 import { useVideoPlayer } from 'expo-video';
 
 import { TOPIC_SET_SIZE } from '../../src/domain/practice-set';
+import { CLIP_PRELOAD_DELAY_MS } from '../../src/playback/use-preloaded-plan';
 import { openTopicSet } from '../../src/store/thunks/practice';
+import { advanceTimers } from '../render-app';
 import { pressButton, submitChoice } from '../user-actions';
 import { openScreen, querySheet } from './open-screen';
 import { getScreenSetup } from './screen-table';
@@ -29,6 +31,8 @@ it('keeps one cache file and the same players through 200 hints and explanations
 
   async function playClipRepeatedly(buttonName: string) {
     for (let repeatIndex = 0; repeatIndex < REPEAT_COUNT; repeatIndex += 1) {
+      // Half of the clips open before their preload.
+      if (repeatIndex % 2 === 0) await advanceTimers(CLIP_PRELOAD_DELAY_MS);
       await fireEvent.press(screen.getByLabelText(buttonName));
       samples.push({
         isPlaying: app.isVoicePlaying(),
@@ -47,10 +51,31 @@ it('keeps one cache file and the same players through 200 hints and explanations
     await pressButton('Next');
   }
 
-  // One player is the voice, and three play sound effects.
+  // Two players are the voice, and three play sound effects.
   expect(samples).toEqual(
-    Array(200).fill({ isPlaying: true, playerCount: 4, listenerCount: 1, fileCount: 1 }),
+    Array(200).fill({ isPlaying: true, playerCount: 5, listenerCount: 1, fileCount: 1 }),
   );
+  expect(countCacheFiles(app.services)).toBe(0);
+});
+
+it.each([
+  ['Question', 'Hint'],
+  ['Result', 'Watch explanation'],
+])('preloads on %s the file that "%s" plays', async (screenName, buttonName) => {
+  const app = await openScreen(getScreenSetup(screenName));
+  await advanceTimers(CLIP_PRELOAD_DELAY_MS);
+  const preloadedSource = app.getLastLoadedPlayer().source;
+
+  await pressButton(buttonName);
+
+  expect(app.getPlayer()).toMatchObject({ playing: true, source: preloadedSource });
+});
+
+it('preloads no hint in a challenge', async () => {
+  const app = await openScreen(getScreenSetup('Challenge question'));
+
+  await advanceTimers(CLIP_PRELOAD_DELAY_MS);
+
   expect(countCacheFiles(app.services)).toBe(0);
 });
 

@@ -17,15 +17,23 @@ interface ClipSheetProps {
   kind: ClipKind;
   question: PreparedQuestion;
   isVisible: boolean;
+  shouldPreload?: boolean;
   onClose: () => void;
 }
 
-export function ClipSheet({ kind, question, isVisible, onClose }: ClipSheetProps): ReactElement {
+export function ClipSheet({
+  kind,
+  question,
+  isVisible,
+  shouldPreload,
+  onClose,
+}: ClipSheetProps): ReactElement {
   const { title, closeLabel } = LABELS[kind];
   return (
     <>
       <ClipPlayer
         isVisible={isVisible}
+        shouldPreload={shouldPreload}
         title={title}
         template={question.template}
         steps={question[kind]}

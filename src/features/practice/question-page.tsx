@@ -1,10 +1,22 @@
-import { Activity, useEffect, useMemo, useRef, useState, type ReactElement, type RefObject } from 'react';
+import {
+  Activity,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TeacherCoveredContext } from '../../components/teacher';
 import { loadQuestion } from '../../content/templates';
 import { gradeAnswer } from '../../domain/grading';
+import { isChallenge } from '../../domain/practice-set';
 import type { SetQuestion } from '../../domain/records';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectActiveSet } from '../../store/selectors/practice';
 import { hintOpened } from '../../store/slices/practice';
 import { replaceInvalidQuestion } from '../../store/thunks/replace-question';
 import { ClipSheet, type ClipKind } from './clip-sheet';
@@ -32,6 +44,7 @@ export function QuestionPage({
 }: QuestionPageProps): ReactElement | null {
   const { templateId, params, choiceIds, hintUsed, result } = stored;
   const dispatch = useAppDispatch();
+  const isInChallenge = useAppSelector((state) => isChallenge(selectActiveSet(state)));
   const { gap } = useViewport();
   const question = useMemo(
     () => loadQuestion({ templateId, params, choiceIds }),
@@ -41,6 +54,8 @@ export function QuestionPage({
   const [visibleClip, setVisibleClip] = useState<ClipKind | null>(null);
   const rewardRef = useRef<View>(null);
   const clipKind = result ? 'explanation' : 'hint';
+  const isClipVisible = visibleClip === clipKind;
+  const isCovered = useDeferredValue(isClipVisible);
 
   useEffect(() => {
     if (!question) dispatch(replaceInvalidQuestion());
@@ -56,26 +71,28 @@ export function QuestionPage({
   const displayedResult = result ?? gradeAnswer(question.answer, question.answer, hintUsed);
   return (
     <>
-      <View style={[styles.body, { gap }]}>
-        {!result && (
-          <QuestionView
-            question={question}
-            positionLabel={positionLabel}
-            hintUsed={hintUsed}
-            onOpenHint={openHint}
-          />
-        )}
-        <Activity mode={result ? 'visible' : 'hidden'}>
-          <ResultView
-            question={question}
-            result={displayedResult}
-            text={getResultText(question, displayedResult, { hintUsed, questionIndex })}
-            isNewResult={wasUngradedOnMount}
-            rewardRef={rewardRef}
-            onOpenExplanation={() => setVisibleClip('explanation')}
-          />
-        </Activity>
-      </View>
+      <TeacherCoveredContext value={isCovered}>
+        <View style={[styles.body, { gap }]}>
+          {!result && (
+            <QuestionView
+              question={question}
+              positionLabel={positionLabel}
+              hintUsed={hintUsed}
+              onOpenHint={openHint}
+            />
+          )}
+          <Activity mode={result ? 'visible' : 'hidden'}>
+            <ResultView
+              question={question}
+              result={displayedResult}
+              text={getResultText(question, displayedResult, { hintUsed, questionIndex })}
+              isNewResult={wasUngradedOnMount}
+              rewardRef={rewardRef}
+              onOpenExplanation={() => setVisibleClip('explanation')}
+            />
+          </Activity>
+        </View>
+      </TeacherCoveredContext>
       {wasUngradedOnMount && result?.correct && (
         <CoinFlight coins={result.coins} sourceRef={rewardRef} targetRef={balanceRef} />
       )}
@@ -83,7 +100,8 @@ export function QuestionPage({
         key={clipKind}
         kind={clipKind}
         question={question}
-        isVisible={visibleClip === clipKind}
+        isVisible={isClipVisible}
+        shouldPreload={!isInChallenge}
         onClose={() => setVisibleClip(null)}
       />
     </>

@@ -1,0 +1,54 @@
+import { noop } from 'es-toolkit';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { assembleClip } from '../narration/assemble-clip';
+import type { ClipPlan } from '../narration/plan-clip';
+import type { Step } from '../scene';
+import { planSteps } from './plan-steps';
+import { loadTemplateAudio, type NarratedTemplate } from './template-narration';
+import { useVoice } from './voice-provider';
+
+/** Longer than the entrance of a question or a result, and than the exit of a sheet. */
+export const CLIP_PRELOAD_DELAY_MS = 600;
+
+interface PreloadOptions {
+  template: NarratedTemplate;
+  steps: readonly Step[];
+  shouldPreload?: boolean;
+  isVisible: boolean;
+}
+
+/**
+ * Loads the audio of a closed clip into the standby player. Returns the plan, which is the clip's preloadKey,
+ * or null when `steps` has not been planned.
+ */
+export function usePreloadedPlan({
+  template,
+  steps,
+  shouldPreload = false,
+  isVisible,
+}: PreloadOptions): ClipPlan | null {
+  const voice = useVoice();
+  const isEnabled = useIsFocused() && shouldPreload;
+  const [planned, setPlanned] = useState<{ steps: readonly Step[]; plan: ClipPlan } | null>(null);
+
+  useEffect(() => {
+    if (!isEnabled || isVisible) return undefined;
+    const timeoutId = setTimeout(() => {
+      const plan = planSteps(template, steps);
+      if (!plan) return;
+      setPlanned({ steps, plan });
+      const assembleAudio = async (): Promise<Uint8Array> =>
+        assembleClip(plan, await loadTemplateAudio(template, voice));
+      // Opening the clip repeats a failed load and reports the error.
+      voice.channel.preloadClip({ preloadKey: plan, assembleAudio }).catch(noop);
+    }, CLIP_PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isEnabled, isVisible, template, steps, voice]);
+
+  // A separate effect, because the preloaded clip must remain when isVisible becomes true.
+  useEffect(() => (isEnabled ? () => voice.channel.cancelPreload() : undefined), [isEnabled, voice]);
+
+  return planned?.steps === steps ? planned.plan : null;
+}
