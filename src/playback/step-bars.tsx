@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
@@ -17,24 +17,61 @@ interface StepBarsProps {
   playback: ClipPlayback;
 }
 
+interface AnimatedFillProps extends Pick<ClipPlayback, 'status' | 'getPositionSec'> {
+  timing: StepTiming;
+}
+
 /** Fills from the player's position at mount. The animation is declarative, so no JavaScript runs for a frame. */
-function AnimatedFill({ timing, playback }: { timing: StepTiming; playback: ClipPlayback }): ReactElement {
+function AnimatedFill({ timing, status, getPositionSec }: AnimatedFillProps): ReactElement {
   const { startSec, endSec } = timing;
-  const [initialPositionSec] = useState(playback.getPositionSec);
+  const [initialPositionSec] = useState(getPositionSec);
   const animation = {
     animationName: FILL_KEYFRAMES,
     animationDuration: 1000 * (endSec - startSec),
     animationDelay: 1000 * (startSec - initialPositionSec),
     animationTimingFunction: 'linear',
     animationFillMode: 'both',
-    animationPlayState: playback.status === 'playing' ? 'running' : 'paused',
+    animationPlayState: status === 'playing' ? 'running' : 'paused',
   } as const;
   return <Animated.View style={[styles.fill, styles.emptyFill, animation]} />;
 }
 
+interface StepBarProps extends PropsWithChildren {
+  stepIndex: number;
+  stepCount: number;
+  isCurrent: boolean;
+  isCompleted: boolean;
+  onSelect: (stepIndex: number) => void;
+}
+
+function StepBar({
+  stepIndex,
+  stepCount,
+  isCurrent,
+  isCompleted,
+  onSelect,
+  children,
+}: StepBarProps): ReactElement {
+  return (
+    <Pressable
+      role="tab"
+      aria-label={`Step ${stepIndex + 1} of ${stepCount}`}
+      aria-selected={isCurrent}
+      onPress={() => onSelect(stepIndex)}
+      style={styles.target}
+    >
+      {({ pressed }) => (
+        <View style={[styles.track, isCurrent && styles.currentTrack, pressed && styles.pressedTrack]}>
+          {isCompleted ? <View style={styles.fill} /> : children}
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
 /** Each bar is at least MIN_TOUCH_SIZE wide. A row that overflows the sheet scrolls to follow stepIndex. */
 export function StepBars({ timings, playback }: StepBarsProps): ReactElement {
-  const { status, stepIndex, seekCount, playStep } = playback;
+  const { status, stepIndex, seekCount, playStep, getPositionSec } = playback;
   const completedStepCount = status === 'ended' ? timings.length : stepIndex;
   const scrollViewRef = useRef<ScrollView>(null);
   const animated = !useReducedMotion();
@@ -58,29 +95,18 @@ export function StepBars({ timings, playback }: StepBarsProps): ReactElement {
       contentContainerStyle={styles.row}
     >
       {timings.map((timing, index) => (
-        <Pressable
+        <StepBar
           key={index}
-          role="tab"
-          aria-label={`Step ${index + 1} of ${timings.length}`}
-          aria-selected={index === stepIndex}
-          onPress={() => playStep(index)}
-          style={styles.target}
+          stepIndex={index}
+          stepCount={timings.length}
+          isCurrent={index === stepIndex}
+          isCompleted={index < completedStepCount}
+          onSelect={playStep}
         >
-          {({ pressed }) => (
-            <View
-              style={[
-                styles.track,
-                index === stepIndex && styles.currentTrack,
-                pressed && styles.pressedTrack,
-              ]}
-            >
-              {index < completedStepCount && <View style={styles.fill} />}
-              {index === completedStepCount && (
-                <AnimatedFill key={seekCount} timing={timing} playback={playback} />
-              )}
-            </View>
+          {index === completedStepCount && (
+            <AnimatedFill key={seekCount} timing={timing} status={status} getPositionSec={getPositionSec} />
           )}
-        </Pressable>
+        </StepBar>
       ))}
     </ScrollView>
   );

@@ -1,8 +1,8 @@
-import { usePreventRemove } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/card';
+import { Deferred } from '../../../components/deferred';
 import { COLORS } from '../../../components/theme';
 import { useAnnouncement } from '../../../components/use-announcement';
 import type { Size } from '../../../scene';
@@ -10,6 +10,7 @@ import { QuestionText, type QuestionTextProps } from '../question/question-text'
 import { ReadButton } from '../read-button';
 import { ScrollArea } from '../scroll-area';
 import { useViewport } from '../use-viewport';
+import { DrawingBackHandler } from './drawing-back-handler';
 import { DrawingCanvas } from './drawing-canvas';
 import { getDrawingLayout, getMinCanvasHeight } from './drawing-layout';
 import { buildBackground, describeStrokes } from './drawing-scene';
@@ -34,12 +35,6 @@ export function DrawingView({ drawing, onClose, ...textProps }: DrawingViewProps
     [background, canvasSize, maxWidth, maxScale],
   );
   useAnnouncement(describeStrokes(drawing.strokes));
-
-  // Android Back closes this view and not the set.
-  usePreventRemove(true, ({ data, repeat }) => {
-    onClose();
-    if (data.action.type !== 'GO_BACK') repeat();
-  });
 
   return (
     <>
@@ -66,6 +61,9 @@ export function DrawingView({ drawing, onClose, ...textProps }: DrawingViewProps
         readButton={<ReadButton speech={speech} texts={spokenTexts} isIconOnly />}
         onDone={onClose}
       />
+      <Deferred>
+        <DrawingBackHandler onClose={onClose} />
+      </Deferred>
     </>
   );
 }
