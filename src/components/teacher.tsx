@@ -8,7 +8,7 @@ import { Deferred } from './deferred';
 import { GESTURE_ANIMATIONS, JUMP_ANIMATION, NOD_ANIMATION, TAIL_ANIMATION } from './teacher-animations';
 import { AnimatedLayer, BlinkingEyes, getTransformOrigin, LayerImage, TalkingMouth } from './teacher-layers';
 
-/** True for a teacher behind a sheet. It stops every animation. */
+/** True for a teacher behind a sheet. Her tail and her blinking pause, and a gesture finishes. */
 export const TeacherCoveredContext = createContext(false);
 
 interface TeacherProps {
@@ -25,9 +25,11 @@ interface TeacherProps {
 function TeacherFigure({ pose, isTalking = false, isPaused = false }: TeacherProps): ReactElement {
   const isFocused = useIsFocused();
   const isCovered = use(TeacherCoveredContext);
-  const isAnimated = !useReducedMotion() && isFocused && !isCovered && !isPaused;
+  const isAnimated = !useReducedMotion() && isFocused && !isPaused;
   const isGesturing = isAnimated && (pose === 'cheer' || pose === 'wave');
   const isSpeaking = isAnimated && isTalking;
+  // A removed animation would start again when the sheet closes.
+  const tailAnimation = { ...TAIL_ANIMATION, animationPlayState: isCovered ? 'paused' : 'running' } as const;
   const tiltStyle = {
     transformOrigin: getTransformOrigin('head'),
     transform: [{ rotate: `${getHeadTiltDeg(pose)}deg` }],
@@ -47,14 +49,14 @@ function TeacherFigure({ pose, isTalking = false, isPaused = false }: TeacherPro
 
   return (
     <AnimatedLayer layerId="body" animation={isAnimated && pose === 'cheer' && JUMP_ANIMATION}>
-      <AnimatedLayer layerId="tail" animation={isAnimated && TAIL_ANIMATION}>
+      <AnimatedLayer layerId="tail" animation={isAnimated && tailAnimation}>
         {renderImage('tail')}
       </AnimatedLayer>
       {renderImage('body')}
       <AnimatedLayer layerId="head" animation={isSpeaking && NOD_ANIMATION}>
         <View style={[StyleSheet.absoluteFill, tiltStyle]}>
           {renderImage('head')}
-          <BlinkingEyes pose={pose} isRunning={isAnimated} />
+          <BlinkingEyes pose={pose} isRunning={isAnimated && !isCovered} />
           {pose === 'talk' ? <TalkingMouth isRunning={isSpeaking} /> : renderImage('mouth')}
         </View>
       </AnimatedLayer>

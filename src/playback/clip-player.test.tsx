@@ -173,6 +173,14 @@ describe('ClipPlayer with shouldPreload', () => {
     expect(getLastLoadedPlayer()).toMatchObject({ playing: false, source: { uri: 'file:///audio-2.mp3' } });
   });
 
+  it('unloads the closed clip while the app is in the background', async () => {
+    const { standbyPlayer, emitAppState } = await renderPreloadedClip();
+
+    await emitAppState('background');
+
+    expect(standbyPlayer.source).toBeNull();
+  });
+
   it('deletes the file when another screen covers the clip', async () => {
     const { files } = await renderPreloadedClip();
 

@@ -62,7 +62,8 @@ function StepBar({
     >
       {({ pressed }) => (
         <View style={[styles.track, isCurrent && styles.currentTrack, pressed && styles.pressedTrack]}>
-          {isCompleted ? <View style={styles.fill} /> : children}
+          {isCompleted && <View style={styles.fill} />}
+          {children}
         </View>
       )}
     </Pressable>

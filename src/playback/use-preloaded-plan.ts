@@ -7,6 +7,7 @@ import type { ClipPlan } from '../narration/plan-clip';
 import type { Step } from '../scene';
 import { planSteps } from './plan-steps';
 import { loadTemplateAudio, type NarratedTemplate } from './template-narration';
+import { useIsInBackground } from './use-is-in-background';
 import { useVoice } from './voice-provider';
 
 /** Longer than the entrance of a question or a result, and than the exit of a sheet. */
@@ -30,15 +31,17 @@ export function usePreloadedPlan({
   isVisible,
 }: PreloadOptions): ClipPlan | null {
   const voice = useVoice();
-  const isEnabled = useIsFocused() && shouldPreload;
-  const [planned, setPlanned] = useState<{ steps: readonly Step[]; plan: ClipPlan } | null>(null);
+  const isFocused = useIsFocused();
+  const isInBackground = useIsInBackground();
+  const isEnabled = shouldPreload && isFocused && !isInBackground;
+  const [plannedClip, setPlannedClip] = useState<{ steps: readonly Step[]; plan: ClipPlan } | null>(null);
 
   useEffect(() => {
     if (!isEnabled || isVisible) return undefined;
     const timeoutId = setTimeout(() => {
       const plan = planSteps(template, steps);
       if (!plan) return;
-      setPlanned({ steps, plan });
+      setPlannedClip({ steps, plan });
       const assembleAudio = async (): Promise<Uint8Array> =>
         assembleClip(plan, await loadTemplateAudio(template, voice));
       // Opening the clip repeats a failed load and reports the error.
@@ -50,5 +53,5 @@ export function usePreloadedPlan({
   // A separate effect, because the preloaded clip must remain when isVisible becomes true.
   useEffect(() => (isEnabled ? () => voice.channel.cancelPreload() : undefined), [isEnabled, voice]);
 
-  return planned?.steps === steps ? planned.plan : null;
+  return plannedClip?.steps === steps ? plannedClip.plan : null;
 }

@@ -140,11 +140,20 @@ describe('VoiceChannel with a preloaded clip', () => {
   it('does not interrupt the playing clip', async () => {
     const { player, standbyPlayer, channel, startClip } = createChannel();
     startClip();
-
-    await channel.preloadClip(clip);
     await flushPromises();
 
+    await channel.preloadClip(clip);
+
     expect([player.playing, standbyPlayer.playing]).toEqual([true, false]);
+  });
+
+  it('pauses a standby player that plays its new source', async () => {
+    const { standbyPlayer, channel } = createChannel();
+    standbyPlayer.addListener('sourceChange', () => standbyPlayer.play());
+
+    await channel.preloadClip(clip);
+
+    expect(standbyPlayer.playing).toBe(false);
   });
 
   it('plays the preloaded file', async () => {
@@ -191,6 +200,16 @@ describe('VoiceChannel with a preloaded clip', () => {
     expect(player.playing).toBe(true);
   });
 
+  it('writes one file for a clip that starts during its preload', async () => {
+    const { files, channel, startClip } = createChannel();
+    void channel.preloadClip(clip);
+
+    startClip(clip);
+    await flushPromises();
+
+    expect(files.createAudioUri).toHaveBeenCalledTimes(1);
+  });
+
   it('loads the clip again when the standby player has an error', async () => {
     const { player, standbyPlayer, channel, startClip } = createChannel();
     await channel.preloadClip(clip);
@@ -210,6 +229,19 @@ describe('VoiceChannel with a preloaded clip', () => {
     await preload;
 
     expect(files.createAudioUri).not.toHaveBeenCalled();
+  });
+
+  it('does not access a player whose source loads after close', async () => {
+    const { standbyPlayer, channel } = createChannel();
+    const pausePlayer = jest.spyOn(standbyPlayer, 'pause');
+    standbyPlayer.addListener('sourceChange', () => {
+      channel.close();
+      pausePlayer.mockClear();
+    });
+
+    await channel.preloadClip(clip);
+
+    expect(pausePlayer).not.toHaveBeenCalled();
   });
 
   it('does not access a player in cancelPreload after close', async () => {

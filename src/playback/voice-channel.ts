@@ -23,11 +23,7 @@ export class VoiceChannel {
   /** Closes the previous clip's session. */
   startClip({ preloadKey, assembleAudio }: VoiceClip, listener: PlaybackListener): PlaybackSession {
     this.closeSession();
-    const isPreloaded = this.isPreloaded(preloadKey);
-    if (isPreloaded) {
-      [this.activeSource, this.standbySource] = [this.standbySource, this.activeSource];
-      this.cancelPreload();
-    }
+    const isPreloaded = this.consumePreload(preloadKey);
     const source = this.activeSource;
     const session = new PlaybackSession(source.player, listener);
     this.session = session;
@@ -52,9 +48,11 @@ export class VoiceChannel {
     this.preload = preload;
     const audio = await assembleAudio();
     if (this.preload !== preload) return;
+    // On Android, a headset button leaves an empty player set to play its next source.
+    this.standbySource.player.pause();
     await this.standbySource.loadAudio(audio);
     if (this.preload !== preload) return;
-    // A player can start by itself when its source changes.
+    // expo-video's browser player plays each new source.
     this.standbySource.player.pause();
     preload.isLoaded = true;
   }
@@ -83,13 +81,14 @@ export class VoiceChannel {
     this.session = null;
   }
 
-  private isPreloaded(preloadKey: object | undefined): boolean {
-    const { preload, standbySource } = this;
-    return (
-      preload !== null &&
-      preload.key === preloadKey &&
-      preload.isLoaded &&
-      standbySource.player.status !== 'error'
-    );
+  /** Ends the preload of preloadKey. When its clip is playable, makes its source active and returns true. */
+  private consumePreload(preloadKey: object | undefined): boolean {
+    if (this.preload === null || this.preload.key !== preloadKey) return false;
+    const isPlayable = this.preload.isLoaded && this.standbySource.player.status !== 'error';
+    if (isPlayable) [this.activeSource, this.standbySource] = [this.standbySource, this.activeSource];
+    this.preload = null;
+    // The standby source now holds the interrupted clip or the unplayable one.
+    this.standbySource.unloadAudio();
+    return isPlayable;
   }
 }

@@ -37,11 +37,10 @@ function useAudioSource(): AudioSource {
   return source;
 }
 
-function SourceView({ source, channel }: { source: AudioSource; channel: VoiceChannel }): ReactElement {
+function usePlaybackStartListener(source: AudioSource, channel: VoiceChannel): void {
   useEventListener(source.player, 'playingChange', ({ isPlaying }) => {
     if (isPlaying) channel.handlePlaybackStart(source);
   });
-  return <HiddenVideoView player={source.player} />;
 }
 
 /** Owns the two players that speak questions, feedback, hints and explanations. */
@@ -57,13 +56,15 @@ export function VoiceProvider({ children }: PropsWithChildren): ReactElement {
     }),
     [firstSource, secondSource, files],
   );
+  usePlaybackStartListener(firstSource, voice.channel);
+  usePlaybackStartListener(secondSource, voice.channel);
   useLayoutEffect(() => () => voice.channel.close(), [voice]);
 
   return (
     <VoiceContext value={voice}>
       {children}
-      <SourceView source={firstSource} channel={voice.channel} />
-      <SourceView source={secondSource} channel={voice.channel} />
+      <HiddenVideoView player={firstSource.player} />
+      <HiddenVideoView player={secondSource.player} />
     </VoiceContext>
   );
 }

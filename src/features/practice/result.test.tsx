@@ -1,7 +1,7 @@
 import '../../../test/mock-narrated-course';
 
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { loadCurrentQuestion, WRONG_NUMBER } from '../../../test/fixtures/practice-actions';
 import { listNarratedTexts } from '../../../test/fixtures/silent-narration';
@@ -32,6 +32,18 @@ describe('a correct answer', () => {
     await advanceTimers(2000);
     expect(screen.getByRole('img', { name: `${coins} coins earned` })).toBeOnTheScreen();
     expect(screen.getByRole('img', { name: /Balance/ })).toHaveTextContent(String(coins));
+  });
+
+  it('pauses the teacher behind the explanation', async () => {
+    await renderPractice('words');
+    await submitChoice('Even');
+
+    await pressButton('Watch explanation');
+
+    const pausedViews = screen.container.queryAll(
+      ({ props }) => StyleSheet.flatten(props.style)?.animationPlayState === 'paused',
+    );
+    expect(pausedViews).toHaveLength(1);
   });
 
   it('plays the feedback events "correct" and then "coin"', async () => {

@@ -1,6 +1,6 @@
 import { usePreventRemove } from 'expo-router';
 
-/** While it is mounted, Android Back closes the drawing view and not the set. Mounting it renders every navigator. */
+/** While it is mounted, Android Back closes the drawing view and not the set. */
 export function DrawingBackHandler({ onClose }: { onClose: () => void }): null {
   usePreventRemove(true, ({ data, repeat }) => {
     onClose();

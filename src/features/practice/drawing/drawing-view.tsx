@@ -61,6 +61,7 @@ export function DrawingView({ drawing, onClose, ...textProps }: DrawingViewProps
         readButton={<ReadButton speech={speech} texts={spokenTexts} isIconOnly />}
         onDone={onClose}
       />
+      {/* Mounting the handler renders every navigator. Until then, Back leaves the set, which stays resumable. */}
       <Deferred>
         <DrawingBackHandler onClose={onClose} />
       </Deferred>
