@@ -28,3 +28,9 @@ export function useTouchGuard(viewKey: string | boolean, isInitiallyActive = fal
 
   return { isActive: guard.isActive, restartTimeout: () => restartTimeout() };
 }
+
+/** Returns a toggle's press handler. It ignores presses just after isOn changes, so a double tap toggles once. */
+export function useGuardedToggle(isOn: boolean, onToggle: () => void): () => void {
+  const guard = useTouchGuard(isOn);
+  return guard.isActive ? guard.restartTimeout : onToggle;
+}

@@ -5,6 +5,7 @@ import { IconButton } from '../components/icon-button';
 import { MediaFailure } from '../components/media-failure';
 import { Sheet } from '../components/sheet';
 import { useSafeAreaDimensions } from '../components/use-safe-area-dimensions';
+import { useGuardedToggle } from '../components/use-touch-guard';
 import type { ClipPlan } from '../narration/plan-clip';
 import type { Step } from '../scene';
 import { ClipBody } from './clip-body';
@@ -30,6 +31,17 @@ interface PlayerSheetProps extends Omit<ClipPlayerProps, 'shouldPreload'> {
   preloadedPlan: ClipPlan | null;
 }
 
+function PlayPauseButton({
+  isPlaying,
+  onToggle,
+}: {
+  isPlaying: boolean;
+  onToggle: () => void;
+}): ReactElement {
+  const handlePress = useGuardedToggle(isPlaying, onToggle);
+  return <IconButton {...getPlayPauseAction(isPlaying)} onPress={handlePress} />;
+}
+
 function PlayerSheet({ template, steps, preloadedPlan, ...sheetProps }: PlayerSheetProps): ReactElement {
   const { width, height, fontScale } = useSafeAreaDimensions();
   const layout = getClipLayout(width, height, fontScale);
@@ -46,7 +58,7 @@ function PlayerSheet({ template, steps, preloadedPlan, ...sheetProps }: PlayerSh
   const isPlayable = plan !== null && status !== 'failed';
   const controls = (
     <>
-      <IconButton {...getPlayPauseAction(isPlaying)} onPress={togglePlayback} />
+      <PlayPauseButton isPlaying={isPlaying} onToggle={togglePlayback} />
       <IconButton {...REPLAY_ACTION} onPress={() => playStep(0)} />
     </>
   );

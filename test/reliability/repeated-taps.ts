@@ -40,6 +40,10 @@ function queryTouchGuard() {
   )[0];
 }
 
+function readToggleState({ props }) {
+  return { label: props.accessibilityLabel, isChecked: props.accessibilityState.checked };
+}
+
 function listRoutePaths({ routes }) {
   return routes.flatMap(({ name, state }) =>
     state ? listRoutePaths(state).map((path) => `${name}/${path}`) : [name],
@@ -98,6 +102,22 @@ it.each(SCREEN_TABLE)('applies five fast taps on each control of $name at most o
     if (readCounts(app).stackDepth > previousCounts.stackDepth) await act(() => router.back());
   }
   expect(logError).not.toHaveBeenCalled();
+});
+
+it.each([
+  { screenName: 'Question', role: 'button', name: 'Stop reading' },
+  { screenName: 'Hint', role: 'button', name: 'Pause' },
+  { screenName: 'Lesson', role: 'switch', name: 'Captions' },
+])('toggles "$name" of $screenName once on a double tap', async ({ screenName, role, name }) => {
+  await openScreen(getScreenSetup(screenName));
+  const control = screen.getByRole(role, { name });
+
+  await fireEvent.press(control);
+  const stateAfterFirstTap = readToggleState(control);
+  await advanceTimers(TAP_INTERVAL_MS);
+  await fireEvent.press(control);
+
+  expect(readToggleState(control)).toEqual(stateAfterFirstTap);
 });
 
 it('closes one screen of a deep stack on five fast taps', async () => {

@@ -6,6 +6,7 @@ import { Deferred } from '../../components/deferred';
 import { useDisplayScale } from '../../components/display-scale';
 import { Header } from '../../components/header';
 import { Screen } from '../../components/screen';
+import { TeacherCoveredContext } from '../../components/teacher';
 import { Text } from '../../components/text';
 import { SPACING } from '../../components/theme';
 import { useNavigate } from '../../components/use-navigate';
@@ -76,7 +77,9 @@ export function CertificatesScreen(): ReactElement {
   return (
     <>
       <Screen hasDividers hasBottomInset={false} header={header}>
-        <CollectionBanner entries={entries} />
+        <TeacherCoveredContext value={isSheetVisible}>
+          <CollectionBanner entries={entries} />
+        </TeacherCoveredContext>
         <View style={[styles.list, isGrid && styles.grid]}>
           {entries.slice(0, INITIAL_CARD_COUNT).map(renderCard)}
           <Deferred>{entries.slice(INITIAL_CARD_COUNT).map(renderCard)}</Deferred>

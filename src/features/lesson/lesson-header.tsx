@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/icon-button';
 import { Text } from '../../components/text';
 import { COLORS, MIN_TOUCH_SIZE, SPACING } from '../../components/theme';
+import { useGuardedToggle } from '../../components/use-touch-guard';
 import { MutedBadge } from '../../playback/muted-badge';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCaptionsOn, selectSoundOn } from '../../store/selectors/profile';
@@ -23,6 +24,9 @@ export function LessonHeader({ title, isDark, layout, onClose }: LessonHeaderPro
   const dispatch = useAppDispatch();
   const soundOn = useAppSelector(selectSoundOn);
   const captionsOn = useAppSelector(selectCaptionsOn);
+  const toggleCaptions = useGuardedToggle(captionsOn, () =>
+    dispatch(settingsChanged({ captionsOn: !captionsOn })),
+  );
   return (
     <View style={[styles.header, layout.header]}>
       <IconButton icon="x-bold" label="Close lesson" onPress={onClose} />
@@ -45,7 +49,7 @@ export function LessonHeader({ title, isDark, layout, onClose }: LessonHeaderPro
           label="Captions"
           variant={captionsOn ? 'tint' : 'secondary'}
           iconColor={captionsOn ? COLORS.primary : COLORS.textSecondary}
-          onPress={() => dispatch(settingsChanged({ captionsOn: !captionsOn }))}
+          onPress={toggleCaptions}
         />
       ) : (
         <MutedBadge size={MIN_TOUCH_SIZE - 2 * SPACING.xs} style={styles.mutedBadge} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../components/button';
 import { IconButton } from '../../components/icon-button';
+import { useGuardedToggle } from '../../components/use-touch-guard';
 import type { Speech } from '../../playback/use-speech';
 import { useAppSelector } from '../../store/hooks';
 import { selectSoundOn } from '../../store/selectors/profile';
@@ -19,7 +20,8 @@ interface ReadButtonProps {
 export function ReadButton({ speech, texts, isIconOnly }: ReadButtonProps): ReactElement {
   const soundOn = useAppSelector(selectSoundOn);
   const labelProps = speech.isSpeaking ? SPEAKING_PROPS : IDLE_PROPS;
-  const onPress = speech.isSpeaking ? speech.stopSpeech : (): void => speech.speakTexts(texts);
+  const toggleSpeech = speech.isSpeaking ? speech.stopSpeech : (): void => speech.speakTexts(texts);
+  const onPress = useGuardedToggle(speech.isSpeaking, toggleSpeech);
   const props = soundOn ? { ...labelProps, onPress } : MUTED_PROPS;
   return isIconOnly ? (
     <IconButton variant="tint" {...props} />
