@@ -2,10 +2,10 @@ import { noop } from 'es-toolkit';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { assembleClip } from '../narration/assemble-clip';
 import type { ClipPlan } from '../narration/plan-clip';
+import { assembleTemplateClip } from './assemble-template-clip';
 import type { PlaybackListener, PlaybackSession, PlaybackStatus } from './playback-session';
-import { loadTemplateAudio, preloadNarration, type NarratedTemplate } from './template-narration';
+import { preloadNarration, type NarratedTemplate } from './template-narration';
 import type { VoiceClip } from './voice-channel';
 import { useVoice } from './voice-provider';
 
@@ -32,8 +32,7 @@ export function useNarration(template: NarratedTemplate): Narration {
 
   const startClip = useCallback<Narration['startClip']>(
     ({ getPlan, preloadKey, onTimeUpdate }) => {
-      const assembleAudio = async (): Promise<Uint8Array> =>
-        assembleClip(getPlan(), await loadTemplateAudio(template, voice));
+      const assembleAudio = async (): Promise<Uint8Array> => assembleTemplateClip(template, getPlan(), voice);
       sessionRef.current = voice.channel.startClip(
         { preloadKey, assembleAudio },
         { onStatusChange: setStatus, onTimeUpdate },

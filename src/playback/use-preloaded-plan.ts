@@ -2,11 +2,11 @@ import { noop } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { assembleClip } from '../narration/assemble-clip';
 import type { ClipPlan } from '../narration/plan-clip';
 import type { Step } from '../scene';
+import { assembleTemplateClip } from './assemble-template-clip';
 import { planSteps } from './plan-steps';
-import { loadTemplateAudio, type NarratedTemplate } from './template-narration';
+import type { NarratedTemplate } from './template-narration';
 import { useIsInBackground } from './use-is-in-background';
 import { useVoice } from './voice-provider';
 
@@ -42,8 +42,7 @@ export function usePreloadedPlan({
       const plan = planSteps(template, steps);
       if (!plan) return;
       setPlannedClip({ steps, plan });
-      const assembleAudio = async (): Promise<Uint8Array> =>
-        assembleClip(plan, await loadTemplateAudio(template, voice));
+      const assembleAudio = (): Promise<Uint8Array> => assembleTemplateClip(template, plan, voice);
       // Opening the clip repeats a failed load and reports the error.
       voice.channel.preloadClip({ preloadKey: plan, assembleAudio }).catch(noop);
     }, CLIP_PRELOAD_DELAY_MS);

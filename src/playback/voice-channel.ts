@@ -51,9 +51,6 @@ export class VoiceChannel {
     // On Android, a headset button leaves an empty player set to play its next source.
     this.standbySource.player.pause();
     await this.standbySource.loadAudio(audio);
-    if (this.preload !== preload) return;
-    // expo-video's browser player plays each new source.
-    this.standbySource.player.pause();
     preload.isLoaded = true;
   }
 

@@ -13,10 +13,9 @@ import { StyleSheet, View } from 'react-native';
 import { TeacherCoveredContext } from '../../components/teacher';
 import { loadQuestion } from '../../content/templates';
 import { gradeAnswer } from '../../domain/grading';
-import { isChallenge } from '../../domain/practice-set';
 import type { SetQuestion } from '../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectActiveSet } from '../../store/selectors/practice';
+import { selectIsInChallenge } from '../../store/selectors/practice';
 import { hintOpened } from '../../store/slices/practice';
 import { replaceInvalidQuestion } from '../../store/thunks/replace-question';
 import { ClipSheet, type ClipKind } from './clip-sheet';
@@ -44,7 +43,7 @@ export function QuestionPage({
 }: QuestionPageProps): ReactElement | null {
   const { templateId, params, choiceIds, hintUsed, result } = stored;
   const dispatch = useAppDispatch();
-  const isInChallenge = useAppSelector((state) => isChallenge(selectActiveSet(state)));
+  const isInChallenge = useAppSelector(selectIsInChallenge);
   const { gap } = useViewport();
   const question = useMemo(
     () => loadQuestion({ templateId, params, choiceIds }),

@@ -1,4 +1,4 @@
-import { getSetKey, isSetFinished } from '../../domain/practice-set';
+import { getSetKey, isChallenge, isSetFinished } from '../../domain/practice-set';
 import type { PracticeSet, SetScope } from '../../domain/records';
 import type { RootState } from '../root-reducer';
 import { findActiveSet } from '../slices/practice';
@@ -18,4 +18,8 @@ export function selectUnfinishedSet(state: RootState, scope: SetScope): Practice
 export function selectFinishedSet(state: RootState, scope: SetScope): PracticeSet | undefined {
   const set = state.practice.sets[getSetKey(scope)];
   return set && isSetFinished(set) ? set : undefined;
+}
+
+export function selectIsInChallenge(state: RootState): boolean {
+  return isChallenge(selectActiveSet(state));
 }

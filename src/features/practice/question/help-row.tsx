@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/button';
 import { IconButton } from '../../../components/icon-button';
 import { SPACING } from '../../../components/theme';
-import { isChallenge } from '../../../domain/practice-set';
 import { useAppSelector } from '../../../store/hooks';
-import { selectActiveSet } from '../../../store/selectors/practice';
+import { selectIsInChallenge } from '../../../store/selectors/practice';
 
 export interface HelpProps {
   hintUsed: boolean;
@@ -21,7 +20,7 @@ type HelpRowProps = PropsWithChildren<HelpProps & { height: number }>;
  * In a challenge the children take the whole row.
  */
 export function HelpRow({ hintUsed, onOpenHint, onGiveUp, height, children }: HelpRowProps): ReactElement {
-  const isHelpHidden = useAppSelector((state) => isChallenge(selectActiveSet(state)));
+  const isHelpHidden = useAppSelector(selectIsInChallenge);
   if (isHelpHidden) return <View style={{ minHeight: height }}>{children}</View>;
 
   const hintProps = { label: 'Hint', icon: 'lightbulb-fill', variant: 'gold', onPress: onOpenHint } as const;
